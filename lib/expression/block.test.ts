@@ -1,0 +1,89 @@
+import * as fc from 'fast-check';
+import { LIMITS, problemOf } from '../fixtures/problems';
+import { prepare } from '../problem/prepare';
+import { System } from '../solver/system';
+import { Block } from './block';
+import { FUNCTION_NAMES, takesTwoArguments } from './builtins';
+import { applyNode, evaluate } from './evaluate';
+import { parse } from './parse';
+import { print } from './print';
+import { tokenize } from './tokens';
+import { childrenOf } from './tree';
+
+const variables = ['u', 'v'];
+const { tree: trees } = fc.letrec((tie) => ({
+  tree: fc.oneof(
+    { depthSize: 'medium', maxDepth: 6 },
+    fc.oneof(
+      fc.constantFrom(0, 1, 2, 3, 4, 5, 0.5, 1e-7, 1e200).map((value) => ({ kind: 'number', value })),
+      fc.constantFrom({ kind: 'x' }, { kind: 'constant', name: 'pi' }),
+      fc.nat(1).map((index) => ({ kind: 'variable', index })),
+    ),
+    tie('tree').map((operand) => ({ kind: 'negate', operand })),
+    {
+      weight: 4,
+      arbitrary: fc
+        .tuple(fc.constantFrom(...'+-*/^'), tie('tree'), tie('tree'))
+        .map(([operator, left, right]) => ({ kind: 'binary', operator, left, right })),
+    },
+    fc.tuple(fc.constantFrom(...FUNCTION_NAMES), tie('tree'), tie('tree')).map(([name, ...args]) => ({
+      kind: 'call',
+      name,
+      args: args.slice(0, takesTwoArguments(name) ? 2 : 1),
+    })),
+  ),
+}));
+const values = fc.oneof(fc.constantFrom(0, -0, 1, -1), fc.double({ min: -5, max: 5, noNaN: true }));
+
+const isConstant = (tree) => !['x', 'variable'].includes(tree.kind) && childrenOf(tree).every(isConstant);
+
+/** A plain walk, but for small whole powers of unknowns, which are products and may round differently from pow. */
+function walk(tree, x, y) {
+  const operands = childrenOf(tree).map((child) => walk(child, x, y));
+  const isPower = tree.operator === '^' || tree.name === 'pow';
+  if (isPower && !isConstant(tree) && isConstant(childrenOf(tree)[1]) && [2, 3, 4].includes(operands[1])) {
+    return Array(operands[1])
+      .fill(operands[0])
+      .reduce((product, factor) => product * factor);
+  }
+  return applyNode(tree, operands, x, y);
+}
+
+function generated(rightSides, x, y) {
+  const out = new Float64Array(rightSides.length);
+  new System(rightSides).compileSlopes()(x, Float64Array.from(y), out);
+  return [...out];
+}
+
+test('generated code agrees with a walk of the tree, bit for bit', () => {
+  fc.assert(
+    fc.property(trees, trees, values, values, values, (first, second, x, u, v) => {
+      expect(generated([first, second], x, [u, v])).toEqual([
+        walk(first, x, [u, v]),
+        walk(second, x, [u, v]),
+      ]);
+    }),
+    { seed: 3, numRuns: 3000 },
+  );
+});
+
+test.each([1, 2, 3, 4])('a product for the power %d is within rounding of pow', (power) => {
+  const { rightSides } = prepare(problemOf(`y' = (y - x)^${power}`), LIMITS).prepared;
+  expect(generated(rightSides, 2.9, [1.3])[0] / evaluate(rightSides[0], 2.9, [1.3])).toBeCloseTo(1, 14);
+});
+
+test('a printed tree parses back to itself', () => {
+  fc.assert(
+    fc.property(trees, (tree) => {
+      expect(parse(tokenize(print(tree, variables)), { kind: 'equation', variables }).tree).toEqual(tree);
+    }),
+    { seed: 4, numRuns: 1000 },
+  );
+});
+
+test('generated source holds no typed name, and constants are folded', () => {
+  const { rightSides } = prepare(problemOf("alert' = (2*4)alert + sin(alert)/sin(alert)"), LIMITS).prepared;
+  const block = new Block();
+  const code = block.expression(rightSides[0], { x: () => 'x', y: (i) => `y${i}` });
+  expect([block.source, code]).toEqual(['var t0 = sin(y0);', '((8 * y0) + (t0 / t0))']);
+});

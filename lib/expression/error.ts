@@ -1,0 +1,12 @@
+import type { ErrorKey, Params } from '../i18n/translate';
+
+/** A fault in typed text. `index` is its offset in the line, in UTF-16 units. */
+export class ExpressionError extends Error {
+  constructor(
+    readonly messageKey: ErrorKey,
+    readonly index: number,
+    readonly params: Params = {},
+  ) {
+    super(messageKey);
+  }
+}

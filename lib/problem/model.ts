@@ -1,0 +1,68 @@
+import type { ErrorKey, Params } from '../i18n/translate';
+
+export const METHOD_IDS = [
+  'euler',
+  'heun',
+  'midpoint',
+  'rk4',
+  'abm4',
+  'dopri54',
+  'implicitEuler',
+  'trapezoid',
+] as const;
+
+export type MethodId = (typeof METHOD_IDS)[number];
+
+export const MAX_EQUATIONS = 9;
+
+/** A problem as typed: all that the solver needs. */
+export interface ProblemInput {
+  equations: string[];
+  x0Expr: string;
+  xEndExpr: string;
+  hExpr: string;
+  y0Exprs: string[];
+  method: MethodId;
+  rtolExpr: string;
+  atolExpr: string;
+  hMinExpr: string;
+  exactExprs: string[] | null;
+}
+
+export interface Limits {
+  maxPoints: number;
+}
+
+/** A field of ProblemInput; a y0 adds its index, as in `y0Exprs.0`. */
+export type Field = Exclude<keyof ProblemInput, 'y0Exprs'> | `y0Exprs.${number}`;
+
+export interface ParseError {
+  field: Field;
+  /** Lines and columns count from 1 in the text as typed. */
+  line: number;
+  column: number;
+  messageKey: ErrorKey;
+  params: Params;
+}
+
+/** How a line was read, where precedence could surprise. */
+export interface Reading {
+  field: Field;
+  line: number;
+  text: string;
+}
+
+export const DEFAULT_Y0 = '1';
+
+export const NEW_PROBLEM: ProblemInput = {
+  equations: [''],
+  x0Expr: '0',
+  xEndExpr: '10',
+  hExpr: '0.1',
+  y0Exprs: [],
+  method: 'dopri54',
+  rtolExpr: '1e-6',
+  atolExpr: '1e-9',
+  hMinExpr: '1e-12',
+  exactExprs: null,
+};

@@ -1,0 +1,122 @@
+import { ExpressionError } from '../expression/error';
+import { evaluate } from '../expression/evaluate';
+import { isBlank, tokenize } from '../expression/tokens';
+import type { Tree } from '../expression/tree';
+import { gridOf, smallestStep } from '../solver/grid';
+import { readEquations, variablesOf } from './equations';
+import { readExactLines } from './exact-lines';
+import {
+  METHOD_IDS,
+  type Field,
+  type Limits,
+  type MethodId,
+  type ParseError,
+  type ProblemInput,
+  type Reading,
+} from './model';
+import { Report } from './report';
+
+export interface StepControl {
+  rtol: number;
+  atol: number;
+  hMin: number;
+}
+
+/** A valid problem as numbers and trees. A fixed-step method's control values are 0. */
+export interface Prepared extends StepControl, Limits {
+  variables: string[];
+  rightSides: Tree[];
+  exact: Tree[] | null;
+  method: MethodId;
+  x0: number;
+  xEnd: number;
+  /** The step's size; x0 and xEnd give the direction. */
+  h: number;
+  y0: number[];
+}
+
+export interface Preparation {
+  errors: ParseError[];
+  readings: Reading[];
+  /** Null exactly when there are errors. */
+  prepared: Prepared | null;
+}
+
+/** A field's value. A fault gives NaN, which fails every later comparison and so is reported once. */
+function readNumber(field: Field, text: string, report: Report): number {
+  const value = report.readLine(field, { number: 1, text }, (parseRest) => {
+    if (isBlank(text)) throw new ExpressionError('error.emptyField', 0);
+    const result = evaluate(parseRest(tokenize(text), { kind: 'field', variables: [] }));
+    if (!Number.isFinite(result)) throw new ExpressionError('error.notFinite', 0);
+    return result;
+  });
+  return value ?? NaN;
+}
+
+function readStepControl(problem: ProblemInput, report: Report): StepControl {
+  const [rtol, atol, hMin] = (['rtolExpr', 'atolExpr', 'hMinExpr'] as const).map((field) => {
+    const value = readNumber(field, problem[field], report);
+    if (value < 0) report.refuse(field, 'error.negative');
+    return value;
+  });
+  if (rtol === 0 && atol === 0) report.refuse('rtolExpr', 'error.noTolerance');
+  return { rtol, atol, hMin };
+}
+
+function roundedUp(value: number): number {
+  const nearest = Number(value.toPrecision(2));
+  return nearest >= value
+    ? nearest
+    : Number((nearest + 10 ** (Math.floor(Math.log10(value)) - 1)).toPrecision(2));
+}
+
+function checkFixedStep(x0: number, xEnd: number, h: number, { maxPoints }: Limits, report: Report): void {
+  const smallest = smallestStep(x0, xEnd);
+  const cure = roundedUp(Math.max(smallest, Math.abs(xEnd - x0) / maxPoints));
+  if (h < smallest) report.refuse('hExpr', 'error.stepBelowPrecision', { cure });
+  else if (gridOf(x0, xEnd, h).steps > maxPoints) {
+    report.refuse('hExpr', 'error.tooManySteps', { limit: maxPoints, cure });
+  }
+}
+
+/** Reads and checks every field. Both validation and solving start here. */
+export function prepare(problem: ProblemInput, limits: Limits): Preparation {
+  const report = new Report();
+  const { method } = problem;
+  const variables = variablesOf(problem.equations);
+  const rightSides = readEquations(problem.equations, variables, report);
+  const y0 = variables.map((_, i) => readNumber(`y0Exprs.${i}`, problem.y0Exprs[i] ?? '', report));
+  const x0 = readNumber('x0Expr', problem.x0Expr, report);
+  const xEnd = readNumber('xEndExpr', problem.xEndExpr, report);
+  const h = readNumber('hExpr', problem.hExpr, report);
+  const span = Math.abs(xEnd - x0);
+
+  if (!METHOD_IDS.includes(method)) report.refuse('method', 'error.unknownMethod');
+  if (span === 0) report.refuse('xEndExpr', 'error.emptyInterval');
+  if (span === Infinity) report.refuse('xEndExpr', 'error.intervalTooLong');
+  if (h <= 0) report.refuse('hExpr', 'error.stepNotPositive');
+
+  const isAdaptive = method === 'dopri54';
+  const control = isAdaptive ? readStepControl(problem, report) : { rtol: 0, atol: 0, hMin: 0 };
+  if (!isAdaptive && h > 0 && span > 0 && span < Infinity) checkFixedStep(x0, xEnd, h, limits, report);
+  const exact = readExactLines(problem.exactExprs, variables, report);
+
+  const { errors, readings } = report;
+  const prepared = {
+    variables,
+    rightSides,
+    exact,
+    method,
+    x0,
+    xEnd,
+    h,
+    y0,
+    ...control,
+    maxPoints: limits.maxPoints,
+  };
+  return { errors, readings, prepared: errors.length === 0 ? prepared : null };
+}
+
+export function validate(problem: ProblemInput, limits: Limits): ParseError[] {
+  return prepare(problem, limits).errors;
+}

@@ -1,0 +1,103 @@
+import { lastY, runOf } from '../fixtures/problems';
+import { METHOD_IDS } from '../problem/model';
+import { BEND_SIZE, bendAt, compileBendLoop } from './extension';
+import { METHODS } from './methods';
+import { System } from './system';
+
+const FIXED = METHOD_IDS.filter((method) => method !== 'dopri54');
+const DIRECTIONS = [
+  [0.25, 1.25],
+  [1.25, 0.25],
+];
+
+// y = 1/(2 − sin x)
+const EQUATION = "y' = y^2 cos(x)";
+const exact = (x) => 1 / (2 - Math.sin(x));
+const between = (x0, xEnd, y0) => ({ x0Expr: `${x0}`, xEndExpr: `${xEnd}`, y0Exprs: [`${y0}`] });
+
+function endError(method, x0, xEnd, steps) {
+  const h = (xEnd - x0) / steps;
+  if (method !== 'dopri54') {
+    return (
+      lastY(runOf(EQUATION, { method, ...between(x0, xEnd, exact(x0)), hExpr: `${Math.abs(h)}` }))[0] -
+      exact(xEnd)
+    );
+  }
+  // A chain of one-step runs holds Dormand–Prince to a fixed step.
+  let y = exact(x0);
+  for (let n = 0; n < steps; n++) {
+    const run = runOf(EQUATION, {
+      method,
+      ...between(x0 + n * h, x0 + (n + 1) * h, y),
+      hExpr: '9',
+      rtolExpr: '1',
+    });
+    expect(run.stepsTaken).toBe(1);
+    [y] = lastY(run);
+  }
+  return y - exact(xEnd);
+}
+
+describe.each(DIRECTIONS)('from %d to %d', (x0, xEnd) => {
+  test.each(METHOD_IDS)('%s converges with its order', (method) => {
+    const steps = method === 'dopri54' ? 32 : 256;
+    const order = Math.log2(endError(method, x0, xEnd, steps) / endError(method, x0, xEnd, 2 * steps));
+    expect(Math.abs(order - METHODS[method].order)).toBeLessThan(0.2);
+  });
+
+  test.each(METHOD_IDS)('%s integrates a polynomial of its order exactly', (method) => {
+    const { order } = METHODS[method];
+    const run = runOf(`y' = ${order}x^${order - 1}`, {
+      method,
+      ...between(x0, xEnd, x0 ** order),
+      hExpr: '0.15',
+    });
+    expect(lastY(run)[0]).toBeCloseTo(xEnd ** order, 12);
+  });
+
+  test('the continuous extension is as accurate between the points as its tolerance', () => {
+    const run = runOf(EQUATION, between(x0, xEnd, exact(x0)));
+    const [xs, [ys]] = [run.points.x, run.points.y];
+    const bends = new Float64Array(BEND_SIZE * run.stepsTaken);
+    compileBendLoop(new System(run.prepared.rightSides))({ ...run.points, steps: 0 }, run.stepsTaken, [
+      bends,
+    ]);
+    for (let n = 0; n < run.stepsTaken; n++) {
+      const value = ys[n] + 0.4 * (ys[n + 1] - ys[n]) + bendAt(bends, BEND_SIZE * n, 0.4);
+      expect(Math.abs(value - exact(xs[n] + 0.4 * (xs[n + 1] - xs[n])))).toBeLessThan(1e-5);
+    }
+  });
+});
+
+test.each(FIXED)('%s puts its points at x0 + k·h and ends on x end', (method) => {
+  const { x } = runOf("y' = -y", { method, x0Expr: '0.3', xEndExpr: '2.05' }).points;
+  expect([...x]).toEqual([...Array.from({ length: 18 }, (_, k) => 0.3 + k * 0.1), 2.05]);
+});
+
+test.each(['implicitEuler', 'trapezoid'])(
+  '%s solves a dense linear system that needs row swaps',
+  (method) => {
+    const matrix = [
+      [2, 30, -4, 1],
+      [-30, 2, 7, 50],
+      [4, -7, -1, 9],
+      [-1, -50, -9, -3],
+    ];
+    const equations = matrix.map(
+      (row, i) => `y${i}' = ${row.map((entry, j) => `(${entry})y${j}`).join(' + ')}`,
+    );
+    const z = lastY(runOf(equations.join('\n'), { method, xEndExpr: '0.5', hExpr: '0.5' }));
+    const weight = method === 'trapezoid' ? 0.5 : 1;
+    matrix.forEach((row, i) => {
+      const slope = row.reduce((sum, entry, j) => sum + entry * (weight * z[j] + 1 - weight), 0);
+      expect(z[i]).toBeCloseTo(1 + 0.5 * slope, 9);
+    });
+  },
+);
+
+test.each([0.37, 3.1, 7, 9.6])('Dormand–Prince finds a narrow pulse at %d in both directions', (centre) => {
+  const pulse = `y' = exp(-400(x - ${centre})^2)`;
+  const area = Math.sqrt(Math.PI) / 20;
+  expect(lastY(runOf(pulse, between(0, 10, 0)))[0]).toBeCloseTo(area, 5);
+  expect(lastY(runOf(pulse, between(10, 0, 0)))[0]).toBeCloseTo(-area, 5);
+});
