@@ -29,6 +29,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // The benchmark writes one module before it bundles.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['/\\.build/'] }] } },
   { files: ['lib/platform/**'], rules: forbid(noReact) },
   {
     files: ['lib/**'],
