@@ -66,3 +66,15 @@ export const NEW_PROBLEM: ProblemInput = {
   hMinExpr: '1e-12',
   exactExprs: null,
 };
+
+export const MAX_TITLE_LENGTH = 80;
+
+/** A saved problem. */
+export interface Problem extends ProblemInput {
+  id: string;
+  title: string;
+  /** Derived from the equations. */
+  variables: string[];
+  createdAt: string;
+  updatedAt: string;
+}

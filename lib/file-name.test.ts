@@ -1,0 +1,17 @@
+import { csvFileName } from './file-name';
+
+test.each([
+  ['Test', 'Test_rk4.csv'],
+  ['Махало θ 振り子', 'Махало θ 振り子_rk4.csv'],
+  ['a/b\\c: "d"?*<>|', 'abc d_rk4.csv'],
+  ['../../up', 'up_rk4.csv'],
+  ['50% #1', '50 1_rk4.csv'],
+  ['', 'solution_rk4.csv'],
+  ['///', 'solution_rk4.csv'],
+])('the title “%s” gives %s', (title, name) => expect(csvFileName(title, 'solution', 'rk4')).toBe(name));
+
+test('a long title is cut between letters to fit 255 bytes', () => {
+  expect(csvFileName('𝔸'.repeat(80), 'solution', 'implicitEuler')).toBe(
+    `${'𝔸'.repeat(59)}_implicitEuler.csv`,
+  );
+});

@@ -1,0 +1,18 @@
+import type { Locale } from 'date-fns';
+import { bg as bgDates } from 'date-fns/locale/bg';
+import { de as deDates } from 'date-fns/locale/de';
+import { enGB as enDates } from 'date-fns/locale/en-GB';
+import { es as esDates } from 'date-fns/locale/es';
+import { fr as frDates } from 'date-fns/locale/fr';
+import { en } from './en';
+import type { Language } from './languages';
+import type { StringTable } from './translate';
+
+/** Each language under its own name, so that a reader can find it from any other. */
+export const LOCALES: Record<Language, { name: string; strings: StringTable; dates: Locale }> = {
+  en: { name: 'English', strings: en, dates: enDates },
+  bg: { name: 'Български', strings: en, dates: bgDates },
+  de: { name: 'Deutsch', strings: en, dates: deDates },
+  fr: { name: 'Français', strings: en, dates: frDates },
+  es: { name: 'Español', strings: en, dates: esDates },
+};

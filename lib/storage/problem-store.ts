@@ -1,0 +1,68 @@
+import { is } from 'valibot';
+import { inputOf } from '../problem/draft';
+import { variablesOf } from '../problem/equations';
+import { filledLines } from '../problem/lines';
+import type { Problem, ProblemInput } from '../problem/model';
+import { problemSchema } from './schemas';
+import { StoredValue, type Storage } from './stored-value';
+
+const isProblem = (entry: unknown): entry is Problem => is(problemSchema, entry);
+
+/** Newest first. An entry that cannot be shown, or repeats an id, stays in storage untouched. */
+function listed(entries: unknown[] | null): Problem[] {
+  const ids = new Set<string>();
+  return (entries ?? [])
+    .filter(isProblem)
+    .filter(({ id }) => !ids.has(id) && ids.add(id))
+    .map((problem) => ({ problem, time: Date.parse(problem.updatedAt) }))
+    .sort((a, b) => b.time - a.time)
+    .map(({ problem }) => problem);
+}
+
+/** The saved problems. Each change resolves to the new list, or rejects and changes nothing. */
+export class ProblemStore {
+  private readonly value: StoredValue<unknown[]>;
+
+  constructor(storage: Storage) {
+    this.value = new StoredValue(storage, 'problems', Array.isArray);
+  }
+
+  async list(): Promise<Problem[]> {
+    return listed(await this.value.read());
+  }
+
+  /** Updates the problem with this id, or creates it. */
+  save(id: string, title: string, input: ProblemInput): Promise<Problem[]> {
+    const equations = filledLines(input.equations).map(({ text }) => text);
+    const updatedAt = new Date().toISOString();
+    const fields = { id, title, ...inputOf(input), equations, variables: variablesOf(equations), updatedAt };
+    return this.replace(id, (old) => ({ createdAt: updatedAt, ...old, ...fields }));
+  }
+
+  rename(id: string, title: string): Promise<Problem[]> {
+    return this.replace(id, (old) => old && { ...old, title, updatedAt: new Date().toISOString() });
+  }
+
+  remove(id: string): Promise<Problem[]> {
+    return this.replace(id, () => undefined);
+  }
+
+  /** Puts a removed problem back as it was, unless it has been saved again since. */
+  restore(problem: Problem): Promise<Problem[]> {
+    return this.replace(problem.id, (current) => current ?? problem);
+  }
+
+  private async replace(
+    id: string,
+    change: (old: Problem | undefined) => Problem | undefined,
+  ): Promise<Problem[]> {
+    const entries = await this.value.update((current) => {
+      const old = current?.find(
+        (entry): entry is Problem => (entry as Problem | null)?.id === id && isProblem(entry),
+      );
+      const next = change(old);
+      return [...(next ? [next] : []), ...(current ?? []).filter((entry) => entry !== old)];
+    });
+    return listed(entries);
+  }
+}

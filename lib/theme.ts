@@ -1,0 +1,126 @@
+export type Scheme = 'light' | 'dark';
+
+const board = {
+  onBoard: '#F4F6EE',
+  onBoardQuiet: '#AFC4BB',
+  boardRaised: '#33534B',
+  chalk: '#F6D860',
+  onChalk: '#1B2A17',
+  scrim: '#000000A0',
+  clear: 'transparent',
+};
+
+const light = {
+  ...board,
+  ground: '#F1F4F0',
+  surface: '#FFFFFF',
+  veil: '#FFFFFFEB',
+  board: '#1F3D36',
+  ink: '#15241F',
+  quiet: '#52635D',
+  outline: '#82918B',
+  rule: '#D7DED9',
+  grid: '#E8EDE9',
+  fill: '#E0E8E2',
+  chosen: '#1F3D36',
+  onChosen: '#FFFFFF',
+  error: '#B3261E',
+  onError: '#FFFFFF',
+  success: '#17694A',
+  field: '#A5B3AD',
+  series: ['#3A67DA', '#CB5607', '#049D7D', '#B185B4', '#473C01', '#370B74', '#065B60', '#850928', '#929759'],
+};
+
+export type Colors = typeof light;
+
+const dark: Colors = {
+  ...board,
+  ground: '#111D1A',
+  surface: '#182925',
+  veil: '#182925EB',
+  board: '#213B35',
+  ink: '#EDF2EA',
+  quiet: '#A3B6AE',
+  outline: '#668077',
+  rule: '#2F443E',
+  grid: '#233833',
+  fill: '#283E38',
+  chosen: '#D5E4DA',
+  onChosen: '#12211D',
+  error: '#FFB0A3',
+  onError: '#3A0A04',
+  success: '#86DDB0',
+  field: '#55706A',
+  series: ['#7FA2F0', '#E1795F', '#1CE4AA', '#FFD1FA', '#CDC22C', '#775FCA', '#43888C', '#B64E65', '#727E05'],
+};
+
+export const COLORS: Record<Scheme, Colors> = { light, dark };
+
+export const space = { hair: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24 };
+
+export const radius = { box: 12, dialog: 20, pill: 999 };
+
+export const size = {
+  target: 44,
+  icon: 22,
+  smallIcon: 18,
+  largeIcon: 44,
+  border: 1,
+  focusBorder: 2,
+  bar: 56,
+  tabBar: 58,
+  field: 84,
+  equationBoard: 104,
+  readingWidth: 640,
+  dialogWidth: 400,
+  sidePanel: 288,
+  swipeAction: 104,
+  tableRow: 32,
+};
+
+export const opacity = { pressed: 0.6, disabled: 0.4 };
+
+export const font = { regular: 'FiraSans-Regular', strong: 'FiraSans-SemiBold', mono: 'FiraMono-Regular' };
+
+/** Fira Mono's character width, as a share of the font size. */
+export const MONO_WIDTH = 0.6;
+
+/** How far the system's text size may enlarge labels that have to share a fixed space. */
+export const TIGHT_FONT_SCALE = 1.3;
+
+export const text = {
+  title: { fontFamily: font.strong, fontSize: 20, lineHeight: 26 },
+  heading: { fontFamily: font.strong, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: font.regular, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: font.strong, fontSize: 14, lineHeight: 19 },
+  note: { fontFamily: font.regular, fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: font.strong, fontSize: 11, lineHeight: 15 },
+  equation: { fontFamily: font.mono, fontSize: 17, lineHeight: 26 },
+  input: { fontFamily: font.mono, fontSize: 16 },
+  figure: { fontFamily: font.mono, fontSize: 13, lineHeight: 18 },
+  tick: { fontFamily: font.mono, fontSize: 11, lineHeight: 14 },
+};
+
+export const plot = {
+  curve: 2,
+  denseCurve: 1.25,
+  thinCurve: 1.25,
+  hairline: 1,
+  stepDot: 6,
+  exactDot: 2.5,
+  exactDashes: '0.1 6',
+  stopDashes: '5 4',
+  nullcline: 1.5,
+  nullclineDashes: '6 4',
+  equilibriumLine: 5,
+  marker: 12,
+  glyph: 18,
+  arrow: 6,
+  arrowSpacing: 110,
+  fieldSpacing: 30,
+  fieldArrow: 14,
+  swatch: 18,
+  /** How far each drawing reaches past the plot's edges, so that a drag shows no blank. */
+  overscan: 120,
+  leastHeight: 160,
+};
