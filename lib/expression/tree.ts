@@ -17,6 +17,12 @@ export function childrenOf(tree: Tree): Tree[] {
   return tree.kind === 'call' ? tree.args : [];
 }
 
+export function withChildren(tree: Tree, children: Tree[]): Tree {
+  if (tree.kind === 'negate') return { ...tree, operand: children[0] };
+  if (tree.kind === 'binary') return { ...tree, left: children[0], right: children[1] };
+  return tree.kind === 'call' ? { ...tree, args: children } : tree;
+}
+
 /** Combines a tree from its leaves up. */
 export function fold<Value>(tree: Tree, combine: (node: Tree, children: Value[]) => Value): Value {
   // Not `map`: a long sum is as deep as it is long, and Hermes allows little recursion through built-ins.

@@ -20,7 +20,7 @@ export interface DriverOptions {
   chunk?: number;
 }
 
-function chunkFor({ rightSides, exact, method }: Prepared): number {
+export function stepsPerChunk({ rightSides, exact, method }: Prepared): number {
   const [slopeWork, exactWork] = [rightSides, exact ?? []].map((trees) =>
     trees.reduce((sum, tree) => sum + sizeOf(tree) + WORK_PER_VARIABLE, 0),
   );
@@ -30,7 +30,7 @@ function chunkFor({ rightSides, exact, method }: Prepared): number {
 
 export function* integrate(
   problem: Prepared,
-  { isCancelled, chunk = chunkFor(problem) }: DriverOptions = {},
+  { isCancelled, chunk = stepsPerChunk(problem) }: DriverOptions = {},
 ): Job<Solution> {
   const startedAt = Date.now();
   const { x0, xEnd } = problem;

@@ -25,6 +25,17 @@ export function bendSlopeAt(bends: Float64Array, offset: number, theta: number):
   );
 }
 
+/** An eighth of a bound on the bend's second derivative: a share s of the step strays from its chord by at most s² times this. */
+export function bendReach(bends: Float64Array, offset: number): number {
+  const atStart = bends[offset + 1] - 2 * bends[offset];
+  const atEnd = bends[offset] - 2 * bends[offset + 1];
+  const quartic = bends[offset + 2];
+  // Comparisons, because calls to Math cost Hermes more than all the rest.
+  const first = atStart < 0 ? -atStart : atStart;
+  const second = atEnd < 0 ? -atEnd : atEnd;
+  return ((first > second ? first : second) + (quartic < 0 ? -quartic : quartic)) / 4;
+}
+
 /** Statements that store one variable's bend, given its stage slopes `k` and its `rise` over the step. */
 export function storeBend(array: string, offset: string, k: readonly string[], rise: string): string {
   return `

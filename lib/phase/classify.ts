@@ -1,0 +1,66 @@
+import type { Point } from '../plot/viewport';
+import type { Linearisation } from './jacobian';
+
+export type Kind =
+  | 'saddle'
+  | 'stableNode'
+  | 'unstableNode'
+  | 'stableSpiral'
+  | 'unstableSpiral'
+  | 'centre'
+  | 'degenerate'
+  | 'line';
+
+export interface Eigenvalue {
+  real: number;
+  imaginary: number;
+}
+
+export interface Linear {
+  kind: Kind;
+  eigenvalues: [Eigenvalue, Eigenvalue];
+}
+
+const ROUNDING = 1e-13;
+
+/**
+ * The kind of the equilibrium at `root`, whose position is known to within `doubt`.
+ * A trace, determinant or discriminant that changes by more than its size within that doubt counts as 0.
+ */
+export function classify(linearise: Linearisation, root: Point, doubt: Point): Linear {
+  const out = new Float64Array(6);
+  const invariantsAt = (u: number, v: number): { values: number[]; sizes: number[] } => {
+    linearise(u, v, out);
+    const [a, b, c, d] = [out[1], out[2], out[4], out[5]];
+    const diagonal = Math.abs(a) + Math.abs(d);
+    return {
+      values: [a + d, a * d - b * c, (a - d) ** 2 + 4 * b * c],
+      sizes: [diagonal, Math.abs(a * d) + Math.abs(b * c), diagonal ** 2 + Math.abs(b * c)],
+    };
+  };
+  const { values, sizes } = invariantsAt(root.x, root.y);
+  const nearby = [invariantsAt(root.x + doubt.x, root.y), invariantsAt(root.x, root.y + doubt.y)];
+  const [trace, determinant, discriminant] = values.map((value, k) => {
+    const change = Math.max(...nearby.map((other) => Math.abs(other.values[k] - value) || 0));
+    return Math.abs(value) <= change + ROUNDING * sizes[k] ? 0 : value;
+  });
+
+  const spread = Math.sqrt(Math.abs(discriminant)) / 2;
+  // The smaller root comes from the product, since a difference would lose a stiff system's digits.
+  const larger = determinant === 0 ? trace : trace / 2 + (trace < 0 ? -spread : spread);
+  const eigenvalues: Linear['eigenvalues'] =
+    discriminant < 0 && determinant !== 0
+      ? [
+          { real: trace / 2, imaginary: spread },
+          { real: trace / 2, imaginary: -spread },
+        ]
+      : [
+          { real: larger, imaginary: 0 },
+          { real: determinant === 0 ? 0 : determinant / larger, imaginary: 0 },
+        ];
+
+  if (determinant < 0) return { kind: 'saddle', eigenvalues };
+  if (!(determinant > 0 && determinant < Infinity)) return { kind: 'degenerate', eigenvalues };
+  if (trace === 0) return { kind: 'centre', eigenvalues };
+  return { kind: `${trace < 0 ? 'stable' : 'unstable'}${discriminant < 0 ? 'Spiral' : 'Node'}`, eigenvalues };
+}

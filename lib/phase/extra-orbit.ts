@@ -1,0 +1,47 @@
+import type { Job } from '../job';
+import { PLAIN_TRACKS, tracking } from '../plot/run-tracks';
+import type { Track } from '../plot/track';
+import type { Prepared } from '../problem/prepare';
+import { integrate } from '../solver/driver';
+import { System } from '../solver/system';
+
+/** An orbit through a chosen point: its forward and its backward half, each with a track for every variable. */
+export interface ExtraOrbit {
+  start: number[];
+  halves: { direction: number; tracks: Track[] }[];
+}
+
+const STEPS_EACH_WAY = 600;
+const TOLERANCE = 1e-7;
+/** An orbit runs for as long as the user's own, or for this many crossings of the view at its first speed. */
+const CROSSINGS = 12;
+
+/** `radii` is half the view's extent in each variable. */
+export function* orbitThrough(problem: Prepared, start: number[], radii: number[]): Job<ExtraOrbit> {
+  const speeds = new Float64Array(start.length);
+  new System(problem.rightSides).compileSlopes()(0, Float64Array.from(start), speeds);
+  const crossing = Math.min(...radii.map((radius, i) => Math.abs((2 * radius) / speeds[i])));
+  const span = Math.max(
+    Math.abs(problem.xEnd - problem.x0),
+    crossing * CROSSINGS < Infinity ? crossing * CROSSINGS : 0,
+  );
+
+  const halves: ExtraOrbit['halves'] = [];
+  for (const direction of [1, -1]) {
+    const half = yield* integrate({
+      ...problem,
+      method: 'dopri54',
+      exact: null,
+      x0: 0,
+      xEnd: direction * span,
+      y0: start,
+      h: span / STEPS_EACH_WAY,
+      rtol: TOLERANCE,
+      atol: TOLERANCE * Math.min(...radii),
+      hMin: 0,
+      maxPoints: STEPS_EACH_WAY,
+    });
+    halves.push({ direction, tracks: yield* tracking(half, PLAIN_TRACKS) });
+  }
+  return { start, halves };
+}

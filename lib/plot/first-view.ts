@@ -1,0 +1,98 @@
+import type { Solution } from '../solver/run';
+import { rowAtOrBefore } from './nearest';
+import { extentOf, plotted, type Extent, type Track } from './track';
+import { fitAxis, valueAt, type Axis, type View } from './viewport';
+
+const X_MARGIN = 0.03;
+const Y_MARGIN = 0.07;
+
+/** A stretch of a run is calm if doubling its length widened its range by no more than this. */
+const CALM_GROWTH = 40;
+/** A blow-up is followed for this many calm ranges, and cut off only if it goes ten times as far. */
+const FOLLOWED = 20;
+const WORTH_CUTTING = 10;
+
+const halfRange = ([low, high]: Extent): number => high / 2 - low / 2;
+
+function union(extents: Extent[]): Extent {
+  return [Math.min(...extents.map(([low]) => low)), Math.max(...extents.map(([, high]) => high))];
+}
+
+/** The part of a track that is worth framing: all of it, unless a failed run's last values flatten the rest. */
+function framedExtent(track: Track, { points, stopReason }: Solution): Extent {
+  const whole = extentOf(track);
+  if (track.log || stopReason === null || stopReason === 'maxPoints') return whole;
+  const xs = points.x;
+  let stretch = whole;
+  for (let share = 1 / 2, row = xs.length - 1; row > 1; share /= 2) {
+    row = Math.max(1, rowAtOrBefore(xs, xs[0] + share * (xs[xs.length - 1] - xs[0])));
+    const half = extentOf(track, row);
+    if (!(halfRange(half) > 0)) break;
+    const isCalm = halfRange(stretch) <= CALM_GROWTH * halfRange(half);
+    if (!isCalm) stretch = half;
+    if (isCalm || row === 1) {
+      const reach = 2 * FOLLOWED * halfRange(stretch);
+      const cut: Extent = [Math.max(whole[0], stretch[0] - reach), Math.min(whole[1], stretch[1] + reach)];
+      return halfRange(whole) > WORTH_CUTTING * halfRange(cut) ? cut : whole;
+    }
+  }
+  return whole;
+}
+
+/** An exact solution is framed too, as long as it is of the same size as the computed one. */
+function withExact(extent: Extent, exact: Float64Array, log: boolean): Extent {
+  const stride = Math.ceil(exact.length / 256);
+  const reach = 2 * halfRange(extent);
+  const values = [
+    exact[exact.length - 1],
+    ...Array.from({ length: exact.length / stride }, (_, k) => exact[k * stride]),
+  ]
+    .map((value) => plotted(value, log))
+    .filter((value) => value >= extent[0] - reach && value <= extent[1] + reach);
+  return union([extent, [Math.min(...values), Math.max(...values)]]);
+}
+
+export function firstAxis(track: Track, run: Solution): Axis {
+  return fitAxis(...framedExtent(track, run), Y_MARGIN);
+}
+
+/** The graph's first view. `shown` pairs each visible track with the exact values that are drawn beside it. */
+export function firstGraphView(
+  run: Solution,
+  shown: { track: Track; exact?: Float64Array }[],
+  log: boolean,
+): View {
+  const { x0, xEnd } = run.prepared;
+  const lastX = run.stepsTaken > 0 ? run.points.x[run.stepsTaken] : xEnd;
+  const extents = shown.map(({ track, exact }) => {
+    const extent = framedExtent(track, run);
+    return exact && !run.stopReason ? withExact(extent, exact, log) : extent;
+  });
+  return {
+    x: fitAxis(Math.min(x0, lastX), Math.max(x0, lastX), run.stopX === null ? X_MARGIN : Y_MARGIN),
+    y: fitAxis(...union(extents), Y_MARGIN, log),
+  };
+}
+
+export interface Exit {
+  /** The first row beyond the axis's range. */
+  row: number;
+  /** The track's value farthest from the range. */
+  reaches: number;
+}
+
+/** Where a track first leaves an axis's range, or null if it stays inside. */
+export function exitOf(track: Track, axis: Axis): Exit | null {
+  const [floor, ceiling] = [valueAt(axis, 0), valueAt(axis, 1)];
+  const hasLeft = ([low, high]: Extent): boolean => low < floor || high > ceiling;
+  const whole = extentOf(track);
+  if (!hasLeft(whole)) return null;
+  let inside = 0;
+  let row = track.values.length - 1;
+  while (row - inside > 1) {
+    const middle = (inside + row) >> 1;
+    if (hasLeft(extentOf(track, middle))) row = middle;
+    else inside = middle;
+  }
+  return { row, reaches: floor - whole[0] > whole[1] - ceiling ? whole[0] : whole[1] };
+}

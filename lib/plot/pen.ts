@@ -1,0 +1,81 @@
+import { plot } from '../theme';
+import type { Size } from './viewport';
+
+/** Runs of connected points in pixels, each as x0, y0, x1, y1, … */
+export type Strokes = number[][];
+
+export interface Pen {
+  strokes: Strokes;
+  /** Draws what lies on the canvas of a segment. An end that is NaN leaves only the other end, as a dot. */
+  line: (x0: number, y0: number, x1: number, y1: number) => void;
+}
+
+// Far enough to be beyond any canvas, near enough that differences stay finite.
+const FAR = 1e300;
+
+function within(value: number, low: number, high: number): number {
+  return value < low ? low : value > high ? high : value;
+}
+
+/** The v at which a segment reaches u, measured from its nearer end, which loses the fewest digits. */
+function crossing(u: number, u0: number, v0: number, u1: number, v1: number): number {
+  return Math.abs(u - u0) <= Math.abs(u - u1)
+    ? v0 + (v1 - v0) * ((u - u0) / (u1 - u0))
+    : v1 + (v0 - v1) * ((u - u1) / (u0 - u1));
+}
+
+type Segment = [u0: number, v0: number, u1: number, v1: number];
+
+/** Cuts a segment to low ≤ u ≤ high, and returns it with u and v swapped, ready for the other axis. */
+function cutAndSwap([u0, v0, u1, v1]: Segment, low: number, high: number): Segment | null {
+  if ((u0 < low && u1 < low) || (u0 > high && u1 > high)) return null;
+  const from = within(u0, low, high);
+  const to = within(u1, low, high);
+  return [
+    from === u0 ? v0 : crossing(from, u0, v0, u1, v1),
+    from,
+    to === u1 ? v1 : crossing(to, u0, v0, u1, v1),
+    to,
+  ];
+}
+
+/** A pen for the plot and its overscan. It clips in doubles, since native paths hold only floats. */
+export function createPen({ width, height }: Size): Pen {
+  const near = -plot.overscan;
+  const right = width + plot.overscan;
+  const bottom = height + plot.overscan;
+  const strokes: Strokes = [];
+  let stroke: number[] = [];
+  let penX = NaN;
+  let penY = NaN;
+
+  function line(x0: number, y0: number, x1: number, y1: number): void {
+    const endsInside = x1 >= near && x1 <= right && y1 >= near && y1 <= bottom;
+    if (endsInside && x0 === penX && y0 === penY) {
+      stroke.push((penX = x1), (penY = y1));
+    } else if (endsInside && x0 >= near && x0 <= right && y0 >= near && y0 <= bottom) {
+      strokes.push((stroke = [x0, y0, (penX = x1), (penY = y1)]));
+    } else {
+      clippedLine(x0, y0, x1, y1);
+    }
+  }
+
+  function clippedLine(x0: number, y0: number, x1: number, y1: number): void {
+    const hasStart = !Number.isNaN(x0) && !Number.isNaN(y0);
+    const hasEnd = !Number.isNaN(x1) && !Number.isNaN(y1);
+    if (!hasStart && !hasEnd) return;
+    if (!hasStart) return line(x1, y1, x1, y1);
+    if (!hasEnd) return line(x0, y0, x0, y0);
+    const segment: Segment = [
+      within(x0, -FAR, FAR),
+      within(y0, -FAR, FAR),
+      within(x1, -FAR, FAR),
+      within(y1, -FAR, FAR),
+    ];
+    const across = cutAndSwap(segment, near, right);
+    const cut = across && cutAndSwap(across, near, bottom);
+    if (cut) line(within(cut[0], near, right), cut[1], within(cut[2], near, right), cut[3]);
+  }
+
+  return { strokes, line };
+}
