@@ -28,6 +28,8 @@ const light = {
   onError: '#FFFFFF',
   success: '#17694A',
   field: '#A5B3AD',
+  extraOrbit: '#0B8A6C',
+  equilibrium: '#8A3FA0',
   series: ['#3A67DA', '#CB5607', '#049D7D', '#B185B4', '#473C01', '#370B74', '#065B60', '#850928', '#929759'],
 };
 
@@ -51,6 +53,8 @@ const dark: Colors = {
   onError: '#3A0A04',
   success: '#86DDB0',
   field: '#55706A',
+  extraOrbit: '#5CC9A7',
+  equilibrium: '#DFA9F0',
   series: ['#7FA2F0', '#E1795F', '#1CE4AA', '#FFD1FA', '#CDC22C', '#775FCA', '#43888C', '#B64E65', '#727E05'],
 };
 
@@ -103,7 +107,6 @@ export const text = {
 
 export const plot = {
   curve: 2,
-  denseCurve: 1.25,
   thinCurve: 1.25,
   hairline: 1,
   stepDot: 6,
@@ -111,7 +114,6 @@ export const plot = {
   exactDashes: '0.1 6',
   stopDashes: '5 4',
   nullcline: 1.5,
-  nullclineDashes: '6 4',
   equilibriumLine: 5,
   marker: 12,
   glyph: 18,
@@ -119,8 +121,7 @@ export const plot = {
   arrowSpacing: 110,
   fieldSpacing: 30,
   fieldArrow: 14,
-  swatch: 18,
+  swatch: 10,
   /** How far each drawing reaches past the plot's edges, so that a drag shows no blank. */
   overscan: 120,
-  leastHeight: 160,
 };

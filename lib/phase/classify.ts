@@ -1,3 +1,4 @@
+import { formatNumber } from '../format';
 import type { Point } from '../plot/viewport';
 import type { Linearisation } from './jacobian';
 
@@ -63,4 +64,14 @@ export function classify(linearise: Linearisation, root: Point, doubt: Point): L
   if (!(determinant > 0 && determinant < Infinity)) return { kind: 'degenerate', eigenvalues };
   if (trace === 0) return { kind: 'centre', eigenvalues };
   return { kind: `${trace < 0 ? 'stable' : 'unstable'}${discriminant < 0 ? 'Spiral' : 'Node'}`, eigenvalues };
+}
+
+const EIGENVALUE_DIGITS = 4;
+
+export function formatEigenvalues([first, second]: Linear['eigenvalues']): string {
+  const [real, imaginary, other] = [first.real, first.imaginary, second.real].map(
+    (value) => formatNumber(value, EIGENVALUE_DIGITS) || '—',
+  );
+  if (first.imaginary === 0) return `${real}, ${other}`;
+  return `${first.real === 0 ? '±' : `${real} ± `}${imaginary === '1' ? '' : imaginary}i`;
 }

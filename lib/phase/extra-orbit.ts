@@ -1,5 +1,5 @@
 import type { Job } from '../job';
-import { PLAIN_TRACKS, tracking } from '../plot/run-tracks';
+import { tracking } from '../plot/run-tracks';
 import type { Track } from '../plot/track';
 import type { Prepared } from '../problem/prepare';
 import { integrate } from '../solver/driver';
@@ -7,9 +7,11 @@ import { System } from '../solver/system';
 
 /** An orbit through a chosen point: its forward and its backward half, each with a track for every variable. */
 export interface ExtraOrbit {
-  start: number[];
   halves: { direction: number; tracks: Track[] }[];
 }
+
+/** Past this many, the oldest gives way. */
+export const MAX_EXTRA_ORBITS = 24;
 
 const STEPS_EACH_WAY = 600;
 const TOLERANCE = 1e-7;
@@ -41,7 +43,7 @@ export function* orbitThrough(problem: Prepared, start: number[], radii: number[
       hMin: 0,
       maxPoints: STEPS_EACH_WAY,
     });
-    halves.push({ direction, tracks: yield* tracking(half, PLAIN_TRACKS) });
+    halves.push({ direction, tracks: yield* tracking(half) });
   }
-  return { start, halves };
+  return { halves };
 }

@@ -12,11 +12,14 @@ export interface Arrow {
 const CLEARANCE = 0.7;
 
 /** Arrows at even distances along strokes. `direction` is −1 if the strokes run against increasing x. */
-export function arrowsAlong(strokes: Strokes, frame: Frame, direction: number): Arrow[] {
+export function arrowsAlong(curves: { strokes: Strokes; direction: number }[], frame: Frame): Arrow[] {
   const placed: Point[] = [];
   const arrows: Arrow[] = [];
   const clearance = CLEARANCE * plot.arrowSpacing;
-  for (const stroke of strokes) {
+  const directed = curves.flatMap(({ strokes, direction }) =>
+    strokes.map((stroke) => ({ stroke, direction })),
+  );
+  for (const { stroke, direction } of directed) {
     let untilNext = plot.arrowSpacing / 2;
     for (let k = 2; k < stroke.length; k += 2) {
       const dx = stroke[k] - stroke[k - 2];

@@ -5,6 +5,8 @@ import { fitAxis, valueAt, type Axis, type View } from './viewport';
 
 const X_MARGIN = 0.03;
 const Y_MARGIN = 0.07;
+const PHASE_MARGIN = 0.1;
+const ALIKE = 4;
 
 /** A stretch of a run is calm if doubling its length widened its range by no more than this. */
 const CALM_GROWTH = 40;
@@ -52,8 +54,14 @@ function withExact(extent: Extent, exact: Float64Array, log: boolean): Extent {
   return union([extent, [Math.min(...values), Math.max(...values)]]);
 }
 
-export function firstAxis(track: Track, run: Solution): Axis {
-  return fitAxis(...framedExtent(track, run), Y_MARGIN);
+/** The phase plane's first view, and whether its two ranges are alike enough to be shown at one scale. */
+export function firstPhaseView(
+  run: Solution,
+  across: Track,
+  up: Track,
+): { view: View; suitsEqualScales: boolean } {
+  const [x, y] = [across, up].map((track) => fitAxis(...framedExtent(track, run), PHASE_MARGIN));
+  return { view: { x, y }, suitsEqualScales: Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE };
 }
 
 /** The graph's first view. `shown` pairs each visible track with the exact values that are drawn beside it. */

@@ -35,16 +35,27 @@ export interface TrackKind {
   log: boolean;
 }
 
-export const PLAIN_TRACKS: TrackKind = { errors: false, log: false };
-
-/** One track for each variable. `plain` is the run's plain tracks, if known; their bends are used again. */
-export function* tracking(run: Solution, { errors, log }: TrackKind, plain?: Track[]): Job<Track[]> {
-  const { points, exact } = run;
-  const bends = errors ? null : (plain?.map((track) => track.bends) ?? (yield* bending(run)));
+/** One track for each variable. */
+export function* tracking(run: Solution): Job<Track[]> {
+  const { x, y } = run.points;
+  const bends = yield* bending(run);
   const tracks: Track[] = [];
-  for (let i = 0; i < points.y.length; i++) {
-    const values = errors && exact ? yield* errorsOf(points.y[i], exact[i]) : points.y[i];
-    tracks.push(yield* indexing(points.x, values, bends?.[i] ?? null, log));
+  for (let i = 0; i < y.length; i++) tracks.push(yield* indexing(x, y[i], bends?.[i] ?? null, false));
+  return tracks;
+}
+
+/** The same variables for another kind of y axis. Errors are known only at the points, so their steps are straight. */
+export function* retracking(
+  { points, exact }: Solution,
+  plain: Track[],
+  { errors, log }: TrackKind,
+): Job<Track[]> {
+  if (!errors && !log) return plain;
+  const tracks: Track[] = [];
+  for (let i = 0; i < plain.length; i++) {
+    const { raw, bends } = plain[i];
+    const values = errors && exact ? yield* errorsOf(raw, exact[i]) : raw;
+    tracks.push(yield* indexing(points.x, values, errors ? null : bends, log));
   }
   return tracks;
 }

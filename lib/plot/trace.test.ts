@@ -207,7 +207,7 @@ test.each([
 ])('arrows on a circle run to %s are evenly spaced and point toward increasing x', (xEndExpr, direction) => {
   const [across, up] = tracksOf(runOf("u' = v\nv' = -u", { y0Exprs: ['1', '0'], xEndExpr }));
   const frame = frameOf([-1.1, 1.1], [-1.1 * (460 / 340), 1.1 * (460 / 340)]);
-  const arrows = arrowsAlong(trace([{ across, up }], frame)[0], frame, direction);
+  const arrows = arrowsAlong([{ strokes: trace([{ across, up }], frame)[0], direction }], frame);
   expect(arrowHeads(arrows, frame)).toHaveLength(9);
   arrows.forEach(({ at, towards }, k) => {
     expect((towards.x - at.x) * at.y - (towards.y - at.y) * at.x).toBeGreaterThan(0);

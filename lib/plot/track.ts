@@ -12,6 +12,8 @@ export interface Track {
   values: Float64Array;
   raw: Float64Array;
   log: boolean;
+  /** The logarithm has left out a value that is not positive. */
+  leavesOut: boolean;
   /** Dormand–Prince's continuous extension of `raw`; null if steps are straight. */
   bends: Float64Array | null;
   /** Infinite for a span with a gap. Null for x itself, which never strays. */
@@ -57,7 +59,15 @@ export function arcStray({ log }: Track, from: number, to: number, reach: number
 }
 
 export function trackOfX(xs: Float64Array): Track {
-  return { values: xs, raw: xs, log: false, bends: null, stray: null, extremes: new Float64Array(0) };
+  return {
+    values: xs,
+    raw: xs,
+    log: false,
+    leavesOut: false,
+    bends: null,
+    stray: null,
+    extremes: new Float64Array(0),
+  };
 }
 
 /** Widens `extent` to a span's rows, and to the peaks that lie between them. */
@@ -112,7 +122,7 @@ export function* indexing(
   const values = log ? new Float64Array(raw.length) : raw;
   const stray = new Float64Array(raw.length);
   const extremes = new Float64Array(extremesIndex(steps) + 2);
-  const track: Track = { values, raw, log, bends, stray, extremes };
+  const track: Track = { values, raw, log, leavesOut: false, bends, stray, extremes };
   const extent: Extent = [0, 0];
 
   /** Indexes a span, given how far its two halves stray. */
@@ -142,7 +152,10 @@ export function* indexing(
   function* indexLong(a: number, b: number): Job<number> {
     const middle = (a + b) >> 1;
     if (b - a > STEPS_PER_CHUNK) return join(a, b, yield* indexLong(a, middle), yield* indexLong(middle, b));
-    for (let row = a; log && row <= b; row++) values[row] = plotted(raw[row], true);
+    for (let row = a; log && row <= b; row++) {
+      values[row] = plotted(raw[row], true);
+      if (raw[row] <= 0) track.leavesOut = true;
+    }
     yield a / steps;
     return a === b ? 0 : indexShort(a, b);
   }

@@ -67,8 +67,6 @@ export const NEW_PROBLEM: ProblemInput = {
   exactExprs: null,
 };
 
-export const MAX_TITLE_LENGTH = 80;
-
 /** A saved problem. */
 export interface Problem extends ProblemInput {
   id: string;

@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTabOptions } from '@/components/ui/tab-options';
+
+export default function TabsLayout(): ReactNode {
+  const optionsOf = useTabOptions();
+  return (
+    <Tabs>
+      <Tabs.Screen name="index" options={optionsOf('solve')} />
+      <Tabs.Screen name="saved" options={optionsOf('saved')} />
+      <Tabs.Screen name="examples" options={optionsOf('examples')} />
+      <Tabs.Screen name="settings" options={optionsOf('settings')} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useExitGuard } from '@/components/editor/exit-guard';
+import { ProblemForm } from '@/components/editor/problem-form';
+import { SolveBar } from '@/components/editor/solve-bar';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { useEditor } from '@/contexts/editor';
+import { useTranslate } from '@/contexts/settings';
+import { draftOf } from '@/lib/problem/draft';
+import { NEW_PROBLEM } from '@/lib/problem/model';
+
+export default function SolveScreen(): ReactNode {
+  const t = useTranslate();
+  const { title, open } = useEditor();
+  useExitGuard();
+  return (
+    <Screen
+      title={title || t('editor.untitled')}
+      bar={
+        <Button
+          testID="new"
+          kind="onBoard"
+          icon="plus"
+          label={t('editor.new')}
+          onPress={() => open(draftOf(NEW_PROBLEM))}
+        />
+      }
+    >
+      <ProblemForm />
+      <SolveBar />
+    </Screen>
+  );
+}

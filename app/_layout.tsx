@@ -1,0 +1,32 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogHost } from '@/components/ui/dialog-host';
+import { useFontsSettled } from '@/components/ui/fonts';
+import { ToastHost } from '@/components/ui/toast-host';
+import { AppProviders } from '@/contexts/providers';
+import { deviceServices } from '@/lib/platform/services';
+
+export default function RootLayout(): ReactNode {
+  const hasFonts = useFontsSettled();
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="light" />
+      <AppProviders services={deviceServices}>
+        {hasFonts && (
+          <ActionSheetProvider>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="(tabs)" />
+              {/* A swipe back from anywhere on the screen would fight the plot's drag. */}
+              <Stack.Screen name="results" options={{ fullScreenGestureEnabled: false }} />
+            </Stack>
+          </ActionSheetProvider>
+        )}
+        <ToastHost />
+        <DialogHost />
+      </AppProviders>
+    </GestureHandlerRootView>
+  );
+}

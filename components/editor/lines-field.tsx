@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useEditor } from '@/contexts/editor';
+import { useTranslate } from '@/contexts/settings';
+import { Text } from '../ui/text';
+import { TextField, type TextFieldProps } from '../ui/text-field';
+import { fieldLabel } from './field-labels';
+import { Messages } from './messages';
+
+interface Props extends Omit<TextFieldProps, 'label'> {
+  field: 'equations' | 'exactExprs';
+  hint: string;
+  onChangeLines: (lines: string[]) => void;
+}
+
+/** A box with one expression on each line. */
+export function LinesField({ field, hint, onChangeLines, ...props }: Props): ReactNode {
+  const t = useTranslate();
+  const editor = useEditor();
+  // An empty box gets the hint, not a reproach.
+  const errors = editor.errors.filter(
+    (error) => error.field === field && error.messageKey !== 'error.noEquation',
+  );
+  const readings = editor.readings.filter((reading) => reading.field === field);
+  return (
+    <TextField
+      {...props}
+      multiline
+      scrollEnabled={false}
+      label={fieldLabel(field, editor.input, t)}
+      value={editor.input[field]?.join('\n') ?? ''}
+      isInvalid={errors.length > 0}
+      onChangeText={(text) => onChangeLines(text.split('\n'))}
+    >
+      <Messages errors={errors} readings={readings} />
+      {errors.length + readings.length === 0 && (
+        <Text variant="note" tone="quiet">
+          {hint}
+        </Text>
+      )}
+    </TextField>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useEditor } from '@/contexts/editor';
+import { useTranslate } from '@/contexts/settings';
+import { variablesOf } from '@/lib/problem/equations';
+import { METHOD_IDS } from '@/lib/problem/model';
+import { Chip, ChipGroup } from '../ui/chip';
+import { Form } from '../ui/form';
+import { Text } from '../ui/text';
+import { HigherOrderHelper } from './higher-order-helper';
+import { LinesField } from './lines-field';
+import { NumberFields, type NumberField } from './number-fields';
+
+const FIELDS_PER_ROW = 3;
+
+export function ProblemForm(): ReactNode {
+  const t = useTranslate();
+  const { input, edit, editEquations } = useEditor();
+
+  const scalar = (
+    field: `${'x0' | 'xEnd' | 'h' | 'rtol' | 'atol' | 'hMin'}Expr`,
+    testID: string,
+  ): NumberField => ({
+    field,
+    testID,
+    value: input[field],
+    onChangeText: (text) => edit({ [field]: text }),
+  });
+  const y0Exprs = variablesOf(input.equations).map((_, i) => input.y0Exprs[i] ?? '');
+  const initialValues = y0Exprs.map((value, i): NumberField => ({
+    field: `y0Exprs.${i}`,
+    testID: `y0-${i}`,
+    value,
+    onChangeText: (text) => edit({ y0Exprs: y0Exprs.map((old, k) => (k === i ? text : old)) }),
+  }));
+
+  return (
+    <Form>
+      <LinesField
+        field="equations"
+        testID="equations"
+        onBoard
+        placeholder={t('editor.equationsPlaceholder')}
+        hint={t('editor.equationsHint')}
+        onChangeLines={editEquations}
+      />
+      <HigherOrderHelper />
+      {initialValues.map(
+        (_, i) =>
+          i % FIELDS_PER_ROW === 0 && (
+            <NumberFields key={i} fields={initialValues.slice(i, i + FIELDS_PER_ROW)} />
+          ),
+      )}
+      <NumberFields fields={[scalar('x0Expr', 'x0'), scalar('xEndExpr', 'x-end'), scalar('hExpr', 'h')]} />
+      <View>
+        <ChipGroup label={t('editor.method')}>
+          {METHOD_IDS.map((method) => (
+            <Chip
+              key={method}
+              testID={`method-${method}`}
+              label={t(`method.${method}`)}
+              isOn={method === input.method}
+              onPress={() => edit({ method })}
+            />
+          ))}
+        </ChipGroup>
+        <Text variant="note" tone="quiet">
+          {t(`methodNote.${input.method}`)}
+        </Text>
+      </View>
+      {input.method === 'dopri54' && (
+        <NumberFields
+          fields={[scalar('rtolExpr', 'rtol'), scalar('atolExpr', 'atol'), scalar('hMinExpr', 'h-min')]}
+        />
+      )}
+      <LinesField
+        field="exactExprs"
+        testID="exact"
+        hint={t('editor.exactHint')}
+        onChangeLines={(lines) => edit({ exactExprs: lines.join('\n') === '' ? null : lines })}
+      />
+    </Form>
+  );
+}

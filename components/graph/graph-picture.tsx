@@ -1,0 +1,83 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { usePlots } from '@/contexts/plot';
+import { useColors } from '@/contexts/theme';
+import { compileExact, exactStrokes } from '@/lib/plot/exact-curve';
+import { createPen } from '@/lib/plot/pen';
+import { stepDots } from '@/lib/plot/step-dots';
+import { trace, type Curve } from '@/lib/plot/trace';
+import { toPixels } from '@/lib/plot/viewport';
+import { plot } from '@/lib/theme';
+import { Line } from '../plot/line';
+import { useDrawing } from '../plot/surface-context';
+
+export interface Series extends Curve {
+  variable: number;
+}
+
+const MANY_SERIES = 4;
+
+export const GraphPicture = memo(function GraphPicture({
+  series,
+  showsExact,
+}: {
+  series: Series[];
+  showsExact: boolean;
+}): ReactNode {
+  const colors = useColors();
+  const { frame } = useDrawing();
+  const { prepared, stopX } = usePlots().run;
+  const exact = useMemo(() => prepared.exact?.map(compileExact), [prepared]);
+  const width = prepared.variables.length < MANY_SERIES ? plot.curve : plot.thinCurve;
+
+  const stop = createPen(frame);
+  if (stopX !== null) {
+    const { x } = toPixels(frame, { x: stopX, y: 0 });
+    stop.line(x, -plot.overscan, x, frame.height + plot.overscan);
+  }
+
+  return (
+    <>
+      <Line
+        testID="stop-mark"
+        strokes={stop.strokes}
+        color={colors.error}
+        width={plot.hairline}
+        strokeDasharray={plot.stopDashes}
+      />
+      {trace(series, frame).map((strokes, k) => {
+        const { variable } = series[k];
+        return (
+          <Line
+            key={variable}
+            testID={`curve-${variable}`}
+            strokes={strokes}
+            color={colors.series[variable]}
+            width={width}
+          />
+        );
+      })}
+      {series.map(({ variable, ...curve }) => (
+        <Line
+          key={variable}
+          testID={`dots-${variable}`}
+          strokes={stepDots(curve, frame)}
+          color={colors.series[variable]}
+          width={plot.stepDot}
+        />
+      ))}
+      {/* In ink: dots of the series' own colour would vanish where the two curves agree. */}
+      {showsExact &&
+        exact &&
+        series.map(({ variable }) => (
+          <Line
+            key={variable}
+            testID={`exact-curve-${variable}`}
+            strokes={exactStrokes(exact[variable], [prepared.x0, prepared.xEnd], frame)}
+            color={colors.ink}
+            width={plot.exactDot}
+            strokeDasharray={plot.exactDashes}
+          />
+        ))}
+    </>
+  );
+});

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { usePlots } from '@/contexts/plot';
+import { useTranslate } from '@/contexts/settings';
+import { ChipRow } from '../plot/chip-row';
+import { Swatch } from '../plot/swatch';
+import { Chip } from '../ui/chip';
+import { Icon } from '../ui/icon';
+
+const LAYERS = ['field', 'nullclines', 'equilibria'] as const;
+
+/** The axis pickers, the lock, and for a flow its layers. */
+export function PhaseChoices({
+  equalScales,
+  hasFlow,
+}: {
+  equalScales: boolean;
+  hasFlow: boolean;
+}): ReactNode {
+  const t = useTranslate();
+  const { run, choices, choose } = usePlots();
+  const { variables } = run.prepared;
+  const [openAxis, setOpenAxis] = useState<number | null>(null);
+
+  function pick(axis: number, variable: number): void {
+    setOpenAxis(null);
+    choose(({ axes }) => {
+      const other = axes[1 - axis] === variable ? axes[axis] : axes[1 - axis];
+      return { axes: axis === 0 ? [variable, other] : [other, variable] };
+    });
+  }
+
+  return (
+    <>
+      <ChipRow>
+        {choices.axes.map((variable, axis) => (
+          <Chip
+            key={axis}
+            testID={`pick-${axis === 0 ? 'horizontal' : 'vertical'}`}
+            role="button"
+            label={variables[variable]}
+            aria-label={t(axis === 0 ? 'phase.horizontal' : 'phase.vertical', { name: variables[variable] })}
+            aria-expanded={openAxis === axis}
+            isOn={openAxis === axis}
+            onPress={() => setOpenAxis(openAxis === axis ? null : axis)}
+          >
+            <Icon name={axis === 0 ? 'arrow-right' : 'arrow-up'} scale="smallIcon" />
+            {hasFlow && choices.nullclines && <Swatch variable={variable} />}
+          </Chip>
+        ))}
+        <Chip
+          testID="equal-scales"
+          role="switch"
+          label={t('phase.equalScale')}
+          isOn={equalScales}
+          onPress={() => choose(() => ({ equalScales: !equalScales }))}
+        />
+      </ChipRow>
+      {openAxis !== null ? (
+        <ChipRow>
+          {variables.map((name, i) => (
+            <Chip
+              key={name}
+              testID={`component-${i}`}
+              label={name}
+              isOn={choices.axes[openAxis] === i}
+              onPress={() => pick(openAxis, i)}
+            />
+          ))}
+        </ChipRow>
+      ) : (
+        hasFlow && (
+          <ChipRow>
+            {LAYERS.map((layer) => (
+              <Chip
+                key={layer}
+                testID={`layer-${layer}`}
+                role="switch"
+                label={t(`phase.${layer}`)}
+                isOn={choices[layer]}
+                onPress={() => choose((old) => ({ [layer]: !old[layer] }))}
+              />
+            ))}
+          </ChipRow>
+        )
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '@/contexts/theme';
+import { toPixels, type Point } from '@/lib/plot/viewport';
+import { radius, size, space } from '@/lib/theme';
+import { useAnnouncement } from '../ui/announcement';
+import { useDrawing } from './surface-context';
+
+interface Props extends PropsWithChildren {
+  testID: string;
+  /** The point that it describes, and keeps away from. */
+  about: Point;
+  spoken: string;
+}
+
+/** A card over the plot. Touches pass through it. */
+export function Callout({ testID, about, spoken, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { resting } = useDrawing();
+  const { x, y } = toPixels(resting, about);
+  useAnnouncement(spoken);
+  return (
+    <View
+      style={[
+        styles.layer,
+        {
+          alignItems: x > resting.width / 2 ? 'flex-start' : 'flex-end',
+          justifyContent: y < resting.height / 2 ? 'flex-end' : 'flex-start',
+        },
+      ]}
+    >
+      <View testID={testID} accessible aria-live="polite" aria-label={spoken} style={styles.card}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  layer: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xl,
+    pointerEvents: 'none',
+  },
+  card: {
+    maxWidth: '100%',
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.box - space.xs,
+    borderWidth: size.border,
+    borderColor: colors.rule,
+    backgroundColor: colors.veil,
+  },
+}));

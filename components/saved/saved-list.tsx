@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useProblems } from '@/contexts/problems';
+import { useTranslate } from '@/contexts/settings';
+import { draftOf } from '@/lib/problem/draft';
+import { space } from '@/lib/theme';
+import { useOpenProblem } from '../editor/open-problem';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { SavedRow } from './saved-row';
+
+export function SavedList(): ReactNode {
+  const t = useTranslate();
+  const problems = useProblems();
+  const open = useOpenProblem();
+  if (problems.length === 0) {
+    return (
+      <View style={styles.empty}>
+        <Icon name="bookmark" tone="quiet" scale="largeIcon" />
+        <Text tone="quiet" style={styles.hint}>
+          {t('saved.empty')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <FlatList
+      data={problems}
+      windowSize={3}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      renderItem={({ item }) => (
+        <SavedRow
+          problem={item}
+          onOpen={() => open(draftOf(item, { problemId: item.id, title: item.title }))}
+        />
+      )}
+      ListFooterComponent={
+        <Text variant="note" tone="quiet" style={styles.hint}>
+          {t('saved.hint')}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  hint: { padding: space.l, textAlign: 'center' },
+});

@@ -1,0 +1,106 @@
+import { use, useRef, useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { themedStyles, useColors } from '@/contexts/theme';
+import { textBoxStyle } from '@/lib/platform/styles';
+import { radius, size, space, text } from '@/lib/theme';
+import { FocusContext } from './form';
+import { Text } from './text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  isInvalid?: boolean;
+  /** Chalk on a board, for the equations. */
+  onBoard?: boolean;
+  /** Ordinary words, which a keyboard may correct. */
+  isProse?: boolean;
+  /** Messages under the box. */
+  children?: ReactNode;
+}
+
+// Number pads lack signs and letters, and corrections would rewrite names.
+const MATHS: TextInputProps = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  autoComplete: 'off',
+  smartInsertDelete: false,
+};
+
+export function TextField({
+  label,
+  isInvalid,
+  onBoard,
+  isProse,
+  children,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const field = useRef<View>(null);
+  const tellForm = use(FocusContext);
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View ref={field} style={styles.field}>
+      <Text variant="label">{label}</Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        disableFullscreenUI
+        placeholderTextColor={onBoard ? colors.onBoardQuiet : colors.quiet}
+        cursorColor={onBoard ? colors.chalk : colors.ink}
+        selectionColor={onBoard ? colors.chalk : undefined}
+        {...(!isProse && MATHS)}
+        {...props}
+        onFocus={() => {
+          setFocused(true);
+          tellForm(field.current);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          tellForm(null);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.box,
+          textBoxStyle,
+          isProse && styles.prose,
+          props.multiline && styles.lines,
+          onBoard && styles.board,
+          isFocused && (onBoard ? styles.focusedBoard : styles.focused),
+          isInvalid && styles.invalid,
+        ]}
+      />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: space.xs },
+  box: {
+    ...text.input,
+    width: '100%',
+    minHeight: size.target,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.box,
+    borderWidth: size.border,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    color: colors.ink,
+  },
+  prose: { fontFamily: text.body.fontFamily },
+  lines: { ...text.equation, textAlignVertical: 'top' },
+  board: {
+    minHeight: size.equationBoard,
+    paddingVertical: space.m,
+    borderWidth: size.focusBorder,
+    borderColor: colors.boardRaised,
+    backgroundColor: colors.board,
+    color: colors.onBoard,
+  },
+  focused: { borderColor: colors.ink, boxShadow: `0 0 0 ${size.border}px ${colors.ink}` },
+  focusedBoard: { borderColor: colors.chalk },
+  invalid: { borderColor: colors.error },
+}));

@@ -1,0 +1,77 @@
+import { useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { runSliced } from '@/lib/job';
+import type { Limits, ProblemInput } from '@/lib/problem/model';
+import { solving } from '@/lib/solver/driver';
+import { summaryToCompare, type RunSummary } from '@/lib/solver/previous';
+import type { FinishedRun } from '@/lib/solver/run';
+import { requiredContext } from './required-context';
+import { useServices } from './services';
+
+export interface Result {
+  /** Counts up with each run. */
+  serial: number;
+  run: FinishedRun;
+  title: string;
+  /** The run before, if it differed only in method or step. */
+  previous: RunSummary | null;
+}
+
+interface Solver {
+  /** From 0 to 1 while a run is under way, otherwise null. */
+  progress: number | null;
+  /** Resolves to whether there is a new result. It does nothing while a run is under way. */
+  start: (problem: ProblemInput, title: string, limits: Limits) => Promise<boolean>;
+  cancel: () => void;
+}
+
+const PROGRESS_INTERVAL_MS = 100;
+
+const [ResultContext, useLatest] = requiredContext<{ result: Result | null }>('Run');
+const [SolverContext, useSolver] = requiredContext<Solver>('Run');
+export { useLatest, useSolver };
+
+export function RunProvider({ children }: PropsWithChildren): ReactNode {
+  const { yieldToUi } = useServices();
+  const [result, setResult] = useState<Result | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const current = useRef<{ isCancelled: boolean } | null>(null);
+
+  async function start(problem: ProblemInput, title: string, limits: Limits): Promise<boolean> {
+    if (current.current) return false;
+    const control = (current.current = { isCancelled: false });
+    let shownAt = 0;
+    const pause = (share: number): Promise<void> => {
+      if (Date.now() - shownAt >= PROGRESS_INTERVAL_MS) {
+        shownAt = Date.now();
+        setProgress(share);
+      }
+      return yieldToUi();
+    };
+    const run = await runSliced(
+      solving(problem, limits, { isCancelled: () => control.isCancelled }),
+      pause,
+    ).finally(() => {
+      current.current = null;
+      setProgress(null);
+    });
+    if (run.status === 'error') return false;
+    setResult((old) => ({
+      serial: (old?.serial ?? 0) + 1,
+      run,
+      title,
+      previous: old && summaryToCompare(run, old.run, old.previous),
+    }));
+    return true;
+  }
+
+  function cancel(): void {
+    if (current.current) current.current.isCancelled = true;
+  }
+
+  const latest = useMemo(() => ({ result }), [result]);
+  return (
+    <SolverContext value={{ progress, start, cancel }}>
+      <ResultContext value={latest}>{children}</ResultContext>
+    </SolverContext>
+  );
+}

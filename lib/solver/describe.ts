@@ -1,0 +1,78 @@
+import { formatApart, formatNumber } from '../format';
+import type { Translate } from '../i18n/translate';
+import type { Prepared } from '../problem/prepare';
+import type { RunSummary } from './previous';
+import type { Solution } from './run';
+
+const ERROR_DIGITS = 3;
+const SEPARATOR = ' · ';
+
+export interface RunDescription {
+  status: string;
+  /** What a stop means and what to try next. */
+  advice: string | null;
+  method: string;
+  errors: { id: string; label: string; value: string }[];
+  notes: string[];
+}
+
+const errorText = (error: number | null): string => formatNumber(error ?? NaN, ERROR_DIGITS) || '—';
+
+function settingsOf({ method, h, rtol, atol }: Prepared, t: Translate): string {
+  const tolerances = { rtol: formatNumber(rtol), atol: formatNumber(atol) };
+  const step =
+    method === 'dopri54' ? t('results.tolerances', tolerances) : t('results.step', { h: formatNumber(h) });
+  return t(`method.${method}`) + SEPARATOR + step;
+}
+
+/** With enough digits that the stop does not read as either end of the interval. */
+function stopText(stopX: number, { x0, xEnd }: Prepared): string {
+  return formatApart(stopX, Math.abs(stopX - x0) < Math.abs(stopX - xEnd) ? x0 : xEnd);
+}
+
+function previousLine({ prepared, stopX, maxError, endError }: RunSummary, t: Translate): string {
+  const parts = [t('results.previous', { settings: settingsOf(prepared, t) })];
+  if (stopX !== null) parts.push(t('results.previousStopped', { x: stopText(stopX, prepared) }));
+  if (prepared.exact)
+    parts.push(t('results.previousErrors', { max: errorText(maxError), end: errorText(endError) }));
+  return parts.join(SEPARATOR);
+}
+
+function adviceOf({ status, stopReason, divergence, prepared }: Solution, t: Translate): string | null {
+  if (divergence) return t(`advice.${divergence.cause}`, { name: divergence.variable });
+  if (stopReason && stopReason !== 'divergence')
+    return t(`advice.${stopReason}`, { limit: prepared.maxPoints });
+  return status === 'cancelled' ? t('advice.cancelled') : null;
+}
+
+/** The words of the Results header. */
+export function describeRun(run: Solution, previous: RunSummary | null, t: Translate): RunDescription {
+  const { prepared, stopReason, stopX, stepsTaken: steps, rejectedSteps: rejected } = run;
+  const isAdaptive = prepared.method === 'dopri54';
+  const notes: string[] = [];
+  if (run.pointsLeftOut > 0) notes.push(t('results.leftOut', { count: run.pointsLeftOut }));
+  if (!isAdaptive && run.maxError === null && !stopReason) notes.push(t('results.unchecked'));
+  if (previous) notes.push(previousLine(previous, t));
+
+  const errors = [
+    { id: 'max-error', label: t('results.maxError'), value: errorText(run.maxError) },
+    {
+      id: 'end-error',
+      label: t(stopX === null ? 'results.endError' : 'results.lastError'),
+      value: errorText(run.endError),
+    },
+  ];
+  return {
+    status:
+      stopX === null
+        ? t('status.done', { x: formatApart(prepared.xEnd, prepared.x0) })
+        : t(`status.${stopReason ?? 'cancelled'}`, { x: stopText(stopX, prepared) }),
+    advice: adviceOf(run, t),
+    method:
+      settingsOf(prepared, t) +
+      SEPARATOR +
+      t(rejected > 0 ? 'results.rejected' : 'results.steps', { steps, rejected }),
+    errors: run.exact ? errors : [],
+    notes,
+  };
+}
