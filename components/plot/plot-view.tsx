@@ -95,6 +95,7 @@ export function PlotView({ plot, home, meaning, choices, notes, extraButton, ...
       }
     >
       <Box
+        testID="plot-area"
         style={[styles.area, { marginLeft: gutters.left, marginBottom: gutters.bottom }]}
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && layout.height > 0 && setSize({ width: layout.width, height: layout.height })
