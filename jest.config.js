@@ -1,7 +1,10 @@
-const { transform } = require('jest-expo/jest-preset');
-
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The source, as Metro takes it; the compiled copy's gesture callbacks are not worklets.
+    '/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 };
 
 const screens = (platform) => ({
@@ -14,12 +17,11 @@ const screens = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 90_000,
   projects: [
     {
       ...shared,
       displayName: 'core',
-      transform,
       testMatch: ['<rootDir>/lib/**/*.test.ts'],
     },
     screens('ios'),

@@ -6,8 +6,12 @@ import { find, press, renderApp, type } from './fixtures/render-app';
 
 const withProblems = (problems = JSON.stringify(stored.problems)) => memoryStorage({ problems });
 const titlesIn = ({ items }) => JSON.parse(items.get('problems')).map(({ title }) => title);
-const expectToast = (words) => waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(words, { exact: false }));
-const actOnRow = async (actionName) => fireEvent(await find('saved-row'), 'accessibilityAction', { nativeEvent: { actionName } });
+const expectToast = (words) =>
+  waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(words, { exact: false }));
+const actOnRow = async (actionName) => {
+  const row = await find('saved-row');
+  await act(async () => void fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
+};
 
 async function saveAs(title) {
   await press('save');
@@ -47,7 +51,9 @@ test('export shares the file, and a refusal shows a toast and can be tried again
   }
   files.refusing = null;
   await press('export-csv');
-  await waitFor(() => expect(files.shared).toEqual([{ name: 'solution_euler.csv', text: 'x,y\r\n0,1\r\n5,11\r\n10,21\r\n' }]));
+  await waitFor(() =>
+    expect(files.shared).toEqual([{ name: 'solution_euler.csv', text: 'x,y\r\n0,1\r\n5,11\r\n10,21\r\n' }]),
+  );
 });
 
 test('a failed write shows a toast and changes neither the list nor the editor', async () => {
@@ -80,7 +86,9 @@ test('after a failed read the list is empty, and a later save keeps what was sto
 });
 
 test('a save past 1.5 MB is refused with its reason', async () => {
-  const { storage } = await renderApp(withProblems(JSON.stringify([{ ...stored.problems[0], hExpr: '1'.repeat(1_499_500) }])));
+  const { storage } = await renderApp(
+    withProblems(JSON.stringify([{ ...stored.problems[0], hExpr: '1'.repeat(1_499_500) }])),
+  );
   await type('equations', "y' = x");
   await saveAs('One more');
   await expectToast('1.5 MB');

@@ -31,8 +31,10 @@ async function timed(page, label, act, testId) {
     Object.assign(window.watch, { longest: 0, startedAt: null });
     window.shown = new Promise((resolve) => {
       const look = () => {
-        const isShown = window.watch.startedAt && document.querySelector(`[data-testid="${id}"]:not([aria-disabled])`);
-        if (isShown) setTimeout(() => resolve([performance.now() - window.watch.startedAt, window.watch.longest]), 2);
+        const isShown =
+          window.watch.startedAt && document.querySelector(`[data-testid="${id}"]:not([aria-disabled])`);
+        if (isShown)
+          setTimeout(() => resolve([performance.now() - window.watch.startedAt, window.watch.longest]), 2);
         else requestAnimationFrame(look);
       };
       look();
@@ -49,7 +51,10 @@ test('start-up and keystrokes', async ({ app, page }) => {
   await app.open();
   const [elapsed, stall] = await page.evaluate(() => [performance.now(), window.watch.longest]);
   console.log(`| start-up | ${elapsed.toFixed(0)} ms | longest stall ${stall.toFixed(0)} ms |`);
-  const texts = { Lorenz: LORENZ, 'nine full lines': nineLines((i) => `y${i}' = 0${` - y${i}/900`.repeat(221)}`) };
+  const texts = {
+    Lorenz: LORENZ,
+    'nine full lines': nineLines((i) => `y${i}' = 0${` - y${i}/900`.repeat(221)}`),
+  };
   for (const [name, equations] of Object.entries(texts)) {
     await app.fill({ equations });
     await timed(page, `keystroke, ${name}`, () => page.keyboard.press('1'), 'solve');
@@ -74,7 +79,9 @@ for (const steps of [20000, 200000]) {
 
 for (const count of [100, 1000]) {
   test(`${count} saved problems`, async ({ app, page }) => {
-    await app.open({ problems: Array.from({ length: count }, (_, id) => ({ ...stored.problems[0], id: `${id}` })) });
+    await app.open({
+      problems: Array.from({ length: count }, (_, id) => ({ ...stored.problems[0], id: `${id}` })),
+    });
     await timed(page, `Saved, ${count} problems`, () => app.tap('tab-saved'), 'saved-row');
     await app.id('saved-row').first().tap();
     await app.tap('save');
@@ -85,7 +92,10 @@ for (const count of [100, 1000]) {
 
 const GESTURE_CASES = {
   'graph, 20,000 × 9': [waves(20000), []],
-  'Lorenz orbit, 20,000 points': [{ equations: LORENZ, method: 'rk4', 'x-end': '100', h: '0.005' }, ['view-phase']],
+  'Lorenz orbit, 20,000 points': [
+    { equations: LORENZ, method: 'rk4', 'x-end': '100', h: '0.005' },
+    ['view-phase'],
+  ],
   'pendulum with every layer': [{ equations: "u' = v\nv' = -sin(u)" }, ['view-phase', 'layer-nullclines']],
 };
 
@@ -112,11 +122,16 @@ for (const [name, [fields, taps]] of Object.entries(GESTURE_CASES)) {
       await app.touch('touchEnd');
     }
     const [times, stall] = await page.evaluate(() => [window.frameTimes, window.watch.longest]);
-    const gaps = times.slice(1).map((time, k) => time - times[k]).sort((a, b) => a - b);
+    const gaps = times
+      .slice(1)
+      .map((time, k) => time - times[k])
+      .sort((a, b) => a - b);
     // Frame times come in whole refreshes, jittering by a tenth of a millisecond.
     const onTime = (100 * gaps.filter((gap) => gap < 17).length) / gaps.length;
     const p95 = gaps[Math.floor(0.95 * gaps.length)];
-    console.log(`| ${name} | ${gaps.length} frames, ${onTime.toFixed(1)}% on time, p95 ${p95.toFixed(1)} ms | longest stall ${stall.toFixed(0)} ms |`);
+    console.log(
+      `| ${name} | ${gaps.length} frames, ${onTime.toFixed(1)}% on time, p95 ${p95.toFixed(1)} ms | longest stall ${stall.toFixed(0)} ms |`,
+    );
     expect((await app.scales()).perUnit[0] / before.perUnit[0]).toBeCloseTo(3, 1);
   });
 }
@@ -131,7 +146,9 @@ test('memory over fifty runs', async ({ app, page }) => {
     if (![10, 30, 50].includes(run)) continue;
     await session.send('HeapProfiler.collectGarbage');
     const { usedSize, backingStorageSize } = await session.send('Runtime.getHeapUsage');
-    console.log(`| after run ${run} | heap ${(usedSize / 1e6).toFixed(1)} MB | buffers ${(backingStorageSize / 1e6).toFixed(1)} MB |`);
+    console.log(
+      `| after run ${run} | heap ${(usedSize / 1e6).toFixed(1)} MB | buffers ${(backingStorageSize / 1e6).toFixed(1)} MB |`,
+    );
   }
   await expect(app.id('y0-0')).toHaveValue('50');
 });

@@ -19,7 +19,10 @@ export function pathOf(strokes: Strokes): string {
   for (let k = 0; k < strokes.length; k++) {
     const stroke = strokes[k];
     path += 'M';
-    for (let at = 0, end = stroke.length; at < end; at++) path += coordinate(stroke[at]);
+    for (let at = 0, end = stroke.length; at < end; at++) {
+      // The table is read in place: a call for each number would add half to the time.
+      path += printed[(stroke[at] * PARTS_PER_PIXEL + ORIGIN + 1 / 2) | 0] || coordinate(stroke[at]);
+    }
   }
   return path;
 }

@@ -8,6 +8,8 @@ export interface Pen {
   strokes: Strokes;
   /** Draws what lies on the canvas of a segment. An end that is NaN leaves only the other end, as a dot. */
   line: (x0: number, y0: number, x1: number, y1: number) => void;
+  /** The stroke to extend from (x0, y0) to (x1, y1) with points that lie on the canvas. */
+  strokeBetween: (x0: number, y0: number, x1: number, y1: number) => number[];
 }
 
 // Far enough to be beyond any canvas, near enough that differences stay finite.
@@ -77,5 +79,12 @@ export function createPen({ width, height }: Size): Pen {
     if (cut) line(within(cut[0], near, right), cut[1], within(cut[2], near, right), cut[3]);
   }
 
-  return { strokes, line };
+  function strokeBetween(x0: number, y0: number, x1: number, y1: number): number[] {
+    if (x0 !== penX || y0 !== penY) strokes.push((stroke = [x0, y0]));
+    penX = x1;
+    penY = y1;
+    return stroke;
+  }
+
+  return { strokes, line, strokeBetween };
 }

@@ -9,22 +9,17 @@ export interface Curve {
   up: Track;
 }
 
-/** In pixels. A picture is drawn finely unless that takes more than FINE_SPANS spans. */
+/** In pixels. A picture is drawn finely unless one of its curves then needs more than FINE_SPANS spans. */
 const FINE = 0.12;
 const COARSE = 0.9;
-const FINE_SPANS = 1500;
+const FINE_SPANS = 500;
 
 const DEEPEST_ARC = 50;
 
-/** Draws a curve to within `tolerance`, taking spans from `budget`; if that runs out the strokes are incomplete. */
-function traceWithin(
-  { across, up }: Curve,
-  frame: Frame,
-  tolerance: number,
-  budget: { spans: number },
-): Strokes {
+/** Draws a curve to within `tolerance`; null if that takes more than `spans` spans. */
+function traceWithin({ across, up }: Curve, frame: Frame, tolerance: number, spans: number): Strokes | null {
   const { width, height, view } = frame;
-  const { strokes, line } = createPen(frame);
+  const { strokes, line, strokeBetween } = createPen(frame);
   const near = -plot.overscan;
   const right = width + plot.overscan;
   const bottom = height + plot.overscan;
@@ -36,7 +31,9 @@ function traceWithin(
   const halfHeight = height / 2;
   const squaredTolerance = tolerance * tolerance;
   const isBent = across.bends !== null || up.bends !== null;
-  let spansLeft = budget.spans;
+  // Straight steps, in a view whose scale is a double.
+  const isPlain = !isBent && width / radiusX + height / radiusY < Infinity && radiusX + radiusY < 1e300;
+  let spansLeft = spans;
 
   const pixelX = (value: number): number => ((value / 2 - centreX / 2) / radiusX) * width + halfWidth;
   const pixelY = (value: number): number => halfHeight - ((value / 2 - centreY / 2) / radiusY) * height;
@@ -87,6 +84,39 @@ function traceWithin(
     if (passesSecond) line(x, second, x1, y1);
   }
 
+  function isOnCanvas(at: number): boolean {
+    return (
+      pixelX(across.extremes[at]) >= near &&
+      pixelX(across.extremes[at + 1]) <= right &&
+      pixelY(extremes[at + 1]) >= near &&
+      pixelY(extremes[at]) <= bottom
+    );
+  }
+
+  /** An orbit's span that lies wholly on the canvas. Without culling, clipping or calls it takes half the time. */
+  function spanInside(
+    first: number,
+    last: number,
+    straysX: Float64Array,
+    straysY: Float64Array,
+    stroke: number[],
+  ): void {
+    const ends = [last];
+    const scaleX = halfWidth / radiusX;
+    const scaleY = halfHeight / radiusY;
+    for (let a = first, b = last, pending = 0; a < last; a = b, b = ends[pending--], spansLeft--) {
+      while (b - a > 1) {
+        const middle = (a + b) >> 1;
+        const dx = straysX[middle] * scaleX;
+        const dy = straysY[middle] * scaleY;
+        if (dx * dx + dy * dy <= squaredTolerance) break;
+        ends[++pending] = b;
+        b = middle;
+      }
+      stroke.push(halfWidth + (xs[b] - centreX) * scaleX, halfHeight - (ys[b] - centreY) * scaleY);
+    }
+  }
+
   function span(a: number, b: number, x0: number, y0: number, x1: number, y1: number): void {
     if (b - a <= 1) {
       if (isBent && b > a) arc(a, 0, 0, across.raw[a], up.raw[a], across.raw[b], up.raw[b]);
@@ -97,11 +127,15 @@ function traceWithin(
     const dx = strayX ? (strayX[middle] / radiusX) * halfWidth : 0;
     const dy = strayY ? (strayY[middle] / radiusY) * halfHeight : 0;
     if (settles(x0, y0, x1, y1, dx, dy)) return;
-    if (!strayX && b - a >= LONG_SPAN) {
+    if (b - a >= LONG_SPAN) {
       const at = extremesIndex(middle);
       if (extremes[at] > extremes[at + 1]) return;
-      if (x1 - x0 <= COARSE && x0 - x1 <= COARSE)
+      if (!strayX && x1 - x0 <= COARSE && x0 - x1 <= COARSE) {
         return column(x0, y0, x1, y1, pixelY(extremes[at + 1]), pixelY(extremes[at]));
+      }
+      if (strayX && strayY && isPlain && b - a <= spansLeft * LONG_SPAN && isOnCanvas(at)) {
+        return spanInside(a, b, strayX, strayY, strokeBetween(x0, y0, x1, y1));
+      }
     }
     const x = pixelX(xs[middle]);
     const y = pixelY(ys[middle]);
@@ -111,15 +145,16 @@ function traceWithin(
 
   const last = xs.length - 1;
   span(0, last, pixelX(xs[0]), pixelY(ys[0]), pixelX(xs[last]), pixelY(ys[last]));
-  budget.spans = spansLeft;
-  return strokes;
+  return spansLeft >= 0 ? strokes : null;
 }
 
 /** The strokes of each curve, within a pixel of the full curve. */
 export function trace(curves: readonly Curve[], frame: Frame): Strokes[] {
-  const budget = { spans: FINE_SPANS };
-  const fine = curves.map((curve) => traceWithin(curve, frame, FINE, budget));
-  return budget.spans >= 0
-    ? fine
-    : curves.map((curve) => traceWithin(curve, frame, COARSE, { spans: Infinity }));
+  const fine: Strokes[] = [];
+  for (const curve of curves) {
+    const strokes = traceWithin(curve, frame, FINE, FINE_SPANS);
+    if (!strokes) return curves.map((each) => traceWithin(each, frame, COARSE, Infinity) ?? []);
+    fine.push(strokes);
+  }
+  return fine;
 }
