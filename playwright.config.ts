@@ -13,7 +13,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'checks', testMatch: '*.spec.ts' },
-    { name: 'timing', testMatch: '*.timing.ts', timeout: 300_000, workers: 1 },
+    { name: 'timing', testMatch: '*.timing.ts', workers: 1 },
   ],
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,

@@ -1,9 +1,9 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { isEdited, withEquations, type Draft } from '@/lib/problem/draft';
 import { EXAMPLES } from '@/lib/problem/examples';
 import type { ProblemInput } from '@/lib/problem/model';
 import { prepare, type Preparation } from '@/lib/problem/prepare';
-import { useAsk } from './dialogs';
+import { useAsk, type Question } from './dialogs';
 import { useStoredDraft } from './draft';
 import { useProblemActions, useProblems } from './problems';
 import { requiredContext } from './required-context';
@@ -17,13 +17,19 @@ interface Editor extends Preparation {
   isUnsaved: boolean;
   edit: (changes: Partial<ProblemInput>) => void;
   editEquations: (equations: string[]) => void;
-  /** Replaces the form, asking first if it is unsaved. Resolves to whether it did. */
-  open: (draft: Draft) => Promise<boolean>;
   save: () => Promise<void>;
 }
 
+const DISCARD: Question = {
+  title: 'editor.discardTitle',
+  message: 'editor.discardMessage',
+  choices: ['editor.discard'],
+};
+
 const [EditorContext, useEditor] = requiredContext<Editor>('Editor');
-export { useEditor };
+/** Replaces the form, asking first if it is unsaved, and resolves to whether it did. Typing does not change it. */
+const [OpenContext, useOpenDraft] = requiredContext<(draft: Draft) => Promise<boolean>>('Editor');
+export { useEditor, useOpenDraft };
 
 export function EditorProvider({ children }: PropsWithChildren): ReactNode {
   const [draft, setDraft] = useStoredDraft();
@@ -33,22 +39,23 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
   const ask = useAsk();
   const typed = draft?.input;
   const preparation = useMemo(() => typed && prepare(typed, settings), [typed, settings]);
+  const problemId = draft?.problemId ?? null;
+  const saved = problems.find(({ id }) => id === problemId);
+  const isUnsaved = draft !== null && (isEdited(draft) || (problemId !== null && !saved));
+
+  const open = useCallback(
+    async (next: Draft) => {
+      const isAllowed = !isUnsaved || (await ask(DISCARD)) !== null;
+      if (isAllowed) setDraft(next);
+      return isAllowed;
+    },
+    [isUnsaved, ask, setDraft],
+  );
   if (!draft || !preparation) return null;
 
-  const { input, problemId } = draft;
-  const saved = problems.find(({ id }) => id === problemId);
+  const { input } = draft;
   const example = EXAMPLES.find(({ id }) => id === draft.exampleId);
   const title = saved?.title ?? (example ? t(example.titleKey) : draft.title);
-  const isUnsaved = isEdited(draft) || (problemId !== null && !saved);
-
-  async function mayDiscard(): Promise<boolean> {
-    if (!isUnsaved) return true;
-    return !!(await ask({
-      title: 'editor.discardTitle',
-      message: 'editor.discardMessage',
-      choices: ['editor.discard'],
-    }));
-  }
 
   const editor: Editor = {
     ...preparation,
@@ -57,11 +64,6 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
     isUnsaved,
     edit: (changes) => setDraft((old) => ({ ...old, input: { ...old.input, ...changes } })),
     editEquations: (equations) => setDraft((old) => withEquations(old, equations)),
-    async open(next) {
-      const isAllowed = await mayDiscard();
-      if (isAllowed) setDraft(next);
-      return isAllowed;
-    },
     async save() {
       const answer = await ask({
         title: 'save.dialogTitle',
@@ -79,5 +81,9 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
       if (id) setDraft((old) => (old.baseline === draft.baseline ? { ...old, ...origin } : old));
     },
   };
-  return <EditorContext value={editor}>{children}</EditorContext>;
+  return (
+    <EditorContext value={editor}>
+      <OpenContext value={open}>{children}</OpenContext>
+    </EditorContext>
+  );
 }

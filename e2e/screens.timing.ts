@@ -57,7 +57,7 @@ test('start-up and keystrokes', async ({ app, page }) => {
   };
   for (const [name, equations] of Object.entries(texts)) {
     await app.fill({ equations });
-    await timed(page, `keystroke, ${name}`, () => page.keyboard.press('1'), 'solve');
+    await timed(page, `keystroke, ${name}`, () => page.keyboard.press(' '), 'solve');
     await timed(page, `Solve to picture, ${name}`, () => app.tap('solve'), 'curve-0');
     await app.tap('back');
   }

@@ -78,11 +78,12 @@ export const size = {
   readingWidth: 640,
   dialogWidth: 400,
   sidePanel: 288,
+  leastView: 160,
   swipeAction: 104,
   tableRow: 32,
 };
 
-export const opacity = { pressed: 0.6, disabled: 0.4 };
+export const opacity = { pressed: 0.6, disabled: 0.4, faint: 0.55 };
 
 export const font = { regular: 'FiraSans-Regular', strong: 'FiraSans-SemiBold', mono: 'FiraMono-Regular' };
 
@@ -111,7 +112,7 @@ export const plot = {
   hairline: 1,
   stepDot: 6,
   exactDot: 2.5,
-  exactDashes: '0.1 6',
+  exactDashes: '0.1 7',
   stopDashes: '5 4',
   nullcline: 1.5,
   equilibriumLine: 5,

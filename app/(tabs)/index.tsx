@@ -4,14 +4,15 @@ import { ProblemForm } from '@/components/editor/problem-form';
 import { SolveBar } from '@/components/editor/solve-bar';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { useEditor } from '@/contexts/editor';
+import { useEditor, useOpenDraft } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
 import { draftOf } from '@/lib/problem/draft';
 import { NEW_PROBLEM } from '@/lib/problem/model';
 
 export default function SolveScreen(): ReactNode {
   const t = useTranslate();
-  const { title, open } = useEditor();
+  const { title } = useEditor();
+  const open = useOpenDraft();
   useExitGuard();
   return (
     <Screen

@@ -1,13 +1,14 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useEditor } from '@/contexts/editor';
+import { useEditor, useOpenDraft } from '@/contexts/editor';
 import { draftOf } from '@/lib/problem/draft';
 import { NEW_PROBLEM } from '@/lib/problem/model';
 
 /** On the first tab, Android's back button would exit; with unsaved edits it asks first. */
 export function useExitGuard(): void {
-  const { isUnsaved, open } = useEditor();
+  const { isUnsaved } = useEditor();
+  const open = useOpenDraft();
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android' || !isUnsaved) return;

@@ -26,7 +26,7 @@ export function GraphMarks({ series, exits, row, handles }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const t = useTranslate();
-  const { points, stopX, prepared } = usePlots().run;
+  const { points, stopX } = usePlots().run;
   const { frame, isHome } = useDrawing();
   // The word stands on the side of the line where the plot has room.
   const isStopLeft = stopX !== null && stopX < frame.view.x.centre;
@@ -34,29 +34,30 @@ export function GraphMarks({ series, exits, row, handles }: Props): ReactNode {
     <>
       {stopX !== null && (
         <Pinned x={stopX} style={[styles.stop, !isStopLeft && styles.stopBefore, { top: frame.height / 2 }]}>
-          <Text variant="note" tone="error" numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+          <Text
+            style={styles.stopWord}
+            variant="note"
+            tone="error"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          >
             {t('plot.stop')}
           </Text>
         </Pinned>
       )}
       {isHome &&
-        exits.map(({ variable, row: outside }) => {
-          const isAbove = series.some(
-            (one) => one.variable === variable && one.up.values[outside] > frame.view.y.centre,
-          );
-          return (
-            <Pinned
-              key={prepared.variables[variable]}
-              testID="exit-mark"
-              x={points.x[outside]}
-              style={{ top: isAbove ? 0 : frame.height }}
-            >
-              <View style={[styles.exit, { backgroundColor: colors.series[variable] }]}>
-                <Icon name={isAbove ? 'arrow-up' : 'arrow-down'} tone="surface" scale="smallIcon" />
-              </View>
-            </Pinned>
-          );
-        })}
+        exits.map(({ variable, row: outside, share, isHigh }) => (
+          <Pinned
+            key={variable}
+            testID="exit-mark"
+            x={points.x[outside - 1] * (1 - share) + points.x[outside] * share}
+            style={{ top: isHigh ? 0 : frame.height }}
+          >
+            <View style={[styles.exit, { backgroundColor: colors.series[variable] }]}>
+              <Icon name={isHigh ? 'arrow-up' : 'arrow-down'} tone="surface" scale="smallIcon" />
+            </View>
+          </Pinned>
+        ))}
       {row !== null && (
         <>
           <Pinned x={points.x[row]} style={styles.cursorLine} />
@@ -75,7 +76,8 @@ export function GraphMarks({ series, exits, row, handles }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  stop: { width: size.field, paddingHorizontal: space.xs },
+  stop: { width: size.field, paddingHorizontal: space.xs, alignItems: 'flex-start' },
+  stopWord: { borderRadius: space.xs, backgroundColor: colors.veil },
   stopBefore: { left: -size.field, alignItems: 'flex-end' },
   exit: { left: -size.smallIcon / 2, top: -size.smallIcon / 2 + space.hair, borderRadius: radius.pill },
   cursorLine: { width: plot.hairline, height: '100%', backgroundColor: colors.quiet },

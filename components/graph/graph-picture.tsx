@@ -29,6 +29,9 @@ export const GraphPicture = memo(function GraphPicture({
   const exact = useMemo(() => prepared.exact?.map(compileExact), [prepared]);
   const width = prepared.variables.length < MANY_SERIES ? plot.curve : plot.thinCurve;
 
+  // A lone exact curve is in ink. Among several it takes its series' colour, in dots wider than the line.
+  const isAlone = series.length === 1;
+
   const stop = createPen(frame);
   if (stopX !== null) {
     const { x } = toPixels(frame, { x: stopX, y: 0 });
@@ -65,7 +68,6 @@ export const GraphPicture = memo(function GraphPicture({
           width={plot.stepDot}
         />
       ))}
-      {/* In ink: dots of the series' own colour would vanish where the two curves agree. */}
       {showsExact &&
         exact &&
         series.map(({ variable }) => (
@@ -73,8 +75,8 @@ export const GraphPicture = memo(function GraphPicture({
             key={variable}
             testID={`exact-curve-${variable}`}
             strokes={exactStrokes(exact[variable], [prepared.x0, prepared.xEnd], frame)}
-            color={colors.ink}
-            width={plot.exactDot}
+            color={isAlone ? colors.ink : colors.series[variable]}
+            width={isAlone ? plot.exactDot : width + plot.curve}
             strokeDasharray={plot.exactDashes}
           />
         ))}

@@ -10,7 +10,7 @@ import { centred, Pinned } from '../plot/pinned';
 import { useDrawing } from '../plot/surface-context';
 import { Text } from '../ui/text';
 
-/** A ring where the run starts and a square where it ends. One is named above and one below, as they may coincide. */
+/** A dot where the run starts and a square where it ends. One is named above and one below, as they may coincide. */
 export function EndMarks({ orbit }: { orbit: Curve }): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
@@ -41,11 +41,9 @@ export function EndMarks({ orbit }: { orbit: Curve }): ReactNode {
 const useStyles = themedStyles((colors) => ({
   start: {
     position: 'absolute',
-    ...centred(plot.marker + plot.curve),
+    ...centred(plot.marker - plot.curve),
     borderRadius: radius.pill,
-    borderWidth: plot.curve,
-    borderColor: colors.success,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.ink,
   },
   end: { position: 'absolute', ...centred(plot.stepDot + plot.curve), backgroundColor: colors.ink },
   stop: { backgroundColor: colors.error },

@@ -6,7 +6,7 @@ import { equilibriumLines } from '@/lib/phase/equilibria';
 import { fieldPath } from '@/lib/phase/field';
 import { nullcline } from '@/lib/phase/nullclines';
 import type { Portrait } from '@/lib/phase/portrait';
-import { plot } from '@/lib/theme';
+import { opacity, plot } from '@/lib/theme';
 import { Line } from '../plot/line';
 import { useDrawing } from '../plot/surface-context';
 
@@ -30,7 +30,8 @@ export const FlowPicture = memo(function FlowPicture({ portrait }: { portrait: P
         <Line
           testID="equilibrium-line"
           strokes={equilibriumLines(portrait.equilibria(frame).onLines, frame)}
-          color={colors.outline}
+          color={colors.equilibrium}
+          opacity={opacity.faint}
           width={plot.equilibriumLine}
         />
       )}

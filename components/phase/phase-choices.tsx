@@ -54,8 +54,19 @@ export function PhaseChoices({
           isOn={equalScales}
           onPress={() => choose(() => ({ equalScales: !equalScales }))}
         />
+        {hasFlow &&
+          LAYERS.map((layer) => (
+            <Chip
+              key={layer}
+              testID={`layer-${layer}`}
+              role="switch"
+              label={t(`phase.${layer}`)}
+              isOn={choices[layer]}
+              onPress={() => choose((old) => ({ [layer]: !old[layer] }))}
+            />
+          ))}
       </ChipRow>
-      {openAxis !== null ? (
+      {openAxis !== null && (
         <ChipRow>
           {variables.map((name, i) => (
             <Chip
@@ -67,21 +78,6 @@ export function PhaseChoices({
             />
           ))}
         </ChipRow>
-      ) : (
-        hasFlow && (
-          <ChipRow>
-            {LAYERS.map((layer) => (
-              <Chip
-                key={layer}
-                testID={`layer-${layer}`}
-                role="switch"
-                label={t(`phase.${layer}`)}
-                isOn={choices[layer]}
-                onPress={() => choose((old) => ({ [layer]: !old[layer] }))}
-              />
-            ))}
-          </ChipRow>
-        )
       )}
     </>
   );

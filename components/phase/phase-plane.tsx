@@ -154,8 +154,8 @@ export function PhasePlane({ tracks }: { tracks: Track[] }): ReactNode {
       }
       marks={
         <>
-          {portrait && equilibria && <EquilibriumMarks portrait={portrait} names={names} />}
           <EndMarks orbit={curves[0]} />
+          {portrait && equilibria && <EquilibriumMarks portrait={portrait} names={names} />}
           {row !== null && <CursorMark at={handles[0]} color={colors.chalk} />}
           {row !== null && <Readout row={row} variables={axes} about={handles[0]} />}
           {described && <EquilibriumCallout point={described} names={names} />}

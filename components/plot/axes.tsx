@@ -34,7 +34,7 @@ export function useTicks(frame: Frame): AxisTicks {
     const room = (characters: number): number => Math.max(3 * height, characters * width + space.m);
     return {
       x: ticksOf(frame.view.x, { length: frame.width, overscan, room }),
-      y: ticksOf(frame.view.y, { length: frame.height, overscan, room: () => 2.5 * height }),
+      y: ticksOf(frame.view.y, { length: frame.height, overscan, room: () => 3 * height }),
     };
   }, [frame, width, height]);
 }

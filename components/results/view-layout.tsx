@@ -26,7 +26,7 @@ export function ViewLayout({ choices, controls, children }: Props): ReactNode {
         </ScrollView>
         {isLandscape && controls}
       </View>
-      <View style={styles.view}>{children}</View>
+      <View style={[styles.view, !isLandscape && styles.roomy]}>{children}</View>
       {!isLandscape && controls}
     </View>
   );
@@ -35,8 +35,9 @@ export function ViewLayout({ choices, controls, children }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   layout: { flex: 1, backgroundColor: colors.surface },
   beside: { flexDirection: 'row' },
-  top: { maxHeight: '42%' },
+  top: { flexShrink: 1 },
   shrinking: { flexGrow: 0 },
   side: { width: size.sidePanel },
   view: { flex: 1 },
+  roomy: { minHeight: size.leastView },
 }));

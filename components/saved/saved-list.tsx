@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useProblems } from '@/contexts/problems';
 import { useTranslate } from '@/contexts/settings';
-import { draftOf } from '@/lib/problem/draft';
 import { space } from '@/lib/theme';
-import { useOpenProblem } from '../editor/open-problem';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { SavedRow } from './saved-row';
@@ -12,7 +10,6 @@ import { SavedRow } from './saved-row';
 export function SavedList(): ReactNode {
   const t = useTranslate();
   const problems = useProblems();
-  const open = useOpenProblem();
   if (problems.length === 0) {
     return (
       <View style={styles.empty}>
@@ -29,12 +26,7 @@ export function SavedList(): ReactNode {
       windowSize={3}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
-      renderItem={({ item }) => (
-        <SavedRow
-          problem={item}
-          onOpen={() => open(draftOf(item, { problemId: item.id, title: item.title }))}
-        />
-      )}
+      renderItem={({ item }) => <SavedRow problem={item} />}
       ListFooterComponent={
         <Text variant="note" tone="quiet" style={styles.hint}>
           {t('saved.hint')}

@@ -1,28 +1,31 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { format } from 'date-fns/format';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useAsk } from '@/contexts/dialogs';
 import { useProblemActions } from '@/contexts/problems';
 import { useSettings } from '@/contexts/settings';
 import { themedStyles, useColors } from '@/contexts/theme';
+import { draftOf } from '@/lib/problem/draft';
 import type { Problem } from '@/lib/problem/model';
 import { decoratedTitle } from '@/lib/problem/title';
 import { size, text } from '@/lib/theme';
+import { useOpenProblem } from '../editor/open-problem';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
 
 const ACTIONS = ['rename', 'duplicate', 'delete'] as const;
 
-export function SavedRow({ problem, onOpen }: { problem: Problem; onOpen: () => void }): ReactNode {
+function Row({ problem }: { problem: Problem }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { t, dateLocale } = useSettings();
   const { save, rename, remove } = useProblemActions();
   const { showActionSheetWithOptions } = useActionSheet();
   const ask = useAsk();
+  const open = useOpenProblem();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the release that ends a swipe or a long press would also count as a tap.
   const isSpent = useRef(false);
@@ -91,13 +94,18 @@ export function SavedRow({ problem, onOpen }: { problem: Problem; onOpen: () => 
           accessibilityActions={ACTIONS.map((name) => ({ name, label: t(`saved.${name}`) }))}
           onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
           onPressIn={() => (isSpent.current = false)}
-          onPress={() => !isSpent.current && onOpen()}
+          onPress={() =>
+            !isSpent.current && open(draftOf(problem, { problemId: problem.id, title: problem.title }))
+          }
           onLongPress={showMenu}
         />
       </View>
     </Swipeable>
   );
 }
+
+// Every change reads the whole list afresh, so rows are compared by content.
+export const SavedRow = memo(Row, (before, now) => JSON.stringify(before) === JSON.stringify(now));
 
 const useStyles = themedStyles((colors) => ({
   delete: {

@@ -1,7 +1,7 @@
 import type { Solution } from '../solver/run';
 import { rowAtOrBefore } from './nearest';
 import { extentOf, plotted, type Extent, type Track } from './track';
-import { fitAxis, valueAt, type Axis, type View } from './viewport';
+import { clamp, fitAxis, valueAt, type Axis, type View } from './viewport';
 
 const X_MARGIN = 0.03;
 const Y_MARGIN = 0.07;
@@ -85,6 +85,9 @@ export function firstGraphView(
 export interface Exit {
   /** The first row beyond the axis's range. */
   row: number;
+  /** How much of the step into that row lies inside, and whether it leaves at the high end. */
+  share: number;
+  isHigh: boolean;
   /** The track's value farthest from the range. */
   reaches: number;
 }
@@ -102,5 +105,8 @@ export function exitOf(track: Track, axis: Axis): Exit | null {
     if (hasLeft(extentOf(track, middle))) row = middle;
     else inside = middle;
   }
-  return { row, reaches: floor - whole[0] > whole[1] - ceiling ? whole[0] : whole[1] };
+  const [from, to] = [track.values[inside], track.values[row]];
+  const isHigh = to > axis.centre;
+  const share = clamp(((isHigh ? ceiling : floor) - from) / (to - from) || 0, 0, 1);
+  return { row, share, isHigh, reaches: floor - whole[0] > whole[1] - ceiling ? whole[0] : whole[1] };
 }

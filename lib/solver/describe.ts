@@ -49,6 +49,7 @@ function adviceOf({ status, stopReason, divergence, prepared }: Solution, t: Tra
 export function describeRun(run: Solution, previous: RunSummary | null, t: Translate): RunDescription {
   const { prepared, stopReason, stopX, stepsTaken: steps, rejectedSteps: rejected } = run;
   const isAdaptive = prepared.method === 'dopri54';
+  const counts = t(rejected > 0 ? 'results.rejected' : 'results.steps', { steps, rejected });
   const notes: string[] = [];
   if (run.pointsLeftOut > 0) notes.push(t('results.leftOut', { count: run.pointsLeftOut }));
   if (!isAdaptive && run.maxError === null && !stopReason) notes.push(t('results.unchecked'));
@@ -68,10 +69,8 @@ export function describeRun(run: Solution, previous: RunSummary | null, t: Trans
         ? t('status.done', { x: formatApart(prepared.xEnd, prepared.x0) })
         : t(`status.${stopReason ?? 'cancelled'}`, { x: stopText(stopX, prepared) }),
     advice: adviceOf(run, t),
-    method:
-      settingsOf(prepared, t) +
-      SEPARATOR +
-      t(rejected > 0 ? 'results.rejected' : 'results.steps', { steps, rejected }),
+    // A count stays on the line of its label.
+    method: settingsOf(prepared, t) + SEPARATOR + counts.replace(/ (?=\d)/g, '\u00a0'),
     errors: run.exact ? errors : [],
     notes,
   };
