@@ -1,4 +1,3 @@
-import { compile } from '../expression/compile';
 import type { Tree } from '../expression/tree';
 import { System } from './system';
 import { resized, type Trajectory } from './trajectory';
@@ -23,7 +22,7 @@ type ExactLoop = (xs: Float64Array, columns: Float64Array[], from: number, to: n
 
 function compileExactLoop(trees: readonly Tree[]): ExactLoop {
   const system = new System(trees);
-  return compile(
+  return system.compile(
     'xs, columns, n, to',
     `${system.each((i) => `var column${i} = columns[${i}];`)}
     for (; n < to; n++) {

@@ -101,3 +101,16 @@ test.each([0.37, 3.1, 7, 9.6])('Dormand–Prince finds a narrow pulse at %d in b
   expect(lastY(runOf(pulse, between(0, 10, 0)))[0]).toBeCloseTo(area, 5);
   expect(lastY(runOf(pulse, between(10, 0, 0)))[0]).toBeCloseTo(-area, 5);
 });
+
+test.each(METHOD_IDS)('%s gives the same points when the equations are too large to inline', (method) => {
+  const padding = ' + 0u'.repeat(200);
+  for (const forcing of ['sin(x)', '1']) {
+    const [inlined, called] = ['', padding].map((extra) =>
+      runOf(`u' = v${extra}\nv' = ${forcing} - u^3`, {
+        method,
+        exactExprs: [`x${extra.replace(/u/g, 'x')}`, '1'],
+      }),
+    );
+    expect([called.points, called.exact]).toEqual([inlined.points, inlined.exact]);
+  }
+});

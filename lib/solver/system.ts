@@ -1,6 +1,6 @@
 import { Block, type Inputs } from '../expression/block';
 import { compile } from '../expression/compile';
-import { usesX, type Tree } from '../expression/tree';
+import { sizeOf, usesX, type Tree } from '../expression/tree';
 
 /** Writes the right sides at (x, y) into `out`. */
 export type Slopes = (x: number, y: Float64Array, out: Float64Array) => void;
@@ -8,10 +8,15 @@ export type Slopes = (x: number, y: Float64Array, out: Float64Array) => void;
 /** Sees every point at which the right sides are evaluated. */
 export type Watcher = (x: number, y: number[]) => void;
 
+/** In tree nodes. Compiling larger equations once for every stage would stall the screen, so they are called instead. */
+const LARGEST_INLINED = 600;
+
 /** The equations, as the loop templates use them. */
 export class System {
   readonly size: number;
   readonly usesX: boolean;
+  private readonly isInlined: boolean;
+  private called?: (x: number, y: number[]) => number[];
 
   constructor(
     private readonly rightSides: readonly Tree[],
@@ -19,6 +24,7 @@ export class System {
   ) {
     this.size = rightSides.length;
     this.usesX = watch !== undefined || rightSides.some(usesX);
+    this.isInlined = rightSides.reduce((sum, tree) => sum + sizeOf(tree), 0) <= LARGEST_INLINED;
   }
 
   map<Item>(item: (index: number) => Item): Item[] {
@@ -32,8 +38,23 @@ export class System {
 
   /** The code of each right side; what they need first goes into `block`. */
   slopes(block: Block, inputs: Inputs): string[] {
-    if (this.watch) block.add(`watch(${inputs.x()}, [${this.map(inputs.y).join(', ')}]);`);
-    return this.rightSides.map((tree) => block.expression(tree, inputs));
+    const point = (): string => `${this.usesX ? inputs.x() : 0}, [${this.map(inputs.y).join(', ')}]`;
+    if (this.watch) block.add(`watch(${point()});`);
+    if (this.isInlined) return this.rightSides.map((tree) => block.expression(tree, inputs));
+    const slopes = block.hold(`rightSides(${point()})`);
+    return this.map((i) => `${slopes}[${i}]`);
+  }
+
+  /** Compiles source that was written with `slopes`. */
+  compile<Compiled>(parameters: string, body: string): Compiled {
+    if (!this.isInlined && !this.called) {
+      const block = new Block();
+      const slopes = this.rightSides.map((tree) =>
+        block.expression(tree, { x: () => 'x', y: (i) => `y[${i}]` }),
+      );
+      this.called = compile('x, y', `${block.source}\nreturn [${slopes.join(', ')}];`);
+    }
+    return compile(parameters, body, { watch: this.watch, rightSides: this.called });
   }
 
   /** Statements that assign each right side to `target(i)`. */
@@ -48,7 +69,7 @@ export class System {
     const start = `
       var n = run.steps, xs = run.x;
       ${this.each((i) => `var ys${i} = run.y[${i}], y${i} = ys${i}[n];`)}`;
-    return compile(`run, ${parameters}`, start + body, { watch: this.watch });
+    return this.compile(`run, ${parameters}`, start + body);
   }
 
   compileSlopes(): Slopes {
@@ -57,6 +78,6 @@ export class System {
       'x',
       (i) => `y[${i}]`,
     );
-    return compile('x, y, out', body, { watch: this.watch });
+    return this.compile('x, y, out', body);
   }
 }
