@@ -16,8 +16,18 @@ export function useRedraw(
   const [resting, setResting] = useState(first);
   const pending = useRef<{ view: View; timer?: ReturnType<typeof setTimeout> }>({ view: first.view });
 
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   const follow = useCallback(
     (view: View) => {
+      // A last report from the UI thread can arrive after Reset view has replaced this canvas.
+      if (!isMounted.current) return;
       onMove(view);
       pending.current.view = view;
       pending.current.timer ??= setTimeout(() => {

@@ -4,7 +4,7 @@ import type { Token } from './tokens';
 import type { Tree } from './tree';
 import { unknownName, type Scope } from './unknown-name';
 
-export const MAX_DEPTH = 100;
+const MAX_DEPTH = 100;
 
 export interface Parsed {
   tree: Tree;

@@ -2,7 +2,7 @@ import { functionNamed, takesTwoArguments } from './builtins';
 import { ExpressionError } from './error';
 import type { Operator } from './tree';
 
-export const MAX_LINE_LENGTH = 2000;
+const MAX_LINE_LENGTH = 2000;
 
 type Punctuation = Operator | '(' | ')' | ',' | '=' | "'";
 

@@ -94,7 +94,6 @@ export const bg: StringTable = {
   'settings.aboutText':
     'Решава задачи на Коши за до девет обикновени диференциални уравнения. Работи без интернет и не събира и не споделя данни.',
 
-  'results.title': 'Резултати',
   'results.ready': 'Резултатите са готови.',
   'results.show': 'Преглед',
   'results.graph': 'Графика',

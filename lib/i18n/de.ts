@@ -98,7 +98,6 @@ export const de: StringTable = {
   'settings.aboutText':
     'Löst Anfangswertprobleme mit bis zu neun gewöhnlichen Differentialgleichungen. Die App arbeitet offline, sammelt keine Daten und gibt keine weiter.',
 
-  'results.title': 'Ergebnisse',
   'results.ready': 'Die Ergebnisse liegen vor.',
   'results.show': 'Anzeigen',
   'results.graph': 'Graph',

@@ -91,7 +91,6 @@ export const en = {
   'settings.aboutText':
     'Solves initial-value problems for up to nine ordinary differential equations. It works offline, and collects and shares no data.',
 
-  'results.title': 'Results',
   'results.ready': 'The results are ready.',
   'results.show': 'Show',
   'results.graph': 'Graph',

@@ -96,7 +96,6 @@ export const es: StringTable = {
   'settings.aboutText':
     'Resuelve problemas de valor inicial de hasta nueve ecuaciones diferenciales ordinarias. Funciona sin conexión y no recopila ni comparte datos.',
 
-  'results.title': 'Resultados',
   'results.ready': 'Los resultados están listos.',
   'results.show': 'Ver',
   'results.graph': 'Gráfica',

@@ -98,7 +98,6 @@ export const fr: StringTable = {
   'settings.aboutText':
     'Résout des problèmes de Cauchy comptant jusqu’à neuf équations différentielles ordinaires. Fonctionne hors ligne, sans collecter ni partager de données.',
 
-  'results.title': 'Résultats',
   'results.ready': 'Les résultats sont prêts.',
   'results.show': 'Afficher',
   'results.graph': 'Courbes',
