@@ -2,7 +2,7 @@ const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // The source, as Metro takes it; the compiled copy's gesture callbacks are not worklets.
-    '/ReanimatedSwipeable$':
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
 };
