@@ -6,6 +6,7 @@ test.each([
   ['a/b\\c: "d"?*<>|', 'abc d_rk4.csv'],
   ['../../up', 'up_rk4.csv'],
   ['50% #1', '50 1_rk4.csv'],
+  ["y' = y^2 [v2]", "y' = y2 v2_rk4.csv"],
   ['', 'solution_rk4.csv'],
   ['///', 'solution_rk4.csv'],
 ])('the title “%s” gives %s', (title, name) => expect(csvFileName(title, 'solution', 'rk4')).toBe(name));

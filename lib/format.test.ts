@@ -18,4 +18,5 @@ test.each([-1.23456789e-300, -0.000123456789])('%d fits a table cell', (value) =
 
 test('a stop far from zero is told from x0', () => {
   expect(formatApart(1e9 + 1, 1e9)).toBe('1000000001');
+  expect(formatApart(1e9 + 10, 1e9)).toBe('1000000010');
 });

@@ -23,5 +23,7 @@ export function paddedLength(digits: number): number {
 export function formatApart(value: number, other: number): string {
   let digits = 6;
   while (digits < 17 && value !== other && value.toPrecision(digits) === other.toPrecision(digits)) digits++;
-  return formatNumber(value, digits);
+  // 1000000010 reads better than 1.00000001e9.
+  const wholeDigits = Math.floor(Math.log10(Math.abs(value))) + 1;
+  return formatNumber(value, digits > 6 && wholeDigits <= 17 ? Math.max(digits, wholeDigits) : digits);
 }

@@ -27,10 +27,12 @@ export function Scrubber(): ReactNode {
       <Slider
         testID="scrubber"
         accessibilityLabel={t('plot.cursor')}
-        maximumValue={Math.max(1, last)}
+        // Counted from 1, because the slider ignores a value of 0. With a `step` it would list every row at each render.
+        minimumValue={1}
+        maximumValue={Math.max(1, last) + 1}
         disabled={last === 0}
-        value={row ?? 0}
-        onValueChange={(value) => Math.round(value) !== (row ?? 0) && setRow(Math.round(value))}
+        value={(row ?? 0) + 1}
+        onValueChange={(value) => Math.round(value) - 1 !== (row ?? 0) && setRow(Math.round(value) - 1)}
         tapToSeek
         minimumTrackTintColor={colors.chosen}
         maximumTrackTintColor={colors.rule}

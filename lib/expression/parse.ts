@@ -124,6 +124,9 @@ class Parser {
   }
 
   private call(name: FunctionName, token: Token): Tree {
+    if (this.at('^') && this.peek(1).kind === '-' && functionNamed(`a${name}`)) {
+      throw new ExpressionError('error.writeAs', token.index, { text: `${name}^-1`, cure: `a${name}(…)` });
+    }
     if (this.at('^')) throw new ExpressionError('error.functionPower', token.index, { name });
     if (!this.at('(')) throw new ExpressionError('error.functionBrackets', token.index, { name });
     const opener = this.take();

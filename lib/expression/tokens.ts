@@ -30,6 +30,12 @@ const SPELLINGS: [Punctuation, string][] = [
 const PUNCTUATION = new Map(
   SPELLINGS.flatMap(([kind, spellings]) => spellings.split('').map((typed) => [typed, kind] as const)),
 );
+const OTHER_NOTATIONS = [
+  ['|', 'abs(…)'],
+  ['√', 'sqrt(…)'],
+  [':', '/'],
+  ['⁻⁺⁽ˣʸⁿ', '^(…)'],
+];
 const DOUBLE_PRIMES = '"″”“„';
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
@@ -87,8 +93,8 @@ function unreadable(line: string, index: number): ExpressionError {
   if (text === '—') return new ExpressionError('error.longDash', index);
   if ('[]{}'.includes(text)) return new ExpressionError('error.roundBrackets', index);
   if (text === ';') return new ExpressionError('error.semicolon', index);
-  if (text === '|') return new ExpressionError('error.writeAs', index, { text, cure: 'abs(…)' });
-  if (text === '√') return new ExpressionError('error.writeAs', index, { text, cure: 'sqrt(…)' });
+  const cure = OTHER_NOTATIONS.find(([characters]) => characters.includes(text))?.[1];
+  if (cure) return new ExpressionError('error.writeAs', index, { text, cure });
   return new ExpressionError('error.character', index, { text });
 }
 

@@ -1,6 +1,6 @@
 import { formatNumber } from '../format';
 import type { Point } from '../plot/viewport';
-import type { Linearisation } from './jacobian';
+import { SLOPES, type Linearisation } from './jacobian';
 
 export type Kind =
   | 'saddle'
@@ -30,9 +30,12 @@ const ROUNDING = 1e-13;
  */
 export function classify(linearise: Linearisation, root: Point, doubt: Point): Linear {
   const out = new Float64Array(6);
+  // Rates are measured in the largest, so that their products neither overflow nor vanish.
+  linearise(root.x, root.y, out);
+  const unit = Math.max(...SLOPES.map((at) => Math.abs(out[at]))) || 1;
   const invariantsAt = (u: number, v: number): { values: number[]; sizes: number[] } => {
     linearise(u, v, out);
-    const [a, b, c, d] = [out[1], out[2], out[4], out[5]];
+    const [a, b, c, d] = SLOPES.map((at) => out[at] / unit);
     const diagonal = Math.abs(a) + Math.abs(d);
     return {
       values: [a + d, a * d - b * c, (a - d) ** 2 + 4 * b * c],
@@ -49,16 +52,14 @@ export function classify(linearise: Linearisation, root: Point, doubt: Point): L
   const spread = Math.sqrt(Math.abs(discriminant)) / 2;
   // The smaller root comes from the product, since a difference would lose a stiff system's digits.
   const larger = determinant === 0 ? trace : trace / 2 + (trace < 0 ? -spread : spread);
+  const scaled = (real: number, imaginary = 0): Eigenvalue => ({
+    real: real * unit,
+    imaginary: imaginary && imaginary * unit,
+  });
   const eigenvalues: Linear['eigenvalues'] =
     discriminant < 0 && determinant !== 0
-      ? [
-          { real: trace / 2, imaginary: spread },
-          { real: trace / 2, imaginary: -spread },
-        ]
-      : [
-          { real: larger, imaginary: 0 },
-          { real: determinant === 0 ? 0 : determinant / larger, imaginary: 0 },
-        ];
+      ? [scaled(trace / 2, spread), scaled(trace / 2, -spread)]
+      : [scaled(larger), scaled(determinant === 0 ? 0 : determinant / larger)];
 
   if (determinant < 0) return { kind: 'saddle', eigenvalues };
   if (!(determinant > 0 && determinant < Infinity)) return { kind: 'degenerate', eigenvalues };

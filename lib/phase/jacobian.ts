@@ -8,6 +8,9 @@ import { fold, withChildren, type Operator, type Tree } from '../expression/tree
 /** Writes f, ∂f/∂u, ∂f/∂v, g, ∂g/∂u and ∂g/∂v at (u, v) into `out`. */
 export type Linearisation = (u: number, v: number, out: Float64Array) => void;
 
+/** Where the four derivatives stand in `out`. */
+export const SLOPES = [1, 2, 4, 5];
+
 const OF_POWER = ['b*a^(b - 1)', 'a^b*ln(a)'];
 
 /** Each operation's derivatives with respect to its operands a and b. */
@@ -33,7 +36,8 @@ const PARTIALS: Record<Operator | FunctionName | 'negate', string[]> = {
   log10: ['1/(a*ln(10))'],
   sqrt: ['1/(2sqrt(a))'],
   abs: ['sign(a)'],
-  sign: ['0'],
+  // 0, but infinite at the jump.
+  sign: ['1/abs(sign(a)) - 1'],
   floor: ['0'],
   min: ['(1 + sign(b - a))/2', '(1 + sign(a - b))/2'],
   max: ['(1 + sign(a - b))/2', '(1 + sign(b - a))/2'],

@@ -99,6 +99,7 @@ describe('equilibria', () => {
     ['u^2', '-v'],
     ['-u^3', '-v^3'],
     ['v', 'u^2'],
+    ['v', '-u - 0.1sign(v)'],
     ['v', '-u^3'],
     ['1 - cos(u)', '-v'],
     ['v - u^2', 'v'],
@@ -125,6 +126,10 @@ describe('equilibria', () => {
   test.each([1e-9, 1e-3, 30])('the kind is the same in a view of radius %d', (radius) => {
     const frame = frameOf([PI - radius, PI + radius], [-radius, 2 * radius]);
     expect(found('v', 'sin(u)', frame)).toContainEqual(point([PI, 0], 'centre', [0, 1, 0, -1]));
+  });
+
+  test.each(['1e200', '1e-200'])('rates of %s still make a centre', (rate) => {
+    expect(found(`${rate}v`, `-${rate}u`)).toEqual([point([0, 0], 'centre')]);
   });
 
   test('a view with too many says so instead of marking some', () => {

@@ -1,5 +1,5 @@
 import type { Point } from '../plot/viewport';
-import type { Linearisation } from './jacobian';
+import { SLOPES, type Linearisation } from './jacobian';
 
 const MAX_ITERATIONS = 120;
 /** Steps may grow this often before the search is given up; a multiple root's steps shrink slowly but surely. */
@@ -24,6 +24,8 @@ export function rootNear(linearise: Linearisation, seed: Point, cell: Point, out
   let lastStep = Infinity;
   for (let iteration = 0, setbacks = 0; iteration < MAX_ITERATIONS; iteration++) {
     linearise(x, y, out);
+    // On a jump, as dry friction has at v = 0, the search goes on along it.
+    for (const at of SLOPES) if (out[at] * 0 !== 0) out[at] = 0;
     // Each row is scaled to unit length, which makes f and g the distances to their nullclines.
     const sizeF = Math.hypot(out[1] * cell.x, out[2] * cell.y);
     const sizeG = Math.hypot(out[4] * cell.x, out[5] * cell.y);

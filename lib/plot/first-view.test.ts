@@ -40,3 +40,10 @@ test('an exact solution is framed with the run, but its pole is not', () => {
   expect(firstView("y' = y", { ...euler, exactExprs: ['exp(x)'] }).top).toBeGreaterThan(Math.exp(3));
   expect(firstView("y' = y", { ...euler, exactExprs: ['1/(1.00001 - x)'] }).top).toBeLessThan(20);
 });
+
+test('an unstable run that overflows shows its first swings', () => {
+  const { run, view, exit } = firstView("y' = -20y", { method: 'euler', hExpr: '0.25', xEndExpr: '200' });
+  expect(run.stepsTaken).toBeGreaterThan(500);
+  expect(exit.row).toBeGreaterThan(3);
+  expect(valueAt(view.x, 1)).toBeCloseTo(run.points.x[exit.row], 0);
+});

@@ -14,6 +14,9 @@ const CALM_GROWTH = 40;
 const FOLLOWED = 20;
 const WORTH_CUTTING = 10;
 
+/** A curve that leaves the frame within this share of its run is shown only that far. */
+const EARLY = 0.25;
+
 const halfRange = ([low, high]: Extent): number => high / 2 - low / 2;
 
 function union(extents: Extent[]): Extent {
@@ -54,34 +57,6 @@ function withExact(extent: Extent, exact: Float64Array, log: boolean): Extent {
   return union([extent, [Math.min(...values), Math.max(...values)]]);
 }
 
-/** The phase plane's first view, and whether its two ranges are alike enough to be shown at one scale. */
-export function firstPhaseView(
-  run: Solution,
-  across: Track,
-  up: Track,
-): { view: View; suitsEqualScales: boolean } {
-  const [x, y] = [across, up].map((track) => fitAxis(...framedExtent(track, run), PHASE_MARGIN));
-  return { view: { x, y }, suitsEqualScales: Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE };
-}
-
-/** The graph's first view. `shown` pairs each visible track with the exact values that are drawn beside it. */
-export function firstGraphView(
-  run: Solution,
-  shown: { track: Track; exact?: Float64Array }[],
-  log: boolean,
-): View {
-  const { x0, xEnd } = run.prepared;
-  const lastX = run.stepsTaken > 0 ? run.points.x[run.stepsTaken] : xEnd;
-  const extents = shown.map(({ track, exact }) => {
-    const extent = framedExtent(track, run);
-    return exact && !run.stopReason ? withExact(extent, exact, log) : extent;
-  });
-  return {
-    x: fitAxis(Math.min(x0, lastX), Math.max(x0, lastX), run.stopX === null ? X_MARGIN : Y_MARGIN),
-    y: fitAxis(...union(extents), Y_MARGIN, log),
-  };
-}
-
 export interface Exit {
   /** The first row beyond the axis's range. */
   row: number;
@@ -109,4 +84,37 @@ export function exitOf(track: Track, axis: Axis): Exit | null {
   const isHigh = to > axis.centre;
   const share = clamp(((isHigh ? ceiling : floor) - from) / (to - from) || 0, 0, 1);
   return { row, share, isHigh, reaches: floor - whole[0] > whole[1] - ceiling ? whole[0] : whole[1] };
+}
+
+/** The phase plane's first view, and whether its two ranges are alike enough to be shown at one scale. */
+export function firstPhaseView(
+  run: Solution,
+  across: Track,
+  up: Track,
+): { view: View; suitsEqualScales: boolean } {
+  const [x, y] = [across, up].map((track) => fitAxis(...framedExtent(track, run), PHASE_MARGIN));
+  return { view: { x, y }, suitsEqualScales: Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE };
+}
+
+/** The graph's first view. `shown` pairs each visible track with the exact values that are drawn beside it. */
+export function firstGraphView(
+  run: Solution,
+  shown: { track: Track; exact?: Float64Array }[],
+  log: boolean,
+): View {
+  const { x0, xEnd } = run.prepared;
+  const extents = shown.map(({ track, exact }) => {
+    const extent = framedExtent(track, run);
+    return exact && !run.stopReason ? withExact(extent, exact, log) : extent;
+  });
+  const y = fitAxis(...union(extents), Y_MARGIN, log);
+  // An unstable method leaves the frame hundreds of steps before it overflows, and those would show as a solid block.
+  const firstExit = Math.min(...shown.map(({ track }) => exitOf(track, y)?.row ?? Infinity));
+  const { x: xs } = run.points;
+  const leavesEarly = (xs[firstExit] - x0) / (xs[run.stepsTaken] - x0) < EARLY;
+  const lastX = leavesEarly ? xs[firstExit] : run.stepsTaken > 0 ? xs[run.stepsTaken] : xEnd;
+  return {
+    x: fitAxis(Math.min(x0, lastX), Math.max(x0, lastX), run.stopX === null ? X_MARGIN : Y_MARGIN),
+    y,
+  };
 }

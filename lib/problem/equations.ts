@@ -61,6 +61,9 @@ export function readEquations(equations: readonly string[], variables: string[],
       report.readLine('equations', line, (parseRest) => {
         const tokens = tokenize(line.text, variables);
         checkHead(tokens, variables.slice(0, i));
+        // Found first, or `u' = v, v' = -u` would be refused for its unknown v.
+        const second = tokens.slice(HEAD_LENGTH).find(({ kind }) => kind === '=');
+        if (second) throw new ExpressionError('error.equalsSign', second.index);
         return parseRest(tokens.slice(HEAD_LENGTH), { kind: 'equation', variables }, `${variables[i]}' = `);
       }) ?? [],
   );

@@ -114,3 +114,21 @@ test.each(METHOD_IDS)('%s gives the same points when the equations are too large
     expect([called.points, called.exact]).toEqual([inlined.points, inlined.exact]);
   }
 });
+
+describe.each(['implicitEuler', 'trapezoid'])('%s', (method) => {
+  test.each([1e-6, 1e-9, 1e-12, 1e-20, 1e-100])(
+    'solves second-order kinetics at the scale %d as it does at 1',
+    (scale) => {
+      const [atOne, scaled] = [1, scale].map((unit) =>
+        runOf(`c' = -${1 / unit}c^2`, { method, y0Exprs: [`${unit}`] }),
+      );
+      expect(scaled.status).toBe('done');
+      expect(lastY(scaled)[0] / scale).toBeCloseTo(lastY(atOne)[0], 8);
+    },
+  );
+
+  test.each(['0', '1e-20'])('leaves a stiff start at %s as it would any other', (y0) => {
+    const run = runOf("y' = 1e4(2 - exp(y))", { method, y0Exprs: [y0], hExpr: '1e-4', xEndExpr: '0.01' });
+    expect(lastY(run)[0]).toBeCloseTo(Math.LN2, 9);
+  });
+});

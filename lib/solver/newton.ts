@@ -1,4 +1,4 @@
-import { absolute, Block, literal } from '../expression/block';
+import { Block, literal } from '../expression/block';
 import { eliminationSource } from './elimination';
 import type { System } from './system';
 import type { ImplicitWeights } from './tableaux';
@@ -7,6 +7,12 @@ import type { Trajectory } from './trajectory';
 const MAX_ITERATIONS = 20;
 const TOLERANCE = 1e-10;
 const DIFFERENCE_STEP = Math.sqrt(Number.EPSILON);
+
+/**
+ * Differences are taken at a scale of at least 1, which shrinks once the values and their changes are all below this.
+ * Otherwise δ would dwarf y, and y' = −1e20·y² from 1e-20 would "converge" without moving.
+ */
+const TINY = 1e-4;
 
 /** A `suspect` root may lie on another branch than the old y. It is left in the row after `run.steps`. */
 export type NewtonOutcome = 'converged' | 'suspect' | 'failed';
@@ -24,9 +30,16 @@ function linearisation(system: System): string {
   const slopesAt = (z: (i: number) => string): string[] => system.slopes(block, { x: () => 'xNext', y: z });
   const slopes = slopesAt((i) => `z${i}`);
   slopes.forEach((slope, i) => block.add(`var r${i} = known${i} + hEnd * ${block.hold(slope)} - z${i};`));
+  block.add(`
+    var unit = 1;
+    if (size < ${TINY}) {
+      var reach = size;
+      ${system.each((i) => `${raiseTo('reach', `z${i}`)} ${raiseTo('reach', `r${i}`)}`)}
+      if (reach > 1e-300 && reach < ${TINY}) unit = reach / ${TINY};
+    }`);
   for (let j = 0; j < system.size; j++) {
     const delta = (): string =>
-      block.hold(`${DIFFERENCE_STEP} * (z${j} > 1 || z${j} < -1 ? ${absolute(`z${j}`)} : 1)`);
+      block.hold(`${DIFFERENCE_STEP} * (z${j} > unit ? z${j} : -z${j} > unit ? -z${j} : unit)`);
     slopesAt((i) => (i === j ? `z${j} + ${delta()}` : `z${i}`)).forEach((moved, i) => {
       // The same code means that this right side does not use the variable.
       const change =
