@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { themedStyles, useColors } from '@/contexts/theme';
 import type { Strokes } from '@/lib/plot/pen';
 import { MAX_LABEL_LENGTH } from '@/lib/plot/tick-labels';
@@ -132,7 +132,7 @@ export function AxisLabels({
 }
 
 const useStyles = themedStyles((colors) => ({
-  layer: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   title: {
     position: 'absolute',
     maxWidth: '95%',

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/contexts/theme';
 import { toPixels, type Point } from '@/lib/plot/viewport';
 import { radius, size, space } from '@/lib/theme';
@@ -38,11 +38,7 @@ export function Callout({ testID, about, spoken, children }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   layer: {
-    position: 'absolute',
-    left: 0,
-    top: 0,
-    right: 0,
-    bottom: 0,
+    ...StyleSheet.absoluteFill,
     paddingHorizontal: space.xs,
     paddingVertical: space.xl,
     pointerEvents: 'none',

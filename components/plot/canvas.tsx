@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
-import { View as Box } from 'react-native';
+import { StyleSheet, View as Box } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -114,11 +114,7 @@ export function Canvas({
 const useStyles = themedStyles((colors) => ({
   window: { flex: 1, overflow: 'hidden' },
   border: {
-    position: 'absolute',
-    left: 0,
-    top: 0,
-    right: 0,
-    bottom: 0,
+    ...StyleSheet.absoluteFill,
     borderWidth: plot.hairline,
     borderColor: colors.outline,
     pointerEvents: 'none',

@@ -52,6 +52,6 @@ export function MovingPicture({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: 0, top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   canvas: { position: 'absolute', left: -plot.overscan, top: -plot.overscan },
 });
