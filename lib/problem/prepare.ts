@@ -7,6 +7,7 @@ import { readEquations, variablesOf } from './equations';
 import { readExactLines } from './exact-lines';
 import {
   METHOD_IDS,
+  NEW_PROBLEM,
   type Field,
   type Limits,
   type MethodId,
@@ -53,14 +54,26 @@ function readNumber(field: Field, text: string, report: Report): number {
   return value ?? NaN;
 }
 
-function readStepControl(problem: ProblemInput, report: Report): StepControl {
+const DEFAULT_ATOL = Number(NEW_PROBLEM.atolExpr);
+const ATOL_DECADES_BELOW = 6;
+
+/** The default atol would treat a nanomolar start as 0, so it follows a y0 below 1e-6. Any other atol is kept. */
+function atolFor(typed: number, y0: number[]): number {
+  const sizes = y0.map(Math.abs);
+  // sin(pi) beside 1 is a rounded 0, not a small value.
+  const least = Math.min(...sizes.filter((size) => size > 4 * Number.EPSILON * Math.max(...sizes)));
+  if (typed !== DEFAULT_ATOL || !(least < 1e-6)) return typed;
+  return Number(`1e${Math.floor(Math.log10(least)) - ATOL_DECADES_BELOW}`);
+}
+
+function readStepControl(problem: ProblemInput, y0: number[], report: Report): StepControl {
   const [rtol, atol, hMin] = (['rtolExpr', 'atolExpr', 'hMinExpr'] as const).map((field) => {
     const value = readNumber(field, problem[field], report);
     if (value < 0) report.refuse(field, 'error.negative');
     return value;
   });
   if (rtol === 0 && atol === 0) report.refuse('rtolExpr', 'error.noTolerance');
-  return { rtol, atol, hMin };
+  return { rtol, atol: atolFor(atol, y0), hMin };
 }
 
 function roundedUp(value: number): number {
@@ -97,7 +110,7 @@ export function prepare(problem: ProblemInput, limits: Limits): Preparation {
   if (h <= 0) report.refuse('hExpr', 'error.stepNotPositive');
 
   const isAdaptive = method === 'dopri54';
-  const control = isAdaptive ? readStepControl(problem, report) : { rtol: 0, atol: 0, hMin: 0 };
+  const control = isAdaptive ? readStepControl(problem, y0, report) : { rtol: 0, atol: 0, hMin: 0 };
   if (!isAdaptive && h > 0 && span > 0 && span < Infinity) checkFixedStep(x0, xEnd, h, limits, report);
   const exact = readExactLines(problem.exactExprs, variables, report);
 

@@ -26,7 +26,7 @@ function followRoot(loop: NewtonLoop, run: Trajectory, h: number): number[] | nu
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const fraction = Math.min(1, reached + increment);
     trial.steps = 0;
-    trial.size = run.size;
+    trial.sizes = [...run.sizes];
     trial.x[1] = fraction === 1 ? run.x[run.steps + 1] : x + fraction * h;
     setNextRow(trial, root);
     if (loop(trial, 1, fraction * h) === 'converged') {

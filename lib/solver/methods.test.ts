@@ -127,8 +127,41 @@ describe.each(['implicitEuler', 'trapezoid'])('%s', (method) => {
     },
   );
 
+  test.each([1e-9, 1e-12, 1e-20])(
+    'solves a variable of size %d beside one of 300 as it does alone',
+    (scale) => {
+      const line = `a' = -${1 / scale}a^2`;
+      const [alone] = lastY(runOf(line, { method, y0Exprs: [`${scale}`] }));
+      const [, beside] = lastY(runOf(`T' = -T/100\n${line}`, { method, y0Exprs: ['300', `${scale}`] }));
+      expect(beside / alone).toBeCloseTo(1, 8);
+    },
+  );
+
+  test('is not stopped by a variable that is only rounding noise', () => {
+    const run = runOf("u' = -u\nv' = 1e3(sin(u)^2 + cos(u)^2 - 1 - v)", { method, y0Exprs: ['1', '0'] });
+    expect(run.status).toBe('done');
+    expect(lastY(run)[1]).toBeCloseTo(0, 10);
+  });
+
   test.each(['0', '1e-20'])('leaves a stiff start at %s as it would any other', (y0) => {
     const run = runOf("y' = 1e4(2 - exp(y))", { method, y0Exprs: [y0], hExpr: '1e-4', xEndExpr: '0.01' });
     expect(lastY(run)[0]).toBeCloseTo(Math.LN2, 9);
   });
+});
+
+test.each([1e-7, 1e-9, 1e-12, 1e-30])(
+  'the default method and tolerances solve kinetics of size %d',
+  (scale) => {
+    const line = `a' = -${1 / scale}a^2`;
+    expect(lastY(runOf(line, { y0Exprs: [`${scale}`] }))[0] / scale).toBeCloseTo(1 / 11, 5);
+  },
+);
+
+test.each([
+  [{ y0Exprs: ['1', '2e-9'] }, 1e-15],
+  [{ y0Exprs: ['1', '2e-9'], atolExpr: '1e-8' }, 1e-8],
+  [{ y0Exprs: ['1', 'sin(pi)'] }, 1e-9],
+  [{ y0Exprs: ['0', '1e-6'] }, 1e-9],
+])('%j runs with atol %d', (fields, atol) => {
+  expect(runOf("u' = v\nv' = -u", fields).prepared.atol).toBe(atol);
 });

@@ -1,4 +1,4 @@
-import { Block, literal } from '../expression/block';
+import { absolute, Block, literal } from '../expression/block';
 import { eliminationSource } from './elimination';
 import type { System } from './system';
 import type { ImplicitWeights } from './tableaux';
@@ -9,7 +9,7 @@ const TOLERANCE = 1e-10;
 const DIFFERENCE_STEP = Math.sqrt(Number.EPSILON);
 
 /**
- * Differences are taken at a scale of at least 1, which shrinks once the values and their changes are all below this.
+ * Differences are taken at a scale of at least 1, which shrinks for a variable whose values and change are below this.
  * Otherwise δ would dwarf y, and y' = −1e20·y² from 1e-20 would "converge" without moving.
  */
 const TINY = 1e-4;
@@ -30,16 +30,16 @@ function linearisation(system: System): string {
   const slopesAt = (z: (i: number) => string): string[] => system.slopes(block, { x: () => 'xNext', y: z });
   const slopes = slopesAt((i) => `z${i}`);
   slopes.forEach((slope, i) => block.add(`var r${i} = known${i} + hEnd * ${block.hold(slope)} - z${i};`));
-  block.add(`
-    var unit = 1;
-    if (size < ${TINY}) {
-      var reach = size;
-      ${system.each((i) => `${raiseTo('reach', `z${i}`)} ${raiseTo('reach', `r${i}`)}`)}
-      if (reach > 1e-300 && reach < ${TINY}) unit = reach / ${TINY};
-    }`);
   for (let j = 0; j < system.size; j++) {
+    block.add(`
+      var unit${j} = 1;
+      if (size${j} < ${TINY}) {
+        var reach = size${j};
+        ${raiseTo('reach', `z${j}`)} ${raiseTo('reach', `r${j}`)}
+        if (reach > 1e-300 && reach < ${TINY}) unit${j} = reach / ${TINY};
+      }`);
     const delta = (): string =>
-      block.hold(`${DIFFERENCE_STEP} * (z${j} > unit ? z${j} : -z${j} > unit ? -z${j} : unit)`);
+      block.hold(`${DIFFERENCE_STEP} * (z${j} > unit${j} ? z${j} : -z${j} > unit${j} ? -z${j} : unit${j})`);
     slopesAt((i) => (i === j ? `z${j} + ${delta()}` : `z${i}`)).forEach((moved, i) => {
       // The same code means that this right side does not use the variable.
       const change =
@@ -50,11 +50,15 @@ function linearisation(system: System): string {
   return block.source;
 }
 
+/**
+ * Convergence is judged against the largest variable. A far smaller one gets the remaining iterations to settle at its
+ * own scale, but cannot fail the step, since it may be nothing but rounding noise.
+ */
 export function compileNewtonLoop(system: System, [start, end]: ImplicitWeights): NewtonLoop {
   return system.compileLoop(
     'to, h',
-    `var hStart = h * ${literal(start)}, hEnd = h * ${literal(end)}, size = run.size, outcome = 'converged';
-    ${system.each((i) => `var z${i} = ys${i}[n + 1]; ${raiseTo('size', `y${i}`)}`)}
+    `var hStart = h * ${literal(start)}, hEnd = h * ${literal(end)}, sizes = run.sizes, outcome = 'converged';
+    ${system.each((i) => `var z${i} = ys${i}[n + 1], size${i} = sizes[${i}]; ${raiseTo(`size${i}`, `y${i}`)}`)}
     steps: for (; n < to; n++) {
       ${system.usesX ? 'var x = xs[n], xNext = xs[n + 1];' : ''}
       ${system.assignSlopes(
@@ -68,22 +72,31 @@ export function compileNewtonLoop(system: System, [start, end]: ImplicitWeights)
         ${linearisation(system)}
         var negativeDiagonal = ${system.map((i) => `m${i}_${i} < 0`).join(' || ')};
         ${eliminationSource(system.size)}
-        var update = 0, scale = size;
-        ${system.each((i) => `z${i} += r${i}; ${raiseTo('update', `r${i}`)} ${raiseTo('scale', `z${i}`)}`)}
-        if (++iteration > ${MAX_ITERATIONS} || 0 * orientation * ${system.map((i) => `z${i}`).join(' * ')} !== 0) {
+        var update = 0, scale = 0, settled = true;
+        ${system.each(
+          (i) => `
+            z${i} += r${i};
+            var change = ${absolute(`r${i}`)}, scale${i} = size${i};
+            ${raiseTo(`scale${i}`, `z${i}`)}
+            if (change > update) update = change;
+            if (scale${i} > scale) scale = scale${i};
+            if (change > ${TOLERANCE} * scale${i}) settled = false;`,
+        )}
+        var isLast = ++iteration >= ${MAX_ITERATIONS};
+        if ((isLast && update > ${TOLERANCE} * scale) || 0 * orientation * ${system.map((i) => `z${i}`).join(' * ')} !== 0) {
           outcome = 'failed';
           break steps;
         }
-      } while (update > ${TOLERANCE} * scale);
+      } while (!settled && !isLast);
       ${system.each((i) => `ys${i}[n + 1] = y${i} = z${i};`)}
       if (orientation < 0 || negativeDiagonal) {
         outcome = 'suspect';
         break;
       }
-      size = scale;
+      ${system.each((i) => `size${i} = scale${i};`)}
     }
     run.steps = n;
-    run.size = size;
+    ${system.each((i) => `sizes[${i}] = size${i};`)}
     return outcome;`,
   );
 }

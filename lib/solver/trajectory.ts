@@ -13,8 +13,8 @@ export interface Trajectory extends Points {
   /** Dormand–Prince: the size of the next step, and the squared error norm of the last trial. */
   h: number;
   norm: number;
-  /** Implicit methods: the largest |y| so far. */
-  size: number;
+  /** Implicit methods: each variable's largest |y| so far. */
+  sizes: number[];
 }
 
 export interface Stepper {
@@ -24,7 +24,7 @@ export interface Stepper {
 
 export function startTrajectory(x0: number, y0: readonly number[], h: number): Trajectory {
   const y = y0.map((value) => Float64Array.of(value));
-  return { x: Float64Array.of(x0), y, steps: 0, rejected: 0, h, norm: 0, size: 0 };
+  return { x: Float64Array.of(x0), y, steps: 0, rejected: 0, h, norm: 0, sizes: y0.map(() => 0) };
 }
 
 /** A column of `rows` rows, keeping those that fit. */
