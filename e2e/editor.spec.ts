@@ -46,7 +46,10 @@ test('a second method is set beside the first, and another problem is not', asyn
   await app.solve({ equations: "y' = y", 'x-end': '1', method: 'euler' });
   await expect(app.id('summary')).toContainText('does not check its accuracy');
   await app.tap('back');
-  await app.solve({ exact: 'exp(x)' });
+  await app.solve({ h: '0.5' });
+  await expect(app.id('summary')).toContainText('y(1) = 2.25Before: Euler · h = 0.1 · y(1) = 2.5937425');
+  await app.tap('back');
+  await app.solve({ h: '0.1', exact: 'exp(x)' });
   await expect(app.id('summary')).not.toContainText(/Before|accuracy/);
   await app.tap('back');
   await app.solve({ method: 'heun' });

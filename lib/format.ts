@@ -27,3 +27,9 @@ export function formatApart(value: number, other: number): string {
   const wholeDigits = Math.floor(Math.log10(Math.abs(value))) + 1;
   return formatNumber(value, digits > 6 && wholeDigits <= 17 ? Math.max(digits, wholeDigits) : digits);
 }
+
+/** A point's x, with enough digits to resolve a hundredth of the step to its neighbour. */
+export function formatOnGrid(value: number, neighbour: number): string {
+  const digits = Math.ceil(Math.log10(Math.abs(value / (value - neighbour)))) + 2;
+  return formatNumber(value, digits > 6 ? Math.min(digits, 17) : 6);
+}

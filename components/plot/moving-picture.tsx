@@ -33,7 +33,8 @@ export function MovingPicture({ children }: PropsWithChildren): ReactNode {
   const [base, setBase] = useState({ view: frame.view, serial: 0 });
   if (base.view !== frame.view && isFar(base.view, frame.view, frame))
     setBase({ view: frame.view, serial: base.serial + 1 });
-  const [width, height] = [frame.width + 2 * plot.overscan, frame.height + 2 * plot.overscan];
+  // Svg drops the fraction of its size but not of its viewBox, which would shrink the picture.
+  const [width, height] = [frame.width, frame.height].map((side) => Math.ceil(side) + 2 * plot.overscan);
   return (
     <Follower key={base.serial} base={base.view}>
       <Box style={[styles.layer, { transform: transformBetween(frame.view, base.view, frame) }]}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { formatApart, formatNumber } from '@/lib/format';
+import { formatNumber, formatOnGrid } from '@/lib/format';
 import type { Point } from '@/lib/plot/viewport';
 import { space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { Text } from '../ui/text';
@@ -23,7 +23,7 @@ export function Readout({
 }): ReactNode {
   const t = useTranslate();
   const { points, exact, prepared } = usePlots().run;
-  const x = `x = ${formatApart(points.x[row], points.x[row - 1] ?? points.x[row])}`;
+  const x = `x = ${formatOnGrid(points.x[row], points.x[row > 0 ? row - 1 : 1])}`;
   const values = variables.map((i) => `${prepared.variables[i]} = ${formatNumber(points.y[i][row])}`);
   const comparisons = exact
     ? [

@@ -36,7 +36,7 @@ const Row = memo(function Row({ sheet, row }: { sheet: Sheet; row: number }): Re
 export function Table({ run }: { run: FinishedRun }): ReactNode {
   const styles = useStyles();
   const digits = useSettings().settings.sigDigits;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, scale } = useWindowDimensions();
   const rowHeight = Math.round(size.tableRow * fontScale);
   const sheet = useMemo((): Sheet => {
     const columns = columnsOf(run).map(({ name, at }) => {
@@ -46,7 +46,8 @@ export function Table({ run }: { run: FinishedRun }): ReactNode {
     return { columns, digits, rowHeight };
   }, [run, digits, rowHeight]);
   const characters = sheet.columns.reduce((sum, { length }) => sum + length, 0);
-  const width = (characters + 1) * text.figure.fontSize * MONO_WIDTH * fontScale + space.l;
+  // Android rounds a font's size up to whole pixels, which adds up over a long row.
+  const width = (characters + 1) * (text.figure.fontSize * fontScale + 1 / scale) * MONO_WIDTH + space.l;
 
   return (
     <ViewLayout>

@@ -116,9 +116,11 @@ class Parser {
     const called = functionNamed(name);
     if (called) return this.call(called, token);
     const constant = constantNamed(name);
+    // A pasted e−2x has lost its raised exponent, and 0.5 e-3 is not 0.5e-3.
+    if (constant === 'e' && (this.at('-') || this.at('+'))) this.surprising = true;
     if (constant) return { kind: 'constant', name: constant };
     if (name === 'x' && kind !== 'field') return { kind: 'x' };
-    if (kind !== 'equation' || !variables.includes(name)) throw unknownName(token, this.scope);
+    if (kind !== 'equation' || !variables.includes(name)) throw unknownName(token, this.scope, this.at("'"));
     if (this.at('(')) throw new ExpressionError('error.variableBracket', token.index, { name });
     return { kind: 'variable', index: variables.indexOf(name) };
   }
@@ -161,6 +163,13 @@ class Parser {
     if (kind === ',') return new ExpressionError('error.comma', index);
     if (kind === '=') return new ExpressionError('error.equalsSign', index);
     if (kind === "'") return new ExpressionError('error.prime', index);
+    const before = this.peek(-1);
+    if (/^\d{1,3} \d{3}$/.test(`${before.text} ${text}`)) {
+      return new ExpressionError('error.writeAs', before.index, {
+        text: `${before.text} ${text}`,
+        cure: before.text + text,
+      });
+    }
     return new ExpressionError('error.missingOperator', index, { text });
   }
 }

@@ -70,6 +70,27 @@ export function leadingName(line: string): string {
   return plainName(matchAt(NAME, start, matchAt(SPACE, start, 0).length));
 }
 
+/** 2·10⁻³ as it is written with a point for the product, or as a PDF gives it up without its raised exponent. */
+const POWER_OF_TEN = /(?:(\d+)\.10(?:\s*\^\s*\(?[-−–]|⁻)|(\d[\d.,]*)\s*[×·⋅]\s*10[-−–])([\d⁰¹²³⁴⁵⁶⁷⁸⁹]+)/y;
+
+function plainDigits(typed: string): string {
+  return typed.replace(/\D/g, (digit) => `${SUPERSCRIPT_DIGITS.indexOf(digit)}`);
+}
+
+function checkPowerOfTen(line: string, index: number): void {
+  POWER_OF_TEN.lastIndex = index;
+  const match = POWER_OF_TEN.exec(line);
+  if (!match) return;
+  const [text, beforePoint, beforeTimes, digits] = match;
+  const exponent = plainDigits(digits);
+  const other = beforePoint ? `${beforePoint}.1^-${exponent}` : `${beforeTimes}*10 - ${exponent}`;
+  throw new ExpressionError('error.twoReadings', index, {
+    text,
+    one: `${beforePoint ?? beforeTimes}*10^-${exponent}`,
+    other,
+  });
+}
+
 function plainNumber(line: string, index: number, mantissa: string, variables: readonly string[]): string {
   if (/^[1-9]\d{0,2},\d{3}(?!\d)/.test(mantissa)) {
     const params = { text: mantissa, whole: mantissa.replace(/,/g, ''), decimal: mantissa.replace(',', '.') };
@@ -95,7 +116,8 @@ function unreadable(line: string, index: number): ExpressionError {
   if (text === ';') return new ExpressionError('error.semicolon', index);
   const cure = OTHER_NOTATIONS.find(([characters]) => characters.includes(text))?.[1];
   if (cure) return new ExpressionError('error.writeAs', index, { text, cure });
-  return new ExpressionError('error.character', index, { text });
+  const code = `U+${text.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
+  return new ExpressionError('error.character', index, { text: /[\p{Cc}\p{Cf}]/u.test(text) ? code : text });
 }
 
 /** Splits one line into tokens, the last of kind `end`. `variables` tell `2E-3` from `2·E − 3`. */
@@ -134,14 +156,15 @@ export function tokenize(line: string, variables: readonly string[] = []): Token
         index,
       ))
     ) {
+      checkPowerOfTen(line, index);
       const text = plainNumber(line, index, typed, variables);
       push('number', text, text.length);
     } else if ((typed = matchAt(PI, line, index))) {
       push('name', 'pi', typed.length);
     } else if ((typed = matchAt(SUPERSCRIPT, line, index))) {
-      const digits = typed
-        .replace(/[⁻⁺]/, '')
-        .replace(/./g, (digit) => `${SUPERSCRIPT_DIGITS.indexOf(digit)}`);
+      // x²⁺¹ is one exponent to the eye, but would be read as x^2^1.
+      if (matchAt(SUPERSCRIPT, line, index + typed.length)) throw unreadable(line, index + typed.length);
+      const digits = plainDigits(typed.replace(/[⁻⁺]/, ''));
       push('^', typed, 0);
       if (typed[0] === '⁻') push('-', '-', 0);
       push('number', digits, typed.length);

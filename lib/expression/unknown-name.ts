@@ -35,6 +35,11 @@ function inLatinLetters(name: string): string {
 /** Reads `xy` as `x*y` and `xsinx` as `x*sin(x)`, longest names first. */
 function asProduct(name: string, known: readonly string[]): string | undefined {
   if (known.includes(name)) return name;
+  const [digits] = /^\d*/.exec(name) ?? [''];
+  if (digits && digits !== name) {
+    const factor = asProduct(name.slice(digits.length), known);
+    return factor && `${digits}*${factor}`;
+  }
   const first = [...known, ...FUNCTION_NAMES]
     .filter((candidate) => candidate !== '' && name.startsWith(candidate))
     .sort((a, b) => b.length - a.length)[0];
@@ -45,7 +50,7 @@ function asProduct(name: string, known: readonly string[]): string | undefined {
 }
 
 /** The most helpful reason why a name cannot be used. */
-export function unknownName({ text: name, index }: Token, scope: Scope): ExpressionError {
+export function unknownName({ text: name, index }: Token, scope: Scope, isPrimed: boolean): ExpressionError {
   if (name === 'x') return new ExpressionError('error.xInField', index);
   if (scope.variables.includes(name)) return new ExpressionError('error.variableInExact', index, { name });
   if (name.toLowerCase() === 'log') return new ExpressionError('error.log', index);
@@ -62,7 +67,8 @@ export function unknownName({ text: name, index }: Token, scope: Scope): Express
     OTHER_NOTATIONS.get(name.toLowerCase()) ??
     known.find((candidate) => candidate.toLowerCase() === name.toLowerCase()) ??
     (name.length <= LONGEST_HINTED_NAME ? asProduct(name, known) : undefined);
-  if (cure) return new ExpressionError('error.unknownNameTry', index, { name, cure });
+  if (cure)
+    return new ExpressionError('error.unknownNameTry', index, { name, cure: isPrimed ? `${cure}'` : cure });
   return new ExpressionError(
     scope.kind === 'equation' ? 'error.unknownName' : 'error.unknownConstant',
     index,

@@ -273,6 +273,7 @@ export const de: StringTable = {
     'Dafür sind mehr als die erlaubten {limit} Schritte nötig. Verwenden Sie h = {cure} oder mehr oder erhöhen Sie die Höchstzahl in den Einstellungen.',
   'error.twoArguments':
     '{name} erwartet zwei Argumente, wie in {name}(x, 0.5). Schreiben Sie Dezimalzahlen darin mit Punkt.',
+  'error.twoReadings': '{text} lässt sich auf zwei Arten lesen. Schreiben Sie {one} oder {other}.',
   'error.unclosedBracket': 'Diese Klammer wird nicht geschlossen. Ergänzen Sie „)“.',
   'error.unknownConstant': 'Unbekannter Name {name}. Setzen Sie seinen Wert ein.',
   'error.unknownMethod': 'Dieses Verfahren ist unbekannt. Wählen Sie eines der acht.',

@@ -252,6 +252,7 @@ export const en = {
     'This needs more than the limit of {limit} steps. Use h = {cure} or more, or raise the limit in Settings.',
   'error.twoArguments':
     '{name} takes two arguments, as in {name}(x, 0.5). Write decimals with a point inside it.',
+  'error.twoReadings': '{text} can be read in two ways. Write {one} or {other}.',
   'error.unclosedBracket': 'This bracket is never closed. Add “)”.',
   'error.unknownConstant': 'Unknown name {name}. Put its value in its place.',
   'error.unknownMethod': 'This method is unknown. Choose one of the eight.',

@@ -261,6 +261,7 @@ export const es: StringTable = {
     'El cálculo supera el límite de {limit} pasos. Use h = {cure} o más, o aumente el límite en Ajustes.',
   'error.twoArguments':
     '{name} necesita dos argumentos, como en {name}(x, 0.5). Dentro, escriba los decimales con punto.',
+  'error.twoReadings': '{text} se puede leer de dos maneras. Escriba {one} o {other}.',
   'error.unclosedBracket': 'Este paréntesis no se cierra. Añada «)».',
   'error.unknownConstant': 'Nombre desconocido: {name}. Sustitúyalo por su valor.',
   'error.unknownMethod': 'Este método es desconocido. Elija uno de los ocho.',

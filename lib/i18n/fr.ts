@@ -266,6 +266,7 @@ export const fr: StringTable = {
     'Ce calcul dépasse la limite de {limit} pas. Utilisez h = {cure} ou plus, ou augmentez la limite dans Réglages.',
   'error.twoArguments':
     '{name} prend deux arguments, comme dans {name}(x, 0.5). Écrivez-y les décimales avec un point.',
+  'error.twoReadings': '{text} peut se lire de deux façons. Écrivez {one} ou {other}.',
   'error.unclosedBracket': 'Cette parenthèse n’est pas fermée. Ajoutez « ) ».',
   'error.unknownConstant': 'Nom inconnu : {name}. Remplacez-le par sa valeur.',
   'error.unknownMethod': 'Cette méthode est inconnue. Choisissez l’une des huit.',

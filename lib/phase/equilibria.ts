@@ -20,6 +20,7 @@ const MAX_SEARCHES = 1500;
 /** In cells: how well a root's position is known, and how close two roots must be to be the same. */
 const DOUBT = 1e-6;
 const SAME = 0.05;
+const SEED_OFFSETS = [0, -0.3, 0.3, -0.6, 0.6];
 
 /** Whether a right side could reach 0 within about a cell, judging by its change to the next samples. */
 function mayVanish(values: number[], at: number, columns: number): boolean {
@@ -73,6 +74,15 @@ export function findEquilibria({
   const covered = new Set<number>();
   const cellsApart = (a: Point, b: Point): number => Math.hypot((a.x - b.x) / cell.x, (a.y - b.y) / cell.y);
 
+  /** Beside a pole, Newton's reach can be less than a cell, so a failed search is tried again from nearby. */
+  function rootAround({ x, y }: Point): Root | null {
+    for (const offset of SEED_OFFSETS) {
+      const root = rootNear(linearise, { x: x + offset * cell.x, y: y + offset * cell.y }, cell, out);
+      if (root) return root;
+    }
+    return null;
+  }
+
   /** A search that starts along the nullcline comes back to an isolated root, and stays put on a line. */
   function liesOnLine(root: Root): boolean {
     return [0.31, -0.47].every((offset) => {
@@ -88,7 +98,7 @@ export function findEquilibria({
       if (!mayVanish(f, at, columns) || !mayVanish(g, at, columns) || covered.has(at)) continue;
       if (++searches > MAX_SEARCHES || isolated.length > MAX_ISOLATED)
         return { isolated: [], onLines: [], tooMany: true };
-      const root = rootNear(linearise, { x: us[column], y: vs[row] }, cell, out);
+      const root = rootAround({ x: us[column], y: vs[row] });
       if (!root || isolated.some((known) => cellsApart(known, root) < SAME)) continue;
       if (liesOnLine(root)) {
         onLines.push(root);

@@ -132,6 +132,18 @@ describe('equilibria', () => {
     expect(found(`${rate}v`, `-${rate}u`)).toEqual([point([0, 0], 'centre')]);
   });
 
+  test.each([10, 18, 27, 33])('a centre beside a pole is found in a view %d wide', (width) => {
+    expect(found('v', '1/u^3 - 1/u^2', frameOf([-2, width], [-2, 2]))).toEqual([
+      point([1, 0], 'centre', [0, 1, 0, -1]),
+    ]);
+  });
+
+  test.each([1, 4.5, 7])('a node near the edge of a square root is found in a view %d wide', (width) => {
+    expect(found('0.1 - sqrt(u)', 'sqrt(u) - sqrt(v)', frameOf([-0.4, width], [-1, width]))).toEqual([
+      point([0.01, 0.01], 'stableNode', [-5, 0, -5, 0]),
+    ]);
+  });
+
   test('a view with too many says so instead of marking some', () => {
     expect(findEquilibria(samplesOf('sin(8u)', 'sin(8v)'))).toMatchObject({ isolated: [], tooMany: true });
   });

@@ -22,8 +22,15 @@ export interface Root extends Point {
 export function rootNear(linearise: Linearisation, seed: Point, cell: Point, out: Float64Array): Root | null {
   let { x, y } = seed;
   let lastStep = Infinity;
+  let last = seed;
   for (let iteration = 0, setbacks = 0; iteration < MAX_ITERATIONS; iteration++) {
     linearise(x, y, out);
+    // A step that leaves the domain, as past the edge of a sqrt, is taken back by half.
+    if (iteration > 0 && (out[0] + out[3]) * 0 !== 0) {
+      x = (x + last.x) / 2;
+      y = (y + last.y) / 2;
+      continue;
+    }
     // On a jump, as dry friction has at v = 0, the search goes on along it.
     for (const at of SLOPES) if (out[at] * 0 !== 0) out[at] = 0;
     // Each row is scaled to unit length, which makes f and g the distances to their nullclines.
@@ -52,6 +59,7 @@ export function rootNear(linearise: Linearisation, seed: Point, cell: Point, out
         ? { x: x - (isStuck ? 0 : dx * cell.x), y: y - (isStuck ? 0 : dy * cell.y), along }
         : null;
     }
+    last = { x, y };
     x -= dx * cell.x;
     y -= dy * cell.y;
     lastStep = step;

@@ -26,6 +26,7 @@ test.each([
   [9, 'y^(10)', 1, 'error.derivativeTooHigh'],
   [2, "y' + y1", 6, 'error.unknownName'],
   [2, "y' + xy", 6, 'error.unknownNameTry'],
+  [2, "y'' + y = 0", 1, 'error.equationForm'],
   [2, '', 1, 'error.endsEarly'],
 ])('order %d: “%s” is refused at column %d', (order, text, column, messageKey) => {
   expect(rewriteHigherOrder(order, text)).toMatchObject({
@@ -37,4 +38,8 @@ test.each([
 test('the ninth-order equation y^(9) = y^(8) is solved by e^x', () => {
   const run = runOf(rewriteHigherOrder(9, 'y^(8)').equations.join('\n'), { xEndExpr: '1' });
   expect(lastY(run)[0]).toBeCloseTo(Math.E, 5);
+});
+
+test('a suggested product keeps its prime', () => {
+  expect(rewriteHigherOrder(2, "-2xy'").errors[0].params.cure).toBe("x*y'");
 });

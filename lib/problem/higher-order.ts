@@ -70,6 +70,9 @@ export function rewriteHigherOrder(order: number, text: string): Rewriting {
     const all = joinDerivatives(tokenize(text));
     // The whole equation may be typed, left side included.
     const tokens = all[0].text === derivativeName(order) && all[1].kind === '=' ? all.slice(2) : all;
+    if (tokens.some(({ kind }) => kind === '=')) {
+      throw new ExpressionError('error.equationForm', tokens[0].index, { name: `y${"'".repeat(order - 1)}` });
+    }
     const tooHigh = tokens.filter(isDerivative).find((derivative) => derivative.order >= order);
     if (tooHigh) {
       const params = { name: text.slice(tooHigh.index, tooHigh.end), highest: variables[order - 1] };

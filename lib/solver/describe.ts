@@ -1,10 +1,12 @@
 import { formatApart, formatNumber } from '../format';
 import type { Translate } from '../i18n/translate';
 import type { Prepared } from '../problem/prepare';
-import type { RunSummary } from './previous';
+import { summaryOf, type RunSummary } from './previous';
 import type { Solution } from './run';
 
 const ERROR_DIGITS = 3;
+const END_DIGITS = 8;
+const END_VALUES_SHOWN = 3;
 const SEPARATOR = ' · ';
 
 export interface RunDescription {
@@ -38,6 +40,14 @@ function previousLine({ prepared, stopX, maxError, endError }: RunSummary, t: Tr
   return parts.join(SEPARATOR);
 }
 
+function endValues({ prepared, lastY }: RunSummary): string {
+  const x = formatApart(prepared.xEnd, prepared.x0);
+  return lastY
+    .slice(0, END_VALUES_SHOWN)
+    .map((y, i) => `${prepared.variables[i]}(${x})\u00a0=\u00a0${formatNumber(y, END_DIGITS)}`)
+    .join(', ');
+}
+
 function adviceOf({ status, stopReason, divergence, prepared }: Solution, t: Translate): string | null {
   if (divergence) return t(`advice.${divergence.cause}`, { name: divergence.variable });
   if (stopReason && stopReason !== 'divergence')
@@ -53,7 +63,12 @@ export function describeRun(run: Solution, previous: RunSummary | null, t: Trans
   const notes: string[] = [];
   if (run.pointsLeftOut > 0) notes.push(t('results.leftOut', { count: run.pointsLeftOut }));
   if (!isAdaptive && run.maxError === null && !stopReason) notes.push(t('results.unchecked'));
-  if (previous) notes.push(previousLine(previous, t));
+  if (previous) {
+    // With no exact solution, the end values are what "halve h and compare" compares.
+    const showsEnds = !prepared.exact && stopX === null && previous.stopX === null;
+    if (showsEnds) notes.push(endValues(summaryOf(run)));
+    notes.push(previousLine(previous, t) + (showsEnds ? SEPARATOR + endValues(previous) : ''));
+  }
 
   const errors = [
     { id: 'max-error', label: t('results.maxError'), value: errorText(run.maxError) },

@@ -3,7 +3,11 @@ import type { Prepared } from '../problem/prepare';
 import type { Solution } from './run';
 
 /** What the header says of a run. It holds no points, so keeping it costs nothing. */
-export type RunSummary = Pick<Solution, 'prepared' | 'stopX' | 'maxError' | 'endError'>;
+export type RunSummary = Pick<Solution, 'prepared' | 'stopX' | 'maxError' | 'endError'> & { lastY: number[] };
+
+export function summaryOf({ prepared, stopX, maxError, endError, points, stepsTaken }: Solution): RunSummary {
+  return { prepared, stopX, maxError, endError, lastY: points.y.map((column) => column[stepsTaken]) };
+}
 
 const problemKey = ({ rightSides, exact, variables, x0, xEnd, y0 }: Prepared): string =>
   [...[...rightSides, ...(exact ?? [])].map((tree) => print(tree, variables)), x0, xEnd, ...y0].join(';');
@@ -15,9 +19,6 @@ export function summaryToCompare(
   last: Solution,
   beforeLast: RunSummary | null,
 ): RunSummary | null {
-  const { prepared, stopX, maxError, endError } = last;
-  if (problemKey(prepared) !== problemKey(run.prepared)) return null;
-  return methodKey(prepared) === methodKey(run.prepared)
-    ? beforeLast
-    : { prepared, stopX, maxError, endError };
+  if (problemKey(last.prepared) !== problemKey(run.prepared)) return null;
+  return methodKey(last.prepared) === methodKey(run.prepared) ? beforeLast : summaryOf(last);
 }
