@@ -1,7 +1,7 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { usePlots } from '@/contexts/plot';
 import { useColors } from '@/contexts/theme';
-import { compileExact, exactStrokes } from '@/lib/plot/exact-curve';
+import { exactStrokes, type ExactFunction } from '@/lib/plot/exact-curve';
 import { createPen } from '@/lib/plot/pen';
 import { stepDots } from '@/lib/plot/step-dots';
 import { trace, type Curve } from '@/lib/plot/trace';
@@ -18,15 +18,15 @@ const MANY_SERIES = 4;
 
 export const GraphPicture = memo(function GraphPicture({
   series,
-  showsExact,
+  exact,
 }: {
   series: Series[];
-  showsExact: boolean;
+  /** Each variable's exact solution, if they are to be drawn. */
+  exact?: ExactFunction[];
 }): ReactNode {
   const colors = useColors();
   const { frame } = useDrawing();
   const { prepared, stopX } = usePlots().run;
-  const exact = useMemo(() => prepared.exact?.map(compileExact), [prepared]);
   const width = prepared.variables.length < MANY_SERIES ? plot.curve : plot.thinCurve;
 
   // A lone exact curve is in ink. Among several it takes its series' colour, in dots wider than the line.
@@ -68,8 +68,7 @@ export const GraphPicture = memo(function GraphPicture({
           width={plot.stepDot}
         />
       ))}
-      {showsExact &&
-        exact &&
+      {exact &&
         series.map(({ variable }) => (
           <Line
             key={variable}

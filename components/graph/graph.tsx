@@ -2,13 +2,15 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useJob } from '@/contexts/job';
 import { useCursor, usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { formatNumber } from '@/lib/format';
+import { compileExact } from '@/lib/plot/exact-curve';
 import { exitOf, firstGraphView } from '@/lib/plot/first-view';
 import { nearestRow, rowNearestX } from '@/lib/plot/nearest';
 import { retracking, type TrackKind } from '@/lib/plot/run-tracks';
 import { trackOfX, type Track } from '@/lib/plot/track';
 import { toValues } from '@/lib/plot/viewport';
+import { exitNote } from '../plot/exit-note';
 import { PlotView } from '../plot/plot-view';
+import { useCursorPoints } from '../plot/use-cursor-points';
 import type { PlotTouch } from '../plot/use-gestures';
 import { GraphMarks } from './graph-marks';
 import { GraphPicture } from './graph-picture';
@@ -52,11 +54,8 @@ export function Graph({ tracks: plain }: { tracks: Track[] }): ReactNode {
     };
   }, [run, tracks, hidden, log, errors]);
 
-  const handles = useMemo(
-    () =>
-      row === null ? [] : series.map(({ across, up }) => ({ x: across.values[row], y: up.values[row] })),
-    [row, series],
-  );
+  const exact = useMemo(() => run.prepared.exact?.map(compileExact), [run]);
+  const handles = useCursorPoints(series);
   const onTap = useCallback<PlotTouch>(
     (pixel, frame) => setRow(nearestRow(series, frame, pixel)),
     [series, setRow],
@@ -66,11 +65,7 @@ export function Graph({ tracks: plain }: { tracks: Track[] }): ReactNode {
     [run, setRow],
   );
 
-  const notes = exits
-    .slice(0, 2)
-    .map(({ variable, reaches }) =>
-      t('graph.leavesFrame', { name: variables[variable], value: formatNumber(reaches, 2) }),
-    );
+  const notes = exits.slice(0, 2).map((exit) => exitNote(variables[exit.variable], exit, t));
   if (series.length === 0) notes.push(t('graph.allHidden'));
   if (series.some(({ up }) => up.leavesOut)) notes.push(t('graph.notPositive'));
 
@@ -86,7 +81,7 @@ export function Graph({ tracks: plain }: { tracks: Track[] }): ReactNode {
       equalScales={false}
       choices={<Legend />}
       notes={notes}
-      picture={<GraphPicture series={series} showsExact={!errors} />}
+      picture={<GraphPicture series={series} exact={errors ? undefined : exact} />}
       marks={<GraphMarks series={series} exits={exits} row={row} handles={handles} />}
       handles={handles}
       onTap={onTap}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
-import type { Curve } from '@/lib/plot/trace';
+import { pointAt, type Curve } from '@/lib/plot/trace';
 import { toPixels } from '@/lib/plot/viewport';
 import { plot, radius, size, space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { centred, Pinned } from '../plot/pinned';
@@ -18,7 +18,7 @@ export function EndMarks({ orbit }: { orbit: Curve }): ReactNode {
   const { stepsTaken, stopX } = usePlots().run;
   const isStopped = stopX !== null;
   return [0, stepsTaken].map((row, isEnd) => {
-    const at = { x: orbit.across.values[row], y: orbit.up.values[row] };
+    const at = pointAt(orbit, row);
     const isNearRight = toPixels(resting, at).x > resting.width - size.target;
     return (
       <Pinned key={isEnd} testID={isEnd ? 'orbit-end' : 'orbit-start'} {...at}>

@@ -3,7 +3,6 @@ import { useCursor, usePlots } from '@/contexts/plot';
 import { useServices } from '@/contexts/services';
 import { useTranslate } from '@/contexts/settings';
 import { useColors } from '@/contexts/theme';
-import { formatNumber } from '@/lib/format';
 import { runSliced } from '@/lib/job';
 import { equilibriumAt, type Equilibrium } from '@/lib/phase/equilibria';
 import { MAX_EXTRA_ORBITS, orbitThrough } from '@/lib/phase/extra-orbit';
@@ -15,8 +14,10 @@ import type { Track } from '@/lib/plot/track';
 import { toValues } from '@/lib/plot/viewport';
 import { plot, size } from '@/lib/theme';
 import { CursorMark } from '../plot/cursor-mark';
+import { exitNote } from '../plot/exit-note';
 import { PlotView } from '../plot/plot-view';
 import { Readout } from '../plot/readout';
+import { useCursorPoints } from '../plot/use-cursor-points';
 import type { PlotTouch } from '../plot/use-gestures';
 import { Button } from '../ui/button';
 import { EndMarks } from './end-marks';
@@ -56,12 +57,14 @@ export function PhasePlane({ tracks }: { tracks: Track[] }): ReactNode {
   const { variables, x0, xEnd } = run.prepared;
   const startOrbit = useOrbitStarter();
 
-  const { curves, home, names, flow, portrait } = useMemo(() => {
+  const { curves, home, exits, names, flow, portrait } = useMemo(() => {
     const [across, up] = axes.map((variable) => tracks[variable]);
     const found = flowOf(run.prepared, axes[0]);
+    const first = firstPhaseView(run, across, up);
     return {
       curves: [{ across, up, direction: Math.sign(xEnd - x0) }],
-      home: firstPhaseView(run, across, up),
+      home: first,
+      exits: [exitOf(across, first.view.x), exitOf(up, first.view.y)],
       names: { x: variables[axes[0]], y: variables[axes[1]] },
       flow: found,
       portrait: typeof found === 'string' ? null : portraitOf(found),
@@ -99,16 +102,9 @@ export function PhasePlane({ tracks }: { tracks: Track[] }): ReactNode {
     },
     [portrait, equilibria, axes, setRow, moveCursor],
   );
-  const handles = useMemo(
-    () =>
-      row === null ? [] : curves.map(({ across, up }) => ({ x: across.values[row], y: up.values[row] })),
-    [row, curves],
-  );
+  const handles = useCursorPoints(curves);
 
-  const notes = (['x', 'y'] as const).flatMap((axis, k) => {
-    const exit = exitOf(tracks[axes[k]], home.view[axis]);
-    return exit ? t('graph.leavesFrame', { name: names[axis], value: formatNumber(exit.reaches, 2) }) : [];
-  });
+  const notes = exits.flatMap((exit, k) => (exit ? exitNote(variables[axes[k]], exit, t) : []));
   notes.push(t(typeof flow === 'string' ? `phase.${flow}` : 'phase.hint'));
 
   return (

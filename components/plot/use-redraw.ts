@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Frame, View } from '@/lib/plot/viewport';
@@ -49,5 +49,5 @@ export function useRedraw(
     return () => clearTimeout(timer);
   }, [frame]);
 
-  return useMemo(() => ({ frame, resting }), [frame, resting]);
+  return { frame, resting };
 }

@@ -3,7 +3,7 @@ import { System } from '../solver/system';
 import { plot } from '../theme';
 import { createPen, type Strokes } from './pen';
 import { plotted } from './track';
-import { fractionOf, valueAt, type Frame } from './viewport';
+import { clamp, fractionOf, valueAt, type Frame } from './viewport';
 
 export type ExactFunction = (x: number) => number;
 
@@ -36,7 +36,7 @@ export function exactStrokes(exact: ExactFunction, [x0, xEnd]: [number, number],
   function heightAt(pixel: number): number {
     // Rounding must not carry an end of the interval out of the expression's domain.
     const x = valueAt(view.x, pixel / width);
-    const value = exact(x < lowest ? lowest : x > highest ? highest : x);
+    const value = exact(clamp(x, lowest, highest));
     return value * 0 === 0 ? (1 - fractionOf(view.y, plotted(value, view.y.log))) * height : NaN;
   }
 

@@ -1,4 +1,4 @@
-import type { Curve } from './trace';
+import { pointAt, type Curve } from './trace';
 import { toPixels, type Frame, type Point } from './viewport';
 
 /** The last row whose x is not past `x`, in the run's direction; the first row if all are. */
@@ -32,9 +32,10 @@ export function nearestRow(curves: readonly Curve[], frame: Frame, target: Point
   let best: number | null = null;
   let bestDistance = Infinity;
 
-  for (const { across, up } of curves) {
+  for (const curve of curves) {
+    const { across, up } = curve;
     const consider = (row: number): Point => {
-      const point = toPixels(frame, { x: across.values[row], y: up.values[row] });
+      const point = toPixels(frame, pointAt(curve, row));
       const distance = Math.hypot(point.x - target.x, point.y - target.y);
       if (distance < bestDistance) [best, bestDistance] = [row, distance];
       return point;

@@ -1,5 +1,5 @@
 import { plot } from '../theme';
-import type { Size } from './viewport';
+import { clamp, type Size } from './viewport';
 
 /** Runs of connected points in pixels, each as x0, y0, x1, y1, … */
 export type Strokes = number[][];
@@ -15,10 +15,6 @@ export interface Pen {
 // Far enough to be beyond any canvas, near enough that differences stay finite.
 const FAR = 1e300;
 
-function within(value: number, low: number, high: number): number {
-  return value < low ? low : value > high ? high : value;
-}
-
 /** The v at which a segment reaches u, measured from its nearer end, which loses the fewest digits. */
 function crossing(u: number, u0: number, v0: number, u1: number, v1: number): number {
   return Math.abs(u - u0) <= Math.abs(u - u1)
@@ -31,8 +27,8 @@ type Segment = [u0: number, v0: number, u1: number, v1: number];
 /** Cuts a segment to low ≤ u ≤ high, and returns it with u and v swapped, ready for the other axis. */
 function cutAndSwap([u0, v0, u1, v1]: Segment, low: number, high: number): Segment | null {
   if ((u0 < low && u1 < low) || (u0 > high && u1 > high)) return null;
-  const from = within(u0, low, high);
-  const to = within(u1, low, high);
+  const from = clamp(u0, low, high);
+  const to = clamp(u1, low, high);
   return [
     from === u0 ? v0 : crossing(from, u0, v0, u1, v1),
     from,
@@ -69,14 +65,14 @@ export function createPen({ width, height }: Size): Pen {
     if (!hasStart) return line(x1, y1, x1, y1);
     if (!hasEnd) return line(x0, y0, x0, y0);
     const segment: Segment = [
-      within(x0, -FAR, FAR),
-      within(y0, -FAR, FAR),
-      within(x1, -FAR, FAR),
-      within(y1, -FAR, FAR),
+      clamp(x0, -FAR, FAR),
+      clamp(y0, -FAR, FAR),
+      clamp(x1, -FAR, FAR),
+      clamp(y1, -FAR, FAR),
     ];
     const across = cutAndSwap(segment, near, right);
     const cut = across && cutAndSwap(across, near, bottom);
-    if (cut) line(within(cut[0], near, right), cut[1], within(cut[2], near, right), cut[3]);
+    if (cut) line(clamp(cut[0], near, right), cut[1], clamp(cut[2], near, right), cut[3]);
   }
 
   function strokeBetween(x0: number, y0: number, x1: number, y1: number): number[] {

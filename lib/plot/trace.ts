@@ -1,12 +1,16 @@
 import { plot } from '../theme';
 import { createPen, type Strokes } from './pen';
 import { arcStray, extremesIndex, LONG_SPAN, plotted, rawAt, reachOf, type Track } from './track';
-import type { Frame } from './viewport';
+import type { Frame, Point } from './viewport';
 
 /** One track against another: a variable against x, or against a second variable. */
 export interface Curve {
   across: Track;
   up: Track;
+}
+
+export function pointAt({ across, up }: Curve, row: number): Point {
+  return { x: across.values[row], y: up.values[row] };
 }
 
 /** In pixels. A picture is drawn finely unless one of its curves then needs more than FINE_SPANS spans. */

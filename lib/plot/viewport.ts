@@ -30,7 +30,8 @@ export interface Frame extends Size {
 }
 
 export function clamp(value: number, low: number, high: number): number {
-  return Math.min(high, Math.max(low, value));
+  // Redraws call this often, and calls to Math are slow on Hermes.
+  return value < low ? low : value > high ? high : value;
 }
 
 function finite(value: number): number {

@@ -2,7 +2,7 @@ import type { Kernel } from './fixed-step';
 import { compileNewtonLoop, type NewtonLoop } from './newton';
 import type { System } from './system';
 import type { ImplicitWeights } from './tableaux';
-import { resize, startTrajectory, type Trajectory } from './trajectory';
+import { resize, startTrajectory, valuesAt, type Trajectory } from './trajectory';
 
 const MAX_TRIES = 60;
 
@@ -10,14 +10,10 @@ function setNextRow(run: Trajectory, values: readonly number[]): void {
   run.y.forEach((column, i) => (column[run.steps + 1] = values[i]));
 }
 
-function lastRow(run: Trajectory): number[] {
-  return run.y.map((column) => column[run.steps]);
-}
-
 /** Follows the root from the old y as the step grows from 0 to h. Null if that branch never gets there. */
 function followRoot(loop: NewtonLoop, run: Trajectory, h: number): number[] | null {
   const x = run.x[run.steps];
-  let root = lastRow(run);
+  let root = valuesAt(run, run.steps);
   const trial = startTrajectory(x, root, h);
   resize(trial, 2);
 
@@ -30,7 +26,7 @@ function followRoot(loop: NewtonLoop, run: Trajectory, h: number): number[] | nu
     trial.x[1] = fraction === 1 ? run.x[run.steps + 1] : x + fraction * h;
     setNextRow(trial, root);
     if (loop(trial, 1, fraction * h) === 'converged') {
-      root = lastRow(trial);
+      root = valuesAt(trial, trial.steps);
       if (fraction === 1) return root;
       reached = fraction;
       increment *= 2;
@@ -44,7 +40,7 @@ function followRoot(loop: NewtonLoop, run: Trajectory, h: number): number[] | nu
 export function implicitKernel(system: System, weights: ImplicitWeights): Kernel {
   const loop = compileNewtonLoop(system, weights);
   return (run, to, h) => {
-    setNextRow(run, lastRow(run));
+    setNextRow(run, valuesAt(run, run.steps));
     const outcome = loop(run, to, h);
     if (outcome === 'failed') return 'newtonFailed';
     if (outcome === 'suspect') {

@@ -1,12 +1,13 @@
 import { print } from '../expression/print';
 import type { Prepared } from '../problem/prepare';
 import type { Solution } from './run';
+import { valuesAt } from './trajectory';
 
 /** What the header says of a run. It holds no points, so keeping it costs nothing. */
 export type RunSummary = Pick<Solution, 'prepared' | 'stopX' | 'maxError' | 'endError'> & { lastY: number[] };
 
 export function summaryOf({ prepared, stopX, maxError, endError, points, stepsTaken }: Solution): RunSummary {
-  return { prepared, stopX, maxError, endError, lastY: points.y.map((column) => column[stepsTaken]) };
+  return { prepared, stopX, maxError, endError, lastY: valuesAt(points, stepsTaken) };
 }
 
 const problemKey = ({ rightSides, exact, variables, x0, xEnd, y0 }: Prepared): string =>

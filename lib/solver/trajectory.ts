@@ -22,6 +22,10 @@ export interface Stepper {
   advance: (trajectory: Trajectory, budget: number) => StopReason | 'done' | null;
 }
 
+export function valuesAt({ y }: Points, row: number): number[] {
+  return y.map((column) => column[row]);
+}
+
 export function startTrajectory(x0: number, y0: readonly number[], h: number): Trajectory {
   const y = y0.map((value) => Float64Array.of(value));
   return { x: Float64Array.of(x0), y, steps: 0, rejected: 0, h, norm: 0, sizes: y0.map(() => 0) };
