@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { ExtraOrbit } from '@/lib/phase/extra-orbit';
-import { tracking } from '@/lib/plot/run-tracks';
-import type { Track } from '@/lib/plot/track';
-import type { View } from '@/lib/plot/viewport';
+import { tracking } from '@/lib/plot/curves/run-tracks';
+import type { Track } from '@/lib/plot/curves/track';
+import type { View } from '@/lib/plot/view/viewport';
 import type { FinishedRun } from '@/lib/solver/run';
 import { useJob } from './job';
 import { requiredContext } from './required-context';

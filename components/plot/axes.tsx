@@ -1,10 +1,10 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { themedStyles, useColors } from '@/contexts/theme';
-import type { Strokes } from '@/lib/plot/pen';
-import { MAX_LABEL_LENGTH } from '@/lib/plot/tick-labels';
-import { ticksOf, type Ticks } from '@/lib/plot/ticks';
-import { toPixels, type Frame } from '@/lib/plot/viewport';
+import type { Strokes } from '@/lib/plot/curves/pen';
+import { MAX_LABEL_LENGTH } from '@/lib/plot/view/tick-labels';
+import { ticksOf, type Ticks } from '@/lib/plot/view/ticks';
+import { toPixels, type Frame } from '@/lib/plot/view/viewport';
 import { MONO_WIDTH, plot, space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { Text } from '../ui/text';
 import { Line } from './line';

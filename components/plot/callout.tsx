@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/contexts/theme';
-import { toPixels, type Point } from '@/lib/plot/viewport';
+import { toPixels, type Point } from '@/lib/plot/view/viewport';
 import { radius, size, space } from '@/lib/theme';
 import { useAnnouncement } from '../ui/announcement';
 import { useDrawing } from './surface-context';

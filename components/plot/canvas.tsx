@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { themedStyles } from '@/contexts/theme';
 import { listenToWheel } from '@/lib/platform/wheel';
-import { zoomedAt, type Frame, type View } from '@/lib/plot/viewport';
+import { zoomedAt, type Frame, type View } from '@/lib/plot/view/viewport';
 import { plot } from '@/lib/theme';
 import { AxisLabels, Grid, useTicks } from './axes';
 import { MovingPicture } from './moving-picture';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useColors } from '@/contexts/theme';
-import type { Point } from '@/lib/plot/viewport';
+import type { Point } from '@/lib/plot/view/viewport';
 import { plot, radius } from '@/lib/theme';
 import { centred, Pinned } from './pinned';
 

@@ -1,6 +1,6 @@
 import { formatNumber } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/translate';
-import type { Exit } from '@/lib/plot/first-view';
+import type { Exit } from '@/lib/plot/scenes/first-view';
 
 const DIGITS = 2;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path, type PathProps } from 'react-native-svg';
-import { pathOf } from '@/lib/plot/path';
-import type { Strokes } from '@/lib/plot/pen';
+import { pathOf } from '@/lib/plot/curves/path';
+import type { Strokes } from '@/lib/plot/curves/pen';
 
 interface Props extends PathProps {
   strokes: Strokes;

@@ -3,7 +3,7 @@ import { StyleSheet, View as Box } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { movingLayerStyle } from '@/lib/platform/styles';
-import { transformBetween, type Size, type View } from '@/lib/plot/viewport';
+import { transformBetween, type Size, type View } from '@/lib/plot/view/viewport';
 import { plot } from '@/lib/theme';
 import { useDrawing, useLive } from './surface-context';
 

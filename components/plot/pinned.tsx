@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { movingLayerStyle } from '@/lib/platform/styles';
-import { clamp, isWithin, toPixels } from '@/lib/plot/viewport';
+import { clamp, isWithin, toPixels } from '@/lib/plot/view/viewport';
 import { useLive } from './surface-context';
 
 interface Props extends ViewProps {

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View as Box } from 'react-native';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { withEqualScales, type Frame, type Size, type View } from '@/lib/plot/viewport';
+import { withEqualScales, type Frame, type Size, type View } from '@/lib/plot/view/viewport';
 import { space } from '@/lib/theme';
 import { ViewLayout } from '../results/view-layout';
 import { Button } from '../ui/button';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { formatNumber, formatOnGrid } from '@/lib/format';
-import type { Point } from '@/lib/plot/viewport';
+import type { Point } from '@/lib/plot/view/viewport';
 import { space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { Text } from '../ui/text';
 import { Callout } from './callout';

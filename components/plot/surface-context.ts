@@ -1,6 +1,6 @@
 import type { SharedValue } from 'react-native-reanimated';
 import { requiredContext } from '@/contexts/required-context';
-import type { Frame, Size, View } from '@/lib/plot/viewport';
+import type { Frame, Size, View } from '@/lib/plot/view/viewport';
 
 export interface Drawing {
   /** What the picture is drawn for. It trails the fingers by a few frames. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useCursor } from '@/contexts/plot';
-import { pointAt, type Curve } from '@/lib/plot/trace';
-import type { Point } from '@/lib/plot/viewport';
+import { pointAt, type Curve } from '@/lib/plot/curves/trace';
+import type { Point } from '@/lib/plot/view/viewport';
 
 /** The cursor's point on each curve; none while it is hidden. */
 export function useCursorPoints(curves: readonly Curve[]): Point[] {

@@ -2,8 +2,23 @@ import { useEffect, useMemo } from 'react';
 import { Gesture, type GestureTouchEvent, type SimultaneousGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { afterLanding, afterLifting, afterMoving, heldView, type Finger, type Grip } from '@/lib/plot/grip';
-import { moved, toPixels, zoomedAt, type Frame, type Point, type Size, type View } from '@/lib/plot/viewport';
+import {
+  afterLanding,
+  afterLifting,
+  afterMoving,
+  heldView,
+  type Finger,
+  type Grip,
+} from '@/lib/plot/view/grip';
+import {
+  moved,
+  toPixels,
+  zoomedAt,
+  type Frame,
+  type Point,
+  type Size,
+  type View,
+} from '@/lib/plot/view/viewport';
 import { size as themeSize } from '@/lib/theme';
 import type { Glide } from './use-glide';
 

@@ -6,7 +6,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { viewBetween, type View } from '@/lib/plot/viewport';
+import { viewBetween, type View } from '@/lib/plot/view/viewport';
 
 export interface Glide {
   /** Eases the live view to `target`. It sets off at three times its mean speed. */

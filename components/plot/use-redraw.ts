@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Frame, View } from '@/lib/plot/viewport';
+import type { Frame, View } from '@/lib/plot/view/viewport';
 
 const REDRAW_MS = 64;
 const REST_MS = 160;

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { usePlots } from '@/contexts/plot';
 import type { Result } from '@/contexts/run';
 import { useTranslate } from '@/contexts/settings';
-import { Graph } from '../graph/graph';
-import { PhasePlane } from '../phase/phase-plane';
+import { Graph } from './graph/graph';
+import { PhasePlane } from './phase/phase-plane';
 import { Preparing } from '../plot/preparing';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { ExportButton } from './export-button';
-import { Table } from './table';
+import { Table } from './table/table';
 import { ViewSwitch, type ResultView } from './view-switch';
 
 function ChosenView({ view }: { view: ResultView }): ReactNode {

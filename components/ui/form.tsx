@@ -1,6 +1,6 @@
 import { createContext, useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { clamp } from '@/lib/plot/viewport';
+import { clamp } from '@/lib/plot/view/viewport';
 import { size, space } from '@/lib/theme';
 
 /** A field tells its form when it gains the focus, and passes null when it loses it. */

@@ -1,5 +1,5 @@
 import { formatNumber } from '../format';
-import type { Point } from '../plot/viewport';
+import type { Point } from '../plot/view/viewport';
 import { SLOPES, type Linearisation } from './jacobian';
 
 export type Kind =

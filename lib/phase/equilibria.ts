@@ -1,5 +1,5 @@
-import { createPen, type Strokes } from '../plot/pen';
-import { isWithin, toPixels, type Frame, type Point } from '../plot/viewport';
+import { createPen, type Strokes } from '../plot/curves/pen';
+import { isWithin, toPixels, type Frame, type Point } from '../plot/view/viewport';
 import { classify, type Linear } from './classify';
 import type { Linearisation } from './jacobian';
 import { rootNear, type Root } from './root';

@@ -1,6 +1,6 @@
 import type { Job } from '../job';
-import { tracking } from '../plot/run-tracks';
-import type { Track } from '../plot/track';
+import { tracking } from '../plot/curves/run-tracks';
+import type { Track } from '../plot/curves/track';
 import type { Prepared } from '../problem/prepare';
 import { integrate } from '../solver/driver';
 import { System } from '../solver/system';

@@ -1,4 +1,4 @@
-import { coordinate } from '../plot/path';
+import { coordinate } from '../plot/curves/path';
 import { plot } from '../theme';
 import type { Samples } from './samples';
 

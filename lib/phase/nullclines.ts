@@ -1,4 +1,4 @@
-import type { Strokes } from '../plot/pen';
+import type { Strokes } from '../plot/curves/pen';
 import type { Samples } from './samples';
 
 const MAX_HALVINGS = 16;

@@ -2,7 +2,7 @@ import { distanceTo, frameOf, pointsOf } from '../fixtures/plots';
 import { runOf } from '../fixtures/problems';
 import { FUNCTION_NAMES, takesTwoArguments } from '../expression/builtins';
 import { finish } from '../job';
-import { toPixels, toValues } from '../plot/viewport';
+import { toPixels, toValues } from '../plot/view/viewport';
 import { equilibriumAt, equilibriumLines, findEquilibria } from './equilibria';
 import { orbitThrough } from './extra-orbit';
 import { fieldPath } from './field';

@@ -1,4 +1,4 @@
-import type { Frame } from '../plot/viewport';
+import type { Frame } from '../plot/view/viewport';
 import { findEquilibria, type Equilibria } from './equilibria';
 import type { Flow } from './flow';
 import { sample, type Samples } from './samples';

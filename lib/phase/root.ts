@@ -1,4 +1,4 @@
-import type { Point } from '../plot/viewport';
+import type { Point } from '../plot/view/viewport';
 import { SLOPES, type Linearisation } from './jacobian';
 
 const MAX_ITERATIONS = 120;

@@ -1,4 +1,4 @@
-import { fractionOf, valueAt, type Axis, type Frame } from '../plot/viewport';
+import { fractionOf, valueAt, type Axis, type Frame } from '../plot/view/viewport';
 import { plot } from '../theme';
 import type { Flow } from './flow';
 

@@ -1,7 +1,7 @@
-import type { Solution } from '../solver/run';
-import { rowAtOrBefore } from './nearest';
-import { extentOf, plotted, type Extent, type Track } from './track';
-import { clamp, fitAxis, valueAt, type Axis, type View } from './viewport';
+import type { Solution } from '../../solver/run';
+import { rowAtOrBefore } from '../curves/nearest';
+import { extentOf, plotted, type Extent, type Track } from '../curves/track';
+import { clamp, fitAxis, valueAt, type Axis, type View } from '../view/viewport';
 
 const X_MARGIN = 0.03;
 const Y_MARGIN = 0.07;

@@ -7,10 +7,10 @@ import { formatEigenvalues } from '@/lib/phase/classify';
 import type { Equilibrium } from '@/lib/phase/equilibria';
 import type { Portrait } from '@/lib/phase/portrait';
 import { plot, space } from '@/lib/theme';
-import { Callout } from '../plot/callout';
-import { centred, Pinned } from '../plot/pinned';
-import { useDrawing } from '../plot/surface-context';
-import { Text } from '../ui/text';
+import { Callout } from '../../plot/callout';
+import { centred, Pinned } from '../../plot/pinned';
+import { useDrawing } from '../../plot/surface-context';
+import { Text } from '../../ui/text';
 import { EquilibriumGlyph } from './equilibrium-glyph';
 
 type Names = { x: string; y: string };

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { distanceTo, frameOf, graphOf, pointsOf, SIZE, tracksOf } from '../fixtures/plots';
-import { LORENZ, runOf } from '../fixtures/problems';
-import { finish } from '../job';
-import { plot } from '../theme';
+import { distanceTo, frameOf, graphOf, pointsOf, SIZE, tracksOf } from '../../fixtures/plots';
+import { LORENZ, runOf } from '../../fixtures/problems';
+import { finish } from '../../job';
+import { plot } from '../../theme';
 import { arrowHeads, arrowsAlong } from './arrows';
 import { nearestRow } from './nearest';
 import { pathOf } from './path';
@@ -10,7 +10,7 @@ import { createPen } from './pen';
 import { stepDots } from './step-dots';
 import { trace } from './trace';
 import { extentOf, indexing, trackOfX } from './track';
-import { isWithin, toPixels, zoomedAt } from './viewport';
+import { isWithin, toPixels, zoomedAt } from '../view/viewport';
 
 function curveOf(xs, ys, log = false) {
   const x = Float64Array.from(xs);

@@ -1,5 +1,5 @@
 import { pointAt, type Curve } from './trace';
-import { toPixels, type Frame, type Point } from './viewport';
+import { toPixels, type Frame, type Point } from '../view/viewport';
 
 /** The last row whose x is not past `x`, in the run's direction; the first row if all are. */
 export function rowAtOrBefore(xs: Float64Array, x: number): number {

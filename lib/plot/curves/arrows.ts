@@ -1,6 +1,6 @@
-import { plot } from '../theme';
+import { plot } from '../../theme';
 import type { Strokes } from './pen';
-import { isWithin, toPixels, toValues, type Frame, type Point } from './viewport';
+import { isWithin, toPixels, toValues, type Frame, type Point } from '../view/viewport';
 
 /** A place on a curve and a point a little further along it, as values, so that it can be drawn in any view. */
 export interface Arrow {

@@ -1,7 +1,7 @@
-import { plot } from '../theme';
+import { plot } from '../../theme';
 import { createPen, type Strokes } from './pen';
 import { arcStray, extremesIndex, LONG_SPAN, plotted, rawAt, reachOf, type Track } from './track';
-import type { Frame, Point } from './viewport';
+import type { Frame, Point } from '../view/viewport';
 
 /** One track against another: a variable against x, or against a second variable. */
 export interface Curve {

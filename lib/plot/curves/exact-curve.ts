@@ -1,9 +1,9 @@
-import type { Tree } from '../expression/tree';
-import { System } from '../solver/system';
-import { plot } from '../theme';
+import type { Tree } from '../../expression/tree';
+import { System } from '../../solver/system';
+import { plot } from '../../theme';
 import { createPen, type Strokes } from './pen';
 import { plotted } from './track';
-import { clamp, fractionOf, valueAt, type Frame } from './viewport';
+import { clamp, fractionOf, valueAt, type Frame } from '../view/viewport';
 
 export type ExactFunction = (x: number) => number;
 

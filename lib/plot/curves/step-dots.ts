@@ -1,8 +1,8 @@
-import { plot } from '../theme';
+import { plot } from '../../theme';
 import { rowAtOrBefore } from './nearest';
 import { createPen, type Strokes } from './pen';
 import type { Curve } from './trace';
-import { toPixels, valueAt, type Frame } from './viewport';
+import { toPixels, valueAt, type Frame } from '../view/viewport';
 
 const LEAST_GAP = 1.5 * plot.stepDot;
 

@@ -1,8 +1,8 @@
-import type { Job } from '../job';
-import { stepsPerChunk } from '../solver/driver';
-import { BEND_SIZE, compileBendLoop } from '../solver/extension';
-import type { Solution } from '../solver/run';
-import { System } from '../solver/system';
+import type { Job } from '../../job';
+import { stepsPerChunk } from '../../solver/driver';
+import { BEND_SIZE, compileBendLoop } from '../../solver/extension';
+import type { Solution } from '../../solver/run';
+import { System } from '../../solver/system';
 import { indexing, type Track } from './track';
 
 const ROWS_PER_CHUNK = 8192;

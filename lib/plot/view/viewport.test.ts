@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { frameOf, SIZE } from '../fixtures/plots';
+import { frameOf, SIZE } from '../../fixtures/plots';
 import { afterLanding, afterLifting, afterMoving, heldView } from './grip';
 import {
   fitAxis,

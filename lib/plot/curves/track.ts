@@ -1,5 +1,5 @@
-import type { Job } from '../job';
-import { BEND_SIZE, bendAt, bendReach } from '../solver/extension';
+import type { Job } from '../../job';
+import { BEND_SIZE, bendAt, bendReach } from '../../solver/extension';
 
 /**
  * One quantity along a run, indexed so that drawing it costs what the picture needs and not what the run holds.

@@ -1,14 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { usePlots } from '@/contexts/plot';
 import { useColors } from '@/contexts/theme';
-import { exactStrokes, type ExactFunction } from '@/lib/plot/exact-curve';
-import { createPen } from '@/lib/plot/pen';
-import { stepDots } from '@/lib/plot/step-dots';
-import { trace, type Curve } from '@/lib/plot/trace';
-import { toPixels } from '@/lib/plot/viewport';
+import { exactStrokes, type ExactFunction } from '@/lib/plot/curves/exact-curve';
+import { createPen } from '@/lib/plot/curves/pen';
+import { stepDots } from '@/lib/plot/curves/step-dots';
+import { trace, type Curve } from '@/lib/plot/curves/trace';
+import { toPixels } from '@/lib/plot/view/viewport';
 import { plot } from '@/lib/theme';
-import { Line } from '../plot/line';
-import { useDrawing } from '../plot/surface-context';
+import { Line } from '../../plot/line';
+import { useDrawing } from '../../plot/surface-context';
 
 export interface Series extends Curve {
   variable: number;

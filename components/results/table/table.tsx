@@ -6,8 +6,8 @@ import { columnsOf, type Column } from '@/lib/columns';
 import { formatPadded, paddedLength } from '@/lib/format';
 import type { FinishedRun } from '@/lib/solver/run';
 import { MONO_WIDTH, size, space, text } from '@/lib/theme';
-import { Text } from '../ui/text';
-import { ViewLayout } from './view-layout';
+import { Text } from '../../ui/text';
+import { ViewLayout } from '../view-layout';
 
 interface Sheet {
   columns: (Column & { length: number })[];

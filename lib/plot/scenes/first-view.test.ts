@@ -1,7 +1,7 @@
-import { tracksOf } from '../fixtures/plots';
-import { runOf } from '../fixtures/problems';
+import { tracksOf } from '../../fixtures/plots';
+import { runOf } from '../../fixtures/problems';
 import { exitOf, firstGraphView } from './first-view';
-import { valueAt } from './viewport';
+import { valueAt } from '../view/viewport';
 
 function firstView(text, fields) {
   const run = runOf(text, fields);

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles, useColors } from '@/contexts/theme';
-import type { Exit } from '@/lib/plot/first-view';
-import type { Point } from '@/lib/plot/viewport';
+import type { Exit } from '@/lib/plot/scenes/first-view';
+import type { Point } from '@/lib/plot/view/viewport';
 import { plot, radius, size, space, TIGHT_FONT_SCALE } from '@/lib/theme';
-import { CursorMark } from '../plot/cursor-mark';
-import { Pinned } from '../plot/pinned';
-import { Readout } from '../plot/readout';
-import { useDrawing } from '../plot/surface-context';
-import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
+import { CursorMark } from '../../plot/cursor-mark';
+import { Pinned } from '../../plot/pinned';
+import { Readout } from '../../plot/readout';
+import { useDrawing } from '../../plot/surface-context';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
 import type { Series } from './graph-picture';
 
 interface Props {

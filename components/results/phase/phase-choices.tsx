@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { ChipRow } from '../plot/chip-row';
-import { Swatch } from '../plot/swatch';
-import { Chip } from '../ui/chip';
-import { Icon } from '../ui/icon';
+import { ChipRow } from '../../plot/chip-row';
+import { Swatch } from '../../plot/swatch';
+import { Chip } from '../../ui/chip';
+import { Icon } from '../../ui/icon';
 
 const LAYERS = ['field', 'nullclines', 'equilibria'] as const;
 

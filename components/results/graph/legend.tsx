@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { ChipRow } from '../plot/chip-row';
-import { Swatch } from '../plot/swatch';
-import { Chip } from '../ui/chip';
+import { ChipRow } from '../../plot/chip-row';
+import { Swatch } from '../../plot/swatch';
+import { Chip } from '../../ui/chip';
 
 /** A switch for each series, and those that change what the y axis shows. */
 export function Legend(): ReactNode {

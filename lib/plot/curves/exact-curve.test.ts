@@ -1,6 +1,6 @@
-import { distanceTo, frameOf } from '../fixtures/plots';
+import { distanceTo, frameOf } from '../../fixtures/plots';
 import { exactStrokes } from './exact-curve';
-import { isWithin, toPixels } from './viewport';
+import { isWithin, toPixels } from '../view/viewport';
 
 const frame = frameOf([0, 10], [-5, 5]);
 const bridges = (strokes, x) =>

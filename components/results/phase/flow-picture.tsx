@@ -7,8 +7,8 @@ import { fieldPath } from '@/lib/phase/field';
 import { nullcline } from '@/lib/phase/nullclines';
 import type { Portrait } from '@/lib/phase/portrait';
 import { opacity, plot } from '@/lib/theme';
-import { Line } from '../plot/line';
-import { useDrawing } from '../plot/surface-context';
+import { Line } from '../../plot/line';
+import { useDrawing } from '../../plot/surface-context';
 
 /** The layers under the orbits: direction field, nullclines and lines of equilibria. */
 export const FlowPicture = memo(function FlowPicture({ portrait }: { portrait: Portrait }): ReactNode {

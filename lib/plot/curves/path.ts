@@ -1,4 +1,4 @@
-import { plot } from '../theme';
+import { plot } from '../../theme';
 import type { Strokes } from './pen';
 
 const PARTS_PER_PIXEL = 10;

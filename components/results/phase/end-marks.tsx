@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { usePlots } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
-import { pointAt, type Curve } from '@/lib/plot/trace';
-import { toPixels } from '@/lib/plot/viewport';
+import { pointAt, type Curve } from '@/lib/plot/curves/trace';
+import { toPixels } from '@/lib/plot/view/viewport';
 import { plot, radius, size, space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
-import { centred, Pinned } from '../plot/pinned';
-import { useDrawing } from '../plot/surface-context';
-import { Text } from '../ui/text';
+import { centred, Pinned } from '../../plot/pinned';
+import { useDrawing } from '../../plot/surface-context';
+import { Text } from '../../ui/text';
 
 /** A dot where the run starts and a square where it ends. One is named above and one below, as they may coincide. */
 export function EndMarks({ orbit }: { orbit: Curve }): ReactNode {

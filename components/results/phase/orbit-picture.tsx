@@ -1,10 +1,10 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { arrowHeads, arrowsAlong } from '@/lib/plot/arrows';
-import { pathOf } from '@/lib/plot/path';
-import { trace, type Curve } from '@/lib/plot/trace';
-import { Line } from '../plot/line';
-import { useDrawing } from '../plot/surface-context';
+import { arrowHeads, arrowsAlong } from '@/lib/plot/curves/arrows';
+import { pathOf } from '@/lib/plot/curves/path';
+import { trace, type Curve } from '@/lib/plot/curves/trace';
+import { Line } from '../../plot/line';
+import { useDrawing } from '../../plot/surface-context';
 
 /** `direction` is −1 for a curve whose rows run against increasing x. */
 export type DirectedCurve = Curve & { direction: number };

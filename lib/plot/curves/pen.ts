@@ -1,5 +1,5 @@
-import { plot } from '../theme';
-import { clamp, type Size } from './viewport';
+import { plot } from '../../theme';
+import { clamp, type Size } from '../view/viewport';
 
 /** Runs of connected points in pixels, each as x0, y0, x1, y1, … */
 export type Strokes = number[][];
