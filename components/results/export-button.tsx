@@ -5,9 +5,9 @@ import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { useColors } from '@/contexts/theme';
 import { useShowToast } from '@/contexts/toasts';
-import { writingCsv } from '@/lib/csv';
-import { csvFileName } from '@/lib/file-name';
 import { runSliced } from '@/lib/job';
+import { writingCsv } from '@/lib/report/csv';
+import { csvFileName } from '@/lib/report/file-name';
 import { Button } from '../ui/button';
 
 export function ExportButton({ result: { run, title } }: { result: Result }): ReactNode {

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSettings } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
-import { columnsOf, type Column } from '@/lib/columns';
+import { columnsOf, type Column } from '@/lib/report/columns';
 import { formatPadded, paddedLength } from '@/lib/format';
 import type { FinishedRun } from '@/lib/solver/run';
 import { MONO_WIDTH, size, space, text } from '@/lib/theme';

@@ -1,4 +1,4 @@
-import type { SolveRun } from './solver/run';
+import type { SolveRun } from '../solver/run';
 
 export interface Column {
   name: string;

@@ -1,6 +1,6 @@
 import { columnsOf } from './columns';
-import { finish, type Job } from './job';
-import type { SolveRun } from './solver/run';
+import { finish, type Job } from '../job';
+import type { SolveRun } from '../solver/run';
 
 /** `dot` writes 0.5 with commas between cells, `comma` writes 0,5 with semicolons. */
 export type CsvStyle = 'dot' | 'comma';

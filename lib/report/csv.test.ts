@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { toCsv } from './csv';
-import { runOf } from './fixtures/problems';
+import { runOf } from '../fixtures/problems';
 
 const euler = { method: 'euler', xEndExpr: '1', hExpr: '0.5' };
 
