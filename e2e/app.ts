@@ -55,12 +55,12 @@ export class App {
   }
 
   /** Real touches. `fingers` lists [x, y] by finger; a `touchEnd` lifts those it lists, or all. */
-  async touch(type, fingers = [], origin = this.origin) {
+  async touch(type, fingers = [], origin = this.origin, timestamp) {
     this.session ??= await this.page.context().newCDPSession(this.page);
     const touchPoints = fingers.flatMap((at, id) =>
       at ? { id, x: origin.x + at[0], y: origin.y + at[1] } : [],
     );
-    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 
   async press(fingers, target = this.id('plot')) {

@@ -77,16 +77,20 @@ test('a drag pans, the view outlives a visit to the table, and Reset view restor
   await expectCarried(app, before, [100, 100], [100, 100]);
 });
 
-test('a fling coasts on', async ({ app }) => {
-  await expect(async () => {
-    await app.tap('reset-view');
-    const before = await app.scales();
-    await app.press([[40, 200]]);
-    await app.slide([[40, 200]], [[200, 200]]);
-    await app.touch('touchEnd');
-    await app.settle();
-    expect((await app.scales()).pixelOf(before.valueAt([40, 200]))[0]).toBeGreaterThan(220);
-  }).toPass();
+test('a fling coasts on for a fifth of a second’s travel', async ({ app, page }) => {
+  const before = await app.scales();
+  // The touches carry their own times and the date stands still, so a busy machine cannot slow the finger.
+  const start = await page.evaluate(() => {
+    const now = Date.now();
+    Date.now = () => now;
+    return now / 1000;
+  });
+  await app.press([[40, 200]]);
+  const touch = (type, fingers, ms) => app.touch(type, fingers, app.origin, start + 60 + ms / 1000);
+  for (let ms = 16; ms <= 160; ms += 16) await touch('touchMove', [[40 + ms / 2, 200]], ms);
+  await touch('touchEnd', [], 160);
+  await app.settle();
+  await expectCarried(app, before, [40, 200], [40 + 80 + 100, 200]);
 });
 
 test('a double tap, the wheel and the buttons zoom about their points', async ({ app, page }) => {

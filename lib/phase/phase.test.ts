@@ -168,6 +168,14 @@ describe('a nullcline', () => {
       expect(distanceTo(strokes, toPixels(SQUARE, { x, y: Math.sin(x) }))).toBeLessThan(1);
   });
 
+  test('that crosses itself is drawn through the crossing', () => {
+    const strokes = nullcline(samplesOf('(u - 0.4)(1 - v)', '1'), 0);
+    for (let t = -0.5; t < 0.5; t += 0.01) {
+      expect(distanceTo(strokes, toPixels(SQUARE, { x: 0.4 + t, y: 1 }))).toBeLessThan(0.1);
+      expect(distanceTo(strokes, toPixels(SQUARE, { x: 0.4, y: 1 + t }))).toBeLessThan(0.1);
+    }
+  });
+
   test.each(['(v - 1)/(u - 0.5)', '(v - 1)tan(u + 1)/sin(u + 1)', '(v - 1)sign(u)', '(v - 1)/sqrt(u)'])(
     'of %s has no line along a pole, a jump or a gap',
     (f) => {
