@@ -3,7 +3,24 @@ const expo = require('eslint-config-expo/flat');
 
 const tests = ['**/*.test.{ts,tsx}', '**/fixtures/**'];
 const layers = ['app', 'components', 'contexts', 'lib'];
+// Each rank may import from those after it. Folders of one rank may not import each other.
+const componentFolders = [['saved', 'examples'], ['editor', 'results', 'settings'], 'plot', 'ui'];
+const resultViews = [['graph', 'phase', 'table']];
 const nativeModules = ['react-native', 'react-native-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*'];
+
+function oneWay(parent, order) {
+  const ranks = order.map((rank) => [rank].flat());
+  const message = `Imports run one way: ${ranks.map((rank) => rank.join(', ')).join(' → ')}.`;
+  return ranks.flatMap((rank, i) =>
+    rank.flatMap((folder) =>
+      ranks
+        .slice(0, i + 1)
+        .flat()
+        .filter((other) => other !== folder)
+        .map((other) => ({ target: `${parent}/${folder}`, from: `${parent}/${other}`, message })),
+    ),
+  );
+}
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const noReact = { group: ['react', 'react-dom'], message: 'lib holds no React.' };
@@ -20,17 +37,32 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: layers.slice(1).map((target, i) => ({
-            target,
-            from: layers.slice(0, i + 1),
-            message: `Imports run one way: ${layers.join(' → ')}.`,
-          })),
+          zones: [
+            ...oneWay('.', layers),
+            ...oneWay('components', componentFolders),
+            ...oneWay('components/results', resultViews),
+          ],
         },
       ],
     },
   },
   // The benchmark writes one module before it bundles.
   { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['/\\.build/'] }] } },
+  {
+    files: ['components/plot/**'],
+    ignores: tests,
+    rules: forbid({
+      group: [
+        '@/contexts/plot',
+        '@/contexts/run',
+        '@/contexts/job',
+        '@/lib/solver/*',
+        '@/lib/problem/*',
+        '**/study',
+      ],
+      message: 'The plot takes a Scene, and knows no run.',
+    }),
+  },
   { files: ['lib/platform/**'], rules: forbid(noReact) },
   {
     files: ['lib/**'],

@@ -1,14 +1,16 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Results } from '@/components/results/results';
 import { PlotProvider } from '@/contexts/plot';
 import { useLatest } from '@/contexts/run';
+import { studyOf } from '@/lib/plot/scenes/study';
 
 export default function ResultsScreen(): ReactNode {
   const { result } = useLatest();
-  if (!result) return <Redirect href="/" />;
+  const study = useMemo(() => result && studyOf(result.run), [result]);
+  if (!result || !study) return <Redirect href="/" />;
   return (
-    <PlotProvider key={result.serial} run={result.run}>
+    <PlotProvider key={result.serial} study={study}>
       <Results result={result} />
     </PlotProvider>
   );

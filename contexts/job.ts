@@ -2,29 +2,32 @@ import { useEffect, useMemo, useState } from 'react';
 import { runSlice, runSliced, type Job } from '@/lib/job';
 import { useServices } from './services';
 
-/** A job's result, or null while it works in slices. A short job is done within the first render. `start` must be memoised. */
-export function useJob<Result>(start: () => Job<Result>): Result | null {
+/**
+ * Runs the job that `start` makes, and drops it as soon as `start` changes: the latest request wins.
+ * A short job is done within the render that asks for it. While a long one works in slices, the result before it
+ * stands, or null if there is none. `start` must be memoised.
+ */
+export function useJob<Result extends object>(start: () => Job<Result>): Result | null {
   const { yieldToUi } = useServices();
-  const begun = useMemo(() => {
-    const job = start();
-    return { job, first: runSlice(job) };
+  const { job, first } = useMemo(() => {
+    const begun = start();
+    return { job: begun, first: runSlice(begun) };
   }, [start]);
-  const [late, setLate] = useState<{ job: Job<Result>; result: Result } | null>(null);
+  const [latest, setLatest] = useState(first.done ? first.value : null);
+  if (first.done && first.value !== latest) setLatest(first.value);
 
   useEffect(() => {
-    const { job, first } = begun;
     if (first.done) return;
     let isWanted = true;
     // A job that is no longer wanted is never resumed.
     const pause = (): Promise<void> => yieldToUi().then(() => (isWanted ? undefined : new Promise(() => {})));
     pause()
       .then(() => runSliced(job, pause))
-      .then((result) => setLate({ job, result }));
+      .then((result) => isWanted && setLatest(result));
     return () => {
       isWanted = false;
     };
-  }, [begun, yieldToUi]);
+  }, [job, first, yieldToUi]);
 
-  if (begun.first.done) return begun.first.value;
-  return late?.job === begun.job ? late.result : null;
+  return latest;
 }

@@ -1,81 +1,85 @@
 import { useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import type { ExtraOrbit } from '@/lib/phase/extra-orbit';
-import { tracking } from '@/lib/plot/curves/run-tracks';
-import type { Track } from '@/lib/plot/curves/track';
-import type { View } from '@/lib/plot/view/viewport';
-import type { FinishedRun } from '@/lib/solver/run';
+import { FIRST_GRAPH_CHOICES, graphScene, type GraphChoices } from '@/lib/plot/scenes/graph';
+import { FIRST_PHASE_CHOICES, phaseScene, type PhaseChoices, type PhaseScene } from '@/lib/plot/scenes/phase';
+import type { Scene } from '@/lib/plot/scenes/scene';
+import type { Study } from '@/lib/plot/scenes/study';
+import type { MovedView } from '@/lib/plot/view/opening';
 import { useJob } from './job';
 import { requiredContext } from './required-context';
+import { useTranslate } from './settings';
 
-export interface PlotChoices {
-  /** Indices of the variables that the graph leaves out. */
-  hidden: number[];
-  log: boolean;
-  errors: boolean;
-  /** The phase plane's horizontal and vertical variable. */
-  axes: [number, number];
-  /** Null until the user has chosen. */
-  equalScales: boolean | null;
-  field: boolean;
-  nullclines: boolean;
-  equilibria: boolean;
-  orbits: ExtraOrbit[];
+/** Where the user has moved a plot. It changes with every frame of a gesture, so it is not state. */
+export interface KeptView {
+  get: () => MovedView | null;
+  set: (moved: MovedView | null) => void;
 }
 
-/** Where the user has moved each plot, and what its axes meant then. It changes with every frame, so it is not state. */
-export type MovedViews = Map<'graph' | 'phase', { view: View; meaning: string }>;
+/** What belongs to the user in one plot. It outlives the plot's screen, and any change of the Study. */
+export interface PlotState<Choices> {
+  choices: Choices;
+  choose: (change: (old: Choices) => Partial<Choices>) => void;
+  keptView: KeptView;
+}
 
 interface Plots {
-  run: FinishedRun;
-  /** Each variable's plain track, or null while they are being indexed. */
-  tracks: Track[] | null;
-  choices: PlotChoices;
-  choose: (change: (old: PlotChoices) => Partial<PlotChoices>) => void;
-  movedViews: MovedViews;
+  study: Study;
+  graph: PlotState<GraphChoices>;
+  phase: PlotState<PhaseChoices>;
 }
 
 interface Cursor {
-  row: number | null;
-  setRow: (row: number | null) => void;
+  /** Null while it is hidden. */
+  x: number | null;
+  setX: (x: number | null) => void;
 }
-
-const FIRST_CHOICES: PlotChoices = {
-  hidden: [],
-  log: false,
-  errors: false,
-  axes: [0, 1],
-  equalScales: null,
-  field: true,
-  nullclines: false,
-  equilibria: true,
-  orbits: [],
-};
 
 const [PlotsContext, usePlots] = requiredContext<Plots>('Plots');
 const [CursorContext, useCursor] = requiredContext<Cursor>('Plots');
-export { useCursor, usePlots };
+export { useCursor };
 
-/** What the graph and the phase plane of one run share, and keep while another view is open. */
-export function PlotProvider({ run, children }: PropsWithChildren<{ run: FinishedRun }>): ReactNode {
-  const tracks = useJob(useCallback(() => tracking(run), [run]));
-  const [choices, setChoices] = useState(FIRST_CHOICES);
-  const [movedViews] = useState<MovedViews>(() => new Map());
-  const [row, setRow] = useState<number | null>(null);
+function createKeptView(): KeptView {
+  let kept: MovedView | null = null;
+  return { get: () => kept, set: (moved) => void (kept = moved) };
+}
 
-  const plots = useMemo(
-    (): Plots => ({
-      run,
-      tracks,
-      choices,
-      movedViews,
-      choose: (change) => setChoices((old) => ({ ...old, ...change(old) })),
-    }),
-    [run, tracks, choices, movedViews],
+function usePlotState<Choices>(first: Choices): PlotState<Choices> {
+  const [choices, setChoices] = useState(first);
+  const [keptView] = useState(createKeptView);
+  const choose = useCallback<PlotState<Choices>['choose']>(
+    (change) => setChoices((old) => ({ ...old, ...change(old) })),
+    [],
   );
-  const cursor = useMemo(() => ({ row, setRow }), [row]);
+  return useMemo(() => ({ choices, choose, keptView }), [choices, choose, keptView]);
+}
+
+export function PlotProvider({ study, children }: PropsWithChildren<{ study: Study }>): ReactNode {
+  const graph = usePlotState(FIRST_GRAPH_CHOICES);
+  const phase = usePlotState(FIRST_PHASE_CHOICES);
+  const [x, setX] = useState<number | null>(null);
+  const plots = useMemo(() => ({ study, graph, phase }), [study, graph, phase]);
+  const cursor = useMemo(() => ({ x, setX }), [x]);
   return (
     <PlotsContext value={plots}>
       <CursorContext value={cursor}>{children}</CursorContext>
     </PlotsContext>
   );
+}
+
+/** `scene` is null until the first is ready. After a change, the one before stands until the next is. */
+type Shown<Choices, Shape> = PlotState<Choices> & { study: Study; scene: Shape | null };
+
+export function useGraph(): Shown<GraphChoices, Scene> {
+  const t = useTranslate();
+  const { study, graph } = usePlots();
+  const { choices } = graph;
+  const scene = useJob(useCallback(() => graphScene(study, choices, t), [study, choices, t]));
+  return { ...graph, study, scene };
+}
+
+export function usePhasePlane(): Shown<PhaseChoices, PhaseScene> {
+  const t = useTranslate();
+  const { study, phase } = usePlots();
+  const { choices } = phase;
+  const scene = useJob(useCallback(() => phaseScene(study, choices, t), [study, choices, t]));
+  return { ...phase, study, scene };
 }

@@ -10,6 +10,17 @@ export function finish<Result>(job: Job<Result>): Result {
   }
 }
 
+/** The result that is known for `key`; failing that, the job's, which is then known. */
+export function* remembered<Key extends object, Result>(
+  known: WeakMap<Key, Result>,
+  key: Key,
+  job: Job<Result>,
+): Job<Result> {
+  const result = known.get(key) ?? (yield* job);
+  known.set(key, result);
+  return result;
+}
+
 /** Works on a job for one slice of time. */
 export function runSlice<Result>(job: Job<Result>): IteratorResult<number, Result> {
   const deadline = Date.now() + SLICE_MS;

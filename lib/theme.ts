@@ -79,6 +79,8 @@ export const size = {
   dialogWidth: 400,
   sidePanel: 288,
   leastView: 160,
+  /** The widest that Android's back gesture reaches in from an edge. */
+  backGesture: 40,
   swipeAction: 104,
   tableRow: 32,
 };

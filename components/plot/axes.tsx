@@ -1,7 +1,9 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { themedStyles, useColors } from '@/contexts/theme';
+import { themedStyles } from '@/contexts/theme';
+import { pathOf } from '@/lib/plot/curves/path';
 import type { Strokes } from '@/lib/plot/curves/pen';
+import type { Style } from '@/lib/plot/scenes/scene';
 import { MAX_LABEL_LENGTH } from '@/lib/plot/view/tick-labels';
 import { ticksOf, type Ticks } from '@/lib/plot/view/ticks';
 import { toPixels, type Frame } from '@/lib/plot/view/viewport';
@@ -14,6 +16,9 @@ export interface AxisTicks {
   x: Ticks;
   y: Ticks;
 }
+
+const GRID: Style = { paint: 'grid', width: plot.hairline };
+const ZERO_LINE: Style = { paint: 'field', width: plot.hairline };
 
 /** The size of one character of a tick label. */
 function useCharacter(): { width: number; height: number } {
@@ -40,7 +45,6 @@ export function useTicks(frame: Frame): AxisTicks {
 }
 
 export function Grid({ frame, ticks }: { frame: Frame; ticks: AxisTicks }): ReactNode {
-  const colors = useColors();
   const linesAt = (xs: number[], ys: number[]): Strokes => [
     ...xs
       .map((x) => toPixels(frame, { x, y: 0 }).x)
@@ -52,11 +56,10 @@ export function Grid({ frame, ticks }: { frame: Frame; ticks: AxisTicks }): Reac
   const zeroOf = ({ lines }: Ticks): number[] => lines.filter((value) => value === 0);
   return (
     <>
-      <Line strokes={linesAt(ticks.x.lines, ticks.y.lines)} color={colors.grid} width={plot.hairline} />
+      <Line path={pathOf(linesAt(ticks.x.lines, ticks.y.lines))} look={GRID} />
       <Line
-        strokes={linesAt(zeroOf(ticks.x), frame.view.y.log ? [] : zeroOf(ticks.y))}
-        color={colors.field}
-        width={plot.hairline}
+        path={pathOf(linesAt(zeroOf(ticks.x), frame.view.y.log ? [] : zeroOf(ticks.y)))}
+        look={ZERO_LINE}
       />
     </>
   );

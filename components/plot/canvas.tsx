@@ -1,79 +1,81 @@
-import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View as Box } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { themedStyles } from '@/contexts/theme';
 import { listenToWheel } from '@/lib/platform/wheel';
-import { zoomedAt, type Frame, type View } from '@/lib/plot/view/viewport';
+import type { Mark, Scene } from '@/lib/plot/scenes/scene';
+import type { MovedView } from '@/lib/plot/view/opening';
+import { zoomedAt, type Size } from '@/lib/plot/view/viewport';
 import { plot } from '@/lib/theme';
 import { AxisLabels, Grid, useTicks } from './axes';
+import { Marks } from './marks/marks';
 import { MovingPicture } from './moving-picture';
-import { DrawingContext, LiveContext } from './surface-context';
-import { useGestures, ZOOM_MS, type PlotTouches } from './use-gestures';
+import { Picture } from './picture';
+import { CameraContext, DrawingContext } from './surface-context';
+import { useCamera } from './use-camera';
+import { useGestures, ZOOM_MS, ZOOM_STEP, type PlotTouches } from './use-gestures';
 import { useGlide } from './use-glide';
 import { useRedraw } from './use-redraw';
 
 const WHEEL_PIXELS_PER_DOUBLING = 300;
 
-export interface PlotContent extends PlotTouches {
-  /** For a screen reader. */
-  description: string;
-  names: { x: string; y: string };
-  equalScales: boolean;
-  /** SVG elements. They and `marks` read the frame with `useDrawing`. */
-  picture: ReactNode;
-  /** Views over the picture, usually pinned to values. */
-  marks: ReactNode;
+export interface PlotHandle {
+  zoomIn: () => void;
+  zoomOut: () => void;
+  goHome: () => void;
 }
 
-export interface Zoomable {
-  zoomBy: (factor: number) => void;
-}
-
-interface Props extends PlotContent {
-  ref: Ref<Zoomable>;
-  /** Read once: a new size or first view makes a new canvas. */
-  start: () => { frame: Frame; isHome: boolean };
-  onMove: (view: View) => void;
+export interface PlotProps extends PlotTouches {
+  ref: Ref<PlotHandle>;
+  scene: Scene;
+  /** Marks over the scene's own. A drag that starts on a cursor among them is reported, and moves no view. */
+  overlay: Mark[];
+  /** What `onMove` last reported. The plot opens there, and stays there when the scene changes. */
+  movedView: () => MovedView | null;
+  /** Hears of every move, and null on going home. It must not change between renders. */
+  onMove: (moved: MovedView | null) => void;
 }
 
 export function Canvas({
   ref,
-  start,
+  scene,
+  overlay,
+  movedView,
   onMove,
-  description,
-  names,
-  equalScales,
-  picture,
-  marks,
+  size,
   ...touches
-}: Props): ReactNode {
+}: PlotProps & { size: Size }): ReactNode {
   const styles = useStyles();
-  const [first] = useState(start);
-  const live = useSharedValue(first.frame.view);
-  const shared = useMemo(
-    () => ({ live, size: { width: first.frame.width, height: first.frame.height } }),
-    [live, first],
-  );
-  const { size } = shared;
+  const [camera, sendHome] = useCamera(scene.axes, size, movedView);
+  const { live } = camera;
   const glide = useGlide(live);
-  const gesture = useGestures(live, size, equalScales, glide, touches);
-  const { frame, resting } = useRedraw(live, first.frame, onMove);
-  const drawing = useMemo(
-    () => ({ frame, resting, isHome: first.isHome && frame === first.frame }),
-    [frame, resting, first],
+  const handles = useMemo(
+    () => overlay.flatMap((mark) => (mark.kind === 'cursor' ? mark.at : [])),
+    [overlay],
   );
+  const gesture = useGestures(camera, glide, handles, touches);
+  const drawing = useRedraw(camera, onMove);
+  const { frame, resting } = drawing;
   const ticks = useTicks(frame);
+  const marks = useMemo(() => scene.marks(frame), [scene, frame]);
   const surface = useRef<Box>(null);
 
+  function zoomBy(factor: number): void {
+    scheduleOnUI(() => {
+      'worklet';
+      const centre = { x: size.width / 2, y: size.height / 2 };
+      glide.to(zoomedAt({ ...size, view: glide.destination() }, centre, factor), ZOOM_MS);
+    });
+  }
+
   useImperativeHandle(ref, () => ({
-    zoomBy: (factor) =>
-      scheduleOnUI(() => {
-        'worklet';
-        const centre = { x: size.width / 2, y: size.height / 2 };
-        glide.to(zoomedAt({ ...size, view: glide.destination() }, centre, factor), ZOOM_MS);
-      }),
+    zoomIn: () => zoomBy(ZOOM_STEP),
+    zoomOut: () => zoomBy(1 / ZOOM_STEP),
+    goHome: () => {
+      onMove(null);
+      sendHome();
+    },
   }));
 
   useEffect(() => {
@@ -85,7 +87,7 @@ export function Canvas({
   }, [glide, live, size]);
 
   return (
-    <LiveContext value={shared}>
+    <CameraContext value={camera}>
       <DrawingContext value={drawing}>
         <GestureDetector gesture={gesture}>
           <Box
@@ -94,20 +96,21 @@ export function Canvas({
             collapsable={false}
             accessible
             role="img"
-            aria-label={description}
+            aria-label={scene.description}
             style={styles.window}
           >
             <MovingPicture>
               <Grid frame={frame} ticks={ticks} />
-              {picture}
+              <Picture scene={scene} frame={frame} resting={resting} />
             </MovingPicture>
           </Box>
         </GestureDetector>
         <Box style={styles.border} />
-        <AxisLabels ticks={ticks} names={names} />
-        {marks}
+        <AxisLabels ticks={ticks} names={scene.axes.names} />
+        <Marks marks={marks} />
+        <Marks marks={overlay} />
       </DrawingContext>
-    </LiveContext>
+    </CameraContext>
   );
 }
 

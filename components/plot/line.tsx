@@ -1,25 +1,22 @@
 import type { ReactNode } from 'react';
-import { Path, type PathProps } from 'react-native-svg';
-import { pathOf } from '@/lib/plot/curves/path';
-import type { Strokes } from '@/lib/plot/curves/pen';
+import { Path } from 'react-native-svg';
+import type { Style } from '@/lib/plot/scenes/scene';
+import { usePaint } from './use-paint';
 
-interface Props extends PathProps {
-  strokes: Strokes;
-  color: string;
-  width: number;
-}
-
-export function Line({ strokes, color, width, ...props }: Props): ReactNode {
-  if (strokes.length === 0) return null;
+export function Line({ id, path, look }: { id?: string; path: string; look: Style }): ReactNode {
+  const color = usePaint(look.paint);
+  if (path === '') return null;
   return (
     <Path
-      d={pathOf(strokes)}
+      testID={id}
+      d={path}
       fill="none"
       stroke={color}
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      {...props}
+      strokeWidth={look.width}
+      strokeDasharray={look.dashes}
+      opacity={look.opacity}
+      strokeLinecap={look.isSharp ? 'butt' : 'round'}
+      strokeLinejoin={look.isSharp ? 'miter' : 'round'}
     />
   );
 }

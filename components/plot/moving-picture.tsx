@@ -30,9 +30,11 @@ function Follower({ base, children }: PropsWithChildren<{ base: View }>): ReactN
  */
 export function MovingPicture({ children }: PropsWithChildren): ReactNode {
   const { frame } = useDrawing();
-  const [base, setBase] = useState({ view: frame.view, serial: 0 });
-  if (base.view !== frame.view && isFar(base.view, frame.view, frame))
-    setBase({ view: frame.view, serial: base.serial + 1 });
+  const { live } = useLive();
+  const [base, setBase] = useState({ live, view: frame.view, serial: 0 });
+  // Only a follower that is new has its transform in the commit that draws it.
+  if (base.live !== live || (base.view !== frame.view && isFar(base.view, frame.view, frame)))
+    setBase({ live, view: frame.view, serial: base.serial + 1 });
   // Svg drops the fraction of its size but not of its viewBox, which would shrink the picture.
   const [width, height] = [frame.width, frame.height].map((side) => Math.ceil(side) + 2 * plot.overscan);
   return (

@@ -1,9 +1,9 @@
-import type { SharedValue } from 'react-native-reanimated';
 import { requiredContext } from '@/contexts/required-context';
-import type { Frame, Size, View } from '@/lib/plot/view/viewport';
+import type { Frame } from '@/lib/plot/view/viewport';
+import type { Camera } from './use-camera';
 
 export interface Drawing {
-  /** What the picture is drawn for. It trails the fingers by a few frames. */
+  /** What the picture is drawn for. During a gesture it trails the fingers. */
   frame: Frame;
   /** The last frame at which the view stood still, for what should not shuffle during a gesture. */
   resting: Frame;
@@ -12,8 +12,4 @@ export interface Drawing {
 }
 
 export const [DrawingContext, useDrawing] = requiredContext<Drawing>('Plot surface');
-
-/** The view that follows the fingers on the UI thread. */
-export const [LiveContext, useLive] = requiredContext<{ live: SharedValue<View>; size: Size }>(
-  'Plot surface',
-);
+export const [CameraContext, useLive] = requiredContext<Camera>('Plot surface');

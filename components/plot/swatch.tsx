@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/contexts/theme';
+import type { Paint } from '@/lib/plot/scenes/scene';
 import { plot, radius } from '@/lib/theme';
+import { usePaint } from './use-paint';
 
-/** A dot in a variable's colour; a ring if the variable is hidden. */
-export function Swatch({ variable, isHollow }: { variable: number; isHollow?: boolean }): ReactNode {
+/** A dot of a colour; a ring for what is hidden. */
+export function Swatch({ paint, isHollow }: { paint: Paint; isHollow?: boolean }): ReactNode {
   const colors = useColors();
-  const color = colors.series[variable];
+  const color = usePaint(paint);
   return (
     <View
       style={{

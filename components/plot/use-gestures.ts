@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture, type GestureTouchEvent, type SimultaneousGesture } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   afterLanding,
@@ -10,16 +10,9 @@ import {
   type Finger,
   type Grip,
 } from '@/lib/plot/view/grip';
-import {
-  moved,
-  toPixels,
-  zoomedAt,
-  type Frame,
-  type Point,
-  type Size,
-  type View,
-} from '@/lib/plot/view/viewport';
+import { moved, toPixels, zoomedAt, type Frame, type Point } from '@/lib/plot/view/viewport';
 import { size as themeSize } from '@/lib/theme';
+import type { Camera } from './use-camera';
 import type { Glide } from './use-glide';
 
 export const ZOOM_STEP = 2;
@@ -36,8 +29,6 @@ const HANDLE_REACH = themeSize.target / 2;
 export type PlotTouch = (pixel: Point, frame: Frame) => void;
 
 export interface PlotTouches {
-  /** The cursor's marks, as values. A drag that starts on one moves the cursor and not the view. */
-  handles: Point[];
   onTap: PlotTouch;
   onHandleDrag: PlotTouch;
   onLongPress?: PlotTouch;
@@ -56,19 +47,23 @@ function fingersOf({ changedTouches }: GestureTouchEvent): Finger[] {
   return changedTouches.map(({ id, x, y }) => ({ id, x, y }));
 }
 
-/** Fingers are followed by id: the library's pinch has one factor for both axes and swallows the first movement. */
+/**
+ * Fingers are followed by id: the library's pinch has one factor for both axes and swallows the first movement.
+ * A drag that starts on one of the `handles`, which are values, moves the cursor and not the view.
+ */
 export function useGestures(
-  live: SharedValue<View>,
-  size: Size,
-  equalScales: boolean,
+  { live, size, framing: { equalScales } }: Camera,
   glide: Glide,
-  { handles, onTap, onHandleDrag, onLongPress }: PlotTouches,
+  handles: Point[],
+  { onTap, onHandleDrag, onLongPress }: PlotTouches,
 ): SimultaneousGesture {
   const grip = useSharedValue<Grip | null>(null);
   const mode = useSharedValue<Mode>('undecided');
   const movedAt = useSharedValue(0);
   const liveHandles = useSharedValue(handles);
   useEffect(() => liveHandles.set(handles), [handles, liveHandles]);
+  // Fingers lose their hold when the camera jumps.
+  useEffect(() => grip.set(null), [grip, live]);
 
   return useMemo(() => {
     const frameNow = (): Frame => {

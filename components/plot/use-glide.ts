@@ -1,11 +1,6 @@
-import { useMemo } from 'react';
-import {
-  Easing,
-  useAnimatedReaction,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useEffect, useMemo } from 'react';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 import { viewBetween, type View } from '@/lib/plot/view/viewport';
 
 export interface Glide {
@@ -16,34 +11,37 @@ export interface Glide {
   destination: () => View;
 }
 
-/** Its functions are worklets. */
+const LISTENER = 0;
+
+/**
+ * Its functions are worklets. A listener moves the view, before any style is worked out for the frame. A reaction
+ * would run among the styles in the order of mounting, and those mounted before it would lag the rest by a frame.
+ */
 export function useGlide(live: SharedValue<View>): Glide {
-  const path = useSharedValue<{ from: View; to: View } | null>(null);
+  const goal = useSharedValue<View | null>(null);
   const share = useSharedValue(0);
-  useAnimatedReaction(
-    () => share.get(),
-    (now) => {
-      const ends = path.get();
-      if (ends) live.set(viewBetween(ends.from, ends.to, now));
-    },
-  );
-  return useMemo(
-    () => ({
+  const glide = useMemo(
+    (): Glide => ({
       to: (target, duration) => {
         'worklet';
-        path.set({ from: live.get(), to: target });
+        const from = live.get();
+        goal.set(target);
+        share.addListener(LISTENER, (now) => live.set(viewBetween(from, target, now)));
         share.set(0);
         share.set(withTiming(1, { duration, easing: Easing.out(Easing.cubic) }));
       },
       stop: () => {
         'worklet';
-        path.set(null);
+        goal.set(null);
+        share.removeListener(LISTENER);
       },
       destination: () => {
         'worklet';
-        return path.get()?.to ?? live.get();
+        return goal.get() ?? live.get();
       },
     }),
-    [live, path, share],
+    [live, goal, share],
   );
+  useEffect(() => () => scheduleOnUI(glide.stop), [glide]);
+  return glide;
 }

@@ -1,23 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { usePlots } from '@/contexts/plot';
 import type { Result } from '@/contexts/run';
 import { useTranslate } from '@/contexts/settings';
-import { Graph } from './graph/graph';
-import { PhasePlane } from './phase/phase-plane';
-import { Preparing } from '../plot/preparing';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { ExportButton } from './export-button';
+import { Graph } from './graph/graph';
+import { PhasePlane } from './phase/phase-plane';
 import { Table } from './table/table';
 import { ViewSwitch, type ResultView } from './view-switch';
-
-function ChosenView({ view }: { view: ResultView }): ReactNode {
-  const { run, tracks } = usePlots();
-  if (view === 'table') return <Table run={run} />;
-  if (!tracks) return <Preparing />;
-  return view === 'graph' ? <Graph tracks={tracks} /> : <PhasePlane tracks={tracks} />;
-}
 
 export function Results({ result }: { result: Result }): ReactNode {
   const t = useTranslate();
@@ -44,7 +35,9 @@ export function Results({ result }: { result: Result }): ReactNode {
         </>
       }
     >
-      <ChosenView view={view} />
+      {view === 'graph' && <Graph />}
+      {view === 'phase' && <PhasePlane />}
+      {view === 'table' && <Table run={result.run} />}
     </Screen>
   );
 }

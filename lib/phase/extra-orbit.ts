@@ -1,17 +1,14 @@
 import type { Job } from '../job';
 import { tracking } from '../plot/curves/run-tracks';
-import type { Track } from '../plot/curves/track';
+import type { IndexedTrack } from '../plot/curves/track';
 import type { Prepared } from '../problem/prepare';
 import { integrate } from '../solver/driver';
 import { System } from '../solver/system';
 
 /** An orbit through a chosen point: its forward and its backward half, each with a track for every variable. */
 export interface ExtraOrbit {
-  halves: { direction: number; tracks: Track[] }[];
+  halves: { direction: number; tracks: IndexedTrack[] }[];
 }
-
-/** Past this many, the oldest gives way. */
-export const MAX_EXTRA_ORBITS = 24;
 
 const STEPS_EACH_WAY = 600;
 const TOLERANCE = 1e-7;

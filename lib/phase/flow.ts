@@ -18,7 +18,7 @@ function withVariablesSwapped(tree: Tree): Tree {
 }
 
 /** The flow with variable `across` first, as u, and the other as v. */
-export function flowOf({ rightSides }: Prepared, across: number): Flow | NoFlow {
+export function flowOf({ rightSides }: Pick<Prepared, 'rightSides'>, across: number): Flow | NoFlow {
   if (rightSides.length !== 2) return 'needsTwo';
   if (new System(rightSides).usesX) return 'needsAutonomous';
   const inOrder = across === 0 ? rightSides : [...rightSides].reverse().map(withVariablesSwapped);

@@ -1,21 +1,26 @@
 import type { ReactNode } from 'react';
-import { usePlots } from '@/contexts/plot';
+import type { PlotState } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { ChipRow } from '../../plot/chip-row';
+import type { GraphChoices } from '@/lib/plot/scenes/graph';
+import type { Study } from '@/lib/plot/scenes/study';
 import { Swatch } from '../../plot/swatch';
 import { Chip } from '../../ui/chip';
+import { ChipRow } from '../chip-row';
+
+interface Props extends Pick<PlotState<GraphChoices>, 'choices' | 'choose'> {
+  study: Study;
+}
 
 /** A switch for each series, and those that change what the y axis shows. */
-export function Legend(): ReactNode {
+export function Legend({ study, choices, choose }: Props): ReactNode {
   const t = useTranslate();
-  const { run, choices, choose } = usePlots();
   const toggle = (variable: number): void =>
     choose(({ hidden }) => ({
       hidden: hidden.includes(variable) ? hidden.filter((i) => i !== variable) : [...hidden, variable],
     }));
   return (
     <ChipRow>
-      {run.prepared.variables.map((name, i) => (
+      {study.model.variables.map((name, i) => (
         <Chip
           key={name}
           testID={`legend-${i}`}
@@ -24,7 +29,7 @@ export function Legend(): ReactNode {
           isOn={!choices.hidden.includes(i)}
           onPress={() => toggle(i)}
         >
-          <Swatch variable={i} isHollow={choices.hidden.includes(i)} />
+          <Swatch paint={i} isHollow={choices.hidden.includes(i)} />
         </Chip>
       ))}
       <Chip
@@ -34,7 +39,7 @@ export function Legend(): ReactNode {
         isOn={choices.log}
         onPress={() => choose(({ log }) => ({ log: !log }))}
       />
-      {run.exact && (
+      {study.runs[0].exact && (
         <Chip
           testID="show-errors"
           role="switch"

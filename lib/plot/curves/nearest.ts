@@ -1,5 +1,5 @@
-import { pointAt, type Curve } from './trace';
-import { toPixels, type Frame, type Point } from '../view/viewport';
+import { LEAF_STEPS, middleOf, pointAt, WHOLE_RUN, type Curve, type Track } from './track';
+import { fractionOf, toPixels, type Axis, type Frame, type Point } from '../view/viewport';
 
 /** The last row whose x is not past `x`, in the run's direction; the first row if all are. */
 export function rowAtOrBefore(xs: Float64Array, x: number): number {
@@ -19,9 +19,17 @@ export function rowNearestX(xs: Float64Array, x: number): number {
   return Math.abs(xs[row + 1] - x) < Math.abs(xs[row] - x) ? row + 1 : row;
 }
 
-/** How far `at` lies outside the range of two ends widened by `slack`. Unknown ends give 0. */
-function gap(at: number, end: number, otherEnd: number, slack: number): number {
-  return Math.max(0, Math.min(end, otherEnd) - slack - at, at - Math.max(end, otherEnd) - slack) || 0;
+interface Stretch {
+  span: number;
+  first: number;
+  last: number;
+}
+
+/** How far a span lies from a place on an axis, both as fractions of that axis. */
+function gap({ values, spans }: Track, axis: Axis, place: number, { span, first, last }: Stretch): number {
+  const low = spans ? spans.lows[span] : Math.min(values[first], values[last]);
+  const high = spans ? spans.highs[span] : Math.max(values[first], values[last]);
+  return Math.max(0, fractionOf(axis, low) - place, place - fractionOf(axis, high));
 }
 
 /** Rows closer than this to the best so far, in pixels, are not worth searching for. */
@@ -29,35 +37,46 @@ const CLOSE_ENOUGH = 0.25;
 
 /** The row of the computed point that is drawn nearest to a pixel, or null if no point can be drawn. */
 export function nearestRow(curves: readonly Curve[], frame: Frame, target: Point): number | null {
+  const { view, width, height } = frame;
   let best: number | null = null;
   let bestDistance = Infinity;
 
-  for (const curve of curves) {
-    const { across, up } = curve;
-    const consider = (row: number): Point => {
-      const point = toPixels(frame, pointAt(curve, row));
-      const distance = Math.hypot(point.x - target.x, point.y - target.y);
-      if (distance < bestDistance) [best, bestDistance] = [row, distance];
-      return point;
-    };
-    const leastDistance = (a: number, b: number, start: Point, end: Point): number => {
-      if (b - a <= 1) return Infinity;
-      const middle = (a + b) >> 1;
-      const slackX = ((across.stray?.[middle] ?? 0) / frame.view.x.radius) * (frame.width / 2);
-      const slackY = ((up.stray?.[middle] ?? 0) / frame.view.y.radius) * (frame.height / 2);
-      return Math.hypot(gap(target.x, start.x, end.x, slackX), gap(target.y, start.y, end.y, slackY));
-    };
-    const search = (a: number, b: number, start: Point, end: Point): void => {
-      const middle = (a + b) >> 1;
-      const point = consider(middle);
-      const left = leastDistance(a, middle, start, point);
-      const right = leastDistance(middle, b, point, end);
-      if (left <= right && left < bestDistance - CLOSE_ENOUGH) search(a, middle, start, point);
-      if (right < bestDistance - CLOSE_ENOUGH) search(middle, b, point, end);
-      if (left > right && left < bestDistance - CLOSE_ENOUGH) search(a, middle, start, point);
-    };
-    const last = across.values.length - 1;
-    search(0, last, consider(0), consider(last));
+  function distanceToBox({ across, up }: Curve, stretch: Stretch): number {
+    return Math.hypot(
+      gap(across, view.x, target.x / width, stretch) * width,
+      gap(up, view.y, 1 - target.y / height, stretch) * height,
+    );
   }
+
+  function search(curve: Curve, { span, first, last }: Stretch): void {
+    if (last - first <= LEAF_STEPS) {
+      for (let row = first; row <= last; row++) {
+        const { x, y } = toPixels(frame, pointAt(curve, row));
+        const distance = Math.hypot(x - target.x, y - target.y);
+        if (distance < bestDistance) [best, bestDistance] = [row, distance];
+      }
+      return;
+    }
+    const middle = middleOf(first, last);
+    const halves = [
+      { span: 2 * span, first, last: middle },
+      { span: 2 * span + 1, first: middle, last },
+    ].map((half) => ({ half, distance: distanceToBox(curve, half) }));
+    if (halves[1].distance < halves[0].distance) halves.reverse();
+    for (const { half, distance } of halves) if (distance < bestDistance - CLOSE_ENOUGH) search(curve, half);
+  }
+
+  for (const curve of curves) search(curve, { span: WHOLE_RUN, first: 0, last: curve.up.values.length - 1 });
   return best;
+}
+
+/** The x of that point, for curves whose rows lie at `xs`. */
+export function nearestX(
+  xs: Float64Array,
+  curves: readonly Curve[],
+  frame: Frame,
+  target: Point,
+): number | null {
+  const row = nearestRow(curves, frame, target);
+  return row === null ? null : xs[row];
 }

@@ -8,8 +8,8 @@ export interface Pen {
   strokes: Strokes;
   /** Draws what lies on the canvas of a segment. An end that is NaN leaves only the other end, as a dot. */
   line: (x0: number, y0: number, x1: number, y1: number) => void;
-  /** The stroke to extend from (x0, y0) to (x1, y1) with points that lie on the canvas. */
-  strokeBetween: (x0: number, y0: number, x1: number, y1: number) => number[];
+  /** The stroke that ends at a point on the canvas, to be extended with more such points. */
+  strokeFrom: (x: number, y: number) => number[];
 }
 
 // Far enough to be beyond any canvas, near enough that differences stay finite.
@@ -44,18 +44,22 @@ export function createPen({ width, height }: Size): Pen {
   const bottom = height + plot.overscan;
   const strokes: Strokes = [];
   let stroke: number[] = [];
-  let penX = NaN;
-  let penY = NaN;
+
+  function strokeFrom(x: number, y: number): number[] {
+    const end = stroke.length;
+    if (end === 0 || stroke[end - 2] !== x || stroke[end - 1] !== y) strokes.push((stroke = [x, y]));
+    return stroke;
+  }
 
   function line(x0: number, y0: number, x1: number, y1: number): void {
-    const endsInside = x1 >= near && x1 <= right && y1 >= near && y1 <= bottom;
-    if (endsInside && x0 === penX && y0 === penY) {
-      stroke.push((penX = x1), (penY = y1));
-    } else if (endsInside && x0 >= near && x0 <= right && y0 >= near && y0 <= bottom) {
-      strokes.push((stroke = [x0, y0, (penX = x1), (penY = y1)]));
-    } else {
-      clippedLine(x0, y0, x1, y1);
-    }
+    const startsInside = x0 >= near && x0 <= right && y0 >= near && y0 <= bottom;
+    if (startsInside && x1 >= near && x1 <= right && y1 >= near && y1 <= bottom)
+      strokeFrom(x0, y0).push(x1, y1);
+    else if (!isOffOneSide(x0, x1, right) && !isOffOneSide(y0, y1, bottom)) clippedLine(x0, y0, x1, y1);
+  }
+
+  function isOffOneSide(from: number, to: number, far: number): boolean {
+    return (from < near && to < near) || (from > far && to > far);
   }
 
   function clippedLine(x0: number, y0: number, x1: number, y1: number): void {
@@ -75,12 +79,5 @@ export function createPen({ width, height }: Size): Pen {
     if (cut) line(clamp(cut[0], near, right), cut[1], clamp(cut[2], near, right), cut[3]);
   }
 
-  function strokeBetween(x0: number, y0: number, x1: number, y1: number): number[] {
-    if (x0 !== penX || y0 !== penY) strokes.push((stroke = [x0, y0]));
-    penX = x1;
-    penY = y1;
-    return stroke;
-  }
-
-  return { strokes, line, strokeBetween };
+  return { strokes, line, strokeFrom };
 }

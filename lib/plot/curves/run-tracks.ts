@@ -1,9 +1,10 @@
-import type { Job } from '../../job';
+import { remembered, type Job } from '../../job';
 import { stepsPerChunk } from '../../solver/driver';
 import { BEND_SIZE, compileBendLoop } from '../../solver/extension';
 import type { Solution } from '../../solver/run';
 import { System } from '../../solver/system';
-import { indexing, type Track } from './track';
+import { indexing } from './indexing';
+import type { IndexedTrack } from './track';
 
 const ROWS_PER_CHUNK = 8192;
 
@@ -35,27 +36,34 @@ export interface TrackKind {
   log: boolean;
 }
 
-/** One track for each variable. */
-export function* tracking(run: Solution): Job<Track[]> {
-  const { x, y } = run.points;
+const VALUES: TrackKind = { errors: false, log: false };
+
+/** Every scene of a run draws from the same tracks, which last as long as the run. */
+const known = { values: byScale(), errors: byScale() };
+
+function byScale(): Record<'linear' | 'log', WeakMap<Solution, IndexedTrack[]>> {
+  return { linear: new WeakMap(), log: new WeakMap() };
+}
+
+/** Errors are known only at the points, so their steps are straight. */
+function* indexingAll(run: Solution, { errors, log }: TrackKind): Job<IndexedTrack[]> {
+  const { x: xs, y } = run.points;
   const bends = yield* bending(run);
-  const tracks: Track[] = [];
-  for (let i = 0; i < y.length; i++) tracks.push(yield* indexing(x, y[i], bends?.[i] ?? null, false));
+  const tracks: IndexedTrack[] = [];
+  for (let i = 0; i < y.length; i++) {
+    const raw = errors && run.exact ? yield* errorsOf(y[i], run.exact[i]) : y[i];
+    tracks.push(
+      yield* indexing({ xs, raw, bends: errors ? null : (bends?.[i] ?? null), isEven: !bends }, log),
+    );
+  }
   return tracks;
 }
 
-/** The same variables for another kind of y axis. Errors are known only at the points, so their steps are straight. */
-export function* retracking(
-  { points, exact }: Solution,
-  plain: Track[],
-  { errors, log }: TrackKind,
-): Job<Track[]> {
-  if (!errors && !log) return plain;
-  const tracks: Track[] = [];
-  for (let i = 0; i < plain.length; i++) {
-    const { raw, bends } = plain[i];
-    const values = errors && exact ? yield* errorsOf(raw, exact[i]) : raw;
-    tracks.push(yield* indexing(points.x, values, errors ? null : bends, log));
-  }
-  return tracks;
+/** One track for each variable. */
+export function tracking(run: Solution, kind = VALUES): Job<IndexedTrack[]> {
+  return remembered(
+    known[kind.errors ? 'errors' : 'values'][kind.log ? 'log' : 'linear'],
+    run,
+    indexingAll(run, kind),
+  );
 }

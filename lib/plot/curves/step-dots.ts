@@ -1,7 +1,7 @@
 import { plot } from '../../theme';
 import { rowAtOrBefore } from './nearest';
 import { createPen, type Strokes } from './pen';
-import type { Curve } from './trace';
+import type { Curve } from './track';
 import { toPixels, valueAt, type Frame } from '../view/viewport';
 
 const LEAST_GAP = 1.5 * plot.stepDot;

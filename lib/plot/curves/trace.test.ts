@@ -9,12 +9,17 @@ import { pathOf } from './path';
 import { createPen } from './pen';
 import { stepDots } from './step-dots';
 import { trace } from './trace';
-import { extentOf, indexing, trackOfX } from './track';
+import { extentOf } from './extent';
+import { indexing } from './indexing';
+import { rawAt, trackOfX } from './track';
 import { isWithin, toPixels, zoomedAt } from '../view/viewport';
 
-function curveOf(xs, ys, log = false) {
+function curveOf(xs, ys, { log = false, isEven = false } = {}) {
   const x = Float64Array.from(xs);
-  return { across: trackOfX(x), up: finish(indexing(x, Float64Array.from(ys), null, log)) };
+  return {
+    across: trackOfX(x),
+    up: finish(indexing({ xs: x, raw: Float64Array.from(ys), bends: null, isEven }, log)),
+  };
 }
 const pixelsOf = ({ across, up }, frame) =>
   Array.from(across.values, (x, n) => toPixels(frame, { x, y: up.values[n] }));
@@ -48,17 +53,18 @@ test('a thinned graph stays within a pixel of the full one, forwards and backwar
     saw: fc.constantFrom(0, 0.002, 0.3),
     spike: fc.nat(),
     backwards: fc.boolean(),
+    isEven: fc.boolean(),
   });
   fc.assert(
-    fc.property(shapes, zoomed, ({ count, waves, saw, spike, backwards }, place) => {
+    fc.property(shapes, zoomed, ({ count, waves, saw, spike, backwards, isEven }, place) => {
       const xs = Array.from(
         { length: count },
-        (_, n) => ((backwards ? count - 1 - n : n) / (count - 1)) ** 1.5,
+        (_, n) => ((backwards ? count - 1 - n : n) / (count - 1)) ** (isEven ? 1 : 1.5),
       );
       const ys = xs.map((x, n) => (n === spike % count ? 1.9 : Math.sin(waves * x) + saw * (-1) ** n));
-      expectFaithful(curveOf(xs, ys), zoom(frameOf([0, 1], [-2, 2]), place));
+      expectFaithful(curveOf(xs, ys, { isEven }), zoom(frameOf([0, 1], [-2, 2]), place));
     }),
-    { seed: 9, numRuns: 60 },
+    { seed: 9, numRuns: 100 },
   );
 });
 
@@ -67,6 +73,54 @@ test('so does a thinned orbit', () => {
   fc.assert(
     fc.property(zoomed, (place) => expectFaithful({ across, up }, zoom(frameOf([-20, 20], [0, 50]), place))),
     { seed: 10, numRuns: 12 },
+  );
+});
+
+test.each(['1e-3', '1e-9'])('so does an adaptive run at tolerance %s, along its bends', (rtolExpr) => {
+  const run = runOf(LORENZ, { rtolExpr, atolExpr: rtolExpr, xEndExpr: '12' });
+  const [u, , w] = tracksOf(run);
+  const x = trackOfX(run.points.x);
+  const parts = Math.ceil(8000 / x.values.length);
+  const dense = (track) => ({
+    values: Array.from({ length: (x.values.length - 1) * parts + 1 }, (_, k) => {
+      const step = Math.min(Math.floor(k / parts), x.values.length - 2);
+      return rawAt(track, step, k / parts - step);
+    }),
+  });
+  const pictures = fc.constantFrom(
+    [x, frameOf([0, 12], [0, 50])],
+    [x, frameOf([0, 400], [0, 50])],
+    [u, frameOf([-20, 20], [0, 50])],
+  );
+  fc.assert(
+    fc.property(pictures, zoomed, ([across, start], place) => {
+      const frame = zoom(start, place);
+      const full = pixelsOf({ across: dense(across), up: dense(w) }, frame);
+      expect(worst(full, trace([{ across, up: w }], frame)[0])).toBeLessThanOrEqual(1);
+    }),
+    { seed: 14, numRuns: 20 },
+  );
+});
+
+test('the extent up to any row is that of the values, gaps and all', () => {
+  const shapes = fc.record({
+    count: fc.integer({ min: 1, max: 9000 }),
+    waves: fc.nat(300),
+    log: fc.boolean(),
+    isEven: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(shapes, fc.nat(), ({ count, waves, ...kind }, seed) => {
+      const xs = Array.from({ length: count }, (_, n) => n / count);
+      const { up } = curveOf(
+        xs,
+        xs.map((x) => (1 + x) * Math.cos(waves * x)),
+        kind,
+      );
+      const values = up.values.slice(0, (seed % count) + 1).filter(Number.isFinite);
+      expect(extentOf(up, seed % count)).toEqual({ low: Math.min(...values), high: Math.max(...values) });
+    }),
+    { seed: 15, numRuns: 200 },
   );
 });
 
@@ -95,7 +149,7 @@ test.each([
 test('a peak between two Dormand–Prince points counts in the extent', () => {
   const [track] = tracksOf(runOf("y' = 1 - 2x", { y0Exprs: ['0'], xEndExpr: '1', hExpr: '1' }));
   expect(track.values).toHaveLength(2);
-  expect(extentOf(track)[1]).toBeCloseTo(0.25, 12);
+  expect(extentOf(track).high).toBeCloseTo(0.25, 12);
 });
 
 test('a logarithmic graph follows the extension and breaks where values are not positive', () => {
@@ -111,7 +165,7 @@ test('a logarithmic graph follows the extension and breaks where values are not 
 
 test('a point with a gap on both sides, or on its own, is a dot', () => {
   const frame = frameOf([0, 2], [-1, 1], true);
-  for (const curve of [curveOf([0, 1, 2], [-1, 1, 0], true), curveOf([1], [1], true)]) {
+  for (const curve of [curveOf([0, 1, 2], [-1, 1, 0], { log: true }), curveOf([1], [1], { log: true })]) {
     expect(new Set(trace([curve], frame)[0].flat())).toEqual(new Set([170, 230]));
   }
 });

@@ -1,6 +1,7 @@
 import type { Solution } from '../../solver/run';
 import { rowAtOrBefore } from '../curves/nearest';
-import { extentOf, plotted, type Extent, type Track } from '../curves/track';
+import { extentOf, union, type Extent } from '../curves/extent';
+import { plotted, type IndexedTrack } from '../curves/track';
 import { clamp, fitAxis, valueAt, type Axis, type View } from '../view/viewport';
 
 const X_MARGIN = 0.03;
@@ -17,14 +18,14 @@ const WORTH_CUTTING = 10;
 /** A curve that leaves the frame within this share of its run is shown only that far. */
 const EARLY = 0.25;
 
-const halfRange = ([low, high]: Extent): number => high / 2 - low / 2;
+const halfRange = ({ low, high }: Extent): number => high / 2 - low / 2;
 
-function union(extents: Extent[]): Extent {
-  return [Math.min(...extents.map(([low]) => low)), Math.max(...extents.map(([, high]) => high))];
+function axisAround({ low, high }: Extent, margin: number, log = false): Axis {
+  return fitAxis(low, high, margin, log);
 }
 
 /** The part of a track that is worth framing: all of it, unless a failed run's last values flatten the rest. */
-function framedExtent(track: Track, { points, stopReason }: Solution): Extent {
+function framedExtent(track: IndexedTrack, { points, stopReason }: Solution): Extent {
   const whole = extentOf(track);
   if (track.log || stopReason === null || stopReason === 'maxPoints') return whole;
   const xs = points.x;
@@ -37,7 +38,10 @@ function framedExtent(track: Track, { points, stopReason }: Solution): Extent {
     if (!isCalm) stretch = half;
     if (isCalm || row === 1) {
       const reach = 2 * FOLLOWED * halfRange(stretch);
-      const cut: Extent = [Math.max(whole[0], stretch[0] - reach), Math.min(whole[1], stretch[1] + reach)];
+      const cut = {
+        low: Math.max(whole.low, stretch.low - reach),
+        high: Math.min(whole.high, stretch.high + reach),
+      };
       return halfRange(whole) > WORTH_CUTTING * halfRange(cut) ? cut : whole;
     }
   }
@@ -53,8 +57,8 @@ function withExact(extent: Extent, exact: Float64Array, log: boolean): Extent {
     ...Array.from({ length: exact.length / stride }, (_, k) => exact[k * stride]),
   ]
     .map((value) => plotted(value, log))
-    .filter((value) => value >= extent[0] - reach && value <= extent[1] + reach);
-  return union([extent, [Math.min(...values), Math.max(...values)]]);
+    .filter((value) => value >= extent.low - reach && value <= extent.high + reach);
+  return union([extent, { low: Math.min(...values), high: Math.max(...values) }]);
 }
 
 export interface Exit {
@@ -68,9 +72,9 @@ export interface Exit {
 }
 
 /** Where a track first leaves an axis's range, or null if it stays inside. */
-export function exitOf(track: Track, axis: Axis): Exit | null {
+export function exitOf(track: IndexedTrack, axis: Axis): Exit | null {
   const [floor, ceiling] = [valueAt(axis, 0), valueAt(axis, 1)];
-  const hasLeft = ([low, high]: Extent): boolean => low < floor || high > ceiling;
+  const hasLeft = ({ low, high }: Extent): boolean => low < floor || high > ceiling;
   const whole = extentOf(track);
   if (!hasLeft(whole)) return null;
   let inside = 0;
@@ -83,23 +87,23 @@ export function exitOf(track: Track, axis: Axis): Exit | null {
   const [from, to] = [track.values[inside], track.values[row]];
   const isHigh = to > axis.centre;
   const share = clamp(((isHigh ? ceiling : floor) - from) / (to - from) || 0, 0, 1);
-  return { row, share, isHigh, reaches: floor - whole[0] > whole[1] - ceiling ? whole[0] : whole[1] };
+  return { row, share, isHigh, reaches: floor - whole.low > whole.high - ceiling ? whole.low : whole.high };
 }
 
 /** The phase plane's first view, and whether its two ranges are alike enough to be shown at one scale. */
 export function firstPhaseView(
   run: Solution,
-  across: Track,
-  up: Track,
+  across: IndexedTrack,
+  up: IndexedTrack,
 ): { view: View; suitsEqualScales: boolean } {
-  const [x, y] = [across, up].map((track) => fitAxis(...framedExtent(track, run), PHASE_MARGIN));
+  const [x, y] = [across, up].map((track) => axisAround(framedExtent(track, run), PHASE_MARGIN));
   return { view: { x, y }, suitsEqualScales: Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE };
 }
 
 /** The graph's first view. `shown` pairs each visible track with the exact values that are drawn beside it. */
 export function firstGraphView(
   run: Solution,
-  shown: { track: Track; exact?: Float64Array }[],
+  shown: { track: IndexedTrack; exact?: Float64Array }[],
   log: boolean,
 ): View {
   const { x0, xEnd } = run.prepared;
@@ -107,7 +111,7 @@ export function firstGraphView(
     const extent = framedExtent(track, run);
     return exact && !run.stopReason ? withExact(extent, exact, log) : extent;
   });
-  const y = fitAxis(...union(extents), Y_MARGIN, log);
+  const y = axisAround(union(extents), Y_MARGIN, log);
   // An unstable method leaves the frame hundreds of steps before it overflows, and those would show as a solid block.
   const firstExit = Math.min(...shown.map(({ track }) => exitOf(track, y)?.row ?? Infinity));
   const { x: xs } = run.points;

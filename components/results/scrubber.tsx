@@ -1,18 +1,21 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCursor, usePlots } from '@/contexts/plot';
+import { useCursor } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { useColors } from '@/contexts/theme';
+import { rowNearestX } from '@/lib/plot/curves/nearest';
 import { size, space } from '@/lib/theme';
 import { Button } from '../ui/button';
 
-/** Moves the cursor along the run, freely or point by point. */
-export function Scrubber(): ReactNode {
+/** Moves the cursor over a run's `xs`, freely or point by point. */
+export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
   const t = useTranslate();
   const colors = useColors();
-  const last = usePlots().run.stepsTaken;
-  const { row, setRow } = useCursor();
+  const last = xs.length - 1;
+  const { x, setX } = useCursor();
+  const row = x === null ? null : rowNearestX(xs, x);
+  const setRow = (next: number): void => setX(xs[next]);
   return (
     <View style={styles.row}>
       <Button
@@ -55,7 +58,7 @@ export function Scrubber(): ReactNode {
         icon="x"
         label={t('plot.hideCursor')}
         disabled={row === null}
-        onPress={() => setRow(null)}
+        onPress={() => setX(null)}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslate } from '@/contexts/settings';
 import { useColors } from '@/contexts/theme';
-import { ViewLayout } from '../results/view-layout';
+import { ViewLayout } from './view-layout';
 
 /** Stands in for a plot while a long run is indexed. */
 export function Preparing(): ReactNode {

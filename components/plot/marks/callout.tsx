@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/contexts/theme';
 import { toPixels, type Point } from '@/lib/plot/view/viewport';
 import { radius, size, space } from '@/lib/theme';
-import { useAnnouncement } from '../ui/announcement';
-import { useDrawing } from './surface-context';
+import { useAnnouncement } from '../../ui/announcement';
+import { useDrawing } from '../surface-context';
 
 interface Props extends PropsWithChildren {
   testID: string;

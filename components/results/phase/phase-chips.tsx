@@ -1,24 +1,23 @@
 import { useState, type ReactNode } from 'react';
-import { usePlots } from '@/contexts/plot';
+import type { PlotState } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { ChipRow } from '../../plot/chip-row';
+import type { PhaseChoices } from '@/lib/plot/scenes/phase';
 import { Swatch } from '../../plot/swatch';
 import { Chip } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
+import { ChipRow } from '../chip-row';
+
+interface Props extends Pick<PlotState<PhaseChoices>, 'choices' | 'choose'> {
+  variables: readonly string[];
+  equalScales: boolean;
+  hasFlow: boolean;
+}
 
 const LAYERS = ['field', 'nullclines', 'equilibria'] as const;
 
 /** The axis pickers, the lock, and for a flow its layers. */
-export function PhaseChoices({
-  equalScales,
-  hasFlow,
-}: {
-  equalScales: boolean;
-  hasFlow: boolean;
-}): ReactNode {
+export function PhaseChips({ variables, equalScales, hasFlow, choices, choose }: Props): ReactNode {
   const t = useTranslate();
-  const { run, choices, choose } = usePlots();
-  const { variables } = run.prepared;
   const [openAxis, setOpenAxis] = useState<number | null>(null);
 
   function pick(axis: number, variable: number): void {
@@ -44,7 +43,7 @@ export function PhaseChoices({
             onPress={() => setOpenAxis(openAxis === axis ? null : axis)}
           >
             <Icon name={axis === 0 ? 'arrow-right' : 'arrow-up'} scale="smallIcon" />
-            {hasFlow && choices.nullclines && <Swatch variable={variable} />}
+            {hasFlow && choices.nullclines && <Swatch paint={variable} />}
           </Chip>
         ))}
         <Chip

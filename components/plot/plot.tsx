@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View as Box } from 'react-native';
+import type { Size } from '@/lib/plot/view/viewport';
+import { size as themeSize, space } from '@/lib/theme';
+import { useGutters } from './axes';
+import { Canvas, type PlotProps } from './canvas';
+
+/** Draws a scene in all the room it is given, and lets the user move around in it. */
+export function Plot(props: PlotProps): ReactNode {
+  const gutters = useGutters();
+  const [size, setSize] = useState<Size | null>(null);
+
+  function resize({ width, height }: Size): void {
+    if (width > 0 && height > 0 && (width !== size?.width || height !== size.height))
+      setSize({ width, height });
+  }
+
+  return (
+    <Box
+      testID="plot-area"
+      style={[styles.area, { marginLeft: gutters.left, marginBottom: gutters.bottom }]}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
+    >
+      {size && <Canvas size={size} {...props} />}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    flex: 1,
+    marginTop: space.s,
+    // Android takes a drag that starts near the screen's edge for Back. The left gutter is wider than that already.
+    marginRight: Platform.OS === 'android' ? themeSize.backGesture : space.l,
+  },
+});

@@ -1,0 +1,110 @@
+import { frameOf, SIZE } from '../../fixtures/plots';
+import { runOf } from '../../fixtures/problems';
+import { en } from '../../i18n/en';
+import { translator } from '../../i18n/translate';
+import { finish } from '../../job';
+import { toPixels } from '../view/viewport';
+import { FIRST_GRAPH_CHOICES, graphScene } from './graph';
+import { FIRST_PHASE_CHOICES, phaseScene, seedsWith } from './phase';
+import { studyOf } from './study';
+
+const t = translator(en);
+const graph = (study, choices = {}) => finish(graphScene(study, { ...FIRST_GRAPH_CHOICES, ...choices }, t));
+const phase = (study, choices = {}) => finish(phaseScene(study, { ...FIRST_PHASE_CHOICES, ...choices }, t));
+const ids = (things) => things.map(({ id }) => id);
+const circle = (fields) =>
+  runOf("u' = v\nv' = -u", {
+    method: 'rk4',
+    hExpr: '0.1',
+    y0Exprs: ['1', '0'],
+    exactExprs: ['cos(x)', '-sin(x)'],
+    ...fields,
+  });
+
+describe('the graph', () => {
+  test.each([
+    ['below', '1'],
+    ['above', '-1'],
+  ])('plots the error of a run that lies %s the exact solution as a distance', (_, y0) => {
+    const run = runOf("y' = y", {
+      method: 'euler',
+      hExpr: '1',
+      xEndExpr: '2',
+      y0Exprs: [y0],
+      exactExprs: [`${y0}*exp(x)`],
+    });
+    const { series, over } = graph(studyOf(run), { errors: true });
+    const errors = [0, Math.E - 2, Math.E ** 2 - 4];
+    expect([...series[0].curve.up.values]).toEqual(errors.map((error) => expect.closeTo(error, 12)));
+    expect(over).toEqual([]);
+  });
+
+  test('leaves a hidden variable out of its curves and its readout, and indexes nothing again', () => {
+    const study = studyOf(circle());
+    const scene = graph(study, { hidden: [0] });
+    expect(ids([...scene.series, ...scene.over])).toEqual(['curve-1', 'exact-curve-1']);
+    expect(scene.cursorAt(0).at(-1).spoken).toBe('x = 0; v = 0, exact 0, error 0');
+    expect(scene.series[0].curve.up === graph(study).series[1].curve.up).toBe(true);
+  });
+
+  test.each([
+    ['10', 2.04, 2],
+    ['-10', -2.06, -2.1],
+    ['10', 99, 10],
+  ])('to %s puts a cursor at %d on the point at %d', (xEndExpr, x, snapped) => {
+    const [, { at }] = graph(studyOf(circle({ xEndExpr }))).cursorAt(x);
+    expect(at).toEqual({ x: expect.closeTo(snapped, 12), y: expect.closeTo(Math.cos(snapped), 4) });
+  });
+
+  test('marks where a blow-up leaves the frame and where it stopped', () => {
+    const run = runOf("y' = y^2", { method: 'euler', hExpr: '0.01', xEndExpr: '2' });
+    const { marks, under, notes, axes } = graph(studyOf(run));
+    expect(marks({ ...SIZE, view: axes.home })).toMatchObject([
+      { kind: 'stop', x: run.stopX },
+      { kind: 'exit', isHigh: true, x: expect.closeTo(1, 1) },
+    ]);
+    expect(ids(under)).toEqual(['stop-mark']);
+    expect(notes).toEqual([expect.stringContaining('y leaves the frame')]);
+  });
+});
+
+describe('the phase plane', () => {
+  const frame = frameOf([-2, 2], [-3, 3]);
+
+  test('starts an orbit at a pressed point, whichever variable lies across, and keeps it when they swap', () => {
+    const study = studyOf(circle());
+    const seeds = seedsWith({ axes: [1, 0], seeds: [] }, toPixels(frame, { x: 1, y: 1.5 }), frame);
+    expect(seeds).toEqual([{ start: [1.5, 1], radii: [3, 2] }]);
+    const [pressed, swapped] = [phase(study, { seeds, axes: [1, 0] }), phase(study, { seeds })].map(
+      ({ orbits }) => orbits[0].pieces[0],
+    );
+    expect([pressed.across.values[0], pressed.up.values[0]]).toEqual([1, 1.5]);
+    expect(swapped.across === pressed.up).toBe(true);
+  });
+
+  test('keeps the last 24 orbits', () => {
+    let seeds = [];
+    for (let x = 0; x < 30; x++)
+      seeds = seedsWith({ axes: [0, 1], seeds }, { x, y: 0 }, frameOf([0, SIZE.width], [0, 1]));
+    expect(seeds.map(({ start }) => Math.round(start[0]))).toEqual(
+      Array.from({ length: 24 }, (_, k) => k + 6),
+    );
+  });
+
+  test('offers an equilibrium only while its layer is on', () => {
+    const study = studyOf(circle());
+    const origin = toPixels(frame, { x: 0, y: 0 });
+    expect(phase(study).cardTapped(origin, frame).shape).toBe('centre');
+    const bare = phase(study, { equilibria: false, field: false });
+    expect(bare.cardTapped(origin, frame)).toBeNull();
+    expect(bare.marks(frame).map(({ kind }) => kind)).toEqual(['start', 'end']);
+    expect(bare.under).toEqual([]);
+  });
+});
+
+test('every run of a study is drawn', () => {
+  const runs = [circle(), circle({ hExpr: '0.5' })];
+  const study = { ...studyOf(runs[0]), runs };
+  expect(graph(study).series.map(({ curve }) => curve.up.values.length)).toEqual([101, 101, 21, 21]);
+  expect(phase(study).orbits.map(({ pieces }) => pieces[0].up.values.length)).toEqual([101, 21]);
+});
