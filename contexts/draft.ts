@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { draftOf, type Draft } from '@/lib/problem/draft';
-import { NEW_PROBLEM } from '@/lib/problem/model';
+import { NEW_PROBLEM } from '@/lib/problem/input';
 import { DraftStore } from '@/lib/storage/draft-store';
 import { useServices } from './services';
 import { useShowToast } from './toasts';

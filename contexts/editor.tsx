@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { isEdited, withEquations, type Draft } from '@/lib/problem/draft';
 import { EXAMPLES } from '@/lib/problem/examples';
-import type { ProblemInput } from '@/lib/problem/model';
+import type { ProblemInput } from '@/lib/problem/input';
 import { prepare, type Preparation } from '@/lib/problem/prepare';
 import { useAsk, type Question } from './dialogs';
 import { useStoredDraft } from './draft';

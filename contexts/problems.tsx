@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import type { Problem, ProblemInput } from '@/lib/problem/model';
+import type { Problem, ProblemInput } from '@/lib/problem/input';
 import { ProblemStore } from '@/lib/storage/problem-store';
 import { TooLargeError } from '@/lib/storage/stored-value';
 import { requiredContext } from './required-context';

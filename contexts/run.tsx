@@ -1,16 +1,16 @@
 import { useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { solving, type Run } from '@/lib/analysis/run';
 import { runSliced } from '@/lib/job';
-import type { Limits, ProblemInput } from '@/lib/problem/model';
-import { solving } from '@/lib/solver/driver';
-import { summaryToCompare, type RunSummary } from '@/lib/solver/previous';
-import type { FinishedRun } from '@/lib/solver/run';
+import type { ProblemInput } from '@/lib/problem/input';
+import { summaryToCompare, type RunSummary } from '@/lib/report/previous';
+import type { Limits } from '@/lib/solver/spec';
 import { requiredContext } from './required-context';
 import { useServices } from './services';
 
 export interface Result {
   /** Counts up with each run. */
   serial: number;
-  run: FinishedRun;
+  run: Run;
   title: string;
   /** The run before, if it differed only in method or step. */
   previous: RunSummary | null;

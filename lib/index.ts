@@ -1,5 +1,5 @@
-export type { Limits, MethodId, ParseError, ProblemInput } from './problem/model';
+export { solve, type SolveRun } from './analysis/run';
+export type { ParseError, ProblemInput } from './problem/input';
 export { validate } from './problem/prepare';
 export { toCsv, type CsvStyle } from './report/csv';
-export { solve } from './solver/driver';
-export type { SolveRun } from './solver/run';
+export type { Limits, MethodId } from './solver/spec';

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { useEditor, useOpenDraft } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
 import { draftOf } from '@/lib/problem/draft';
-import { NEW_PROBLEM } from '@/lib/problem/model';
+import { NEW_PROBLEM } from '@/lib/problem/input';
 
 export default function SolveScreen(): ReactNode {
   const t = useTranslate();

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useEditor, useOpenDraft } from '@/contexts/editor';
 import { draftOf } from '@/lib/problem/draft';
-import { NEW_PROBLEM } from '@/lib/problem/model';
+import { NEW_PROBLEM } from '@/lib/problem/input';
 
 /** On the first tab, Android's back button would exit; with unsaved edits it asks first. */
 export function useExitGuard(): void {

@@ -1,6 +1,7 @@
 import type { Translate } from '@/lib/i18n/translate';
 import { variablesOf } from '@/lib/problem/equations';
-import type { Field, ProblemInput } from '@/lib/problem/model';
+import type { Field, ProblemInput } from '@/lib/problem/input';
+import { METHODS } from '@/lib/solver/method-table';
 
 const LABEL_KEYS = {
   equations: 'editor.equations',
@@ -18,6 +19,6 @@ export function fieldLabel(field: Field, input: ProblemInput, t: Translate): str
   const [name, index] = field.split('.');
   if (name === 'y0Exprs')
     return t('editor.initialValue', { name: variablesOf(input.equations)[Number(index)] || '…' });
-  if (field === 'hExpr' && input.method === 'dopri54') return t('editor.firstStep');
+  if (field === 'hExpr' && METHODS[input.method].adapts) return t('editor.firstStep');
   return t(LABEL_KEYS[name as keyof typeof LABEL_KEYS]);
 }

@@ -6,7 +6,7 @@ import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
 import { derivativeName, rewriteHigherOrder } from '@/lib/problem/higher-order';
 import { filledLines } from '@/lib/problem/lines';
-import { MAX_EQUATIONS } from '@/lib/problem/model';
+import { MAX_EQUATIONS } from '@/lib/problem/input';
 import { radius, size, space } from '@/lib/theme';
 import { Button } from '../ui/button';
 import { Chip, ChipGroup } from '../ui/chip';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/contexts/settings';
-import type { ParseError, Reading } from '@/lib/problem/model';
+import type { ParseError, Reading } from '@/lib/problem/input';
 import { Text } from '../ui/text';
 
 interface Props {

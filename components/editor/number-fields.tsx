@@ -2,7 +2,7 @@ import { use, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
-import type { Field } from '@/lib/problem/model';
+import type { Field } from '@/lib/problem/input';
 import { space } from '@/lib/theme';
 import { FocusContext } from '../ui/form';
 import { TextField } from '../ui/text-field';

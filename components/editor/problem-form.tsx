@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useEditor } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
 import { variablesOf } from '@/lib/problem/equations';
-import { METHOD_IDS } from '@/lib/problem/model';
+import { METHODS } from '@/lib/solver/method-table';
+import { METHOD_IDS } from '@/lib/solver/spec';
 import { Chip, ChipGroup } from '../ui/chip';
 import { Form } from '../ui/form';
 import { Text } from '../ui/text';
@@ -68,7 +69,7 @@ export function ProblemForm(): ReactNode {
           {t(`methodNote.${input.method}`)}
         </Text>
       </View>
-      {input.method === 'dopri54' && (
+      {METHODS[input.method].adapts && (
         <NumberFields
           fields={[scalar('rtolExpr', 'rtol'), scalar('atolExpr', 'atol'), scalar('hMinExpr', 'h-min')]}
         />

@@ -23,7 +23,7 @@ export function ExportButton({ result: { run, title } }: { result: Result }): Re
     if (isStarted.current) return;
     setBusy((isStarted.current = true));
     try {
-      const file = createCsvFile(csvFileName(title, t('results.fileTitle'), run.prepared.method));
+      const file = createCsvFile(csvFileName(title, t('results.fileTitle'), run.spec.method));
       await runSliced(writingCsv(run, settings.csvStyle, file.write), yieldToUi);
       await file.share();
     } catch {

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLatest } from '@/contexts/run';
 import { useTranslate } from '@/contexts/settings';
-import { describeRun } from '@/lib/solver/describe';
+import { describeRun } from '@/lib/report/describe';
 import { space } from '@/lib/theme';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';

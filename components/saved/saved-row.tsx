@@ -8,7 +8,7 @@ import { useProblemActions } from '@/contexts/problems';
 import { useSettings } from '@/contexts/settings';
 import { themedStyles, useColors } from '@/contexts/theme';
 import { draftOf } from '@/lib/problem/draft';
-import type { Problem } from '@/lib/problem/model';
+import type { Problem } from '@/lib/problem/input';
 import { decoratedTitle } from '@/lib/problem/title';
 import { size, text } from '@/lib/theme';
 import { useOpenProblem } from '../editor/open-problem';

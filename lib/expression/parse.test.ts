@@ -8,7 +8,8 @@ import { evaluate } from './evaluate';
 
 const t = translator(en);
 const read = (text) => prepare(problemOf(text), LIMITS);
-const valueOf = (rightSide) => evaluate(read(`y' = ${rightSide}`).prepared.rightSides[0], 2, [3]);
+const valueOf = (rightSide) =>
+  evaluate(read(`y' = ${rightSide}`).prepared.model.rightSides[0], { x: 2, y: [3] });
 
 describe('with x = 2 and y = 3', () => {
   test.each([
@@ -43,7 +44,7 @@ describe('with x = 2 and y = 3', () => {
 });
 
 test('y₁ and y1 are one name', () => {
-  expect(read('y₁′ = -y1').prepared.variables).toEqual(['y1']);
+  expect(read('y₁′ = -y1').prepared.model.variables).toEqual(['y1']);
 });
 
 test.each([

@@ -8,7 +8,7 @@ function bindingOf(tree: Tree): number {
 }
 
 /** Writes a tree with every product visible, and brackets wherever precedence decided. */
-export function print(root: Tree, variables: readonly string[]): string {
+export function print(root: Tree, variables: readonly string[], parameters: readonly string[] = []): string {
   /** `followed` says that a factor or divisor comes next, which a bare exponent would seem to include. */
   function write(tree: Tree, followed = false): string {
     switch (tree.kind) {
@@ -20,6 +20,10 @@ export function print(root: Tree, variables: readonly string[]): string {
         return 'x';
       case 'variable':
         return variables[tree.index];
+      case 'parameter':
+        return parameters[tree.index];
+      case 'choice':
+        return `if(${write(tree.args[0])} > 0, ${write(tree.args[1])}, ${write(tree.args[2])})`;
       case 'call':
         return `${tree.name}(${tree.args.map((argument) => write(argument)).join(', ')})`;
       case 'negate':

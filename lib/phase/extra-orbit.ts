@@ -1,9 +1,10 @@
+import { slopesOf } from '../codegen/slopes';
 import type { Job } from '../job';
 import { tracking } from '../plot/curves/run-tracks';
 import type { IndexedTrack } from '../plot/curves/track';
-import type { Prepared } from '../problem/prepare';
 import { integrate } from '../solver/driver';
-import { System } from '../solver/system';
+import { DEFAULT_METHOD } from '../solver/method-table';
+import type { Solution } from '../solver/solution';
 
 /** An orbit through a chosen point: its forward and its backward half, each with a track for every variable. */
 export interface ExtraOrbit {
@@ -16,21 +17,20 @@ const TOLERANCE = 1e-7;
 const CROSSINGS = 12;
 
 /** `radii` is half the view's extent in each variable. */
-export function* orbitThrough(problem: Prepared, start: number[], radii: number[]): Job<ExtraOrbit> {
+export function* orbitThrough({ model, spec }: Solution, start: number[], radii: number[]): Job<ExtraOrbit> {
   const speeds = new Float64Array(start.length);
-  new System(problem.rightSides).compileSlopes()(0, Float64Array.from(start), speeds);
+  slopesOf(model.rightSides, spec.parameters)(0, Float64Array.from(start), speeds);
   const crossing = Math.min(...radii.map((radius, i) => Math.abs((2 * radius) / speeds[i])));
   const span = Math.max(
-    Math.abs(problem.xEnd - problem.x0),
+    Math.abs(spec.xEnd - spec.x0),
     crossing * CROSSINGS < Infinity ? crossing * CROSSINGS : 0,
   );
 
   const halves: ExtraOrbit['halves'] = [];
   for (const direction of [1, -1]) {
-    const half = yield* integrate({
-      ...problem,
-      method: 'dopri54',
-      exact: null,
+    const half = yield* integrate(model, {
+      ...spec,
+      method: DEFAULT_METHOD,
       x0: 0,
       xEnd: direction * span,
       y0: start,

@@ -1,7 +1,10 @@
-import { fold, withChildren, type Tree } from '../expression/tree';
-import type { Prepared } from '../problem/prepare';
-import { System, type Slopes } from '../solver/system';
-import { compileLinearisation, type Linearisation } from './jacobian';
+import { slopesOf, type Slopes } from '../codegen/slopes';
+import { systemOf } from '../codegen/system';
+import { number, plus, variable } from '../expression/build';
+import { jacobianOf } from '../expression/derivative';
+import { rewrite, type Tree } from '../expression/tree';
+import type { Solution } from '../solver/solution';
+import type { Linearisation } from './jacobian';
 
 /** Two equations without x: the only case in which a direction field, nullclines and equilibria are true. */
 export interface Flow {
@@ -11,16 +14,33 @@ export interface Flow {
 
 export type NoFlow = 'needsTwo' | 'needsAutonomous';
 
-function withVariablesSwapped(tree: Tree): Tree {
-  return fold<Tree>(tree, (node, children) =>
-    node.kind === 'variable' ? { ...node, index: 1 - node.index } : withChildren(node, children),
+/** Added to exponentials, whose underflow to 0 would look like a line of equilibria. */
+const NEVER_ZERO = number(1e-150);
+
+function isExponential(node: Tree): boolean {
+  if (node.kind === 'call') return node.name === 'exp';
+  return node.kind === 'binary' && node.operator === '^' && node.left.kind === 'constant';
+}
+
+function linearisationOf(rightSides: Tree[], parameters: number[]): Linearisation {
+  const values = rewrite(rightSides, (node) => (isExponential(node) ? plus(node, NEVER_ZERO) : node));
+  const evaluate = slopesOf(
+    jacobianOf(values).byY.flatMap((row, i) => [values[i], ...row]),
+    parameters,
   );
+  const point = new Float64Array(2);
+  return (u, v, out) => {
+    point[0] = u;
+    point[1] = v;
+    evaluate(0, point, out);
+  };
 }
 
 /** The flow with variable `across` first, as u, and the other as v. */
-export function flowOf({ rightSides }: Pick<Prepared, 'rightSides'>, across: number): Flow | NoFlow {
+export function flowOf({ model: { rightSides }, spec }: Solution, across: number): Flow | NoFlow {
   if (rightSides.length !== 2) return 'needsTwo';
-  if (new System(rightSides).usesX) return 'needsAutonomous';
-  const inOrder = across === 0 ? rightSides : [...rightSides].reverse().map(withVariablesSwapped);
-  return { slopes: new System(inOrder).compileSlopes(), linearise: compileLinearisation(inOrder) };
+  if (systemOf(rightSides).usesX) return 'needsAutonomous';
+  const swapped = (node: Tree): Tree => (node.kind === 'variable' ? variable(1 - node.index) : node);
+  const inOrder = across === 0 ? rightSides : rewrite(rightSides, swapped).reverse();
+  return { slopes: slopesOf(inOrder, spec.parameters), linearise: linearisationOf(inOrder, spec.parameters) };
 }

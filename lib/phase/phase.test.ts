@@ -12,7 +12,7 @@ import { sample } from './samples';
 
 const { PI, sqrt } = Math;
 const SQUARE = frameOf([-3, 3], [-3, 3]);
-const problem = (f, g) => runOf(`u' = ${f}\nv' = ${g}`, { method: 'euler', hExpr: '10' }).prepared;
+const problem = (f, g) => runOf(`u' = ${f}\nv' = ${g}`, { method: 'euler', hExpr: '10' });
 const samplesOf = (f, g, frame = SQUARE, across = 0) => sample(flowOf(problem(f, g), across), frame);
 const near = (value) => expect.closeTo(value, 6);
 const found = (...args) =>
@@ -207,7 +207,7 @@ describe('the field', () => {
 
   test('needs two equations without x', () => {
     expect(flowOf(problem('v', 'x'), 0)).toBe('needsAutonomous');
-    expect(flowOf(runOf("a' = b\nb' = c\nc' = a").prepared, 0)).toBe('needsTwo');
+    expect(flowOf(runOf("a' = b\nb' = c\nc' = a"), 0)).toBe('needsTwo');
   });
 });
 

@@ -1,6 +1,6 @@
 import { variablesOf } from './equations';
 import { filledLines } from './lines';
-import { DEFAULT_Y0, MAX_EQUATIONS, NEW_PROBLEM, type ProblemInput } from './model';
+import { DEFAULT_Y0, MAX_EQUATIONS, NEW_PROBLEM, type ProblemInput } from './input';
 
 /** What the editor holds. */
 export interface Draft {

@@ -3,7 +3,7 @@ import { ExpressionError } from '../expression/error';
 import { leadingName, tokenize, type Token } from '../expression/tokens';
 import type { Tree } from '../expression/tree';
 import { filledLines } from './lines';
-import { MAX_EQUATIONS } from './model';
+import { MAX_EQUATIONS } from './input';
 import type { Report } from './report';
 
 const HEAD_LENGTH = 3;

@@ -1,5 +1,5 @@
 import type { StringKey } from '../i18n/translate';
-import { NEW_PROBLEM, type ProblemInput } from './model';
+import { NEW_PROBLEM, type ProblemInput } from './input';
 
 type IdOf<Key> = Key extends `example.${infer Id}` ? Id : never;
 

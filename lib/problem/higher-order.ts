@@ -1,6 +1,6 @@
 import { ExpressionError } from '../expression/error';
 import { tokenize, type Token } from '../expression/tokens';
-import type { ParseError, Reading } from './model';
+import type { ParseError, Reading } from './input';
 import { Report } from './report';
 
 export interface Rewriting {

@@ -1,39 +1,21 @@
 import { ExpressionError } from '../expression/error';
 import { evaluate } from '../expression/evaluate';
+import type { Model } from '../expression/model';
 import { isBlank, tokenize } from '../expression/tokens';
 import type { Tree } from '../expression/tree';
 import { gridOf, smallestStep } from '../solver/grid';
+import { METHODS } from '../solver/method-table';
+import { METHOD_IDS, type Limits, type RunSpec, type StepControl } from '../solver/spec';
 import { readEquations, variablesOf } from './equations';
 import { readExactLines } from './exact-lines';
-import {
-  METHOD_IDS,
-  NEW_PROBLEM,
-  type Field,
-  type Limits,
-  type MethodId,
-  type ParseError,
-  type ProblemInput,
-  type Reading,
-} from './model';
+import { NEW_PROBLEM, type Field, type ParseError, type ProblemInput, type Reading } from './input';
 import { Report } from './report';
 
-export interface StepControl {
-  rtol: number;
-  atol: number;
-  hMin: number;
-}
-
-/** A valid problem as numbers and trees. A fixed-step method's control values are 0. */
-export interface Prepared extends StepControl, Limits {
-  variables: string[];
-  rightSides: Tree[];
+/** A valid problem as trees and numbers. */
+export interface Prepared {
+  model: Model;
+  spec: RunSpec;
   exact: Tree[] | null;
-  method: MethodId;
-  x0: number;
-  xEnd: number;
-  /** The step's size; x0 and xEnd give the direction. */
-  h: number;
-  y0: number[];
 }
 
 export interface Preparation {
@@ -109,24 +91,14 @@ export function prepare(problem: ProblemInput, limits: Limits): Preparation {
   if (span === Infinity) report.refuse('xEndExpr', 'error.intervalTooLong');
   if (h <= 0) report.refuse('hExpr', 'error.stepNotPositive');
 
-  const isAdaptive = method === 'dopri54';
+  const isAdaptive = METHODS[method]?.adapts;
   const control = isAdaptive ? readStepControl(problem, y0, report) : { rtol: 0, atol: 0, hMin: 0 };
   if (!isAdaptive && h > 0 && span > 0 && span < Infinity) checkFixedStep(x0, xEnd, h, limits, report);
   const exact = readExactLines(problem.exactExprs, variables, report);
 
   const { errors, readings } = report;
-  const prepared = {
-    variables,
-    rightSides,
-    exact,
-    method,
-    x0,
-    xEnd,
-    h,
-    y0,
-    ...control,
-    maxPoints: limits.maxPoints,
-  };
+  const spec = { method, x0, xEnd, y0, parameters: [], h, ...control, maxPoints: limits.maxPoints };
+  const prepared = { model: { variables, rightSides }, spec, exact };
   return { errors, readings, prepared: errors.length === 0 ? prepared : null };
 }
 

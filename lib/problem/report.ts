@@ -6,7 +6,7 @@ import type { Tree } from '../expression/tree';
 import type { Scope } from '../expression/unknown-name';
 import type { ErrorKey, Params } from '../i18n/translate';
 import type { Line } from './lines';
-import type { Field, ParseError, Reading } from './model';
+import type { Field, ParseError, Reading } from './input';
 
 /** Parses the expression that ends a line. `label` stands before its reading. */
 export type ParseRest = (tokens: Token[], scope: Scope, label?: string) => Tree;

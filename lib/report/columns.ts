@@ -1,4 +1,4 @@
-import type { SolveRun } from '../solver/run';
+import type { Refusal, Run } from '../analysis/run';
 
 export interface Column {
   name: string;
@@ -7,13 +7,16 @@ export interface Column {
 }
 
 /** What the table and the CSV show: x, the variables, then exact_1, error_1, … */
-export function columnsOf({ points, exact, prepared }: SolveRun): Column[] {
+export function columnsOf(run: Run | Refusal): Column[] {
+  const column = (name: string, values: Float64Array): Column => ({ name, at: (row) => values[row] });
+  const x = column('x', run.points.x);
+  if (run.status === 'error') return [x];
+  const { model, points, exact, exactErrors } = run;
   return [
-    { name: 'x', at: (row) => points.x[row] },
-    ...(prepared?.variables ?? []).map((name, i): Column => ({ name, at: (row) => points.y[i][row] })),
-    ...(exact ?? []).flatMap((values, i): Column[] => [
-      { name: `exact_${i + 1}`, at: (row) => values[row] },
-      { name: `error_${i + 1}`, at: (row) => Math.abs(points.y[i][row] - values[row]) },
-    ]),
+    x,
+    ...model.variables.map((name, i) => column(name, points.y[i])),
+    ...(exactErrors ?? []).flatMap((errors, i) =>
+      exact ? [column(`exact_${i + 1}`, exact[i]), column(`error_${i + 1}`, errors)] : [],
+    ),
   ];
 }

@@ -1,6 +1,6 @@
 import { columnsOf } from './columns';
 import { finish, type Job } from '../job';
-import type { SolveRun } from '../solver/run';
+import type { Refusal, Run } from '../analysis/run';
 
 /** `dot` writes 0.5 with commas between cells, `comma` writes 0,5 with semicolons. */
 export type CsvStyle = 'dot' | 'comma';
@@ -9,7 +9,7 @@ const CELLS_PER_CHUNK = 1000;
 const LINE_END = '\r\n';
 
 /** Hands the CSV to `write` piece by piece. Names start with a letter and hold no punctuation, so no cell needs quotes. */
-export function* writingCsv(run: SolveRun, style: CsvStyle, write: (text: string) => void): Job<void> {
+export function* writingCsv(run: Run | Refusal, style: CsvStyle, write: (text: string) => void): Job<void> {
   const columns = columnsOf(run);
   const delimiter = style === 'dot' ? ',' : ';';
   const rows = run.points.x.length;
@@ -32,7 +32,7 @@ export function* writingCsv(run: SolveRun, style: CsvStyle, write: (text: string
   }
 }
 
-export function toCsv(run: SolveRun, style: CsvStyle): string {
+export function toCsv(run: Run | Refusal, style: CsvStyle): string {
   const pieces: string[] = [];
   finish(writingCsv(run, style, (text) => pieces.push(text)));
   return pieces.join('');

@@ -1,5 +1,5 @@
 import sanitize from 'sanitize-filename';
-import type { MethodId } from '../problem/model';
+import type { MethodId } from '../solver/spec';
 
 const MAX_NAME_BYTES = 255;
 

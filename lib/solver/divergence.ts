@@ -1,9 +1,10 @@
-import { applyNode } from '../expression/evaluate';
+import { perSystem, System, systemOf, type Watcher } from '../codegen/system';
+import { applyNode, type Place } from '../expression/evaluate';
+import type { Model } from '../expression/model';
+import { share } from '../expression/share';
 import { fold, type Tree } from '../expression/tree';
-import type { Prepared } from '../problem/prepare';
-import { LEAST_FACTOR } from './dormand-prince';
-import { METHODS } from './methods';
-import { System } from './system';
+import { METHODS } from './method-table';
+import type { RunSpec } from './spec';
 import type { Trajectory } from './trajectory';
 
 type Cause = 'overflow' | 'undefined';
@@ -22,10 +23,10 @@ interface Traced {
  * The tree's value, and why it is not finite. The value alone cannot tell: 1/0 is infinite without
  * overflow, and y² − y³ overflows to NaN.
  */
-function trace(tree: Tree, x: number, y: number[]): Traced {
+function trace(tree: Tree, place: Place): Traced {
   return fold<Traced>(tree, (node, children) => {
     const operands = children.map(({ value }) => value);
-    const value = applyNode(node, operands, x, y);
+    const value = applyNode(node, operands, place);
     if (Number.isFinite(value)) return { value };
     const inherited = children.find(({ cause }) => cause)?.cause;
     // An infinity made from a zero is a pole: 1/0, ln(0) or 0^-1.
@@ -36,22 +37,32 @@ function trace(tree: Tree, x: number, y: number[]): Traced {
   });
 }
 
-/** Takes the failed step again, watching for the first value that is not finite. */
-export function diagnoseDivergence(problem: Prepared, run: Trajectory): Divergence {
-  const { variables, rightSides } = problem;
+const watchedTwin = perSystem(({ trees }) => {
+  const watcher: { current: Watcher } = { current: () => {} };
+  return { watcher, system: new System(share(trees), watcher) };
+});
+
+/** Takes the failed step of size `h` again, watching for the first value that is not finite. */
+export function diagnoseDivergence(
+  { variables, rightSides }: Model,
+  spec: RunSpec,
+  path: Trajectory,
+  h: number,
+): Divergence {
+  const { watcher, system } = watchedTwin(systemOf(rightSides));
   let first: Divergence | undefined;
-  const watched = new System(rightSides, (x, y) => {
+  watcher.current = (x, y) => {
     const overflowed = y.findIndex((value) => !Number.isFinite(value));
     if (overflowed >= 0) first ??= { variable: variables[overflowed], cause: 'overflow' };
     rightSides.forEach((tree, i) => {
-      const { cause } = trace(tree, x, y);
+      const { cause } = trace(tree, { x, y, parameters: spec.parameters });
       if (cause) first ??= { variable: variables[i], cause };
     });
-  });
-  const replay = { ...run, h: run.h / LEAST_FACTOR };
-  METHODS[problem.method].stepper({ ...problem, hMin: 0 }, watched).advance(replay, 1);
+  };
+  const replay = { ...path };
+  METHODS[spec.method].stepper(system, { ...spec, h, hMin: 0 }).advance(replay, 1);
 
   // With every slope finite, it was their sum that overflowed.
-  const overflowed = replay.y.findIndex((column) => !Number.isFinite(column[run.steps + 1]));
+  const overflowed = replay.y.findIndex((column) => !Number.isFinite(column[path.steps + 1]));
   return first ?? { variable: variables[Math.max(0, overflowed)], cause: 'overflow' };
 }

@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
+import { solving } from '../analysis/run';
 import { LIMITS, LORENZ, problemOf, runOf } from '../fixtures/problems';
 import { finish } from '../job';
-import { METHOD_IDS } from '../problem/model';
-import { solving } from './driver';
+import { METHOD_IDS } from './spec';
 
 const bits = (run) => ({
   ...run,
   elapsedMs: 0,
+  at: run.at(run.points.x[run.stepsTaken] / 3),
   points: [run.points.x, ...run.points.y].map((column) => Buffer.from(column.buffer).toString('hex')),
 });
 

@@ -1,8 +1,6 @@
 import { lastY, runOf } from '../fixtures/problems';
-import { METHOD_IDS } from '../problem/model';
-import { BEND_SIZE, bendAt, compileBendLoop } from './extension';
-import { METHODS } from './methods';
-import { System } from './system';
+import { METHODS } from './method-table';
+import { METHOD_IDS } from './spec';
 
 const FIXED = METHOD_IDS.filter((method) => method !== 'dopri54');
 const DIRECTIONS = [
@@ -57,15 +55,24 @@ describe.each(DIRECTIONS)('from %d to %d', (x0, xEnd) => {
 
   test('the continuous extension is as accurate between the points as its tolerance', () => {
     const run = runOf(EQUATION, between(x0, xEnd, exact(x0)));
-    const [xs, [ys]] = [run.points.x, run.points.y];
-    const bends = new Float64Array(BEND_SIZE * run.stepsTaken);
-    compileBendLoop(new System(run.prepared.rightSides))({ ...run.points, steps: 0 }, run.stepsTaken, [
-      bends,
-    ]);
+    const xs = run.points.x;
     for (let n = 0; n < run.stepsTaken; n++) {
-      const value = ys[n] + 0.4 * (ys[n + 1] - ys[n]) + bendAt(bends, BEND_SIZE * n, 0.4);
-      expect(Math.abs(value - exact(xs[n] + 0.4 * (xs[n + 1] - xs[n])))).toBeLessThan(1e-5);
+      const x = xs[n] + 0.4 * (xs[n + 1] - xs[n]);
+      expect(Math.abs(run.at(x)[0] - exact(x))).toBeLessThan(1e-5);
     }
+  });
+
+  test.each(FIXED)('%s keeps its order between its points', (method) => {
+    const [run, finer] = [64, 128].map((steps) =>
+      runOf(EQUATION, { method, ...between(x0, xEnd, exact(x0)), hExpr: `1/${steps}` }),
+    );
+    const worst = ({ at, points: { x: xs } }) =>
+      Math.max(
+        ...xs.slice(1).map((x, n) => Math.abs(at(0.4 * x + 0.6 * xs[n])[0] - exact(0.4 * x + 0.6 * xs[n]))),
+      );
+    expect(Math.abs(Math.log2(worst(run) / worst(finer)) - METHODS[method].order)).toBeLessThan(0.2);
+    expect([...run.points.x].map((x) => run.at(x)[0])).toEqual([...run.points.y[0]]);
+    expect([0.2, 1.3].map(run.at)).toEqual([[NaN], [NaN]]);
   });
 });
 
@@ -103,7 +110,7 @@ test.each([0.37, 3.1, 7, 9.6])('Dormand–Prince finds a narrow pulse at %d in b
 });
 
 test.each(METHOD_IDS)('%s gives the same points when the equations are too large to inline', (method) => {
-  const padding = ' + 0u'.repeat(200);
+  const padding = Array.from({ length: 200 }, (_, k) => `+0(u+${k})`).join('');
   for (const forcing of ['sin(x)', '1']) {
     const [inlined, called] = ['', padding].map((extra) =>
       runOf(`u' = v${extra}\nv' = ${forcing} - u^3`, {
@@ -163,5 +170,5 @@ test.each([
   [{ y0Exprs: ['1', 'sin(pi)'] }, 1e-9],
   [{ y0Exprs: ['0', '1e-6'] }, 1e-9],
 ])('%j runs with atol %d', (fields, atol) => {
-  expect(runOf("u' = v\nv' = -u", fields).prepared.atol).toBe(atol);
+  expect(runOf("u' = v\nv' = -u", fields).spec.atol).toBe(atol);
 });

@@ -2,7 +2,7 @@ import { is } from 'valibot';
 import { inputOf } from '../problem/draft';
 import { variablesOf } from '../problem/equations';
 import { filledLines } from '../problem/lines';
-import type { Problem, ProblemInput } from '../problem/model';
+import type { Problem, ProblemInput } from '../problem/input';
 import { problemSchema } from './schemas';
 import { StoredValue, type Storage } from './stored-value';
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { METHOD_IDS } from '../problem/model';
+import { METHOD_IDS } from '../solver/spec';
 
 const lines = v.array(v.string());
 const date = v.pipe(

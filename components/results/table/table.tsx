@@ -4,7 +4,7 @@ import { useSettings } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
 import { columnsOf, type Column } from '@/lib/report/columns';
 import { formatPadded, paddedLength } from '@/lib/format';
-import type { FinishedRun } from '@/lib/solver/run';
+import type { Run } from '@/lib/analysis/run';
 import { MONO_WIDTH, size, space, text } from '@/lib/theme';
 import { Text } from '../../ui/text';
 import { ViewLayout } from '../view-layout';
@@ -33,7 +33,7 @@ const Row = memo(function Row({ sheet, row }: { sheet: Sheet; row: number }): Re
   );
 });
 
-export function Table({ run }: { run: FinishedRun }): ReactNode {
+export function Table({ run }: { run: Run }): ReactNode {
   const styles = useStyles();
   const digits = useSettings().settings.sigDigits;
   const { fontScale, scale } = useWindowDimensions();

@@ -1,5 +1,5 @@
+import { slopesOf } from '../../codegen/slopes';
 import type { Tree } from '../../expression/tree';
-import { System } from '../../solver/system';
 import { plot } from '../../theme';
 import { createPen, type Strokes } from './pen';
 import { plotted } from './track';
@@ -15,8 +15,8 @@ const DEEPEST = 20;
 const HALVINGS_EARNED = 2;
 const HALVINGS_SAVED = 200;
 
-export function compileExact(tree: Tree): ExactFunction {
-  const evaluate = new System([tree]).compileSlopes();
+export function compileExact(tree: Tree, parameters: number[] = []): ExactFunction {
+  const evaluate = slopesOf([tree], parameters);
   const out = new Float64Array(1);
   return (x) => {
     evaluate(x, out, out);

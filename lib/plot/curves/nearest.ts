@@ -1,18 +1,6 @@
+import { rowAtOrBefore } from '../../solver/trajectory';
 import { LEAF_STEPS, middleOf, pointAt, WHOLE_RUN, type Curve, type Track } from './track';
 import { fractionOf, toPixels, type Axis, type Frame, type Point } from '../view/viewport';
-
-/** The last row whose x is not past `x`, in the run's direction; the first row if all are. */
-export function rowAtOrBefore(xs: Float64Array, x: number): number {
-  const direction = xs[xs.length - 1] < xs[0] ? -1 : 1;
-  let low = 0;
-  let high = xs.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (direction * xs[middle] <= direction * x) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
 
 export function rowNearestX(xs: Float64Array, x: number): number {
   const row = rowAtOrBefore(xs, x);

@@ -1,34 +1,10 @@
+import type { ExactComparison } from '../../analysis/exact';
 import { remembered, type Job } from '../../job';
-import { stepsPerChunk } from '../../solver/driver';
-import { BEND_SIZE, compileBendLoop } from '../../solver/extension';
-import type { Solution } from '../../solver/run';
-import { System } from '../../solver/system';
+import type { Solution } from '../../solver/solution';
 import { indexing } from './indexing';
 import type { IndexedTrack } from './track';
 
-const ROWS_PER_CHUNK = 8192;
-
-/** The solver keeps only its points, so the continuous extension is computed again for drawing. */
-function* bending({ prepared, points, stepsTaken }: Solution): Job<Float64Array[] | null> {
-  if (prepared.method !== 'dopri54') return null;
-  const loop = compileBendLoop(new System(prepared.rightSides));
-  const bends = points.y.map(() => new Float64Array(BEND_SIZE * stepsTaken));
-  const chunk = stepsPerChunk(prepared);
-  for (let steps = 0; steps < stepsTaken; steps += chunk) {
-    yield steps / stepsTaken;
-    loop({ ...points, steps }, Math.min(steps + chunk, stepsTaken), bends);
-  }
-  return bends;
-}
-
-function* errorsOf(values: Float64Array, exact: Float64Array): Job<Float64Array> {
-  const errors = new Float64Array(values.length);
-  for (let row = 0; row < errors.length; row++) {
-    errors[row] = Math.abs(values[row] - exact[row]);
-    if (row % ROWS_PER_CHUNK === 0) yield row / errors.length;
-  }
-  return errors;
-}
+type Tracked = Solution & Partial<Pick<ExactComparison, 'exactErrors'>>;
 
 export interface TrackKind {
   /** Plot each variable's error instead of its value. */
@@ -46,12 +22,12 @@ function byScale(): Record<'linear' | 'log', WeakMap<Solution, IndexedTrack[]>> 
 }
 
 /** Errors are known only at the points, so their steps are straight. */
-function* indexingAll(run: Solution, { errors, log }: TrackKind): Job<IndexedTrack[]> {
+function* indexingAll(run: Tracked, { errors, log }: TrackKind): Job<IndexedTrack[]> {
   const { x: xs, y } = run.points;
-  const bends = yield* bending(run);
+  const { bends } = run;
   const tracks: IndexedTrack[] = [];
   for (let i = 0; i < y.length; i++) {
-    const raw = errors && run.exact ? yield* errorsOf(y[i], run.exact[i]) : y[i];
+    const raw = errors && run.exactErrors ? run.exactErrors[i] : y[i];
     tracks.push(
       yield* indexing({ xs, raw, bends: errors ? null : (bends?.[i] ?? null), isEven: !bends }, log),
     );
@@ -60,7 +36,7 @@ function* indexingAll(run: Solution, { errors, log }: TrackKind): Job<IndexedTra
 }
 
 /** One track for each variable. */
-export function tracking(run: Solution, kind = VALUES): Job<IndexedTrack[]> {
+export function tracking(run: Tracked, kind = VALUES): Job<IndexedTrack[]> {
   return remembered(
     known[kind.errors ? 'errors' : 'values'][kind.log ? 'log' : 'linear'],
     run,

@@ -1,5 +1,5 @@
 import { plot } from '../../theme';
-import { rowAtOrBefore } from './nearest';
+import { rowAtOrBefore } from '../../solver/trajectory';
 import { createPen, type Strokes } from './pen';
 import type { Curve } from './track';
 import { toPixels, valueAt, type Frame } from '../view/viewport';

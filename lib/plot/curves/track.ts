@@ -1,4 +1,4 @@
-import { BEND_SIZE, bendAt, bendReach } from '../../solver/extension';
+import { BEND_SIZE, bendAt, bendReach } from '../../solver/bend';
 import type { Point } from '../view/viewport';
 
 /** One quantity along a run, as it is plotted. */

@@ -1,5 +1,5 @@
-import type { Solution } from '../../solver/run';
-import { rowAtOrBefore } from '../curves/nearest';
+import type { Run } from '../../analysis/run';
+import { rowAtOrBefore } from '../../solver/trajectory';
 import { extentOf, union, type Extent } from '../curves/extent';
 import { plotted, type IndexedTrack } from '../curves/track';
 import { clamp, fitAxis, valueAt, type Axis, type View } from '../view/viewport';
@@ -25,7 +25,7 @@ function axisAround({ low, high }: Extent, margin: number, log = false): Axis {
 }
 
 /** The part of a track that is worth framing: all of it, unless a failed run's last values flatten the rest. */
-function framedExtent(track: IndexedTrack, { points, stopReason }: Solution): Extent {
+function framedExtent(track: IndexedTrack, { points, stopReason }: Run): Extent {
   const whole = extentOf(track);
   if (track.log || stopReason === null || stopReason === 'maxPoints') return whole;
   const xs = points.x;
@@ -92,7 +92,7 @@ export function exitOf(track: IndexedTrack, axis: Axis): Exit | null {
 
 /** The phase plane's first view, and whether its two ranges are alike enough to be shown at one scale. */
 export function firstPhaseView(
-  run: Solution,
+  run: Run,
   across: IndexedTrack,
   up: IndexedTrack,
 ): { view: View; suitsEqualScales: boolean } {
@@ -102,11 +102,11 @@ export function firstPhaseView(
 
 /** The graph's first view. `shown` pairs each visible track with the exact values that are drawn beside it. */
 export function firstGraphView(
-  run: Solution,
+  run: Run,
   shown: { track: IndexedTrack; exact?: Float64Array }[],
   log: boolean,
 ): View {
-  const { x0, xEnd } = run.prepared;
+  const { x0, xEnd } = run.spec;
   const extents = shown.map(({ track, exact }) => {
     const extent = framedExtent(track, run);
     return exact && !run.stopReason ? withExact(extent, exact, log) : extent;

@@ -1,6 +1,6 @@
 import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
-import type { Solution } from '../../solver/run';
+import type { Run } from '../../analysis/run';
 import { plot } from '../../theme';
 import { compileExact, exactStrokes } from '../curves/exact-curve';
 import { nearestX, rowNearestX } from '../curves/nearest';
@@ -38,14 +38,18 @@ function stopLine(x: number): Layer {
 }
 
 /** A lone exact curve is in ink. Among several it takes its series' colour, in dots wider than the line. */
-function exactCurves({ prepared: { exact, x0, xEnd } }: Solution, shown: number[], width: number): Layer[] {
+function exactCurves(
+  { exactTrees: exact, spec: { x0, xEnd, parameters } }: Run,
+  shown: number[],
+  width: number,
+): Layer[] {
   if (!exact) return [];
   return shown.map((variable) => {
     const look: Style =
       shown.length === 1
         ? { paint: 'ink', width: plot.exactDot }
         : { paint: variable, width: width + plot.curve };
-    const solution = compileExact(exact[variable]);
+    const solution = compileExact(exact[variable], parameters);
     return {
       id: `exact-curve-${variable}`,
       style: { ...look, dashes: plot.exactDashes },
@@ -54,7 +58,7 @@ function exactCurves({ prepared: { exact, x0, xEnd } }: Solution, shown: number[
   });
 }
 
-function* curvesOf(run: Solution, shown: number[], kind: TrackKind): Job<Curve[]> {
+function* curvesOf(run: Run, shown: number[], kind: TrackKind): Job<Curve[]> {
   const tracks = yield* tracking(run, kind);
   return shown.map((variable) => ({ across: trackOfX(run.points.x), up: tracks[variable] }));
 }

@@ -3,7 +3,7 @@ import { remembered, type Job } from '../../job';
 import { orbitThrough, type ExtraOrbit } from '../../phase/extra-orbit';
 import { flowOf } from '../../phase/flow';
 import { portraitOf } from '../../phase/portrait';
-import type { Solution } from '../../solver/run';
+import type { Run } from '../../analysis/run';
 import { plot } from '../../theme';
 import { nearestX, rowNearestX } from '../curves/nearest';
 import { tracking } from '../curves/run-tracks';
@@ -58,14 +58,14 @@ export function seedsWith({ axes, seeds }: PhaseChoices, pixel: Point, frame: Fr
   return [...seeds, seed].slice(-MOST_SEEDS);
 }
 
-const knownOrbits = new WeakMap<Solution, WeakMap<Seed, ExtraOrbit>>();
+const knownOrbits = new WeakMap<Run, WeakMap<Seed, ExtraOrbit>>();
 
-function* seededOrbits(run: Solution, { axes, seeds }: PhaseChoices): Job<Orbit[]> {
+function* seededOrbits(run: Run, { axes, seeds }: PhaseChoices): Job<Orbit[]> {
   const known = knownOrbits.get(run) ?? new WeakMap<Seed, ExtraOrbit>();
   knownOrbits.set(run, known);
   const orbits: Orbit[] = [];
   for (const seed of seeds) {
-    const { halves } = yield* remembered(known, seed, orbitThrough(run.prepared, seed.start, seed.radii));
+    const { halves } = yield* remembered(known, seed, orbitThrough(run, seed.start, seed.radii));
     orbits.push({
       id: 'extra-orbit',
       style: { paint: 'extraOrbit', width: plot.thinCurve },
@@ -83,7 +83,7 @@ function* orbitsOfRuns({ model, runs }: Study, axes: number[]): Job<Orbit[]> {
   const orbits: Orbit[] = [];
   for (const run of runs) {
     const tracks = yield* tracking(run);
-    const direction = Math.sign(run.prepared.xEnd - run.prepared.x0);
+    const direction = Math.sign(run.spec.xEnd - run.spec.x0);
     orbits.push({
       id: 'orbit',
       style: { paint: 'ink', width: model.variables.length > 2 ? plot.thinCurve : plot.curve },
@@ -93,7 +93,7 @@ function* orbitsOfRuns({ model, runs }: Study, axes: number[]): Job<Orbit[]> {
   return orbits;
 }
 
-function endMarks({ stepsTaken, stopX }: Solution, curve: Curve, t: Translate): Mark[] {
+function endMarks({ stepsTaken, stopX }: Run, curve: Curve, t: Translate): Mark[] {
   const isStop = stopX !== null;
   return [
     { kind: 'start', at: pointAt(curve, 0), word: t('phase.start'), isStop: false },
@@ -115,7 +115,7 @@ export function* phaseScene(study: Study, choices: PhaseChoices, t: Translate): 
   const { view: home, suitsEqualScales } = firstPhaseView(run, curve.across, curve.up);
   const exits = [exitOf(curve.across, home.x), exitOf(curve.up, home.y)];
 
-  const flow = flowOf(study.model, axes[0]);
+  const flow = flowOf(run, axes[0]);
   const portrait = typeof flow === 'string' ? null : portraitOf(flow);
   const withEquilibria = choices.equilibria ? portrait : null;
   const under: Layer[] = [];

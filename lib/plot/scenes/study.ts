@@ -1,12 +1,12 @@
-import type { Prepared } from '../../problem/prepare';
-import type { Solution } from '../../solver/run';
+import type { Model } from '../../expression/model';
+import type { Run } from '../../analysis/run';
 
 /** A model, and the runs of it that are shown together. The first view, marks and cursor follow the first run. */
 export interface Study {
-  model: Pick<Prepared, 'variables' | 'rightSides'>;
-  runs: [Solution, ...Solution[]];
+  model: Model;
+  runs: [Run, ...Run[]];
 }
 
-export function studyOf(run: Solution): Study {
-  return { model: run.prepared, runs: [run] };
+export function studyOf(run: Run): Study {
+  return { model: run.model, runs: [run] };
 }

@@ -10,7 +10,7 @@ const EXIT_DIGITS = 2;
 
 /** A row's x, and the given variables' values there with their exact values and errors. */
 export function readoutOf(
-  { model, runs: [{ points, exact }] }: Study,
+  { model, runs: [{ points, exact, exactErrors }] }: Study,
   { row, variables, about }: { row: number; variables: number[]; about: Point },
   t: Translate,
 ): Readout {
@@ -19,15 +19,13 @@ export function readoutOf(
     paint: i,
     text: `${model.variables[i]} = ${formatNumber(points.y[i][row])}`,
   }));
-  const comparisons = exact
-    ? [
-        [t('plot.exact'), ...variables.map((i) => formatNumber(exact[i][row]))],
-        [
-          t('plot.error'),
-          ...variables.map((i) => formatNumber(Math.abs(points.y[i][row] - exact[i][row]), ERROR_DIGITS)),
-        ],
-      ]
-    : [];
+  const comparisons =
+    exact && exactErrors
+      ? [
+          [t('plot.exact'), ...variables.map((i) => formatNumber(exact[i][row]))],
+          [t('plot.error'), ...variables.map((i) => formatNumber(exactErrors[i][row], ERROR_DIGITS))],
+        ]
+      : [];
   const lines = values.map(({ text }, k) =>
     [text, ...comparisons.map((column) => `${column[0]} ${column[k + 1]}`)].join(', '),
   );

@@ -1,14 +1,15 @@
 import * as fc from 'fast-check';
 import { LIMITS, problemOf } from '../fixtures/problems';
 import { prepare } from '../problem/prepare';
-import { System } from '../solver/system';
+import { FUNCTION_NAMES, takesTwoArguments } from '../expression/builtins';
+import { applyNode, evaluate } from '../expression/evaluate';
+import { parse } from '../expression/parse';
+import { print } from '../expression/print';
+import { tokenize } from '../expression/tokens';
+import { childrenOf } from '../expression/tree';
 import { Block } from './block';
-import { FUNCTION_NAMES, takesTwoArguments } from './builtins';
-import { applyNode, evaluate } from './evaluate';
-import { parse } from './parse';
-import { print } from './print';
-import { tokenize } from './tokens';
-import { childrenOf } from './tree';
+import { slopesOf } from './slopes';
+import { systemOf } from './system';
 
 const variables = ['u', 'v'];
 const { tree: trees } = fc.letrec((tie) => ({
@@ -46,12 +47,12 @@ function walk(tree, x, y) {
       .fill(operands[0])
       .reduce((product, factor) => product * factor);
   }
-  return applyNode(tree, operands, x, y);
+  return applyNode(tree, operands, { x, y });
 }
 
 function generated(rightSides, x, y) {
   const out = new Float64Array(rightSides.length);
-  new System(rightSides).compileSlopes()(x, Float64Array.from(y), out);
+  slopesOf(rightSides)(x, Float64Array.from(y), out);
   return [...out];
 }
 
@@ -68,8 +69,11 @@ test('generated code agrees with a walk of the tree, bit for bit', () => {
 });
 
 test.each([1, 2, 3, 4])('a product for the power %d is within rounding of pow', (power) => {
-  const { rightSides } = prepare(problemOf(`y' = (y - x)^${power}`), LIMITS).prepared;
-  expect(generated(rightSides, 2.9, [1.3])[0] / evaluate(rightSides[0], 2.9, [1.3])).toBeCloseTo(1, 14);
+  const { rightSides } = prepare(problemOf(`y' = (y - x)^${power}`), LIMITS).prepared.model;
+  expect(generated(rightSides, 2.9, [1.3])[0] / evaluate(rightSides[0], { x: 2.9, y: [1.3] })).toBeCloseTo(
+    1,
+    14,
+  );
 });
 
 test('a printed tree parses back to itself', () => {
@@ -82,8 +86,9 @@ test('a printed tree parses back to itself', () => {
 });
 
 test('generated source holds no typed name, and constants are folded', () => {
-  const { rightSides } = prepare(problemOf("alert' = (2*4)alert + sin(alert)/sin(alert)"), LIMITS).prepared;
+  const { rightSides } = prepare(problemOf("alert' = (2*4)alert + sin(alert)/sin(alert)"), LIMITS).prepared
+    .model;
   const block = new Block();
-  const code = block.expression(rightSides[0], { x: () => 'x', y: (i) => `y${i}` });
+  const [code] = systemOf(rightSides).slopes(block, { x: () => 'x', y: (i) => `y${i}` });
   expect([block.source, code]).toEqual(['var t0 = sin(y0);', '((8 * y0) + (t0 / t0))']);
 });

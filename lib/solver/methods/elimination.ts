@@ -1,4 +1,4 @@
-import { absolute } from '../expression/block';
+import { absolute } from '../../codegen/block';
 
 function range(from: number, to: number): number[] {
   return Array.from({ length: to - from }, (_, offset) => from + offset);

@@ -1,8 +1,9 @@
+import type { Run } from '../analysis/run';
 import { formatApart, formatNumber } from '../format';
 import type { Translate } from '../i18n/translate';
-import type { Prepared } from '../problem/prepare';
+import { METHODS } from '../solver/method-table';
+import type { RunSpec } from '../solver/spec';
 import { summaryOf, type RunSummary } from './previous';
-import type { Solution } from './run';
 
 const ERROR_DIGITS = 3;
 const END_DIGITS = 8;
@@ -20,52 +21,52 @@ export interface RunDescription {
 
 const errorText = (error: number | null): string => formatNumber(error ?? NaN, ERROR_DIGITS) || '—';
 
-function settingsOf({ method, h, rtol, atol }: Prepared, t: Translate): string {
+function settingsOf({ method, h, rtol, atol }: RunSpec, t: Translate): string {
   const tolerances = { rtol: formatNumber(rtol), atol: formatNumber(atol) };
-  const step =
-    method === 'dopri54' ? t('results.tolerances', tolerances) : t('results.step', { h: formatNumber(h) });
+  const step = METHODS[method].adapts
+    ? t('results.tolerances', tolerances)
+    : t('results.step', { h: formatNumber(h) });
   return t(`method.${method}`) + SEPARATOR + step;
 }
 
 /** With enough digits that the stop does not read as either end of the interval. */
-function stopText(stopX: number, { x0, xEnd }: Prepared): string {
+function stopText(stopX: number, { x0, xEnd }: RunSpec): string {
   return formatApart(stopX, Math.abs(stopX - x0) < Math.abs(stopX - xEnd) ? x0 : xEnd);
 }
 
-function previousLine({ prepared, stopX, maxError, endError }: RunSummary, t: Translate): string {
-  const parts = [t('results.previous', { settings: settingsOf(prepared, t) })];
-  if (stopX !== null) parts.push(t('results.previousStopped', { x: stopText(stopX, prepared) }));
-  if (prepared.exact)
+function previousLine({ spec, exactTrees, stopX, maxError, endError }: RunSummary, t: Translate): string {
+  const parts = [t('results.previous', { settings: settingsOf(spec, t) })];
+  if (stopX !== null) parts.push(t('results.previousStopped', { x: stopText(stopX, spec) }));
+  if (exactTrees)
     parts.push(t('results.previousErrors', { max: errorText(maxError), end: errorText(endError) }));
   return parts.join(SEPARATOR);
 }
 
-function endValues({ prepared, lastY }: RunSummary): string {
-  const x = formatApart(prepared.xEnd, prepared.x0);
+function endValues({ model, spec, lastY }: RunSummary): string {
+  const x = formatApart(spec.xEnd, spec.x0);
   return lastY
     .slice(0, END_VALUES_SHOWN)
-    .map((y, i) => `${prepared.variables[i]}(${x})\u00a0=\u00a0${formatNumber(y, END_DIGITS)}`)
+    .map((y, i) => `${model.variables[i]}(${x})\u00a0=\u00a0${formatNumber(y, END_DIGITS)}`)
     .join(', ');
 }
 
-function adviceOf({ status, stopReason, divergence, prepared }: Solution, t: Translate): string | null {
+function adviceOf({ status, stopReason, divergence, spec }: Run, t: Translate): string | null {
   if (divergence) return t(`advice.${divergence.cause}`, { name: divergence.variable });
-  if (stopReason && stopReason !== 'divergence')
-    return t(`advice.${stopReason}`, { limit: prepared.maxPoints });
+  if (stopReason && stopReason !== 'divergence') return t(`advice.${stopReason}`, { limit: spec.maxPoints });
   return status === 'cancelled' ? t('advice.cancelled') : null;
 }
 
 /** The words of the Results header. */
-export function describeRun(run: Solution, previous: RunSummary | null, t: Translate): RunDescription {
-  const { prepared, stopReason, stopX, stepsTaken: steps, rejectedSteps: rejected } = run;
-  const isAdaptive = prepared.method === 'dopri54';
+export function describeRun(run: Run, previous: RunSummary | null, t: Translate): RunDescription {
+  const { spec, stopReason, stopX, stepsTaken: steps, rejectedSteps: rejected } = run;
+  const isAdaptive = METHODS[spec.method].adapts;
   const counts = t(rejected > 0 ? 'results.rejected' : 'results.steps', { steps, rejected });
   const notes: string[] = [];
   if (run.pointsLeftOut > 0) notes.push(t('results.leftOut', { count: run.pointsLeftOut }));
   if (!isAdaptive && run.maxError === null && !stopReason) notes.push(t('results.unchecked'));
   if (previous) {
     // With no exact solution, the end values are what "halve h and compare" compares.
-    const showsEnds = !prepared.exact && stopX === null && previous.stopX === null;
+    const showsEnds = !run.exactTrees && stopX === null && previous.stopX === null;
     if (showsEnds) notes.push(endValues(summaryOf(run)));
     notes.push(previousLine(previous, t) + (showsEnds ? SEPARATOR + endValues(previous) : ''));
   }
@@ -81,11 +82,11 @@ export function describeRun(run: Solution, previous: RunSummary | null, t: Trans
   return {
     status:
       stopX === null
-        ? t('status.done', { x: formatApart(prepared.xEnd, prepared.x0) })
-        : t(`status.${stopReason ?? 'cancelled'}`, { x: stopText(stopX, prepared) }),
+        ? t('status.done', { x: formatApart(spec.xEnd, spec.x0) })
+        : t(`status.${stopReason ?? 'cancelled'}`, { x: stopText(stopX, spec) }),
     advice: adviceOf(run, t),
     // A count stays on the line of its label.
-    method: settingsOf(prepared, t) + SEPARATOR + counts.replace(/ (?=\d)/g, '\u00a0'),
+    method: settingsOf(spec, t) + SEPARATOR + counts.replace(/ (?=\d)/g, '\u00a0'),
     errors: run.exact ? errors : [],
     notes,
   };

@@ -1,17 +1,6 @@
 import type { ErrorKey, Params } from '../i18n/translate';
-
-export const METHOD_IDS = [
-  'euler',
-  'heun',
-  'midpoint',
-  'rk4',
-  'abm4',
-  'dopri54',
-  'implicitEuler',
-  'trapezoid',
-] as const;
-
-export type MethodId = (typeof METHOD_IDS)[number];
+import { DEFAULT_METHOD } from '../solver/method-table';
+import type { MethodId } from '../solver/spec';
 
 export const MAX_EQUATIONS = 9;
 
@@ -27,10 +16,6 @@ export interface ProblemInput {
   atolExpr: string;
   hMinExpr: string;
   exactExprs: string[] | null;
-}
-
-export interface Limits {
-  maxPoints: number;
 }
 
 /** A field of ProblemInput; a y0 adds its index, as in `y0Exprs.0`. */
@@ -60,7 +45,7 @@ export const NEW_PROBLEM: ProblemInput = {
   xEndExpr: '10',
   hExpr: '0.1',
   y0Exprs: [],
-  method: 'dopri54',
+  method: DEFAULT_METHOD,
   rtolExpr: '1e-6',
   atolExpr: '1e-9',
   hMinExpr: '1e-12',
