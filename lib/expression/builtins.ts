@@ -21,12 +21,20 @@ export const FUNCTIONS = {
   min: 'min',
   max: 'max',
   pow: 'pow',
+  asinh: 'asinh',
+  acosh: 'acosh',
+  atanh: 'atanh',
+  atan2: 'atan2',
+  cbrt: 'cbrt',
 } as const;
 
 export type ConstantName = keyof typeof CONSTANTS;
 export type FunctionName = keyof typeof FUNCTIONS;
 
-export const FUNCTION_NAMES = Object.keys(FUNCTIONS) as FunctionName[];
+const UNTYPED = ['asinh', 'acosh', 'atanh', 'atan2', 'cbrt'];
+export const FUNCTION_NAMES = Object.keys(FUNCTIONS).filter(
+  (name) => !UNTYPED.includes(name),
+) as FunctionName[];
 
 export function functionNamed(name: string): FunctionName | undefined {
   const lowerCase = name.toLowerCase();
@@ -39,7 +47,7 @@ export function constantNamed(name: string): ConstantName | undefined {
 }
 
 export function takesTwoArguments(name: FunctionName | undefined): boolean {
-  return name === 'min' || name === 'max' || name === 'pow';
+  return name === 'min' || name === 'max' || name === 'pow' || name === 'atan2';
 }
 
 export function isReserved(name: string): boolean {

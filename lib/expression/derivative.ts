@@ -45,6 +45,11 @@ const PARTIALS: Record<Operator | FunctionName, Partials> = {
   sinh: (a) => [call('cosh', a)],
   cosh: (a) => [call('sinh', a)],
   tanh: (a) => [inverse(square(call('cosh', a)))],
+  asinh: (a) => [inverse(call('sqrt', plus(square(a), ONE)))],
+  acosh: (a) => [inverse(call('sqrt', minus(square(a), ONE)))],
+  atanh: (a) => [inverse(minus(ONE, square(a)))],
+  atan2: (a, b) => [b, negative(a)].map((top) => over(top, plus(square(a), square(b)))),
+  cbrt: (_, __, value) => [inverse(times(number(3), square(value)))],
   exp: (_, __, value) => [value],
   ln: (a) => [inverse(a)],
   log10: (a) => [over(number(Math.LOG10E), a)],
@@ -57,7 +62,7 @@ const PARTIALS: Record<Operator | FunctionName, Partials> = {
 };
 
 /** Functions whose slope can be infinite where their value is not. */
-const STEEP: FunctionName[] = ['sqrt', 'asin', 'acos', 'sign', 'pow'];
+const STEEP: FunctionName[] = ['sqrt', 'cbrt', 'asin', 'acos', 'acosh', 'sign', 'pow'];
 
 function canBeSteep(node: Tree): boolean {
   if (node.kind === 'call') return STEEP.includes(node.name);
