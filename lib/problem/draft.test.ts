@@ -17,6 +17,49 @@ test.each([
   expect(edited(...texts).input.y0Exprs).toEqual(y0Exprs);
 });
 
+/** Every state of a text as it is typed, from its first key to its last. */
+const keystrokes = (text) => Array.from(text, (_, i) => text.slice(0, i + 1));
+const y0After = (from, y0Exprs, texts) =>
+  texts.reduce((draft, text) => withEquations(draft, text.split('\n')), draftOf(problemOf(from, { y0Exprs })))
+    .input.y0Exprs;
+
+describe.each([
+  ["y2' = -y", "y' = y2"],
+  ["vx' = -v", "v' = vx"],
+  ["S2' = S", "S' = -S2"],
+  ["y' = y2", "y2' = -y"],
+  ["y2' = 1", "y' = 1"],
+])('with %s beside %s, each y0 stays with its variable', (other, line) => {
+  const above = (texts) => texts.map((text) => `${text}\n${line}`);
+  const below = (texts) => texts.map((text) => `${line}\n${text}`);
+  const typed = ['', ...keystrokes(other)];
+  const backspaced = typed.toReversed();
+  const both = `${other}\n${line}`;
+
+  test('when it is typed above', () => expect(y0After(line, ['5'], above(typed))).toEqual(['1', '5']));
+  test('when it is typed below', () => expect(y0After(line, ['5'], below(typed))).toEqual(['5', '1']));
+  test('when it is typed in front, and Return comes last', () =>
+    expect(y0After(line, ['5'], [...typed.map((text) => text + line), both])[1]).toBe('5'));
+  test('when it is backspaced away', () =>
+    expect(y0After(both, ['7', '5'], above(backspaced))).toEqual(['5']));
+  test('when it is deleted from its start', () =>
+    expect(y0After(both, ['7', '5'], above(typed.map((text) => other.slice(text.length))))).toEqual(['5']));
+  test('when it is backspaced away and typed again', () =>
+    expect(y0After(both, ['7', '5'], above([...backspaced, ...typed]))).toEqual(['7', '5']));
+  test('when all is cleared and typed again', () =>
+    expect(y0After(both, ['7', '5'], ['', ...keystrokes(both)])).toEqual(['7', '5']));
+});
+
+test('a pasted twin of a line can be renamed, above or below', () => {
+  const twins = "y' = x\ny' = x";
+  expect(y0After("y' = x", ['5'], [twins, "z' = x\ny' = x"])[1]).toBe('5');
+  expect(y0After("y' = x", ['5'], [twins, "y' = x\nz' = x"])[0]).toBe('5');
+});
+
+test('equations that are replaced at once hand on their y0 by place', () => {
+  expect(edited("u' = v\nv' = -u").input.y0Exprs).toEqual(['10', '20']);
+});
+
 test('an edit that is undone leaves nothing unsaved', () => {
   expect(isEdited(edited("y1' = 1"))).toBe(true);
   expect(isEdited(edited("y1' = 1", "y1' = 1\ny2' = 2"))).toBe(false);

@@ -1,6 +1,6 @@
-import { variablesOf } from './equations';
+import { followEdit, type Shelf } from './initial-values';
 import { filledLines } from './lines';
-import { DEFAULT_Y0, MAX_EQUATIONS, NEW_PROBLEM, type ProblemInput } from './input';
+import { MAX_EQUATIONS, NEW_PROBLEM, type ProblemInput } from './input';
 
 /** What the editor holds. */
 export interface Draft {
@@ -12,11 +12,10 @@ export interface Draft {
   exampleId: string | null;
   title: string;
   /** The y0 of variables whose lines are gone, in case they come back. */
-  shelvedY0: [name: string, y0: string][];
+  shelvedY0: Shelf;
 }
 
 const INPUT_FIELDS = Object.keys(NEW_PROBLEM) as (keyof ProblemInput)[];
-const SHELF_SIZE = 2 * MAX_EQUATIONS;
 
 export function inputOf(source: ProblemInput): ProblemInput {
   return Object.fromEntries(INPUT_FIELDS.map((field) => [field, source[field]])) as unknown as ProblemInput;
@@ -40,31 +39,15 @@ export function canBeSaved({ equations }: ProblemInput): boolean {
   return length >= 1 && length <= MAX_EQUATIONS;
 }
 
-/** Changes the equations, keeping each y0 with its variable as lines are moved, renamed, cut and pasted. */
+/** Whether any of the equations that were loaded is still there. */
+export function keepsAnEquation({ input, baseline }: Draft): boolean {
+  const unspaced = ({ equations }: ProblemInput): string[] =>
+    filledLines(equations).map(({ text }) => text.replace(/\s/g, ''));
+  return unspaced(input).some((line) => unspaced(baseline).includes(line));
+}
+
+/** Changes the equations, keeping each y0 with its variable. */
 export function withEquations(draft: Draft, equations: string[]): Draft {
-  const before = variablesOf(draft.input.equations).map((name, i) => ({
-    name,
-    y0: draft.input.y0Exprs[i] ?? DEFAULT_Y0,
-  }));
-  const after = variablesOf(equations);
-  const unclaimed = new Set(before);
-  const claim = (variable: (typeof before)[number] | undefined): string | undefined =>
-    variable && unclaimed.delete(variable) ? variable.y0 : undefined;
-  const shelf = new Map(draft.shelvedY0);
-
-  // Same name and place first, so that a name typed past its neighbour's (y1 on the way to y12) takes nothing from it.
-  const y0Exprs = after
-    .map((name, i) =>
-      before[i]?.name === name && before.length === after.length ? claim(before[i]) : undefined,
-    )
-    .map((y0, i) => y0 ?? claim([...unclaimed].find(({ name }) => name === after[i])))
-    .map((y0, i) => y0 ?? shelf.get(after[i]) ?? claim(before[i]) ?? DEFAULT_Y0);
-
-  after.forEach((name) => shelf.delete(name));
-  for (const { name, y0 } of unclaimed) if (name && y0 !== DEFAULT_Y0) shelf.set(name, y0);
-  return {
-    ...draft,
-    input: { ...draft.input, equations, y0Exprs },
-    shelvedY0: [...shelf].slice(-SHELF_SIZE),
-  };
+  const { y0Exprs, shelf } = followEdit(draft.input, draft.shelvedY0, equations);
+  return { ...draft, input: { ...draft.input, equations, y0Exprs }, shelvedY0: shelf };
 }
