@@ -126,7 +126,7 @@ test('a saved problem can be renamed and duplicated from its menu', async ({ app
   await expect(app.id('saved-row')).toHaveText([/^Махало\/1 \(copy\)/, /^Махало\/1y/]);
   await app.tap('tab-solve');
   await app.solve();
-  expect((await app.exportCsv()).name).toBe('Махало1_dopri54.csv');
+  expect((await app.exportCsv()).name).toBe('Махало_1_dopri54.csv');
 });
 
 test('settings change the table and the CSV', async ({ app }) => {
