@@ -1,5 +1,7 @@
-// Reads `expo config --type introspect --json` and fails if a release could reach the network or a cloud backup.
+// Reads `expo config --type introspect --json` and fails if a release could reach the network or a cloud backup,
+// would show Expo's placeholder splash, or would ignore the Reanimated flag in package.json.
 const assert = require('node:assert/strict');
+const { execSync } = require('node:child_process');
 const { readFileSync } = require('node:fs');
 
 const { android, ios } = JSON.parse(readFileSync(0, 'utf8'))._internal.modResults;
@@ -14,4 +16,13 @@ assert.deepEqual(
 );
 // AsyncStorage keeps its files out of iCloud unless this says otherwise.
 assert.notEqual(ios.infoPlist.RCTAsyncStorageExcludeFromBackup, false);
-console.log('The release asks for no permission and allows no cloud backup.');
+
+const { backgroundColor } = require('../app.json').expo.android.adaptiveIcon;
+const splash = android.colors.resources.color.find(({ $ }) => $.name === 'splashscreen_background');
+assert.equal(splash?._, backgroundColor);
+assert.match(JSON.stringify(ios.splashScreenStoryboard), /SplashScreenLogo/);
+
+const linking = JSON.parse(execSync('expo-modules-autolinking resolve --platform apple --json'));
+assert.deepEqual(linking.configuration?.buildFromSource, ['react-native-reanimated']);
+
+console.log('The release has no permission and no cloud backup, its own splash, and Reanimated from source.');
