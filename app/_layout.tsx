@@ -1,10 +1,10 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { useFontsSettled } from '@/components/ui/fonts';
+import { ShieldedArea } from '@/components/ui/tap-shield';
 import { ToastHost } from '@/components/ui/toast-host';
 import { AppProviders } from '@/contexts/providers';
 import { deviceServices } from '@/lib/platform/services';
@@ -15,17 +15,17 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <StatusBar style="light" />
       <AppProviders services={deviceServices}>
-        {hasFonts && (
-          <ActionSheetProvider>
+        <ShieldedArea>
+          {hasFonts && (
             <Stack screenOptions={{ headerShown: false }}>
               <Stack.Screen name="(tabs)" />
               {/* A swipe back from anywhere on the screen would fight the plot's drag. */}
               <Stack.Screen name="results" options={{ fullScreenGestureEnabled: false }} />
             </Stack>
-          </ActionSheetProvider>
-        )}
-        <ToastHost />
-        <DialogHost />
+          )}
+          <ToastHost />
+          <DialogHost />
+        </ShieldedArea>
       </AppProviders>
     </GestureHandlerRootView>
   );

@@ -2,22 +2,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 import { memoryStorage } from '@/lib/fixtures/memory-storage';
 import stored from '@/lib/fixtures/stored-format-1.json';
-import { find, press, renderApp, type } from './fixtures/render-app';
-
-const withProblems = (problems = JSON.stringify(stored.problems)) => memoryStorage({ problems });
-const titlesIn = ({ items }) => JSON.parse(items.get('problems')).map(({ title }) => title);
-const expectToast = (words) =>
-  waitFor(() => expect(screen.getByTestId('toast')).toHaveTextContent(words, { exact: false }));
-const actOnRow = async (actionName) => {
-  const row = await find('saved-row');
-  await act(async () => void fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
-};
-
-async function saveAs(title) {
-  await press('save');
-  await type('title', title);
-  await press('dialog-choice-0');
-}
+import { expectToast, find, pass, press, renderApp, type } from './fixtures/render-app';
 
 async function layOutPlot() {
   fireEvent(await find('plot-area'), 'layout', { nativeEvent: { layout: { width: 300, height: 400 } } });
@@ -46,7 +31,7 @@ test('export shares the file, and a refusal shows a toast and can be tried again
     files.refusing = operation;
     await press('export-csv');
     await expectToast('Could not write or share');
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await pass(5000);
     expect(screen.queryByTestId('toast')).toBeNull();
   }
   files.refusing = null;
@@ -54,79 +39,6 @@ test('export shares the file, and a refusal shows a toast and can be tried again
   await waitFor(() =>
     expect(files.shared).toEqual([{ name: 'solution_euler.csv', text: 'x,y\r\n0,1\r\n5,11\r\n10,21\r\n' }]),
   );
-});
-
-test('a failed write shows a toast and changes neither the list nor the editor', async () => {
-  const { storage } = await renderApp(withProblems());
-  await type('equations', "y' = x");
-  await waitFor(() => expect(storage.items.has('draft')).toBe(true));
-  storage.failing.write = true;
-  await saveAs('Lost?');
-  await expectToast('Could not save');
-  expect(await find('equations')).toHaveDisplayValue("y' = x");
-  expect(screen.getByText('New problem')).toBeOnTheScreen();
-  await press('tab-saved');
-  expect(await find('saved-row')).toHaveTextContent(/Махало/);
-});
-
-test('after a failed read the list is empty, and a later save keeps what was stored', async () => {
-  const storage = withProblems();
-  storage.failing.read = true;
-  await renderApp(storage);
-  await press('tab-saved');
-  expect(await screen.findByText('Save a problem from the Solve tab')).toBeOnTheScreen();
-  await press('tab-solve');
-  await type('equations', "y' = x");
-  await saveAs('Second');
-  await expectToast('Could not save');
-  expect([...storage.items.keys()]).toEqual(['problems']);
-  storage.failing.read = false;
-  await saveAs('Second');
-  await waitFor(() => expect(titlesIn(storage)).toEqual(['Second', stored.problems[0].title]));
-});
-
-test('a save past 1.5 MB is refused with its reason', async () => {
-  const { storage } = await renderApp(
-    withProblems(JSON.stringify([{ ...stored.problems[0], hExpr: '1'.repeat(1_499_500) }])),
-  );
-  await type('equations', "y' = x");
-  await saveAs('One more');
-  await expectToast('1.5 MB');
-  expect(titlesIn(storage)).toHaveLength(1);
-});
-
-test('deleting leaves the editor alone, and saving then creates the problem again', async () => {
-  const { storage } = await renderApp(withProblems());
-  await press('tab-saved', 'saved-row');
-  await waitFor(() => expect(screen.getByTestId('x-end')).toHaveDisplayValue('4pi'));
-  await press('tab-saved');
-  await actOnRow('delete');
-  await waitFor(() => expect(titlesIn(storage)).toEqual([]));
-  await press('tab-solve');
-  expect(await find('x-end')).toHaveDisplayValue('4pi');
-  await press('save', 'dialog-choice-0');
-  await waitFor(() => expect(titlesIn(storage)).toEqual([stored.problems[0].title]));
-});
-
-test('a loaded problem can be saved as new', async () => {
-  const { storage } = await renderApp(withProblems());
-  await press('tab-saved', 'saved-row', 'save');
-  await type('title', 'Variant');
-  await press('dialog-choice-1');
-  await waitFor(() => expect(titlesIn(storage)).toEqual(['Variant', stored.problems[0].title]));
-});
-
-test('an undo that fails is offered again', async () => {
-  const { storage } = await renderApp(withProblems());
-  await press('tab-saved');
-  await actOnRow('delete');
-  await expectToast('Deleted');
-  storage.failing.write = true;
-  await press('toast-action');
-  await expectToast('Could not save');
-  storage.failing.write = false;
-  await press('toast-action');
-  await waitFor(() => expect(JSON.parse(storage.items.get('problems'))).toEqual(stored.problems));
 });
 
 test('the draft is restored, and on Android a back press asks before it exits', async () => {
@@ -141,4 +53,43 @@ test('the draft is restored, and on Android a back press asks before it exits', 
   expect(exit).not.toHaveBeenCalled();
   await press('dialog-choice-0');
   await waitFor(() => expect(exit).toHaveBeenCalled());
+});
+
+test('a run that ends behind a question is offered, not opened', async () => {
+  const pauses = [];
+  await renderApp(memoryStorage(), () => new Promise((resume) => pauses.push(resume)));
+  await type('equations', "y' = x");
+  await type('h', '5e-4');
+  await press('method-trapezoid');
+  // Each slice seems to use up its time at once.
+  let now = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));
+  await press('solve');
+  clock.mockRestore();
+  await press('new');
+  expect(pauses).toHaveLength(1);
+  await act(async () => pauses[0]());
+  await expectToast('The results are ready');
+  expect(screen).toHavePathname('/');
+});
+
+test('an example keeps its name while one of its equations is left', async () => {
+  await renderApp();
+  await press('tab-examples');
+  await act(async () => void fireEvent.press(await screen.findByText('Lorenz system')));
+  await type('equations', "u'=10(v-u)\nv' = -u");
+  expect(screen.getByRole('heading', { name: 'Lorenz system' })).toBeOnTheScreen();
+  await type('equations', "y' = x");
+  expect(screen.getByRole('heading', { name: 'New problem' })).toBeOnTheScreen();
+});
+
+test('a refused point limit says which one stays', async () => {
+  await renderApp();
+  await press('tab-settings');
+  for (const text of ['50000', '500000']) await type('max-points', text);
+  await act(async () => fireEvent(await find('max-points'), 'blur'));
+  await waitFor(() => expect(screen.getByTestId('max-points')).toHaveDisplayValue('20000'));
+  expect(screen.getByText(/The limit stays at 20000/)).toBeOnTheScreen();
+  await type('max-points', '500');
+  expect(screen.queryByText(/The limit stays/)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { StringKey } from '@/lib/i18n/translate';
 import { requiredContext } from './required-context';
+import { useTapShield } from './tap-shield';
 
 export interface Question {
   title: StringKey;
@@ -9,6 +10,8 @@ export interface Question {
   problemTitle?: string;
   /** The first is the main one. Cancel is always offered. */
   choices: StringKey[];
+  /** What Return picks for this title, which is then the main choice. It must be one that loses nothing. */
+  choiceOnReturn?: (problemTitle: string) => StringKey | null;
 }
 
 export interface Answer {
@@ -26,10 +29,16 @@ export { useAsk, useOpenDialog };
 
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const { shield } = useTapShield();
   const ask = useCallback(
-    (question: Question) =>
-      new Promise<Answer | null>((close) => setDialog({ ...question, close })).finally(() => setDialog(null)),
-    [],
+    async (question: Question) => {
+      shield();
+      const answer = await new Promise<Answer | null>((close) => setDialog({ ...question, close }));
+      shield();
+      setDialog(null);
+      return answer;
+    },
+    [shield],
   );
   return (
     <AskContext value={ask}>

@@ -1,5 +1,5 @@
-import { useCallback, useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { isEdited, withEquations, type Draft } from '@/lib/problem/draft';
+import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { isEdited, keepsAnEquation, withEquations, type Draft } from '@/lib/problem/draft';
 import { EXAMPLES } from '@/lib/problem/examples';
 import type { ProblemInput } from '@/lib/problem/input';
 import { prepare, type Preparation } from '@/lib/problem/prepare';
@@ -7,9 +7,12 @@ import { useAsk, type Question } from './dialogs';
 import { useStoredDraft } from './draft';
 import { useProblemActions, useProblems } from './problems';
 import { requiredContext } from './required-context';
+import { useAbandonRun } from './run';
 import { useSettings } from './settings';
 
 interface Editor extends Preparation {
+  /** Counts up with each problem that is opened. */
+  serial: number;
   input: ProblemInput;
   /** Empty for a problem that has none yet. */
   title: string;
@@ -37,28 +40,44 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
   const problems = useProblems();
   const problemActions = useProblemActions();
   const ask = useAsk();
+  const abandonRun = useAbandonRun();
+  const [serial, setSerial] = useState(0);
+  /** Typed for a save that failed. */
+  const [unsavedTitle, setUnsavedTitle] = useState<string | null>(null);
   const typed = draft?.input;
   const preparation = useMemo(() => typed && prepare(typed, settings), [typed, settings]);
   const problemId = draft?.problemId ?? null;
   const saved = problems.find(({ id }) => id === problemId);
   const isUnsaved = draft !== null && (isEdited(draft) || (problemId !== null && !saved));
 
+  // The draft follows a rename, since it keeps the title once the problem is deleted.
+  useEffect(() => {
+    if (saved)
+      setDraft((old) =>
+        old.problemId === saved.id && old.title !== saved.title ? { ...old, title: saved.title } : old,
+      );
+  }, [saved, setDraft]);
+
   const open = useCallback(
     async (next: Draft) => {
-      const isAllowed = !isUnsaved || (await ask(DISCARD)) !== null;
-      if (isAllowed) setDraft(next);
-      return isAllowed;
+      if (isUnsaved && !(await ask(DISCARD))) return false;
+      abandonRun();
+      setDraft(next);
+      setSerial((old) => old + 1);
+      setUnsavedTitle(null);
+      return true;
     },
-    [isUnsaved, ask, setDraft],
+    [isUnsaved, ask, abandonRun, setDraft],
   );
   if (!draft || !preparation) return null;
 
   const { input } = draft;
   const example = EXAMPLES.find(({ id }) => id === draft.exampleId);
-  const title = saved?.title ?? (example ? t(example.titleKey) : draft.title);
+  const title = saved?.title ?? (example && keepsAnEquation(draft) ? t(example.titleKey) : draft.title);
 
   const editor: Editor = {
     ...preparation,
+    serial,
     input,
     title,
     isUnsaved,
@@ -67,9 +86,12 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
     async save() {
       const answer = await ask({
         title: 'save.dialogTitle',
-        problemTitle: title,
+        problemTitle: unsavedTitle ?? title,
         choices: saved ? ['save.update', 'save.asNew'] : ['save.save'],
+        choiceOnReturn: (typedTitle) =>
+          !saved ? 'save.save' : typedTitle === saved.title ? null : 'save.asNew',
       });
+      setUnsavedTitle(null);
       if (!answer) return;
       const id = await problemActions.save(
         answer.choice === 'save.update' ? problemId : null,
@@ -79,6 +101,7 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
       const origin = { baseline: input, problemId: id, exampleId: null, title: answer.problemTitle };
       // Another problem may have been opened while this one was being written.
       if (id) setDraft((old) => (old.baseline === draft.baseline ? { ...old, ...origin } : old));
+      else setUnsavedTitle(answer.problemTitle);
     },
   };
   return (

@@ -6,22 +6,25 @@ import { ProblemsProvider } from './problems';
 import { RunProvider } from './run';
 import { ServicesContext } from './services';
 import { SettingsProvider } from './settings';
+import { TapShieldProvider } from './tap-shield';
 import { ToastProvider } from './toasts';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
   return (
     <ServicesContext value={services}>
-      <ToastProvider>
-        <DialogProvider>
-          <SettingsProvider>
-            <ProblemsProvider>
-              <RunProvider>
-                <EditorProvider>{children}</EditorProvider>
-              </RunProvider>
-            </ProblemsProvider>
-          </SettingsProvider>
-        </DialogProvider>
-      </ToastProvider>
+      <TapShieldProvider>
+        <ToastProvider>
+          <DialogProvider>
+            <SettingsProvider>
+              <ProblemsProvider>
+                <RunProvider>
+                  <EditorProvider>{children}</EditorProvider>
+                </RunProvider>
+              </ProblemsProvider>
+            </SettingsProvider>
+          </DialogProvider>
+        </ToastProvider>
+      </TapShieldProvider>
     </ServicesContext>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { solving, type Run } from '@/lib/analysis/run';
 import { runSliced } from '@/lib/job';
 import type { ProblemInput } from '@/lib/problem/input';
@@ -28,7 +28,9 @@ const PROGRESS_INTERVAL_MS = 100;
 
 const [ResultContext, useLatest] = requiredContext<{ result: Result | null }>('Run');
 const [SolverContext, useSolver] = requiredContext<Solver>('Run');
-export { useLatest, useSolver };
+/** Ends the run that is under way, if any, and drops its points. */
+const [AbandonContext, useAbandonRun] = requiredContext<() => void>('Run');
+export { useAbandonRun, useLatest, useSolver };
 
 export function RunProvider({ children }: PropsWithChildren): ReactNode {
   const { yieldToUi } = useServices();
@@ -36,25 +38,33 @@ export function RunProvider({ children }: PropsWithChildren): ReactNode {
   const [progress, setProgress] = useState<number | null>(null);
   const current = useRef<{ isCancelled: boolean } | null>(null);
 
+  /** Stops the run if it is still going, and makes way for the next. */
+  const release = useCallback(() => {
+    if (current.current) current.current.isCancelled = true;
+    current.current = null;
+    setProgress(null);
+  }, []);
+
   async function start(problem: ProblemInput, title: string, limits: Limits): Promise<boolean> {
     if (current.current) return false;
     const control = (current.current = { isCancelled: false });
     let shownAt = 0;
     const pause = (share: number): Promise<void> => {
-      if (Date.now() - shownAt >= PROGRESS_INTERVAL_MS) {
+      if (!control.isCancelled && Date.now() - shownAt >= PROGRESS_INTERVAL_MS) {
         shownAt = Date.now();
         setProgress(share);
       }
       return yieldToUi();
     };
+    let isWanted = false;
     const run = await runSliced(
       solving(problem, limits, { isCancelled: () => control.isCancelled }),
       pause,
     ).finally(() => {
-      current.current = null;
-      setProgress(null);
+      isWanted = current.current === control;
+      if (isWanted) release();
     });
-    if (run.status === 'error') return false;
+    if (!isWanted || run.status === 'error') return false;
     setResult((old) => ({
       serial: (old?.serial ?? 0) + 1,
       run,
@@ -71,7 +81,9 @@ export function RunProvider({ children }: PropsWithChildren): ReactNode {
   const latest = useMemo(() => ({ result }), [result]);
   return (
     <SolverContext value={{ progress, start, cancel }}>
-      <ResultContext value={latest}>{children}</ResultContext>
+      <AbandonContext value={release}>
+        <ResultContext value={latest}>{children}</ResultContext>
+      </AbandonContext>
     </SolverContext>
   );
 }

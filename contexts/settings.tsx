@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } 
 import { systemLanguage } from '@/lib/i18n/languages';
 import { LOCALES } from '@/lib/i18n/locales';
 import { translator, type Translate } from '@/lib/i18n/translate';
-import { DEFAULT_SETTINGS, SettingsStore, type Settings } from '@/lib/storage/settings-store';
+import { defaultSettings, SettingsStore, type Settings } from '@/lib/storage/settings-store';
 import { requiredContext } from './required-context';
 import { useServices } from './services';
 import { useShowToast } from './toasts';
@@ -26,12 +26,13 @@ export function useTranslate(): Translate {
 export function SettingsProvider({ children }: PropsWithChildren): ReactNode {
   const { storage } = useServices();
   const showToast = useShowToast();
-  const [store] = useState(() => new SettingsStore(storage));
+  const locales = useLocales();
+  const [store] = useState(() => new SettingsStore(storage, defaultSettings(locales[0].decimalSeparator)));
   const [settings, setSettings] = useState<Settings | null>(null);
-  const deviceLanguage = systemLanguage(useLocales().map(({ languageCode }) => languageCode));
+  const deviceLanguage = systemLanguage(locales.map(({ languageCode }) => languageCode));
 
   useEffect(() => {
-    store.read().then(setSettings, () => setSettings(DEFAULT_SETTINGS));
+    store.read().then(setSettings, () => setSettings(store.defaults));
   }, [store]);
 
   const state = useMemo((): SettingsState | null => {

@@ -5,6 +5,7 @@ const board = {
   onBoardQuiet: '#AFC4BB',
   boardRaised: '#33534B',
   chalk: '#F6D860',
+  chalkWash: '#F6D8604D',
   onChalk: '#1B2A17',
   scrim: '#000000A0',
   clear: 'transparent',
@@ -66,6 +67,8 @@ export const radius = { box: 12, dialog: 20, pill: 999 };
 
 export const size = {
   target: 44,
+  /** How far the second tap of a double tap may land from the first. */
+  tapSlop: 28,
   icon: 22,
   smallIcon: 18,
   largeIcon: 44,

@@ -11,7 +11,7 @@ import { NEW_PROBLEM } from '@/lib/problem/input';
 
 export default function SolveScreen(): ReactNode {
   const t = useTranslate();
-  const { title } = useEditor();
+  const { title, serial } = useEditor();
   const open = useOpenDraft();
   useExitGuard();
   return (
@@ -27,7 +27,7 @@ export default function SolveScreen(): ReactNode {
         />
       }
     >
-      <ProblemForm />
+      <ProblemForm key={serial} />
       <SolveBar />
     </Screen>
   );

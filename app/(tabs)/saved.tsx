@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { SavedList } from '@/components/saved/saved-list';
+import { MenuHost } from '@/components/ui/menu';
 import { Screen } from '@/components/ui/screen';
 import { useTranslate } from '@/contexts/settings';
 
@@ -7,7 +8,9 @@ export default function SavedScreen(): ReactNode {
   const t = useTranslate();
   return (
     <Screen title={t('tab.saved')}>
-      <SavedList />
+      <MenuHost>
+        <SavedList />
+      </MenuHost>
     </Screen>
   );
 }

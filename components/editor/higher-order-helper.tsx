@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useAsk } from '@/contexts/dialogs';
 import { useEditor } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
+import { useTapShield } from '@/contexts/tap-shield';
 import { themedStyles } from '@/contexts/theme';
 import { derivativeName, rewriteHigherOrder } from '@/lib/problem/higher-order';
 import { filledLines } from '@/lib/problem/lines';
@@ -22,6 +23,7 @@ export function HigherOrderHelper(): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const ask = useAsk();
+  const { shield } = useTapShield();
   const { input, isUnsaved, editEquations } = useEditor();
   const [isOpen, setOpen] = useState(false);
   const [order, setOrder] = useState(2);
@@ -39,6 +41,7 @@ export function HigherOrderHelper(): ReactNode {
       }))
     )
       return;
+    shield();
     editEquations(lines);
     setOpen(false);
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/contexts/settings';
 import type { ParseError, Reading } from '@/lib/problem/input';
+import { FieldNote } from '../ui/field-note';
 import { Text } from '../ui/text';
 
 interface Props {
@@ -16,14 +17,14 @@ export function Messages({ errors, readings, label }: Props): ReactNode {
   return (
     <>
       {errors.map(({ field, line, column, messageKey, params }, i) => (
-        <Text key={i} testID={`error-${field}`} variant="note" tone="error" aria-live="polite">
+        <FieldNote key={i} testID={`error-${field}`} isError>
           {t(label ? 'editor.atColumn' : 'editor.atLine', {
             field: label ?? '',
             line,
             column,
             message: t(messageKey, params),
           })}
-        </Text>
+        </FieldNote>
       ))}
       {readings.map(({ field, line, text }) => (
         <Text key={line} testID={`reading-${field}`} variant="figure" tone="quiet" numberOfLines={4}>

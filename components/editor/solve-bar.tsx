@@ -1,6 +1,7 @@
 import { router, useNavigation } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useOpenDialog } from '@/contexts/dialogs';
 import { useEditor } from '@/contexts/editor';
 import { useSolver } from '@/contexts/run';
 import { useSettings } from '@/contexts/settings';
@@ -21,12 +22,17 @@ export function SolveBar(): ReactNode {
   const { progress, start, cancel } = useSolver();
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const { dialog } = useOpenDialog();
+  const isAsking = useRef(false);
+  useEffect(() => {
+    isAsking.current = dialog !== null;
+  }, [dialog]);
 
   async function solve(): Promise<void> {
     Keyboard.dismiss();
     if (!(await start(input, title, settings))) return;
     // Someone who has moved on during a long run is told, not pulled back.
-    if (navigation.isFocused()) showResults();
+    if (navigation.isFocused() && !isAsking.current) showResults();
     else showToast({ message: 'results.ready', action: { label: 'results.show', run: showResults } });
   }
 

@@ -1,4 +1,3 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
 import { format } from 'date-fns/format';
 import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,63 +5,57 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { useAsk } from '@/contexts/dialogs';
 import { useProblemActions } from '@/contexts/problems';
 import { useSettings } from '@/contexts/settings';
-import { themedStyles, useColors } from '@/contexts/theme';
+import { themedStyles } from '@/contexts/theme';
 import { draftOf } from '@/lib/problem/draft';
 import type { Problem } from '@/lib/problem/input';
-import { decoratedTitle } from '@/lib/problem/title';
-import { size, text } from '@/lib/theme';
+import { size } from '@/lib/theme';
 import { useOpenProblem } from '../editor/open-problem';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
+import { useShowMenu } from '../ui/menu';
 import { Text } from '../ui/text';
 
 const ACTIONS = ['rename', 'duplicate', 'delete'] as const;
 
 function Row({ problem }: { problem: Problem }): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const { t, dateLocale } = useSettings();
-  const { save, rename, remove } = useProblemActions();
-  const { showActionSheetWithOptions } = useActionSheet();
+  const { duplicate, rename, remove } = useProblemActions();
+  const showMenu = useShowMenu();
   const ask = useAsk();
   const open = useOpenProblem();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the release that ends a swipe or a long press would also count as a tap.
   const isSpent = useRef(false);
+  const unsavedTitle = useRef<string | null>(null);
 
-  async function act(action: string | undefined): Promise<void> {
-    if (action === 'delete') remove(problem);
-    if (action === 'duplicate')
-      save(
-        null,
-        decoratedTitle(problem.title, (title) => t('saved.copyTitle', { title })),
-        problem,
-      );
-    if (action === 'rename') {
-      const answer = await ask({
-        title: 'saved.rename',
-        problemTitle: problem.title,
-        choices: ['saved.rename'],
-      });
-      if (answer) rename(problem.id, answer.problemTitle);
-    }
+  async function askForTitle(): Promise<void> {
+    const answer = await ask({
+      title: 'saved.rename',
+      problemTitle: unsavedTitle.current ?? problem.title,
+      choices: ['saved.rename'],
+      choiceOnReturn: () => 'saved.rename',
+    });
+    unsavedTitle.current =
+      answer && !(await rename(problem.id, answer.problemTitle)) ? answer.problemTitle : null;
   }
 
-  function showMenu(): void {
+  function act(action: string): void {
+    if (action === 'rename') askForTitle();
+    if (action === 'duplicate') duplicate(problem);
+    if (action === 'delete') remove(problem);
+  }
+
+  function offerActions(): void {
     if (isSpent.current) return;
     isSpent.current = true;
-    showActionSheetWithOptions(
-      {
-        title: problem.title,
-        options: [...ACTIONS.map((action) => t(`saved.${action}`)), t('common.cancel')],
-        destructiveButtonIndex: ACTIONS.indexOf('delete'),
-        cancelButtonIndex: ACTIONS.length,
-        destructiveColor: colors.error,
-        containerStyle: styles.menu,
-        textStyle: styles.option,
-        titleTextStyle: styles.menuTitle,
-      },
-      (index = ACTIONS.length) => act(ACTIONS[index]),
+    showMenu(
+      problem.title,
+      ACTIONS.map((action) => ({
+        label: t(`saved.${action}`),
+        isDestructive: action === 'delete',
+        run: () => act(action),
+      })),
     );
   }
 
@@ -85,7 +78,7 @@ function Row({ problem }: { problem: Problem }): ReactNode {
         </View>
       )}
     >
-      <View style={styles.menu} onTouchEnd={(event) => isSpent.current && event.preventDefault()}>
+      <View style={styles.front} onTouchEnd={(event) => isSpent.current && event.preventDefault()}>
         <ListRow
           testID="saved-row"
           title={problem.title}
@@ -97,7 +90,7 @@ function Row({ problem }: { problem: Problem }): ReactNode {
           onPress={() =>
             !isSpent.current && open(draftOf(problem, { problemId: problem.id, title: problem.title }))
           }
-          onLongPress={showMenu}
+          onLongPress={offerActions}
         />
       </View>
     </Swipeable>
@@ -114,7 +107,5 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.error,
   },
-  menu: { backgroundColor: colors.surface },
-  option: { ...text.body, color: colors.ink },
-  menuTitle: { ...text.label, color: colors.quiet },
+  front: { backgroundColor: colors.surface },
 }));

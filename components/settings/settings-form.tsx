@@ -6,6 +6,7 @@ import { LANGUAGES } from '@/lib/i18n/languages';
 import { LOCALES } from '@/lib/i18n/locales';
 import { MAX_POINTS, readMaxPoints, SIG_DIGITS, type Settings } from '@/lib/storage/settings-store';
 import { Chip, ChipGroup } from '../ui/chip';
+import { FieldNote } from '../ui/field-note';
 import { Form } from '../ui/form';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
@@ -18,15 +19,18 @@ const DIGIT_CHOICES = Array.from(
 function MaxPointsField(): ReactNode {
   const { settings, change, t } = useSettings();
   const [typed, setTyped] = useState<string | null>(null);
-  const isInvalid = typed !== null && readMaxPoints(typed) === null;
+  // Outlasts the typed text, to say why the field went back.
+  const [isRefused, setRefused] = useState(false);
   const [before, setBefore] = useState(settings.maxPoints);
 
   function edit(text: string): void {
     const start = typed === null ? settings.maxPoints : before;
+    const limit = readMaxPoints(text);
     setBefore(start);
+    setRefused(limit === null);
     setTyped(text);
     // Otherwise 500000, which is refused, would leave behind the 50000 typed on the way.
-    change({ maxPoints: readMaxPoints(text) ?? start });
+    change({ maxPoints: limit ?? start });
   }
 
   return (
@@ -35,13 +39,16 @@ function MaxPointsField(): ReactNode {
       label={t('settings.maxPoints')}
       inputMode="numeric"
       value={typed ?? `${settings.maxPoints}`}
-      isInvalid={isInvalid}
+      isInvalid={isRefused && typed !== null}
       onChangeText={edit}
       onBlur={() => setTyped(null)}
     >
-      <Text variant="note" tone={isInvalid ? 'error' : 'quiet'}>
-        {t('settings.maxPointsRule', MAX_POINTS)}
-      </Text>
+      <FieldNote isError={isRefused}>
+        {t(isRefused ? 'settings.maxPointsRefused' : 'settings.maxPointsRule', {
+          ...MAX_POINTS,
+          kept: before,
+        })}
+      </FieldNote>
     </TextField>
   );
 }

@@ -1,12 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 const SETTLE_MS = 300;
 
-/** iOS has no live regions, so there the text of an `aria-live` view is announced once it stops changing. */
+/**
+ * Has a phone's screen reader speak the message once it stops changing. A browser needs `aria-live` instead, which
+ * iOS lacks, and Android ignores on text and on views that only lay out.
+ */
 export function useAnnouncement(message: string): void {
   useEffect(() => {
-    if (Platform.OS !== 'ios' || !message) return;
+    if (!message) return;
     const timer = setTimeout(() => AccessibilityInfo.announceForAccessibility(message), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [message]);

@@ -1,21 +1,26 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View, type TextInput } from 'react-native';
 import { useOpenDialog, type OpenDialog } from '@/contexts/dialogs';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
 import { MAX_TITLE_LENGTH, readTitle } from '@/lib/problem/title';
 import { radius, size, space } from '@/lib/theme';
 import { Button } from './button';
+import { FieldNote } from './field-note';
+import { TapShield } from './tap-shield';
 import { Text } from './text';
 import { TextField } from './text-field';
 
-function Dialog({ title, message, problemTitle, choices, close }: OpenDialog): ReactNode {
+function Dialog({ title, message, problemTitle, choices, choiceOnReturn, close }: OpenDialog): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const [typed, setTyped] = useState(problemTitle ?? '');
   const asksTitle = problemTitle !== undefined;
   const validTitle = asksTitle ? readTitle(typed) : '';
   const isInvalid = validTitle === null && typed !== '';
+  const safeChoice = validTitle ? choiceOnReturn?.(validTitle) : null;
+  const field = useRef<TextInput>(null);
+  const cancel = useRef<View>(null);
   const choose = (choice: OpenDialog['title']): void => {
     if (validTitle !== null) close({ choice, problemTitle: validTitle });
   };
@@ -24,6 +29,9 @@ function Dialog({ title, message, problemTitle, choices, close }: OpenDialog): R
       transparent
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
+      // `autoFocus` would select nothing on iOS, and come too early for Android's keyboard.
+      // Without a field, a browser would hand the focus, and so Return, to the first choice.
+      onShow={() => (field.current ?? cancel.current)?.focus()}
       onRequestClose={() => close(null)}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -35,19 +43,17 @@ function Dialog({ title, message, problemTitle, choices, close }: OpenDialog): R
             {message && <Text>{t(message)}</Text>}
             {asksTitle && (
               <TextField
+                ref={field}
                 testID="title"
                 label={t('save.title')}
                 isProse
-                autoFocus
                 selectTextOnFocus
                 value={typed}
                 isInvalid={isInvalid}
                 onChangeText={setTyped}
-                onSubmitEditing={() => choose(choices[0])}
+                onSubmitEditing={() => safeChoice && choose(safeChoice)}
               >
-                <Text variant="note" tone={isInvalid ? 'error' : 'quiet'}>
-                  {t('save.titleRule', { limit: MAX_TITLE_LENGTH })}
-                </Text>
+                <FieldNote isError={isInvalid}>{t('save.titleRule', { limit: MAX_TITLE_LENGTH })}</FieldNote>
               </TextField>
             )}
             <View style={styles.buttons}>
@@ -55,13 +61,14 @@ function Dialog({ title, message, problemTitle, choices, close }: OpenDialog): R
                 <Button
                   key={choice}
                   testID={`dialog-choice-${i}`}
-                  kind={i === 0 ? 'main' : 'second'}
+                  kind={choice === (safeChoice ?? choices[0]) ? 'main' : 'second'}
                   label={t(choice)}
                   disabled={validTitle === null}
                   onPress={() => choose(choice)}
                 />
               ))}
               <Button
+                ref={cancel}
                 testID="dialog-cancel"
                 kind="bare"
                 label={t('common.cancel')}
@@ -71,6 +78,7 @@ function Dialog({ title, message, problemTitle, choices, close }: OpenDialog): R
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

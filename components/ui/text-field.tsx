@@ -1,5 +1,5 @@
-import { use, useRef, useState, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useColors } from '@/contexts/theme';
 import { textBoxStyle } from '@/lib/platform/styles';
 import { radius, size, space, text } from '@/lib/theme';
@@ -7,6 +7,7 @@ import { FocusContext } from './form';
 import { Text } from './text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   isInvalid?: boolean;
   /** Chalk on a board, for the equations. */
@@ -40,6 +41,8 @@ export function TextField({
   const field = useRef<View>(null);
   const tellForm = use(FocusContext);
   const [isFocused, setFocused] = useState(false);
+  // iOS tints the cursor with this colour and thins it behind the text; Android paints it there as it is.
+  const boardSelection = Platform.OS === 'android' ? colors.chalkWash : colors.chalk;
   return (
     <View ref={field} style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -49,7 +52,8 @@ export function TextField({
         disableFullscreenUI
         placeholderTextColor={onBoard ? colors.onBoardQuiet : colors.quiet}
         cursorColor={onBoard ? colors.chalk : colors.ink}
-        selectionColor={onBoard ? colors.chalk : undefined}
+        selectionColor={onBoard ? boardSelection : undefined}
+        selectionHandleColor={onBoard ? colors.chalk : undefined}
         {...(!isProse && MATHS)}
         {...props}
         onFocus={() => {

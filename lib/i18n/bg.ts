@@ -68,6 +68,8 @@ export const bg: StringTable = {
   'save.asNew': 'Запазване като нова',
   'save.done': 'Задачата „{title}“ е запазена',
   'storage.failed': 'Запазването не успя и съхранените данни не са променени. Опитайте отново.',
+  'storage.deleteFailed': 'Изтриването не успя и задачата е още тук. Опитайте отново.',
+  'storage.restoreFailed': 'Възстановяването не успя. Докоснете „Отмяна“, за да опитате отново.',
   'storage.full': 'Запазените задачи могат да заемат най-много 1,5 MB. Изтрийте някои и запазете отново.',
   'storage.draftFailed':
     'Не бе запазено копие на формуляра. Въведеното ще се загуби, ако приложението се затвори.',
@@ -77,8 +79,10 @@ export const bg: StringTable = {
   'saved.rename': 'Преименуване',
   'saved.duplicate': 'Дублиране',
   'saved.copyTitle': '{title} (копие)',
+  'saved.laterCopyTitle': '{title} (копие {number})',
   'saved.delete': 'Изтриване',
   'saved.deleted': 'Задачата „{title}“ е изтрита',
+  'saved.deletedSeveral': 'Изтрити са {count} задачи',
   'saved.undo': 'Отмяна',
 
   'settings.language': 'Език',
@@ -89,6 +93,7 @@ export const bg: StringTable = {
   'settings.digits': 'Значещи цифри в таблицата',
   'settings.maxPoints': 'Максимален брой точки',
   'settings.maxPointsRule': 'Въведете цяло число от {min} до {max}.',
+  'settings.maxPointsRefused': 'Границата остава {kept}. Въведете цяло число от {min} до {max}.',
   'settings.about': 'За приложението',
   'settings.version': 'Ode Numerical Solver {version}',
   'settings.aboutText':

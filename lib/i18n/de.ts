@@ -71,6 +71,8 @@ export const de: StringTable = {
   'save.done': '„{title}“ gespeichert',
   'storage.failed':
     'Speichern fehlgeschlagen, die gespeicherten Daten sind unverändert. Versuchen Sie es erneut.',
+  'storage.deleteFailed': 'Löschen fehlgeschlagen, die Aufgabe ist noch da. Versuchen Sie es erneut.',
+  'storage.restoreFailed': 'Wiederherstellen fehlgeschlagen. Tippen Sie erneut auf „Rückgängig“.',
   'storage.full':
     'Gespeicherte Aufgaben dürfen höchstens 1,5 MB belegen. Löschen Sie einige und speichern Sie erneut.',
   'storage.draftFailed':
@@ -81,8 +83,10 @@ export const de: StringTable = {
   'saved.rename': 'Umbenennen',
   'saved.duplicate': 'Duplizieren',
   'saved.copyTitle': '{title} (Kopie)',
+  'saved.laterCopyTitle': '{title} (Kopie {number})',
   'saved.delete': 'Löschen',
   'saved.deleted': '„{title}“ gelöscht',
+  'saved.deletedSeveral': '{count} Aufgaben gelöscht',
   'saved.undo': 'Rückgängig',
 
   'settings.language': 'Sprache',
@@ -93,6 +97,8 @@ export const de: StringTable = {
   'settings.digits': 'Signifikante Stellen in der Tabelle',
   'settings.maxPoints': 'Höchstzahl der Ausgabepunkte',
   'settings.maxPointsRule': 'Geben Sie eine ganze Zahl von {min} bis {max} ein.',
+  'settings.maxPointsRefused':
+    'Die Grenze bleibt bei {kept}. Geben Sie eine ganze Zahl von {min} bis {max} ein.',
   'settings.about': 'Über die App',
   'settings.version': 'Ode Numerical Solver {version}',
   'settings.aboutText':

@@ -66,6 +66,8 @@ export const en = {
   'save.asNew': 'Save as new',
   'save.done': 'Saved “{title}”',
   'storage.failed': 'Could not save, so nothing stored was changed. Try again.',
+  'storage.deleteFailed': 'Could not delete, so the problem is still there. Try again.',
+  'storage.restoreFailed': 'Could not restore. Tap Undo to try again.',
   'storage.full': 'Saved problems can take 1.5 MB at most. Delete some, then save again.',
   'storage.draftFailed': 'Could not keep a copy of the form. It will be lost if the app closes.',
 
@@ -74,8 +76,10 @@ export const en = {
   'saved.rename': 'Rename',
   'saved.duplicate': 'Duplicate',
   'saved.copyTitle': '{title} (copy)',
+  'saved.laterCopyTitle': '{title} (copy {number})',
   'saved.delete': 'Delete',
   'saved.deleted': 'Deleted “{title}”',
+  'saved.deletedSeveral': 'Deleted {count} problems',
   'saved.undo': 'Undo',
 
   'settings.language': 'Language',
@@ -86,6 +90,7 @@ export const en = {
   'settings.digits': 'Significant digits in the table',
   'settings.maxPoints': 'Maximum output points',
   'settings.maxPointsRule': 'Enter a whole number from {min} to {max}.',
+  'settings.maxPointsRefused': 'The limit stays at {kept}. Enter a whole number from {min} to {max}.',
   'settings.about': 'About',
   'settings.version': 'Ode Numerical Solver {version}',
   'settings.aboutText':

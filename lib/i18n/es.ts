@@ -69,6 +69,8 @@ export const es: StringTable = {
   'save.asNew': 'Guardar como nuevo',
   'save.done': 'Se guardó «{title}»',
   'storage.failed': 'No se pudo guardar, así que los datos almacenados no cambiaron. Inténtelo de nuevo.',
+  'storage.deleteFailed': 'No se pudo eliminar, así que el problema sigue ahí. Inténtelo de nuevo.',
+  'storage.restoreFailed': 'No se pudo restaurar. Toque Deshacer para intentarlo de nuevo.',
   'storage.full':
     'Los problemas guardados pueden ocupar 1,5 MB como máximo. Elimine algunos y vuelva a guardar.',
   'storage.draftFailed':
@@ -79,8 +81,10 @@ export const es: StringTable = {
   'saved.rename': 'Renombrar',
   'saved.duplicate': 'Duplicar',
   'saved.copyTitle': '{title} (copia)',
+  'saved.laterCopyTitle': '{title} (copia {number})',
   'saved.delete': 'Eliminar',
   'saved.deleted': 'Se eliminó «{title}»',
+  'saved.deletedSeveral': 'Se eliminaron {count} problemas',
   'saved.undo': 'Deshacer',
 
   'settings.language': 'Idioma',
@@ -91,6 +95,7 @@ export const es: StringTable = {
   'settings.digits': 'Cifras significativas en la tabla',
   'settings.maxPoints': 'Número máximo de puntos',
   'settings.maxPointsRule': 'Introduzca un número entero entre {min} y {max}.',
+  'settings.maxPointsRefused': 'El límite sigue en {kept}. Introduzca un número entero entre {min} y {max}.',
   'settings.about': 'Acerca de',
   'settings.version': 'Ode Numerical Solver {version}',
   'settings.aboutText':

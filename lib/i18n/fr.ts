@@ -71,6 +71,8 @@ export const fr: StringTable = {
   'save.asNew': 'Enregistrer une copie',
   'save.done': '« {title} » enregistré',
   'storage.failed': 'L’enregistrement a échoué, les données stockées sont inchangées. Réessayez.',
+  'storage.deleteFailed': 'La suppression a échoué, le problème est toujours là. Réessayez.',
+  'storage.restoreFailed': 'La restauration a échoué. Touchez Annuler pour réessayer.',
   'storage.full':
     'Les problèmes enregistrés sont limités à 1,5 Mo. Supprimez-en, puis enregistrez de nouveau.',
   'storage.draftFailed':
@@ -81,8 +83,10 @@ export const fr: StringTable = {
   'saved.rename': 'Renommer',
   'saved.duplicate': 'Dupliquer',
   'saved.copyTitle': '{title} (copie)',
+  'saved.laterCopyTitle': '{title} (copie {number})',
   'saved.delete': 'Supprimer',
   'saved.deleted': '« {title} » supprimé',
+  'saved.deletedSeveral': '{count} problèmes supprimés',
   'saved.undo': 'Annuler',
 
   'settings.language': 'Langue',
@@ -93,6 +97,7 @@ export const fr: StringTable = {
   'settings.digits': 'Chiffres significatifs du tableau',
   'settings.maxPoints': 'Nombre maximal de points',
   'settings.maxPointsRule': 'Saisissez un entier de {min} à {max}.',
+  'settings.maxPointsRefused': 'La limite reste à {kept}. Saisissez un entier de {min} à {max}.',
   'settings.about': 'À propos',
   'settings.version': 'Ode Numerical Solver {version}',
   'settings.aboutText':

@@ -8,6 +8,16 @@ import { StoredValue, type Storage } from './stored-value';
 
 const isProblem = (entry: unknown): entry is Problem => is(problemSchema, entry);
 
+const problemIn = (entries: unknown[], id: string): Problem | undefined =>
+  entries.find((entry): entry is Problem => (entry as Problem | null)?.id === id && isProblem(entry));
+
+function problemOf(id: string, title: string, input: ProblemInput, old?: Problem): Problem {
+  const equations = filledLines(input.equations).map(({ text }) => text);
+  const updatedAt = new Date().toISOString();
+  const fields = { id, title, ...inputOf(input), equations, variables: variablesOf(equations), updatedAt };
+  return { createdAt: updatedAt, ...old, ...fields };
+}
+
 /** Newest first. An entry that cannot be shown, or repeats an id, stays in storage untouched. */
 function listed(entries: unknown[] | null): Problem[] {
   const ids = new Set<string>();
@@ -33,10 +43,15 @@ export class ProblemStore {
 
   /** Updates the problem with this id, or creates it. */
   save(id: string, title: string, input: ProblemInput): Promise<Problem[]> {
-    const equations = filledLines(input.equations).map(({ text }) => text);
-    const updatedAt = new Date().toISOString();
-    const fields = { id, title, ...inputOf(input), equations, variables: variablesOf(equations), updatedAt };
-    return this.replace(id, (old) => ({ createdAt: updatedAt, ...old, ...fields }));
+    return this.replace(id, (old) => problemOf(id, title, input, old));
+  }
+
+  /** `titleAmong` is given the titles in use at the moment of writing. */
+  duplicate(original: Problem, id: string, titleAmong: (taken: Set<string>) => string): Promise<Problem[]> {
+    return this.change((entries) => {
+      const taken = new Set(entries.filter(isProblem).map(({ title }) => title));
+      return [problemOf(id, titleAmong(taken), original), ...entries];
+    });
   }
 
   rename(id: string, title: string): Promise<Problem[]> {
@@ -47,22 +62,20 @@ export class ProblemStore {
     return this.replace(id, () => undefined);
   }
 
-  /** Puts a removed problem back as it was, unless it has been saved again since. */
-  restore(problem: Problem): Promise<Problem[]> {
-    return this.replace(problem.id, (current) => current ?? problem);
+  /** Puts removed problems back as they were, except any that have been saved again since. */
+  restore(problems: Problem[]): Promise<Problem[]> {
+    return this.change((entries) => [...problems.filter(({ id }) => !problemIn(entries, id)), ...entries]);
   }
 
-  private async replace(
-    id: string,
-    change: (old: Problem | undefined) => Problem | undefined,
-  ): Promise<Problem[]> {
-    const entries = await this.value.update((current) => {
-      const old = current?.find(
-        (entry): entry is Problem => (entry as Problem | null)?.id === id && isProblem(entry),
-      );
+  private replace(id: string, change: (old: Problem | undefined) => Problem | undefined): Promise<Problem[]> {
+    return this.change((entries) => {
+      const old = problemIn(entries, id);
       const next = change(old);
-      return [...(next ? [next] : []), ...(current ?? []).filter((entry) => entry !== old)];
+      return [...(next ? [next] : []), ...entries.filter((entry) => entry !== old)];
     });
-    return listed(entries);
+  }
+
+  private async change(change: (entries: unknown[]) => unknown[]): Promise<Problem[]> {
+    return listed(await this.value.update((entries) => change(entries ?? [])));
   }
 }

@@ -5,9 +5,10 @@ import { solve } from '../index';
 import { draftOf } from '../problem/draft';
 import { DraftStore } from './draft-store';
 import { ProblemStore } from './problem-store';
-import { DEFAULT_SETTINGS, readMaxPoints, SettingsStore } from './settings-store';
+import { defaultSettings, readMaxPoints, SettingsStore } from './settings-store';
 import { MAX_BYTES, TooLargeError } from './stored-value';
 
+const DEFAULTS = defaultSettings('.');
 const input = problemOf("y' = y");
 const [old] = stored.problems;
 const storageWith = (values) =>
@@ -19,7 +20,7 @@ const titles = (problems) => problems.map(({ title }) => title).sort();
 test('format 1 opens whole, and still solves', async () => {
   const storage = storageWith(stored);
   expect(await new ProblemStore(storage).list()).toEqual(stored.problems);
-  expect(await new SettingsStore(storage).read()).toEqual(stored.settings);
+  expect(await new SettingsStore(storage, DEFAULTS).read()).toEqual(stored.settings);
   expect(await new DraftStore(storage).read()).toEqual(stored.draft);
   expect(solve(old, LIMITS).status).toBe('done');
 });
@@ -49,9 +50,9 @@ test('an update keeps the creation date and fields that this version does not kn
 test('undo restores a problem as it was, but not over a newer save', async () => {
   const store = new ProblemStore(storageWith(stored));
   expect(await store.remove(old.id)).toEqual([]);
-  expect(await store.restore(old)).toEqual([old]);
+  expect(await store.restore([old])).toEqual([old]);
   await store.save(old.id, 'Newer', input);
-  expect(titles(await store.restore(old))).toEqual(['Newer']);
+  expect(titles(await store.restore([old]))).toEqual(['Newer']);
 });
 
 test.each(['read', 'write'])('a failed %s changes nothing, and the next change works', async (operation) => {
@@ -61,7 +62,7 @@ test.each(['read', 'write'])('a failed %s changes nothing, and the next change w
   storage.failing[operation] = true;
   await expect(store.save('a', 'A', input)).rejects.toThrow('refused');
   await expect(store.remove(old.id)).rejects.toThrow('refused');
-  await expect(new SettingsStore(storage).change({ sigDigits: 5 })).rejects.toThrow('refused');
+  await expect(new SettingsStore(storage, DEFAULTS).change({ sigDigits: 5 })).rejects.toThrow('refused');
   expect(storage.items).toEqual(before);
 
   storage.failing[operation] = false;
@@ -127,14 +128,22 @@ test('a save past the limit in bytes is refused, while deleting still works', as
 
 test('a bad setting falls back alone, and stays stored when another changes', async () => {
   const storage = storageWith({ settings: { language: 'de', sigDigits: 40, maxPoints: '5', later: true } });
-  const store = new SettingsStore(storage);
-  expect(await store.read()).toEqual({ ...DEFAULT_SETTINGS, language: 'de' });
+  const store = new SettingsStore(storage, DEFAULTS);
+  expect(await store.read()).toEqual({ ...DEFAULTS, language: 'de' });
   await store.change({ csvStyle: 'comma' });
   expect(JSON.parse(storage.items.get('settings'))).toMatchObject({
     language: 'de',
     sigDigits: 40,
     later: true,
   });
+});
+
+test('the CSV style follows the device until one is stored', async () => {
+  const styleOn = async (separator, values) =>
+    (await new SettingsStore(storageWith(values), defaultSettings(separator)).read()).csvStyle;
+  expect(await styleOn(',', {})).toBe('comma');
+  expect(await styleOn(null, {})).toBe('dot');
+  expect(await styleOn(',', { settings: { csvStyle: 'dot' } })).toBe('dot');
 });
 
 test('a draft that could not be read at start is backed up before it is replaced', async () => {

@@ -1,0 +1,112 @@
+import { blend, wcagContrast } from 'culori';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import {
+  AccessibilityInfo,
+  ActionSheetIOS,
+  DeviceEventEmitter,
+  Modal,
+  Platform,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
+import { COLORS } from '@/lib/theme';
+import { expectToast, find, pass, press, renderApp, type } from './fixtures/render-app';
+import { expectTitles, saveAs, withTitles } from './fixtures/saved';
+
+const mockInsets = { top: 24, bottom: 48, left: 0, right: 0 };
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaInsets: () => mockInsets,
+}));
+
+const styleOf = (element) => StyleSheet.flatten(element.props.style) ?? {};
+const ancestorsOf = (element) => (element ? [element, ...ancestorsOf(element.parent)] : []);
+
+beforeEach(() => jest.clearAllMocks());
+
+test('a dialog shields the spot that was tapped, inside its own window and for a moment only', async () => {
+  await renderApp();
+  await type('equations', "y' = x");
+  fireEvent(await find('new'), 'touchStart', {
+    nativeEvent: { changedTouches: [{ pageX: 300, pageY: 60 }] },
+  });
+  await press('new');
+  const patch = within(screen.UNSAFE_getByType(Modal)).getByTestId('tap-shield');
+  expect(patch).toHaveStyle({ left: 300, top: 60 });
+  await pass(600);
+  expect(screen.queryByTestId('tap-shield')).toBeNull();
+});
+
+test('a toast stands above the keyboard', async () => {
+  const { storage } = await renderApp();
+  storage.failing.write = true;
+  await type('equations', "y' = x");
+  await expectToast('Could not keep a copy');
+  const area = screen.getByTestId('toast-area');
+  const layout = { x: 0, y: 0, width: 390, height: 844 - styleOf(area).bottom };
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  await act(async () => {
+    fireEvent(area, 'layout', { persist() {}, nativeEvent: { layout } });
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+      endCoordinates,
+    });
+  });
+  expect(layout.height - styleOf(area).paddingBottom).toBe(endCoordinates.screenY);
+});
+
+test('a screen reader hears a field’s error once typing rests, and each toast', async () => {
+  const heard = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  await renderApp();
+  for (const text of ["y' = (", "y' = k"]) await type('equations', text);
+  await pass(1000);
+  expect(heard()).toEqual([expect.stringContaining('Unknown name k')]);
+  await saveAs('A');
+  await expectToast('Saved');
+  await pass(1000);
+  expect(heard().slice(1)).toEqual(['Saved “A”']);
+});
+
+test('selected equations stay readable, and the cursor stays chalk', async () => {
+  await renderApp();
+  const { selectionColor, cursorColor } = (await find('equations')).props;
+  expect(Platform.OS === 'ios' ? selectionColor : cursorColor).toBe(COLORS.light.chalk);
+  if (Platform.OS !== 'android') return;
+  for (const { board, onBoard } of Object.values(COLORS)) {
+    expect(wcagContrast(onBoard, blend([board, selectionColor]))).toBeGreaterThanOrEqual(4.5);
+  }
+});
+
+test('the title takes the focus once its dialog shows, not before', async () => {
+  await renderApp();
+  await type('equations', "y' = x");
+  await press('save');
+  expect((await find('title')).props).toMatchObject({ selectTextOnFocus: true });
+  expect((await find('title')).props.autoFocus).toBeUndefined();
+  expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+  expect(TextInput.prototype.focus.mock.contexts.map(({ props }) => props.testID)).toEqual(['title']);
+});
+
+test('the menu deletes; on Android it clears the system bar and leaves the screens where they are', async () => {
+  const iosSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(() => {});
+  const { storage } = await renderApp(withTitles('A'));
+  await press('tab-saved');
+  const row = await find('saved-row');
+  await act(async () => fireEvent(row, 'longPress'));
+  await pass(500);
+  if (Platform.OS === 'ios') {
+    const [{ options, destructiveButtonIndex }, choose] = iosSheet.mock.lastCall;
+    expect(destructiveButtonIndex).toEqual([options.indexOf('Delete')]);
+    await act(async () => choose(options.indexOf('Delete')));
+  } else {
+    const item = screen.getByRole('button', { name: 'Delete' });
+    expect(ancestorsOf(item).map((view) => styleOf(view).paddingBottom)).toContain(mockInsets.bottom);
+    // This property gives a view that was flattened away a native view, and so its children a new parent.
+    expect(ancestorsOf(row).map(({ props }) => props.importantForAccessibility)).not.toContain(
+      'no-hide-descendants',
+    );
+    fireEvent.press(item);
+    await pass(500);
+  }
+  await expectTitles(storage, []);
+});
