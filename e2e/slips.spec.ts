@@ -112,6 +112,15 @@ test('a quick tap elsewhere counts, and so does each quick tap on a button that 
   await expect(app.id('helper')).toHaveAttribute('aria-expanded', 'false');
 });
 
+test('a row whose menu was cancelled opens at the next tap', async ({ app, page }) => {
+  await app.open(saved(['A']));
+  await app.tap('tab-saved');
+  await app.longPress([100, 30], row(app, 'A'));
+  await menuItem(page, 'Cancel').tap();
+  await app.tap('saved-row');
+  await expect(app.id('x-end')).toHaveValue('4pi');
+});
+
 test('one Undo restores every delete, whatever was said meanwhile', async ({ app, page }) => {
   await app.open(saved(['A', 'B', 'C']));
   await app.tap('tab-saved');

@@ -78,7 +78,11 @@ function Row({ problem }: { problem: Problem }): ReactNode {
         </View>
       )}
     >
-      <View style={styles.front} onTouchEnd={(event) => isSpent.current && event.preventDefault()}>
+      <View
+        style={styles.front}
+        onTouchStart={() => (isSpent.current = false)}
+        onTouchEnd={(event) => isSpent.current && event.preventDefault()}
+      >
         <ListRow
           testID="saved-row"
           title={problem.title}
