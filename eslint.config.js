@@ -5,6 +5,20 @@ const tests = ['**/*.test.{ts,tsx}', '**/fixtures/**'];
 const layers = ['app', 'components', 'contexts', 'lib'];
 // Each rank may import from those after it. Folders of one rank may not import each other.
 const componentFolders = [['saved', 'examples'], ['editor', 'results', 'settings'], 'plot', 'ui'];
+const libFolders = [
+  'storage',
+  'report',
+  'plot/scenes',
+  'phase',
+  'plot/curves',
+  'plot/view',
+  'analysis',
+  'problem',
+  'solver',
+  'codegen',
+  'expression',
+  'i18n',
+];
 const resultViews = [['graph', 'phase', 'table']];
 const nativeModules = ['react-native', 'react-native-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*'];
 
@@ -41,6 +55,7 @@ module.exports = defineConfig([
             ...oneWay('.', layers),
             ...oneWay('components', componentFolders),
             ...oneWay('components/results', resultViews),
+            ...oneWay('lib', libFolders),
           ],
         },
       ],
@@ -57,6 +72,7 @@ module.exports = defineConfig([
         '@/contexts/run',
         '@/contexts/job',
         '@/lib/solver/*',
+        '@/lib/analysis/*',
         '@/lib/problem/*',
         '**/study',
       ],

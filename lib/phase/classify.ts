@@ -1,6 +1,6 @@
 import { formatNumber } from '../format';
 import type { Point } from '../plot/view/viewport';
-import { SLOPES, type Linearisation } from './jacobian';
+import type { Linearisation } from './flow';
 
 export type Kind =
   | 'saddle'
@@ -29,13 +29,14 @@ const ROUNDING = 1e-13;
  * A trace, determinant or discriminant that changes by more than its size within that doubt counts as 0.
  */
 export function classify(linearise: Linearisation, root: Point, doubt: Point): Linear {
-  const out = new Float64Array(6);
+  const jacobianAt = (u: number, v: number): number[] => {
+    const { f, g } = linearise(u, v);
+    return [f.byU, f.byV, g.byU, g.byV];
+  };
   // Rates are measured in the largest, so that their products neither overflow nor vanish.
-  linearise(root.x, root.y, out);
-  const unit = Math.max(...SLOPES.map((at) => Math.abs(out[at]))) || 1;
+  const unit = Math.max(...jacobianAt(root.x, root.y).map(Math.abs)) || 1;
   const invariantsAt = (u: number, v: number): { values: number[]; sizes: number[] } => {
-    linearise(u, v, out);
-    const [a, b, c, d] = SLOPES.map((at) => out[at] / unit);
+    const [a, b, c, d] = jacobianAt(u, v).map((rate) => rate / unit);
     const diagonal = Math.abs(a) + Math.abs(d);
     return {
       values: [a + d, a * d - b * c, (a - d) ** 2 + 4 * b * c],

@@ -1,7 +1,7 @@
 import { createPen, type Strokes } from '../plot/curves/pen';
 import { isWithin, toPixels, type Frame, type Point } from '../plot/view/viewport';
 import { classify, type Linear } from './classify';
-import type { Linearisation } from './jacobian';
+import type { Linearisation } from './flow';
 import { rootNear, type Root } from './root';
 import { CELL, type Samples } from './samples';
 
@@ -32,10 +32,10 @@ function mayVanish(values: number[], at: number, columns: number): boolean {
 }
 
 /** Rounding leaves 1e-17 where 0 is meant; a coordinate is set to 0 if that is at least as good a root. */
-function tidied(linearise: Linearisation, root: Point, doubt: Point, out: Float64Array): Point {
+function tidied(linearise: Linearisation, root: Point, doubt: Point): Point {
   const residual = ({ x, y }: Point): number => {
-    linearise(x, y, out);
-    return Math.abs(out[0]) + Math.abs(out[3]);
+    const { f, g } = linearise(x, y);
+    return Math.abs(f.value) + Math.abs(g.value);
   };
   const candidate = {
     x: Math.abs(root.x) < doubt.x ? 0 : root.x,
@@ -49,7 +49,7 @@ function describe(linearise: Linearisation, root: Point, cell: Point): Equilibri
     x: Math.max(DOUBT * cell.x, 1e-9 * Math.abs(root.x)),
     y: Math.max(DOUBT * cell.y, 1e-9 * Math.abs(root.y)),
   };
-  const at = tidied(linearise, root, doubt, new Float64Array(6));
+  const at = tidied(linearise, root, doubt);
   return { ...at, ...classify(linearise, at, doubt) };
 }
 
@@ -68,7 +68,6 @@ export function findEquilibria({
 }: Samples): Equilibria {
   const cell = cellOf(frame);
   const columns = xs.length;
-  const out = new Float64Array(6);
   const isolated: Equilibrium[] = [];
   const onLines: Root[] = [];
   const covered = new Set<number>();
@@ -77,7 +76,7 @@ export function findEquilibria({
   /** Beside a pole, Newton's reach can be less than a cell, so a failed search is tried again from nearby. */
   function rootAround({ x, y }: Point): Root | null {
     for (const offset of SEED_OFFSETS) {
-      const root = rootNear(linearise, { x: x + offset * cell.x, y: y + offset * cell.y }, cell, out);
+      const root = rootNear(linearise, { x: x + offset * cell.x, y: y + offset * cell.y }, cell);
       if (root) return root;
     }
     return null;
@@ -88,7 +87,7 @@ export function findEquilibria({
     return [0.31, -0.47].every((offset) => {
       const along = Number.isNaN(root.along.x) ? { x: 1, y: 0 } : root.along;
       const seed = { x: root.x + offset * along.x * cell.x, y: root.y + offset * along.y * cell.y };
-      const other = rootNear(linearise, seed, cell, out);
+      const other = rootNear(linearise, seed, cell);
       return other !== null && cellsApart(other, seed) < Math.abs(offset) / 3;
     });
   }

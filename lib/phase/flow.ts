@@ -4,7 +4,16 @@ import { number, plus, variable } from '../expression/build';
 import { jacobianOf } from '../expression/derivative';
 import { rewrite, type Tree } from '../expression/tree';
 import type { Solution } from '../solver/solution';
-import type { Linearisation } from './jacobian';
+
+/** A right side's value and derivatives at a point. */
+export interface Tangent {
+  value: number;
+  byU: number;
+  byV: number;
+}
+
+/** The tangents of u′ = f and v′ = g. They are exact: differences could not tell a centre from a slow spiral. */
+export type Linearisation = (u: number, v: number) => { f: Tangent; g: Tangent };
 
 /** Two equations without x: the only case in which a direction field, nullclines and equilibria are true. */
 export interface Flow {
@@ -29,10 +38,12 @@ function linearisationOf(rightSides: Tree[], parameters: number[]): Linearisatio
     parameters,
   );
   const point = new Float64Array(2);
-  return (u, v, out) => {
+  const out = new Float64Array(6);
+  return (u, v) => {
     point[0] = u;
     point[1] = v;
     evaluate(0, point, out);
+    return { f: { value: out[0], byU: out[1], byV: out[2] }, g: { value: out[3], byU: out[4], byV: out[5] } };
   };
 }
 

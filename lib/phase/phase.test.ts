@@ -154,11 +154,11 @@ test.each([
   '-u/v - u^v',
 ])('the Jacobian of %s agrees with differences', (text) => {
   const { slopes, linearise } = flowOf(problem(text, '0'), 0);
-  const out = new Float64Array(6);
+  const out = new Float64Array(2);
   const f = (u, v) => (slopes(0, Float64Array.of(u, v), out), out[0]);
   const differences = [f(0.6 + 1e-6, 0.7) - f(0.6 - 1e-6, 0.7), f(0.6, 0.7 + 1e-6) - f(0.6, 0.7 - 1e-6)];
-  linearise(0.6, 0.7, out);
-  expect([out[1], out[2]]).toEqual(differences.map((difference) => near(difference / 2e-6)));
+  const { byU, byV } = linearise(0.6, 0.7).f;
+  expect([byU, byV]).toEqual(differences.map((difference) => near(difference / 2e-6)));
 });
 
 describe('a nullcline', () => {

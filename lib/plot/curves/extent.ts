@@ -46,7 +46,7 @@ export function extentOfRows(track: Track, first: number, last: number, stray = 
     if (value > high) high = value;
   }
   const extent = { low, high };
-  if (!track.bends) return extent;
+  if (!track.bends || stray === 0) return extent;
   const floor = low + stray;
   const ceiling = high - stray;
   for (let row = first, wasClear = true; row <= last; row++) {

@@ -7,8 +7,8 @@ import { arcStray, plotted, rawAt, reachOf, type Curve } from './track';
 /** Draws stretches of one curve, given by their rows and in their order, in the way that it is told. */
 export interface Plotter {
   strokes: Strokes;
-  /** A chord for each `stride` steps. Rows that are all on the canvas need no clipping, which halves the time. */
-  chords: (first: number, last: number, stride: number, isOnCanvas: boolean) => void;
+  /** A chord for each `stride` steps. */
+  chords: (first: number, last: number, stride: number) => void;
   /** Rows within one pixel's width, as a stroke through their extremes, so that no spike is lost. */
   column: (first: number, last: number, extent: Extent) => void;
   /** One step along its bend, to within the tolerance. Returns how many lines that took. */
@@ -29,22 +29,29 @@ export function createPlotter({ across, up }: Curve, frame: Frame, tolerance: nu
   const pixelX = (value: number): number => halfWidth + ((value / 2 - halfCentreX) / radiusX) * width;
   const pixelY = (value: number): number => halfHeight - ((value / 2 - halfCentreY) / radiusY) * height;
 
-  let stroke: number[] = [];
-  let strokeEnd = -1;
+  const [near, right, bottom] = [-plot.overscan, width + plot.overscan, height + plot.overscan];
+  // Where the last chord ended, and its stroke if that was on the canvas.
+  let endRow = -1;
+  let stroke: number[] | null = null;
 
-  function chords(first: number, last: number, stride: number, isOnCanvas: boolean): void {
-    if (isOnCanvas && strokeEnd !== first) stroke = strokeFrom(pixelX(xs[first]), pixelY(ys[first]));
+  function chords(first: number, last: number, stride: number): void {
+    if (first !== endRow) stroke = null;
     let row = first;
     do {
       const from = row;
       row = row + stride < last ? row + stride : last;
-      // Nearly every point passes here, so `pixelX` and `pixelY` are written out.
+      // Nearly every point passes here, so it is projected and added without a call of ours.
       const x = halfWidth + ((xs[row] / 2 - halfCentreX) / radiusX) * width;
       const y = halfHeight - ((ys[row] / 2 - halfCentreY) / radiusY) * height;
-      if (isOnCanvas) stroke.push(x, y);
-      else line(pixelX(xs[from]), pixelY(ys[from]), x, y);
+      const isOnCanvas = x >= near && x <= right && y >= near && y <= bottom;
+      if (isOnCanvas && stroke) {
+        stroke.push(x, y);
+      } else {
+        line(pixelX(xs[from]), pixelY(ys[from]), x, y);
+        stroke = isOnCanvas ? strokeFrom(x, y) : null;
+      }
     } while (row < last);
-    if (isOnCanvas) strokeEnd = last;
+    endRow = last;
   }
 
   function column(first: number, last: number, { low, high }: Extent): void {

@@ -1,5 +1,6 @@
 import type { ExactComparison } from '../../analysis/exact';
 import { remembered, type Job } from '../../job';
+import { METHODS } from '../../solver/method-table';
 import type { Solution } from '../../solver/solution';
 import { indexing } from './indexing';
 import type { IndexedTrack } from './track';
@@ -24,14 +25,12 @@ function byScale(): Record<'linear' | 'log', WeakMap<Solution, IndexedTrack[]>> 
 /** Errors are known only at the points, so their steps are straight. */
 function* indexingAll(run: Tracked, { errors, log }: TrackKind): Job<IndexedTrack[]> {
   const { x: xs, y } = run.points;
-  const { bends } = run;
+  const isEven = !METHODS[run.spec.method].adapts;
+  const columns = (errors && run.exactErrors) || y;
+  const bends = errors ? null : run.bends;
   const tracks: IndexedTrack[] = [];
-  for (let i = 0; i < y.length; i++) {
-    const raw = errors && run.exactErrors ? run.exactErrors[i] : y[i];
-    tracks.push(
-      yield* indexing({ xs, raw, bends: errors ? null : (bends?.[i] ?? null), isEven: !bends }, log),
-    );
-  }
+  for (let i = 0; i < columns.length; i++)
+    tracks.push(yield* indexing({ xs, raw: columns[i], bends: bends?.[i] ?? null, isEven }, log));
   return tracks;
 }
 

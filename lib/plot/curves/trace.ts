@@ -56,12 +56,13 @@ function traceWithin(curve: Curve, frame: Frame, tolerance: number, mostLines: n
     return run <= columnWidth && -run <= columnWidth;
   }
 
+  /** Halves part of a leaf until each piece is narrow enough for a column. */
   function drawColumns(first: number, last: number, stepStray: number): void {
     if (isNarrow(first, last)) {
       column(first, last, extentOfRows(up, first, last, stepStray));
       linesLeft--;
     } else if (last - first === 1) {
-      drawSteps(first, last, 0, false);
+      drawSteps(first, last, 0);
     } else {
       drawColumns(first, middleOf(first, last), stepStray);
       drawColumns(middleOf(first, last), last, stepStray);
@@ -69,24 +70,25 @@ function traceWithin(curve: Curve, frame: Frame, tolerance: number, mostLines: n
   }
 
   /** A stride of 0 means that even one step's chord may not be true. */
-  function drawSteps(first: number, last: number, stride: number, isOnCanvas: boolean): void {
+  function drawSteps(first: number, last: number, stride: number): void {
     if (stride === 0 && isBent) {
       for (let step = first; step < last; step++) linesLeft -= arc(step);
     } else {
-      chords(first, last, stride || 1, isOnCanvas);
+      chords(first, last, stride || 1);
       linesLeft -= (last - first) / (stride || 1);
     }
   }
 
-  function drawLeaf(span: number, first: number, last: number, stray: number, isInside: boolean): void {
+  function drawLeaf(span: number, first: number, last: number, stray: number): void {
     // A share s of a leaf strays by s² times as much, which gives the longest stride whose chords are true.
     const stride = ((last - first) * Math.sqrt(tolerance / stray)) | 0;
-    const hasGap = stray === Infinity;
-    if (isGraph && isNarrow(first, first + CHORDS_PER_COLUMN * (stride || 1)))
-      drawColumns(first, last, straysUp[span] / (last - first) ** 2);
-    else drawSteps(first, last, stride, isInside && !hasGap);
+    const suitsColumns = isGraph && isNarrow(first, first + CHORDS_PER_COLUMN * (stride || 1));
+    if (!suitsColumns) return drawSteps(first, last, stride);
+    // Where chords of two steps are true, a peak between two rows is too small to see.
+    drawColumns(first, last, stride >= 2 ? 0 : straysUp[span] / (last - first) ** 2);
   }
 
+  /** Takes the longest spans that are as good as straight. The halves of a span on the canvas need no placing. */
   function drawSpan(span: number, first: number, last: number, isParentInside: boolean): void {
     let isInside = isParentInside;
     if (!isInside) {
@@ -98,13 +100,13 @@ function traceWithin(curve: Curve, frame: Frame, tolerance: number, mostLines: n
     const dx = straysAcross ? (straysAcross[span] / radiusX) * halfWidth : 0;
     const dy = (straysUp[span] / radiusY) * halfHeight;
     if (dx * dx + dy * dy <= tolerance * tolerance) {
-      chords(first, last, last - first, isInside);
+      chords(first, last, last - first);
       linesLeft--;
     } else if (isGraph && last - first >= CHORDS_PER_COLUMN && isNarrow(first, last)) {
       column(first, last, { low: lows[span], high: highs[span] });
       linesLeft--;
     } else if (last - first <= LEAF_STEPS) {
-      drawLeaf(span, first, last, Math.sqrt(dx * dx + dy * dy), isInside);
+      drawLeaf(span, first, last, Math.sqrt(dx * dx + dy * dy));
     } else if (linesLeft >= 0) {
       const middle = middleOf(first, last);
       drawSpan(2 * span, first, middle, isInside);

@@ -39,17 +39,17 @@ function stopLine(x: number): Layer {
 
 /** A lone exact curve is in ink. Among several it takes its series' colour, in dots wider than the line. */
 function exactCurves(
-  { exactTrees: exact, spec: { x0, xEnd, parameters } }: Run,
+  { exactTrees, spec: { x0, xEnd, parameters } }: Run,
   shown: number[],
   width: number,
 ): Layer[] {
-  if (!exact) return [];
+  if (!exactTrees) return [];
   return shown.map((variable) => {
     const look: Style =
       shown.length === 1
         ? { paint: 'ink', width: plot.exactDot }
         : { paint: variable, width: width + plot.curve };
-    const solution = compileExact(exact[variable], parameters);
+    const solution = compileExact(exactTrees[variable], parameters);
     return {
       id: `exact-curve-${variable}`,
       style: { ...look, dashes: plot.exactDashes },
