@@ -12,7 +12,7 @@ test('a system is solved and drawn as a graph, a phase plane and a table', async
   await renderApp();
   await type('equations', "u' = v\nv' = -u");
   await press('solve');
-  expect(await find('status')).toHaveTextContent(/Reached x end = 10/);
+  expect(await find('status')).toHaveTextContent(/Reached x = 10/);
   await layOutPlot();
   expect((await find('curve-1')).props.d).toMatch(/^M( -?[\d.]+){20,}$/);
   await press('view-phase');

@@ -120,5 +120,5 @@ test('12. examples count', async ({ app }) => {
   await app.example('Lorenz');
   await expect(app.id('equations')).toHaveValue(LORENZ);
   await app.solve();
-  await expect(app.id('status')).toContainText('Reached x end = 40');
+  await expect(app.id('status')).toContainText('Reached x = 40');
 });

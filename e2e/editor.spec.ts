@@ -63,7 +63,7 @@ test('Cancel ends a slow run and keeps its points, and Solve works again', async
   await expect(app.drawn('curve-8')).toBeAttached();
   await app.tap('back');
   await app.solve({ h: '0.5', 'x-end': '1', method: 'rk4' });
-  await expect(app.id('status')).toContainText('Reached x end = 1');
+  await expect(app.id('status')).toContainText('Reached x = 1');
 });
 
 test('editing and leaving during a run lose nothing, and the result is offered', async ({ app }) => {
@@ -72,7 +72,7 @@ test('editing and leaving during a run lose nothing, and the result is offered',
   await app.fill({ 'x-end': '3' });
   await app.tap('tab-settings');
   await app.id('toast-action').tap({ timeout: 80_000 });
-  await expect(app.id('status')).toContainText('Reached x end = 1.5');
+  await expect(app.id('status')).toContainText('Reached x = 1.5');
   await app.tap('back');
   await expect(app.id('x-end')).toHaveValue('3');
 });
@@ -161,5 +161,5 @@ test('200,000 points of nine equations with exact solutions reach every view', a
 
 test('nine lines at the length limit solve', async ({ app }) => {
   await app.solve({ equations: nineLines((i) => `y${i}' = 0${` - y${i}/900`.repeat(221)}`.padEnd(2000)) });
-  await expect(app.id('status')).toContainText('Reached x end');
+  await expect(app.id('status')).toContainText('Reached x');
 });

@@ -184,7 +184,7 @@ for (const [way, open] of [
     await page.waitForTimeout(500);
     await expect(page.getByTestId(/^(status|toast)$/)).toHaveCount(0);
     await app.solve({ equations: "y' = 1", method: 'rk4', h: '0.5', 'x-end': '2' });
-    await expect(app.id('status')).toContainText('Reached x end = 2');
+    await expect(app.id('status')).toContainText('Reached x = 2');
   });
 
   test(`opening ${way} shows the top of the form`, async ({ app, page }) => {

@@ -79,7 +79,12 @@ test.each([1, 2, 3, 4])('a product for the power %d is within rounding of pow', 
 test('a printed tree parses back to itself', () => {
   fc.assert(
     fc.property(trees, (tree) => {
-      expect(parse(tokenize(print(tree, variables)), { kind: 'equation', variables }).tree).toEqual(tree);
+      expect(
+        parse(tokenize(print(tree, { independent: 'x', variables, constants: [], formulas: [] })), {
+          kind: 'equation',
+          variables,
+        }).tree,
+      ).toEqual(tree);
     }),
     { seed: 4, numRuns: 1000 },
   );

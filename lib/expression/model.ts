@@ -1,7 +1,19 @@
 import type { Tree } from './tree';
 
+export interface Named {
+  name: string;
+  tree: Tree;
+}
+
 /** The equations as mathematics. It changes only with their text. */
 export interface Model {
+  /** The name of the trees' `x`. */
+  independent: string;
+  /** An equation of order n gives n of them: y, y', … */
   variables: string[];
   rightSides: Tree[];
+  /** One for each parameter. Its tree holds only parameters that come before it. */
+  constants: Named[];
+  /** Each tree is the very node that the right sides use. */
+  formulas: Named[];
 }

@@ -124,21 +124,21 @@ export const de: StringTable = {
     'Ein Verfahren mit fester Schrittweite prüft seine Genauigkeit nicht. Halbieren Sie h und vergleichen Sie.',
   'results.previous': 'Vorher: {settings}',
   'results.previousErrors': 'max. Fehler {max}, Endfehler {end}',
-  'results.previousStopped': 'gestoppt bei x = {x}',
+  'results.previousStopped': 'gestoppt bei {letter} = {x}',
 
-  'status.done': 'x Ende = {x} erreicht',
-  'status.cancelled': 'Abgebrochen bei x = {x}',
-  'status.divergence': 'Divergenz nach x = {x}',
-  'status.stepTooSmall': 'Schrittweite zu klein bei x = {x}',
-  'status.newtonFailed': 'Newton-Iteration nach x = {x} gescheitert',
-  'status.maxPoints': 'Höchstzahl der Punkte bei x = {x} erreicht',
+  'status.done': '{letter} = {x} erreicht',
+  'status.cancelled': 'Abgebrochen bei {letter} = {x}',
+  'status.divergence': 'Divergenz nach {letter} = {x}',
+  'status.stepTooSmall': 'Schrittweite zu klein bei {letter} = {x}',
+  'status.newtonFailed': 'Newton-Iteration nach {letter} = {x} gescheitert',
+  'status.maxPoints': 'Höchstzahl der Punkte bei {letter} = {x} erreicht',
   'advice.cancelled': 'Die bisher berechneten Punkte werden angezeigt.',
   'advice.overflow':
-    'Überlauf bei {name}. Die Lösung explodiert oder das Verfahren ist instabil: Versuchen Sie ein kleineres h, ein implizites Verfahren oder ein früheres x Ende.',
+    'Überlauf bei {name}. Die Lösung explodiert oder das Verfahren ist instabil: Versuchen Sie ein kleineres h, ein implizites Verfahren oder ein früheres Ende.',
   'advice.undefined':
     "{name}' ist nicht mehr definiert, wie bei 1/0, ln(0) oder sqrt(-1). Prüfen Sie die Gleichung und die Anfangswerte oder versuchen Sie ein kleineres h.",
   'advice.stepTooSmall':
-    'Die Toleranzen verlangen eine Schrittweite unter h min oder unter der Genauigkeit von x. Die Lösung explodiert hier möglicherweise. Verringern Sie h min oder wählen Sie ein früheres Ende.',
+    'Die Toleranzen verlangen eine Schrittweite unter h min oder unter der Genauigkeit von {letter}. Die Lösung explodiert hier möglicherweise. Verringern Sie h min oder wählen Sie ein früheres Ende.',
   'advice.newtonFailed':
     'Für den impliziten Schritt wurde keine Lösung gefunden. Versuchen Sie ein kleineres h und prüfen Sie, ob die Gleichungen hier definiert sind.',
   'advice.maxPoints':
@@ -156,7 +156,7 @@ export const de: StringTable = {
   'plot.exact': 'exakt',
   'plot.error': 'Fehler',
 
-  'graph.description': 'Graph von {names} über x',
+  'graph.description': 'Graph von {names} über {letter}',
   'graph.log': 'Log y',
   'graph.errors': 'Fehler',
   'graph.allHidden': 'Alle Kurven sind ausgeblendet. Tippen Sie zum Einblenden auf einen Namen.',
@@ -173,7 +173,7 @@ export const de: StringTable = {
   'phase.clearOrbits': 'Orbits löschen',
   'phase.hint': 'Für einen weiteren Orbit gedrückt halten.',
   'phase.needsTwo': 'Kein Feld, keine Ruhelagen: Dafür sind genau zwei Gleichungen nötig.',
-  'phase.needsAutonomous': 'Kein Feld, keine Ruhelagen: Die rechten Seiten hängen von x ab.',
+  'phase.needsAutonomous': 'Kein Feld, keine Ruhelagen: Die rechten Seiten hängen von {letter} ab.',
   'phase.tooMany': 'Zu viele Ruhelagen zum Markieren. Zoomen Sie hinein.',
   'phase.start': 'Start',
   'phase.end': 'Ende',

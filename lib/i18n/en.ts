@@ -115,21 +115,21 @@ export const en = {
   'results.unchecked': 'A fixed-step method does not check its accuracy. Halve h and compare.',
   'results.previous': 'Before: {settings}',
   'results.previousErrors': 'max error {max}, end error {end}',
-  'results.previousStopped': 'stopped at x = {x}',
+  'results.previousStopped': 'stopped at {letter} = {x}',
 
-  'status.done': 'Reached x end = {x}',
-  'status.cancelled': 'Cancelled at x = {x}',
-  'status.divergence': 'Divergence after x = {x}',
-  'status.stepTooSmall': 'Step too small at x = {x}',
-  'status.newtonFailed': 'Newton iteration failed after x = {x}',
-  'status.maxPoints': 'Point limit reached at x = {x}',
+  'status.done': 'Reached {letter} = {x}',
+  'status.cancelled': 'Cancelled at {letter} = {x}',
+  'status.divergence': 'Divergence after {letter} = {x}',
+  'status.stepTooSmall': 'Step too small at {letter} = {x}',
+  'status.newtonFailed': 'Newton iteration failed after {letter} = {x}',
+  'status.maxPoints': 'Point limit reached at {letter} = {x}',
   'advice.cancelled': 'The points computed so far are shown.',
   'advice.overflow':
-    '{name} overflowed. The solution blows up, or the method is unstable: try a smaller h, an implicit method or an earlier x end.',
+    '{name} overflowed. The solution blows up, or the method is unstable: try a smaller h, an implicit method or an earlier end.',
   'advice.undefined':
     "{name}' became undefined, as in 1/0, ln(0) or sqrt(-1). Check the equation and the initial values, or try a smaller h.",
   'advice.stepTooSmall':
-    'The tolerances need a step below h min or below the precision of x. The solution may blow up here. Lower h min, or end earlier.',
+    'The tolerances need a step below h min or below the precision of {letter}. The solution may blow up here. Lower h min, or end earlier.',
   'advice.newtonFailed':
     'It found no solution for the implicit step. Try a smaller h, and check that the equations are defined here.',
   'advice.maxPoints':
@@ -147,7 +147,7 @@ export const en = {
   'plot.exact': 'exact',
   'plot.error': 'error',
 
-  'graph.description': 'Graph of {names} against x',
+  'graph.description': 'Graph of {names} against {letter}',
   'graph.log': 'Log y',
   'graph.errors': 'Errors',
   'graph.allHidden': 'Every curve is hidden. Tap a name to show it.',
@@ -164,7 +164,7 @@ export const en = {
   'phase.clearOrbits': 'Clear orbits',
   'phase.hint': 'Long-press to start another orbit.',
   'phase.needsTwo': 'No field or equilibria: these need exactly two equations.',
-  'phase.needsAutonomous': 'No field or equilibria: the right sides depend on x.',
+  'phase.needsAutonomous': 'No field or equilibria: the right sides depend on {letter}.',
   'phase.tooMany': 'Too many equilibria to mark. Zoom in.',
   'phase.start': 'start',
   'phase.end': 'end',

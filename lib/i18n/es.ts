@@ -120,21 +120,21 @@ export const es: StringTable = {
   'results.unchecked': 'Un método de paso fijo no comprueba su precisión. Reduzca h a la mitad y compare.',
   'results.previous': 'Antes: {settings}',
   'results.previousErrors': 'error máx. {max}, error final {end}',
-  'results.previousStopped': 'detenido en x = {x}',
+  'results.previousStopped': 'detenido en {letter} = {x}',
 
-  'status.done': 'Se alcanzó x final = {x}',
-  'status.cancelled': 'Cancelado en x = {x}',
-  'status.divergence': 'Divergencia después de x = {x}',
-  'status.stepTooSmall': 'Paso demasiado pequeño en x = {x}',
-  'status.newtonFailed': 'La iteración de Newton falló después de x = {x}',
-  'status.maxPoints': 'Límite de puntos alcanzado en x = {x}',
+  'status.done': 'Se alcanzó {letter} = {x}',
+  'status.cancelled': 'Cancelado en {letter} = {x}',
+  'status.divergence': 'Divergencia después de {letter} = {x}',
+  'status.stepTooSmall': 'Paso demasiado pequeño en {letter} = {x}',
+  'status.newtonFailed': 'La iteración de Newton falló después de {letter} = {x}',
+  'status.maxPoints': 'Límite de puntos alcanzado en {letter} = {x}',
   'advice.cancelled': 'Se muestran los puntos calculados hasta ahora.',
   'advice.overflow':
-    '{name} se desbordó. La solución explota o el método es inestable: pruebe con un h menor, un método implícito o un x final más cercano.',
+    '{name} se desbordó. La solución explota o el método es inestable: pruebe con un h menor, un método implícito o un final más cercano.',
   'advice.undefined':
     "{name}' dejó de estar definida, como en 1/0, ln(0) o sqrt(-1). Revise la ecuación y los valores iniciales, o pruebe con un h menor.",
   'advice.stepTooSmall':
-    'Las tolerancias exigen un paso menor que h min o que la precisión de x. Puede que la solución explote aquí. Reduzca h min o termine antes.',
+    'Las tolerancias exigen un paso menor que h min o que la precisión de {letter}. Puede que la solución explote aquí. Reduzca h min o termine antes.',
   'advice.newtonFailed':
     'No se encontró solución para el paso implícito. Pruebe con un h menor y compruebe que las ecuaciones estén definidas aquí.',
   'advice.maxPoints':
@@ -152,7 +152,7 @@ export const es: StringTable = {
   'plot.exact': 'exacta',
   'plot.error': 'error',
 
-  'graph.description': 'Gráfica de {names} frente a x',
+  'graph.description': 'Gráfica de {names} frente a {letter}',
   'graph.log': 'Log y',
   'graph.errors': 'Errores',
   'graph.allHidden': 'Todas las curvas están ocultas. Toque un nombre para mostrar su curva.',
@@ -169,7 +169,7 @@ export const es: StringTable = {
   'phase.clearOrbits': 'Borrar órbitas',
   'phase.hint': 'Mantenga pulsado para iniciar otra órbita.',
   'phase.needsTwo': 'Sin campo ni equilibrios: se necesitan exactamente dos ecuaciones.',
-  'phase.needsAutonomous': 'Sin campo ni equilibrios: los lados derechos dependen de x.',
+  'phase.needsAutonomous': 'Sin campo ni equilibrios: los lados derechos dependen de {letter}.',
   'phase.tooMany': 'Hay demasiados equilibrios para marcarlos. Acerque la vista.',
   'phase.start': 'inicio',
   'phase.end': 'fin',

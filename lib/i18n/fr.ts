@@ -122,21 +122,21 @@ export const fr: StringTable = {
   'results.unchecked': 'Une méthode à pas fixe ne contrôle pas sa précision. Divisez h par deux et comparez.',
   'results.previous': 'Avant : {settings}',
   'results.previousErrors': 'erreur max. {max}, erreur finale {end}',
-  'results.previousStopped': 'arrêt en x = {x}',
+  'results.previousStopped': 'arrêt en {letter} = {x}',
 
-  'status.done': 'x final = {x} atteint',
-  'status.cancelled': 'Annulé en x = {x}',
-  'status.divergence': 'Divergence après x = {x}',
-  'status.stepTooSmall': 'Pas trop petit en x = {x}',
-  'status.newtonFailed': 'Échec de l’itération de Newton après x = {x}',
-  'status.maxPoints': 'Limite de points atteinte en x = {x}',
+  'status.done': '{letter} = {x} atteint',
+  'status.cancelled': 'Annulé en {letter} = {x}',
+  'status.divergence': 'Divergence après {letter} = {x}',
+  'status.stepTooSmall': 'Pas trop petit en {letter} = {x}',
+  'status.newtonFailed': 'Échec de l’itération de Newton après {letter} = {x}',
+  'status.maxPoints': 'Limite de points atteinte en {letter} = {x}',
   'advice.cancelled': 'Les points déjà calculés sont affichés.',
   'advice.overflow':
-    'Dépassement de capacité pour {name}. La solution explose ou la méthode est instable : essayez un h plus petit, une méthode implicite ou un x final plus proche.',
+    'Dépassement de capacité pour {name}. La solution explose ou la méthode est instable : essayez un h plus petit, une méthode implicite ou une fin plus proche.',
   'advice.undefined':
     "{name}' n’est plus définie, comme pour 1/0, ln(0) ou sqrt(-1). Vérifiez l’équation et les valeurs initiales, ou essayez un h plus petit.",
   'advice.stepTooSmall':
-    'Les tolérances exigent un pas inférieur à h min ou à la précision de x. La solution explose peut-être ici. Réduisez h min ou terminez plus tôt.',
+    'Les tolérances exigent un pas inférieur à h min ou à la précision de {letter}. La solution explose peut-être ici. Réduisez h min ou terminez plus tôt.',
   'advice.newtonFailed':
     'Aucune solution trouvée pour le pas implicite. Essayez un h plus petit et vérifiez que les équations sont définies ici.',
   'advice.maxPoints':
@@ -154,7 +154,7 @@ export const fr: StringTable = {
   'plot.exact': 'exacte',
   'plot.error': 'erreur',
 
-  'graph.description': 'Graphique de {names} en fonction de x',
+  'graph.description': 'Graphique de {names} en fonction de {letter}',
   'graph.log': 'Log y',
   'graph.errors': 'Erreurs',
   'graph.allHidden': 'Toutes les courbes sont masquées. Touchez un nom pour afficher sa courbe.',
@@ -171,7 +171,7 @@ export const fr: StringTable = {
   'phase.clearOrbits': 'Effacer orbites',
   'phase.hint': 'Appuyez longuement pour lancer une autre orbite.',
   'phase.needsTwo': 'Ni champ ni équilibres : il faut exactement deux équations.',
-  'phase.needsAutonomous': 'Ni champ ni équilibres : les seconds membres dépendent de x.',
+  'phase.needsAutonomous': 'Ni champ ni équilibres : les seconds membres dépendent de {letter}.',
   'phase.tooMany': 'Trop d’équilibres à marquer. Zoomez.',
   'phase.start': 'début',
   'phase.end': 'fin',

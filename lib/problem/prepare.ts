@@ -98,7 +98,11 @@ export function prepare(problem: ProblemInput, limits: Limits): Preparation {
 
   const { errors, readings } = report;
   const spec = { method, x0, xEnd, y0, parameters: [], h, ...control, maxPoints: limits.maxPoints };
-  const prepared = { model: { variables, rightSides }, spec, exact };
+  const prepared = {
+    model: { independent: 'x', variables, rightSides, constants: [], formulas: [] },
+    spec,
+    exact,
+  };
   return { errors, readings, prepared: errors.length === 0 ? prepared : null };
 }
 

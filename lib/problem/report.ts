@@ -26,7 +26,13 @@ export class Report {
       return read((tokens, scope, label = '') => {
         const { tree, surprising } = parse(tokens, scope);
         if (surprising)
-          this.readings.push({ field, line: line.number, text: label + print(tree, scope.variables) });
+          this.readings.push({
+            field,
+            line: line.number,
+            text:
+              label +
+              print(tree, { independent: 'x', variables: [...scope.variables], constants: [], formulas: [] }),
+          });
         return tree;
       });
     } catch (error) {

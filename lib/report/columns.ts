@@ -9,7 +9,7 @@ export interface Column {
 /** What the table and the CSV show: x, the variables, then exact_1, error_1, … */
 export function columnsOf(run: Run | Refusal): Column[] {
   const column = (name: string, values: Float64Array): Column => ({ name, at: (row) => values[row] });
-  const x = column('x', run.points.x);
+  const x = column(run.status === 'error' ? 'x' : run.model.independent, run.points.x);
   if (run.status === 'error') return [x];
   const { model, points, exact, exactErrors } = run;
   return [

@@ -34,9 +34,13 @@ function stopText(stopX: number, { x0, xEnd }: RunSpec): string {
   return formatApart(stopX, Math.abs(stopX - x0) < Math.abs(stopX - xEnd) ? x0 : xEnd);
 }
 
-function previousLine({ spec, exactTrees, stopX, maxError, endError }: RunSummary, t: Translate): string {
+function previousLine(
+  { model, spec, exactTrees, stopX, maxError, endError }: RunSummary,
+  t: Translate,
+): string {
   const parts = [t('results.previous', { settings: settingsOf(spec, t) })];
-  if (stopX !== null) parts.push(t('results.previousStopped', { x: stopText(stopX, spec) }));
+  if (stopX !== null)
+    parts.push(t('results.previousStopped', { letter: model.independent, x: stopText(stopX, spec) }));
   if (exactTrees)
     parts.push(t('results.previousErrors', { max: errorText(maxError), end: errorText(endError) }));
   return parts.join(SEPARATOR);
@@ -50,15 +54,17 @@ function endValues({ model, spec, lastY }: RunSummary): string {
     .join(', ');
 }
 
-function adviceOf({ status, stopReason, divergence, spec }: Run, t: Translate): string | null {
+function adviceOf({ status, stopReason, divergence, model, spec }: Run, t: Translate): string | null {
   if (divergence) return t(`advice.${divergence.cause}`, { name: divergence.variable });
-  if (stopReason && stopReason !== 'divergence') return t(`advice.${stopReason}`, { limit: spec.maxPoints });
+  if (stopReason && stopReason !== 'divergence')
+    return t(`advice.${stopReason}`, { limit: spec.maxPoints, letter: model.independent });
   return status === 'cancelled' ? t('advice.cancelled') : null;
 }
 
 /** The words of the Results header. */
 export function describeRun(run: Run, previous: RunSummary | null, t: Translate): RunDescription {
   const { spec, stopReason, stopX, stepsTaken: steps, rejectedSteps: rejected } = run;
+  const letter = run.model.independent;
   const isAdaptive = METHODS[spec.method].adapts;
   const counts = t(rejected > 0 ? 'results.rejected' : 'results.steps', { steps, rejected });
   const notes: string[] = [];
@@ -82,8 +88,8 @@ export function describeRun(run: Run, previous: RunSummary | null, t: Translate)
   return {
     status:
       stopX === null
-        ? t('status.done', { x: formatApart(spec.xEnd, spec.x0) })
-        : t(`status.${stopReason ?? 'cancelled'}`, { x: stopText(stopX, spec) }),
+        ? t('status.done', { letter, x: formatApart(spec.xEnd, spec.x0) })
+        : t(`status.${stopReason ?? 'cancelled'}`, { letter, x: stopText(stopX, spec) }),
     advice: adviceOf(run, t),
     // A count stays on the line of its label.
     method: settingsOf(spec, t) + SEPARATOR + counts.replace(/ (?=\d)/g, '\u00a0'),

@@ -66,7 +66,7 @@ function* curvesOf(run: Run, shown: number[], kind: TrackKind): Job<Curve[]> {
 /** Each variable, or its error, against x. */
 export function* graphScene(study: Study, choices: GraphChoices, t: Translate): Job<Scene> {
   const { hidden, log, errors } = choices;
-  const { variables } = study.model;
+  const { variables, independent: letter } = study.model;
   const [run] = study.runs;
   const { x: xs } = run.points;
   const shown = variables.flatMap((_, variable) => (hidden.includes(variable) ? [] : variable));
@@ -103,7 +103,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   return {
     axes: {
       home,
-      names: { x: 'x', y: errors ? t('plot.error') : variables.length === 1 ? variables[0] : '' },
+      names: { x: letter, y: errors ? t('plot.error') : variables.length === 1 ? variables[0] : '' },
       meaning: { x: 'x', y: `${log ? 'log ' : ''}${errors ? 'errors' : 'values'}` },
       equalScales: false,
     },
@@ -112,7 +112,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
     orbits: [],
     over: errors ? [] : exactCurves(run, shown, width),
     marks: () => marks,
-    description: t('graph.description', { names: shown.map((i) => variables[i]).join(', ') }),
+    description: t('graph.description', { names: shown.map((i) => variables[i]).join(', '), letter }),
     notes,
     cursorAt: (x) => {
       const row = rowNearestX(xs, x);

@@ -142,7 +142,7 @@ export function* phaseScene(study: Study, choices: PhaseChoices, t: Translate): 
     description: t('phase.description', { horizontal: names.x, vertical: names.y }),
     notes: [
       ...exits.flatMap((exit, k) => (exit ? exitNote(variables[axes[k]], exit, t) : [])),
-      t(typeof flow === 'string' ? `phase.${flow}` : 'phase.hint'),
+      t(typeof flow === 'string' ? `phase.${flow}` : 'phase.hint', { letter: study.model.independent }),
     ],
     cursorAt: (x) => {
       const row = rowNearestX(xs, x);

@@ -14,7 +14,7 @@ export function readoutOf(
   { row, variables, about }: { row: number; variables: number[]; about: Point },
   t: Translate,
 ): Readout {
-  const heading = `x = ${formatOnGrid(points.x[row], points.x[row > 0 ? row - 1 : 1])}`;
+  const heading = `${model.independent} = ${formatOnGrid(points.x[row], points.x[row > 0 ? row - 1 : 1])}`;
   const values = variables.map((i) => ({
     paint: i,
     text: `${model.variables[i]} = ${formatNumber(points.y[i][row])}`,
