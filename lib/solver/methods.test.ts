@@ -172,3 +172,46 @@ test.each([
 ])('%j runs with atol %d', (fields, atol) => {
   expect(runOf("u' = v\nv' = -u", fields).spec.atol).toBe(atol);
 });
+
+describe('a long implicit step keeps to the root that grows out of the old y', () => {
+  // One step of y' = 10y(1 − y) from 0.01 with h = 1/2 solves 5z² − 4z = 0.01. Newton first finds the negative root.
+  const root = (4 + Math.sqrt(16.2)) / 10;
+  const step = { method: 'implicitEuler', xEndExpr: '0.5', hExpr: '0.5' };
+
+  test('when two wrong roots make the determinant positive', () => {
+    const run = runOf("u' = 10u*(1 - u)\nv' = 10v*(1 - v)", { ...step, y0Exprs: ['0.01', '0.01'] });
+    expect(lastY(run)).toEqual([expect.closeTo(root, 9), expect.closeTo(root, 9)]);
+  });
+
+  test('when the diagonal is positive, and the rows are swapped', () => {
+    const [sum, difference] = ['10(u + v)(1 - u - v)', '100(v - u)'];
+    const text = `u' = (${sum} + ${difference})/2\nv' = (${sum} - ${difference})/2`;
+    const [u, v] = lastY(runOf(text, { ...step, y0Exprs: ['0.005', '0.005'] }));
+    expect(u + v).toBeCloseTo(root, 9);
+  });
+});
+
+test('Dormand–Prince rejects a step whose second stage alone is undefined', () => {
+  // The first trial has its second stage at 0.2, and the next ends there.
+  const run = runOf("y' = (x - 0.2)/(x - 0.2)", { method: 'dopri54', xEndExpr: '1', hExpr: '1' });
+  expect(run).toMatchObject({ status: 'done', rejectedSteps: 2 });
+  expect(run.points.x[1]).toBeCloseTo(0.04, 15);
+});
+
+test('Dormand–Prince finds a narrow pulse that is a thousandth of y', () => {
+  const run = runOf("y' = 0.01exp(-400(x - 7)^2)", { method: 'dopri54' });
+  expect((lastY(run)[0] - 1) / ((0.01 * Math.sqrt(Math.PI)) / 20)).toBeCloseTo(1, 1);
+});
+
+test.each(METHOD_IDS)('a second %s run of the same equations compiles nothing', (method) => {
+  const text = "u' = v + 0.123x\nv' = sqrt(2 - x) - u";
+  runOf(text, { method, exactExprs: ['x', '1'] });
+  const compiler = jest.spyOn(globalThis, 'Function');
+  const other = { x0Expr: '1', xEndExpr: '-1', hExpr: '0.03', y0Exprs: ['2', '3'], rtolExpr: '1e-3' };
+  runOf(text.replace(/u/g, 'w'), { method, exactExprs: ['x', '1'], ...other });
+  runOf(text, { method });
+  expect(compiler).not.toHaveBeenCalled();
+  runOf(`y' = ${METHOD_IDS.indexOf(method)}.123y`, { method });
+  expect(compiler).toHaveBeenCalled();
+  compiler.mockRestore();
+});
