@@ -1,5 +1,5 @@
 import type { Translate } from '@/lib/i18n/translate';
-import { variablesOf } from '@/lib/problem/equations';
+import { variablesOf } from '@/lib/problem/outline';
 import type { Field, ProblemInput } from '@/lib/problem/input';
 import { METHODS } from '@/lib/solver/method-table';
 

@@ -5,7 +5,7 @@ import { useEditor } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
 import { useTapShield } from '@/contexts/tap-shield';
 import { themedStyles } from '@/contexts/theme';
-import { derivativeName, rewriteHigherOrder } from '@/lib/problem/higher-order';
+import { derivativeLabel, rewriteHigherOrder } from '@/lib/problem/higher-order';
 import { filledLines } from '@/lib/problem/lines';
 import { MAX_EQUATIONS } from '@/lib/problem/input';
 import { radius, size, space } from '@/lib/theme';
@@ -74,7 +74,7 @@ export function HigherOrderHelper(): ReactNode {
           </ChipGroup>
           <TextField
             testID="helper-right-side"
-            label={t('helper.rightSide', { derivative: derivativeName(order) })}
+            label={t('helper.rightSide', { derivative: derivativeLabel(order) })}
             value={text}
             isInvalid={text !== '' && !equations}
             onChangeText={setText}
@@ -92,7 +92,7 @@ export function HigherOrderHelper(): ReactNode {
           {equations && (
             <View testID="helper-preview">
               <Text variant="figure" tone="quiet">
-                {equations.map((_, k) => `y${k + 1}\u00a0=\u00a0${derivativeName(k)}`).join(',  ')}
+                {equations.map((_, k) => `y${k + 1}\u00a0=\u00a0${derivativeLabel(k)}`).join(',  ')}
               </Text>
               <Text variant="equation">{equations.join('\n')}</Text>
             </View>

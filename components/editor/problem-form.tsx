@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEditor } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
-import { variablesOf } from '@/lib/problem/equations';
+import { variablesOf } from '@/lib/problem/outline';
 import { METHODS } from '@/lib/solver/method-table';
 import { METHOD_IDS } from '@/lib/solver/spec';
 import { Chip, ChipGroup } from '../ui/chip';

@@ -49,7 +49,7 @@ export function SolveBar(): ReactNode {
       )}
       {progress === null ? (
         <View key="idle" style={styles.buttons}>
-          <Button testID="save" label={t('save.save')} disabled={!canBeSaved(input)} onPress={save} />
+          <Button testID="save" label={t('save.save')} disabled={!canBeSaved(errors)} onPress={save} />
           <Button
             testID="solve"
             kind="main"

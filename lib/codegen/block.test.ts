@@ -3,9 +3,7 @@ import { LIMITS, problemOf } from '../fixtures/problems';
 import { prepare } from '../problem/prepare';
 import { FUNCTION_NAMES, takesTwoArguments } from '../expression/builtins';
 import { applyNode, evaluate } from '../expression/evaluate';
-import { parse } from '../expression/parse';
 import { print } from '../expression/print';
-import { tokenize } from '../expression/tokens';
 import { childrenOf } from '../expression/tree';
 import { Block } from './block';
 import { slopesOf } from './slopes';
@@ -79,12 +77,11 @@ test.each([1, 2, 3, 4])('a product for the power %d is within rounding of pow', 
 test('a printed tree parses back to itself', () => {
   fc.assert(
     fc.property(trees, (tree) => {
-      expect(
-        parse(tokenize(print(tree, { independent: 'x', variables, constants: [], formulas: [] })), {
-          kind: 'equation',
-          variables,
-        }).tree,
-      ).toEqual(tree);
+      const text = print(tree, { independent: 'x', variables, constants: [], formulas: [] });
+      const { model } = prepare(problemOf(`u' = ${text}\nv' = x`), LIMITS).prepared;
+      // pow and odd roots are stored as other nodes than were typed.
+      fc.pre(!/pow|\^\([-(]*\d\)?\//.test(text));
+      expect(model.rightSides[0]).toEqual(tree);
     }),
     { seed: 4, numRuns: 1000 },
   );

@@ -1,6 +1,6 @@
 export const CONSTANTS = { pi: Math.PI, e: Math.E };
 
-/** Each function's name as typed, and its name on `Math`. */
+/** The primitive functions, which are all that a tree calls, and their names on `Math`. */
 export const FUNCTIONS = {
   sin: 'sin',
   cos: 'cos',
@@ -31,25 +31,13 @@ export const FUNCTIONS = {
 export type ConstantName = keyof typeof CONSTANTS;
 export type FunctionName = keyof typeof FUNCTIONS;
 
-const UNTYPED = ['asinh', 'acosh', 'atanh', 'atan2', 'cbrt'];
-export const FUNCTION_NAMES = Object.keys(FUNCTIONS).filter(
-  (name) => !UNTYPED.includes(name),
-) as FunctionName[];
-
-export function functionNamed(name: string): FunctionName | undefined {
-  const lowerCase = name.toLowerCase();
-  return FUNCTION_NAMES.find((candidate) => candidate === lowerCase);
-}
+export const FUNCTION_NAMES = Object.keys(FUNCTIONS) as FunctionName[];
 
 export function constantNamed(name: string): ConstantName | undefined {
   if (name === 'e') return 'e';
-  return name.toLowerCase() === 'pi' ? 'pi' : undefined;
+  return name.length === 2 && name.toLowerCase() === 'pi' ? 'pi' : undefined;
 }
 
-export function takesTwoArguments(name: FunctionName | undefined): boolean {
+export function takesTwoArguments(name: FunctionName): boolean {
   return name === 'min' || name === 'max' || name === 'pow' || name === 'atan2';
-}
-
-export function isReserved(name: string): boolean {
-  return name === 'x' || constantNamed(name) !== undefined || functionNamed(name) !== undefined;
 }

@@ -6,6 +6,8 @@ export class ExpressionError extends Error {
     readonly messageKey: ErrorKey,
     readonly index: number,
     readonly params: Params = {},
+    /** Unknown names that a constant each would cure. */
+    readonly missing: readonly string[] = [],
   ) {
     super(messageKey);
   }

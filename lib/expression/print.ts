@@ -1,5 +1,6 @@
+import { TYPED_AS } from './functions';
 import type { Model } from './model';
-import type { Tree } from './tree';
+import { childrenOf, type Tree } from './tree';
 
 const BINDING = { '+': 1, '-': 1, '*': 2, '/': 2, negate: 3, '^': 4, atom: 5 };
 
@@ -8,18 +9,31 @@ const MOST_NODES = 2000;
 
 export type Names = Omit<Model, 'rightSides'>;
 
-function bindingOf(tree: Tree): number {
-  if (tree.kind === 'binary') return BINDING[tree.operator];
-  return tree.kind === 'negate' ? BINDING.negate : BINDING.atom;
-}
-
-/** Writes a tree with every product visible, and brackets wherever precedence decided. */
-export function print(root: Tree, { independent, variables, constants }: Names): string {
+/** Writes a tree with every product visible, and brackets wherever precedence decided. Formulas go by their names. */
+export function print(root: Tree, { independent, variables, constants, formulas }: Names): string {
   let nodesLeft = MOST_NODES;
 
+  /** What to write for a node: another node, or text around nodes. */
+  function formOf(tree: Tree): Tree | (string | Tree)[] {
+    const formula = formulas.find((named) => named.tree === tree && childrenOf(tree).length > 0);
+    return formula ? [formula.name] : (TYPED_AS.get(tree) ?? tree);
+  }
+
+  function bindingOf(node: Tree): number {
+    const tree = formOf(node);
+    if (Array.isArray(tree)) return BINDING.atom;
+    if (tree.kind === 'binary') return BINDING[tree.operator];
+    return tree.kind === 'negate' || (tree.kind === 'number' && tree.value < 0)
+      ? BINDING.negate
+      : BINDING.atom;
+  }
+
   /** `followed` says that a factor or divisor comes next, which a bare exponent would seem to include. */
-  function write(tree: Tree, followed = false): string {
+  function write(node: Tree, followed = false): string {
     if (nodesLeft-- <= 0) return '…';
+    const tree = formOf(node);
+    if (Array.isArray(tree))
+      return tree.map((part) => (typeof part === 'string' ? part : write(part))).join('');
     switch (tree.kind) {
       case 'number':
         return String(tree.value);

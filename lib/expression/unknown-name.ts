@@ -1,77 +1,70 @@
-import { FUNCTION_NAMES } from './builtins';
 import { ExpressionError } from './error';
-import type { Token } from './tokens';
-
-/** The names that an expression may use. */
-export interface Scope {
-  /** A field allows no unknowns, an exact solution x, and an equation x and the variables. */
-  kind: 'field' | 'exact' | 'equation';
-  variables: readonly string[];
-}
+import { derivativeName, type Token } from './tokens';
+import type { Cover, Vocabulary } from './words';
 
 const OTHER_NOTATIONS = new Map([
-  ['arcsin', 'asin(…)'],
-  ['arccos', 'acos(…)'],
-  ['arctan', 'atan(…)'],
   ['arctg', 'atan(…)'],
+  ['arcsinh', 'asinh(…)'],
+  ['arccosh', 'acosh(…)'],
+  ['arctanh', 'atanh(…)'],
+  ['arsinh', 'asinh(…)'],
+  ['arcosh', 'acosh(…)'],
+  ['artanh', 'atanh(…)'],
   ['tg', 'tan(…)'],
   ['sen', 'sin(…)'],
   ['lg', 'log10(…)'],
-  ['sgn', 'sign(…)'],
-  ['sec', '1/cos(…)'],
-  ['csc', '1/sin(…)'],
-  ['cot', '1/tan(…)'],
-  ['cotg', '1/tan(…)'],
+  ['cosec', 'csc(…)'],
+  ['cotg', 'cot(…)'],
+  ['ctg', 'cot(…)'],
 ]);
 
 const CYRILLIC_TWINS = 'хуеасор';
 const LATIN_TWINS = 'xyeacop';
-const LONGEST_HINTED_NAME = 24;
+const SPELLED_LETTER = /^(?:eta|phi|psi|rho|tau)/;
 
 function inLatinLetters(name: string): string {
   return name.replace(/./g, (letter) => LATIN_TWINS[CYRILLIC_TWINS.indexOf(letter)] ?? letter);
 }
 
-/** Reads `xy` as `x*y` and `xsinx` as `x*sin(x)`, longest names first. */
-function asProduct(name: string, known: readonly string[]): string | undefined {
-  if (known.includes(name)) return name;
-  const [digits] = /^\d*/.exec(name) ?? [''];
-  if (digits && digits !== name) {
-    const factor = asProduct(name.slice(digits.length), known);
-    return factor && `${digits}*${factor}`;
-  }
-  const first = [...known, ...FUNCTION_NAMES]
-    .filter((candidate) => candidate !== '' && name.startsWith(candidate))
-    .sort((a, b) => b.length - a.length)[0];
-  if (first === undefined) return undefined;
-  if (first === name) return `${name}(…)`;
-  const rest = asProduct(name.slice(first.length), known);
-  return rest && (known.includes(first) ? `${first}*${rest}` : `${first}(${rest})`);
+/** What a word lacks: k in `ky`, m and c in `mcy'`, but all of `rate`. */
+function missingNames({ text, order }: Token, cover: Cover | undefined): string[] {
+  if (!cover || SPELLED_LETTER.test(text) || cover.unknown.includes('e')) return [text];
+  const { parts, unknown } = cover;
+  return order > 0 || unknown.length <= parts.length / 2 ? unknown : [text];
 }
 
-/** The most helpful reason why a name cannot be used. */
-export function unknownName({ text: name, index }: Token, scope: Scope, isPrimed: boolean): ExpressionError {
-  if (name === 'x') return new ExpressionError('error.xInField', index);
-  if (scope.variables.includes(name)) return new ExpressionError('error.variableInExact', index, { name });
-  if (name.toLowerCase() === 'log') return new ExpressionError('error.log', index);
-  if (name === 't' && scope.kind !== 'field') return new ExpressionError('error.useX', index, { name });
+/** The most helpful reason why the word at `at` cannot be read. `cover` is the nearest that it comes to a product. */
+export function unknownName(
+  tokens: readonly Token[],
+  at: number,
+  cover: Cover | undefined,
+  { names }: Vocabulary,
+  letter: string,
+): ExpressionError {
+  const { text, order, index } = tokens[at];
+  const known = ['pi', 'e', ...names];
+  const twin = known.find((candidate) => inLatinLetters(candidate) === inLatinLetters(text));
+  if (twin && twin !== text)
+    return new ExpressionError('error.otherAlphabet', index, { name: text, cure: twin });
+  if (order > 0 && !cover)
+    return new ExpressionError('error.noEquationFor', index, {
+      name: text,
+      derivative: derivativeName(text, order),
+    });
+  if (/^.?log.?$/i.test(text)) return new ExpressionError('error.log', index);
 
-  const known = ['pi', 'e'];
-  if (scope.kind !== 'field') known.push('x');
-  if (scope.kind === 'equation') known.push(...scope.variables);
+  // Books call the unit step u or H. As a constant it would make u(t - 2) a product.
+  const isStep = /^[uUH]$/.test(text) && tokens[at + 1].kind === '(' && tokens[at + 2].text === letter;
+  const cure = isStep ? 'step(…)' : OTHER_NOTATIONS.get(text.toLowerCase());
+  if (cure) return new ExpressionError('error.unknownNameTry', index, { name: text, cure });
 
-  const twin = known.find((candidate) => inLatinLetters(candidate) === inLatinLetters(name));
-  if (twin) return new ExpressionError('error.otherAlphabet', index, { name, cure: twin });
-
-  const cure =
-    OTHER_NOTATIONS.get(name.toLowerCase()) ??
-    known.find((candidate) => candidate.toLowerCase() === name.toLowerCase()) ??
-    (name.length <= LONGEST_HINTED_NAME ? asProduct(name, known) : undefined);
-  if (cure)
-    return new ExpressionError('error.unknownNameTry', index, { name, cure: isPrimed ? `${cure}'` : cure });
-  return new ExpressionError(
-    scope.kind === 'equation' ? 'error.unknownName' : 'error.unknownConstant',
-    index,
-    { name },
-  );
+  const missing = missingNames(tokens[at], cover);
+  const [name] = missing;
+  const place = index + text.indexOf(name);
+  // A constant called x would turn the independent variable into t.
+  if (name === 'x' || name === 't') return new ExpressionError('error.otherLetter', place, { name, letter });
+  const other = [...names].find((candidate) => candidate.toLowerCase() === name.toLowerCase());
+  return other
+    ? new ExpressionError('error.otherCase', place, { name, other }, missing)
+    : new ExpressionError('error.unknownName', place, { name }, missing);
 }

@@ -215,82 +215,110 @@ export const de: StringTable = {
   'exampleNote.blowUp': 'y wird bei x = 1 unendlich, und die Rechnung stoppt kurz davor.',
 
   'error.badNumber': '{text} hat mehr als ein Dezimaltrennzeichen. Behalten Sie nur eines.',
+  'error.bars': 'Betragsstriche lassen sich nicht verschachteln. Schreiben Sie abs(…) für das innere Paar.',
+  'error.boundaryValue':
+    'Bedingungen bei zwei Werten von {letter} ergeben ein Randwertproblem. Die App löst Anfangswertprobleme: Geben Sie alle beim selben {letter} an.',
+  'error.cancels':
+    'Der Faktor vor {name} ist 0, die Gleichung bestimmt diese Ableitung also nicht. Ändern Sie den Faktor.',
   'error.character':
-    '„{text}“ hat hier keine Bedeutung. Verwenden Sie Zahlen, Namen, + - * / ^ und runde Klammern.',
+    '„{text}“ hat hier keine Bedeutung. Verwenden Sie Zahlen, Namen, + - * / ^ und Klammern oder beginnen Sie einen Kommentar mit #.',
+  'error.circular':
+    '{name} ist durch sich selbst definiert. Geben Sie einem Namen in diesem Kreis einen eigenen Wert.',
   'error.comma':
-    'Ein Komma gehört in eine Zahl wie 0,5 oder zwischen die Argumente von min, max oder pow. Entfernen Sie es.',
+    'Ein Komma gehört in eine Zahl wie 0,5, zwischen Argumente oder zwischen Angaben. Entfernen Sie es.',
+  'error.comparison': 'Ein Vergleich wird als if(a < b, dann, sonst) geschrieben, darin mit Dezimalpunkten.',
+  'error.conditionOrder': '{name} folgt aus der Gleichung und hat keinen Anfangswert. Entfernen Sie diesen.',
+  'error.derivativeForm':
+    "Schreiben Sie die Ableitung einer Variablen, etwa y'' oder d²y/dt². Führen Sie die Ableitung längerer Ausdrücke aus.",
   'error.derivativeTooHigh':
     'Die Ableitung {name} ist für diese Ordnung zu hoch. Verwenden Sie höchstens {highest} oder erhöhen Sie die Ordnung. Eine Potenz schreibt man y^2.',
   'error.emptyField': 'Geben Sie eine Zahl oder einen Ausdruck wie 2*pi ein.',
-  'error.emptyInterval': 'x Ende ist gleich x0. Wählen Sie ein anderes Ende.',
+  'error.emptyInterval': 'Das Intervall endet, wo es beginnt. Wählen Sie ein anderes Ende.',
   'error.endsEarly': 'Der Ausdruck endet zu früh. Ergänzen Sie eine Zahl oder einen Namen.',
   'error.equalsSign': 'Dieses „=“ ist eines zu viel. Entfernen Sie es oder beginnen Sie eine neue Zeile.',
-  'error.equationForm':
-    "Schreiben Sie die Zeile als {name}' = …, mit der Ableitung allein auf der linken Seite.",
   'error.exactCount':
     'Geben Sie eine Zeile pro Variable an oder lassen Sie das Feld leer. Zeilen: {found}, Variablen: {wanted}.',
   'error.exactName':
     'Keine Gleichung hat die Variable {name}. Verwenden Sie einen Namen aus den Gleichungen.',
   'error.exponentOrProduct':
     'Ist {text} eine Exponentialschreibweise oder ein Produkt? Schreiben Sie {power} oder {product}.',
+  'error.formulaArguments':
+    '{name} lässt sich nur wie definiert verwenden: {head}. Schreiben Sie es für ein anderes Argument aus, oder {name}*(…) für ein Produkt.',
+  'error.formulaHead':
+    'In den Klammern einer Formel stehen {letter} oder Variablen der Aufgabe. Ersetzen Sie {name}.',
   'error.functionBrackets': '{name} braucht Klammern. Schreiben Sie {name}(x).',
   'error.functionPower': 'Der Exponent steht nach der Klammer. Schreiben Sie {name}(x)^2.',
-  'error.higherOrder':
-    'Jede Zeile gibt eine erste Ableitung an. Verwenden Sie für diese Gleichung den Assistenten für höhere Ordnung.',
-  'error.initialValueLine': 'Anfangswerte haben unten eigene Felder. Entfernen Sie diese Zeile.',
-  'error.intervalTooLong': 'Das Intervall ist für die Rechnung zu lang. Legen Sie x Ende näher an x0.',
-  'error.leibniz': "Schreiben Sie die Ableitung mit Strich: {name}' = …",
+  'error.intervalTooLong':
+    'Das Intervall ist für die Rechnung zu lang. Rücken Sie seine Enden näher zusammen.',
+  'error.letterTaken': '{name} ist die unabhängige Variable. Wählen Sie hier einen anderen Namen.',
   'error.lineTooLong': 'Eine Zeile fasst höchstens {limit} Zeichen. Kürzen Sie sie.',
   'error.log': 'log ist zweideutig. Verwenden Sie ln oder log10.',
   'error.longDash':
     'Manche Tastaturen machen aus zwei Minuszeichen „—“. Schreiben Sie die Zeichen getrennt: - -',
   'error.missingOperator': 'Vor {text} fehlt ein Operator. Ergänzen Sie einen, etwa * oder ^.',
   'error.missingValue': 'Vor „{text}“ fehlt eine Zahl oder ein Name. Ergänzen Sie eines von beiden.',
-  'error.nameRepeated':
-    'Für {name} gibt es schon eine Zeile. Benennen Sie eine der beiden um oder entfernen Sie sie.',
+  'error.nameRepeated': '{name} ist zweimal angegeben. Benennen Sie eines um oder entfernen Sie es.',
   'error.nameTaken':
-    'Der Name {name} ist durch x, eine Konstante oder eine Funktion belegt. Wählen Sie einen anderen, etwa u.',
+    'Der Name {name} ist durch eine eingebaute Konstante oder Funktion belegt. Wählen Sie einen anderen, etwa u.',
   'error.negative': 'Dieser Wert darf nicht negativ sein. Geben Sie 0 oder mehr ein.',
+  'error.noDerivative':
+    "Es gibt noch keine Ableitung. Ergänzen Sie eine Gleichung oder einen Strich: {name}' = …",
   'error.noEquation': "Geben Sie eine Gleichung ein, etwa y' = x - 2y.",
-  'error.noPrime':
-    "Der Strich fehlt: Schreiben Sie {name}' = … Ist {name} eine Konstante, setzen Sie ihren Wert in die Gleichung ein.",
+  'error.noEquationFor': '{derivative} gehört zu keiner Variablen. Geben Sie {name} eine eigene Gleichung.',
   'error.noTolerance': 'rtol und atol dürfen nicht beide 0 sein. Erhöhen Sie einen der Werte.',
+  'error.notConstant':
+    'Hier wird eine Konstante erwartet, doch {name} ist veränderlich. Entfernen Sie {name}.',
   'error.notFinite':
     'Das ist keine endliche Zahl. Suchen Sie nach einer Division durch null, einem Überlauf oder einem undefinierten Funktionswert.',
+  'error.notLinear':
+    'Die Gleichung ist nicht linear in {name} und kann dafür mehrere Lösungen haben. Schreiben Sie sie als {name} = …',
   'error.numberTooLarge': 'Das ist keine endliche Zahl. Bleiben Sie unter 1.8e308.',
   'error.oneArgument': '{name} erwartet ein Argument. Schreiben Sie {name}(x).',
+  'error.oneName': '{name} wird als ein Name gelesen. Für ein Produkt schreiben Sie {product}.',
   'error.otherAlphabet':
     '{name} sieht aus wie {cure}, stammt aber aus einem anderen Alphabet. Wechseln Sie die Tastatur und tippen Sie es neu.',
-  'error.prime': 'Hier darf keine Ableitung stehen. Ersetzen Sie sie durch die rechte Seite ihrer Gleichung.',
-  'error.roundBrackets': 'Nur runde Klammern fassen Terme zusammen. Verwenden Sie ( und ).',
+  'error.otherCase':
+    'Unbekannter Name {name}, nicht dasselbe wie {other}. Tippen Sie ihn neu oder geben Sie ihm einen Wert, etwa {name} = 1.',
+  'error.otherLetter':
+    'Unbekannter Name {name}. Die unabhängige Variable ist {letter}, und es gibt nur eine.',
+  'error.prime':
+    '{name} kann hier nicht stehen, da die eigene Gleichung diese Ableitung bestimmt. Setzen Sie deren rechte Seite ein.',
+  'error.productOrName':
+    'Ist {text} ein Produkt oder ein Name? Schreiben Sie {product} oder benennen Sie {name} um.',
   'error.semicolon':
-    '„;“ hat hier keine Bedeutung. Schreiben Sie jede Gleichung in eine eigene Zeile und ein Komma zwischen Argumente.',
+    '„;“ trennt Angaben. Schließen Sie erst die Klammer oder setzen Sie ein Komma zwischen Argumente.',
+  'error.statementForm':
+    "Schreiben Sie eine Gleichung wie y' = -ky, eine Konstante wie k = 2 oder einen Anfangswert wie y(0) = 1.",
   'error.stepBelowPrecision':
-    'h ist zu klein, als dass x in dieser Größenordnung gleichmäßig fortschreiten könnte. Verwenden Sie h = {cure} oder mehr.',
+    'h ist für gleichmäßige Schritte in dieser Größenordnung zu klein. Verwenden Sie h = {cure} oder mehr.',
   'error.stepNotPositive':
-    'h muss größer als 0 sein. Um rückwärts zu integrieren, wählen Sie x Ende kleiner als x0.',
+    'h muss größer als 0 sein. Um rückwärts zu integrieren, wählen Sie das Ende kleiner als den Anfang.',
   'error.thousandOrOne':
     'Trennt das Komma in {text} Tausender oder Dezimalstellen ab? Schreiben Sie {whole} oder {decimal}.',
   'error.tooDeep':
     'Klammern, Vorzeichen und Potenzen lassen sich höchstens {limit} Ebenen tief schachteln. Vereinfachen Sie den Ausdruck.',
   'error.tooManyEquations':
-    'Höchstens {limit} Gleichungen sind möglich. Entfernen Sie die überzähligen Zeilen.',
+    'Die Grenze liegt bei {limit} Gleichungen, eine der Ordnung n zählt n-fach. Entfernen Sie die übrigen.',
+  'error.tooManyStatements':
+    'Die Grenze liegt bei insgesamt {limit} Gleichungen, Konstanten, Formeln und Anfangswerten. Entfernen Sie einige.',
   'error.tooManySteps':
     'Dafür sind mehr als die erlaubten {limit} Schritte nötig. Verwenden Sie h = {cure} oder mehr oder erhöhen Sie die Höchstzahl in den Einstellungen.',
   'error.twoArguments':
     '{name} erwartet zwei Argumente, wie in {name}(x, 0.5). Schreiben Sie Dezimalzahlen darin mit Punkt.',
+  'error.twoLetters':
+    'Sowohl {one} als auch {other} stehen als unabhängige Variable. Verwenden Sie überall dieselbe.',
   'error.twoReadings': '{text} lässt sich auf zwei Arten lesen. Schreiben Sie {one} oder {other}.',
-  'error.unclosedBracket': 'Diese Klammer wird nicht geschlossen. Ergänzen Sie „)“.',
-  'error.unknownConstant': 'Unbekannter Name {name}. Setzen Sie seinen Wert ein.',
+  'error.unclosedBracket': 'Diese Klammer wird nicht geschlossen. Ergänzen Sie „{closer}“.',
+  'error.unit':
+    'Werte haben hier keine Einheiten. Schreiben Sie # vor {name} für einen Kommentar oder * für ein Produkt.',
   'error.unknownMethod': 'Dieses Verfahren ist unbekannt. Wählen Sie eines der acht.',
   'error.unknownName':
-    "Unbekannter Name {name}. Setzen Sie seinen Wert ein oder ergänzen Sie eine Zeile {name}' = …",
+    'Unbekannter Name {name}. Geben Sie ihm einen Wert, etwa {name} = 1, oder eine Gleichung.',
   'error.unknownNameTry': 'Unbekannter Name {name}. Versuchen Sie {cure}.',
   'error.unopenedBracket': 'Diese Klammer wurde nicht geöffnet. Entfernen Sie sie oder ergänzen Sie „(“.',
-  'error.useX': 'Unbekannter Name {name}. Die unabhängige Variable ist x.',
+  'error.unused': 'Die Konstante {name} wird nirgends verwendet.',
   'error.variableBracket':
-    '{name}(…) könnte „{name} von“ bedeuten. Schreiben Sie {name}*(…) für ein Produkt oder nur {name}.',
-  'error.variableInExact': 'Eine exakte Lösung hängt nur von x ab. Entfernen Sie {name}.',
+    '{name}(…) könnte „{name} von“ heißen, wie bei einer Verzögerung. Schreiben Sie {name}*(…) für ein Produkt oder nur {name}.',
+  'error.variableInExact': 'Eine exakte Lösung hängt nur von {letter} ab. Entfernen Sie {name}.',
   'error.writeAs': '„{text}“ hat hier keine Bedeutung. Schreiben Sie {cure}.',
-  'error.xInField': 'Dieses Feld erwartet eine Konstante. Entfernen Sie x.',
 };

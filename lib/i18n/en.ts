@@ -206,68 +206,93 @@ export const en = {
   'exampleNote.blowUp': 'y is infinite at x = 1, and the run stops just before.',
 
   'error.badNumber': '{text} has more than one decimal mark. Keep one.',
-  'error.character': '“{text}” has no meaning here. Use numbers, names, + - * / ^ and round brackets.',
+  'error.bars': 'Bars cannot stand inside bars. Write abs(…) for the inner pair.',
+  'error.boundaryValue':
+    'Conditions at two values of {letter} make a boundary-value problem. This app solves initial-value problems: give all at the same {letter}.',
+  'error.cancels': 'The factor of {name} is 0, so the equation does not determine it. Change that factor.',
+  'error.character':
+    '“{text}” has no meaning here. Use numbers, names, + - * / ^ and brackets, or start a comment with #.',
+  'error.circular': '{name} is defined in terms of itself. Give one name in the circle a value of its own.',
   'error.comma':
-    'A comma belongs inside a number, as in 0,5, or between the arguments of min, max or pow. Remove it.',
+    'A comma belongs inside a number, as in 0,5, between arguments or between statements. Remove it.',
+  'error.comparison': 'A comparison is written as if(a < b, then, otherwise), with decimal points inside it.',
+  'error.conditionOrder': '{name} follows from the equation and takes no initial value. Remove this one.',
+  'error.derivativeForm':
+    "Write a derivative of one variable, as y'' or d²y/dt². Expand the derivative of anything longer.",
   'error.derivativeTooHigh':
     '{name} is too high a derivative for this order. Use up to {highest}, or raise the order. A power is written y^2.',
   'error.emptyField': 'Enter a number or an expression such as 2*pi.',
-  'error.emptyInterval': 'x end equals x0. Choose a different end.',
+  'error.emptyInterval': 'The interval ends where it starts. Choose a different end.',
   'error.endsEarly': 'The expression ends too early. Add a number or a name.',
   'error.equalsSign': 'This “=” is one too many. Remove it, or start a new line.',
-  'error.equationForm': "Write the line as {name}' = …, with the derivative alone on the left.",
   'error.exactCount':
     'Give one line per variable, or leave the box empty. Lines: {found}, variables: {wanted}.',
   'error.exactName': 'No equation has the variable {name}. Use a name from the equations.',
   'error.exponentOrProduct': 'Is {text} an exponent or a product? Write {power} or {product}.',
+  'error.formulaArguments':
+    '{name} can be used only as it is defined: {head}. Write it out for another argument, or {name}*(…) for a product.',
+  'error.formulaHead': 'A formula’s brackets hold {letter} or variables of the problem. Replace {name}.',
   'error.functionBrackets': '{name} needs brackets. Write {name}(x).',
   'error.functionPower': 'A power goes after the brackets. Write {name}(x)^2.',
-  'error.higherOrder': 'Each line takes a first derivative. Use the higher-order helper for this equation.',
-  'error.initialValueLine': 'Initial values have their own fields below. Remove this line.',
-  'error.intervalTooLong': 'The interval is too long to compute with. Bring x end closer to x0.',
-  'error.leibniz': "Write the derivative with a prime: {name}' = …",
+  'error.intervalTooLong': 'The interval is too long to compute with. Bring its ends closer.',
+  'error.letterTaken': '{name} is the independent variable. Choose another name here.',
   'error.lineTooLong': 'A line can hold {limit} characters at most. Shorten it.',
   'error.log': 'log could mean two things. Use ln or log10.',
   'error.longDash': '“—” is what some keyboards make of two minus signs. Write the signs apart: - -',
   'error.missingOperator': 'An operator is missing before {text}. Add one, such as * or ^.',
   'error.missingValue': 'A number or a name is missing before “{text}”. Add one.',
-  'error.nameRepeated': '{name} already has a line. Rename or remove one of the two.',
-  'error.nameTaken': 'The name {name} is taken by x, a constant or a function. Choose another, such as u.',
+  'error.nameRepeated': '{name} is given twice. Rename or remove one of the two.',
+  'error.nameTaken':
+    'The name {name} is taken by a built-in constant or function. Choose another, such as u.',
   'error.negative': 'This value cannot be negative. Enter 0 or more.',
+  'error.noDerivative': "There is no derivative yet. Add an equation, or a prime: {name}' = …",
   'error.noEquation': "Type an equation, such as y' = x - 2y.",
-  'error.noPrime':
-    "The prime is missing: write {name}' = … If {name} is a constant, put its value in the equation.",
+  'error.noEquationFor': '{derivative} belongs to no variable. Give {name} an equation of its own.',
   'error.noTolerance': 'rtol and atol cannot both be 0. Raise one of them.',
+  'error.notConstant': 'This takes a constant, and {name} varies. Remove {name}.',
   'error.notFinite':
     'This is not a finite number. Look for a division by zero, an overflow or an undefined function value.',
+  'error.notLinear':
+    'The equation is not linear in {name}, so it may have several solutions for it. Write it as {name} = …',
   'error.numberTooLarge': 'This is not a finite number. Stay below 1.8e308.',
   'error.oneArgument': '{name} takes one argument. Write {name}(x).',
+  'error.oneName': '{name} is read as one name. For a product, write {product}.',
   'error.otherAlphabet':
     '{name} looks like {cure} but is from another alphabet. Switch the keyboard and retype it.',
-  'error.prime': 'A derivative cannot stand here. Replace it with the right side of its equation.',
-  'error.roundBrackets': 'Only round brackets group terms. Use ( and ).',
-  'error.semicolon':
-    '“;” has no meaning here. Put each equation on its own line, and a comma between arguments.',
-  'error.stepBelowPrecision': 'h is too small for x to move evenly at this size. Use h = {cure} or more.',
-  'error.stepNotPositive': 'h must be greater than 0. To integrate backwards, put x end below x0.',
+  'error.otherCase':
+    'Unknown name {name}, which is not the same as {other}. Retype it, or give it a value, as in {name} = 1.',
+  'error.otherLetter':
+    'Unknown name {name}. The independent variable is {letter}, and there can be only one.',
+  'error.prime':
+    '{name} cannot stand here, since its own equation determines it. Replace it with that right side.',
+  'error.productOrName': 'Is {text} a product or one name? Write {product}, or rename {name}.',
+  'error.semicolon': '“;” parts statements. Close the bracket first, or put a comma between arguments.',
+  'error.statementForm':
+    "Write an equation such as y' = -ky, a constant such as k = 2, or an initial value such as y(0) = 1.",
+  'error.stepBelowPrecision':
+    'h is too small for even steps among numbers of this size. Use h = {cure} or more.',
+  'error.stepNotPositive': 'h must be greater than 0. To integrate backwards, put the end below the start.',
   'error.thousandOrOne': 'Does the comma in {text} mark thousands or decimals? Write {whole} or {decimal}.',
   'error.tooDeep': 'Brackets, signs and powers can nest {limit} deep at most. Simplify the expression.',
-  'error.tooManyEquations': 'The limit is {limit} equations. Remove the extra lines.',
+  'error.tooManyEquations':
+    'The limit is {limit} equations, and one of order n counts as n. Remove the extra ones.',
+  'error.tooManyStatements':
+    'The limit is {limit} equations, constants, formulas and initial values in all. Remove some.',
   'error.tooManySteps':
     'This needs more than the limit of {limit} steps. Use h = {cure} or more, or raise the limit in Settings.',
   'error.twoArguments':
     '{name} takes two arguments, as in {name}(x, 0.5). Write decimals with a point inside it.',
+  'error.twoLetters': 'Both {one} and {other} stand as the independent variable. Use one of them throughout.',
   'error.twoReadings': '{text} can be read in two ways. Write {one} or {other}.',
-  'error.unclosedBracket': 'This bracket is never closed. Add “)”.',
-  'error.unknownConstant': 'Unknown name {name}. Put its value in its place.',
+  'error.unclosedBracket': 'This bracket is never closed. Add “{closer}”.',
+  'error.unit': 'Values have no units here. Write # before {name} to make it a comment, or * for a product.',
   'error.unknownMethod': 'This method is unknown. Choose one of the eight.',
-  'error.unknownName': "Unknown name {name}. Put its value in its place, or give it a line {name}' = …",
+  'error.unknownName': 'Unknown name {name}. Give it a value, as in {name} = 1, or an equation.',
   'error.unknownNameTry': 'Unknown name {name}. Try {cure}.',
   'error.unopenedBracket': 'This bracket was never opened. Remove it, or add “(”.',
-  'error.useX': 'Unknown name {name}. The independent variable is x.',
+  'error.unused': 'Nothing uses the constant {name}.',
   'error.variableBracket':
-    '{name}(…) could mean “{name} of”. Write {name}*(…) for a product, or just {name}.',
-  'error.variableInExact': 'An exact solution depends on x alone. Remove {name}.',
+    '{name}(…) could mean “{name} of”, as with a delay. Write {name}*(…) for a product, or just {name}.',
+  'error.variableInExact': 'An exact solution depends on {letter} alone. Remove {name}.',
   'error.writeAs': '“{text}” has no meaning here. Write {cure}.',
-  'error.xInField': 'This field takes a constant. Remove x.',
 };

@@ -211,72 +211,99 @@ export const es: StringTable = {
   'exampleNote.blowUp': 'y se hace infinita en x = 1 y el cálculo se detiene justo antes.',
 
   'error.badNumber': '{text} tiene más de un separador decimal. Deje solo uno.',
-  'error.character': '«{text}» no tiene sentido aquí. Use números, nombres, + - * / ^ y paréntesis.',
-  'error.comma':
-    'La coma va dentro de un número, como en 0,5, o entre los argumentos de min, max o pow. Quítela.',
+  'error.bars': 'Las barras no se pueden anidar. Escriba abs(…) para el par interior.',
+  'error.boundaryValue':
+    'Condiciones en dos valores de {letter} forman un problema de contorno. La aplicación resuelve problemas de valor inicial: indíquelas todas en el mismo {letter}.',
+  'error.cancels':
+    'El coeficiente de {name} es 0, así que la ecuación no la determina. Cambie ese coeficiente.',
+  'error.character':
+    '«{text}» no tiene significado aquí. Use números, nombres, + - * / ^ y paréntesis, o empiece un comentario con #.',
+  'error.circular':
+    '{name} se define a partir de sí mismo. Dé un valor propio a uno de los nombres del ciclo.',
+  'error.comma': 'La coma va dentro de un número, como 0,5, entre argumentos o entre enunciados. Quítela.',
+  'error.comparison': 'Una comparación se escribe if(a < b, entonces, si no), con puntos decimales dentro.',
+  'error.conditionOrder': '{name} se deduce de la ecuación y no lleva valor inicial. Quite este.',
+  'error.derivativeForm':
+    "Escriba la derivada de una sola variable, como y'' o d²y/dt². Desarrolle la derivada de una expresión más larga.",
   'error.derivativeTooHigh':
     '{name} es una derivada demasiado alta para este orden. Use hasta {highest} o aumente el orden. Una potencia se escribe y^2.',
   'error.emptyField': 'Introduzca un número o una expresión como 2*pi.',
-  'error.emptyInterval': 'x final es igual a x0. Elija otro valor final.',
+  'error.emptyInterval': 'El intervalo termina donde empieza. Elija otro final.',
   'error.endsEarly': 'La expresión está incompleta. Añada un número o un nombre.',
   'error.equalsSign': 'Este «=» sobra. Quítelo o empiece una línea nueva.',
-  'error.equationForm': "Escriba la línea como {name}' = …, con la derivada sola a la izquierda.",
   'error.exactCount':
     'Escriba una línea por variable o deje el campo vacío. Líneas: {found}, variables: {wanted}.',
   'error.exactName': 'Ninguna ecuación tiene la variable {name}. Use un nombre de las ecuaciones.',
   'error.exponentOrProduct': '¿{text} es un exponente o un producto? Escriba {power} o {product}.',
+  'error.formulaArguments':
+    '{name} solo se puede usar como se definió: {head}. Desarróllelo para otro argumento, o escriba {name}*(…) para un producto.',
+  'error.formulaHead':
+    'Los paréntesis de una fórmula contienen {letter} o variables del problema. Sustituya {name}.',
   'error.functionBrackets': '{name} necesita paréntesis. Escriba {name}(x).',
   'error.functionPower': 'La potencia va después del paréntesis. Escriba {name}(x)^2.',
-  'error.higherOrder':
-    'Cada línea define una primera derivada. Use el asistente de orden superior para esta ecuación.',
-  'error.initialValueLine': 'Los valores iniciales tienen sus propios campos más abajo. Quite esta línea.',
-  'error.intervalTooLong': 'El intervalo es demasiado largo para el cálculo. Acerque x final a x0.',
-  'error.leibniz': "Escriba la derivada con prima: {name}' = …",
+  'error.intervalTooLong': 'El intervalo es demasiado largo para el cálculo. Acerque sus extremos.',
+  'error.letterTaken': '{name} es la variable independiente. Elija otro nombre aquí.',
   'error.lineTooLong': 'Una línea admite {limit} caracteres como máximo. Acórtela.',
   'error.log': 'log es ambiguo. Use ln o log10.',
   'error.longDash': 'Algunos teclados convierten dos signos menos en «—». Escríbalos separados: - -',
   'error.missingOperator': 'Falta un operador antes de {text}. Añada uno, como * o ^.',
   'error.missingValue': 'Falta un número o un nombre antes de «{text}». Añada uno.',
-  'error.nameRepeated': '{name} ya tiene una línea. Renombre o quite una de las dos.',
-  'error.nameTaken': 'El nombre {name} ya lo usa x, una constante o una función. Elija otro, como u.',
+  'error.nameRepeated': '{name} aparece definido dos veces. Renombre o quite uno de los dos.',
+  'error.nameTaken': 'El nombre {name} ya lo usa una constante o función integrada. Elija otro, como u.',
   'error.negative': 'Este valor no puede ser negativo. Introduzca 0 o más.',
+  'error.noDerivative': "Aún no hay ninguna derivada. Añada una ecuación, o una prima: {name}' = …",
   'error.noEquation': "Escriba una ecuación, como y' = x - 2y.",
-  'error.noPrime':
-    "Falta la prima: escriba {name}' = … Si {name} es una constante, ponga su valor en la ecuación.",
+  'error.noEquationFor': '{derivative} no pertenece a ninguna variable. Dé a {name} su propia ecuación.',
   'error.noTolerance': 'rtol y atol no pueden ser 0 a la vez. Aumente uno de los dos.',
+  'error.notConstant': 'Aquí va una constante, y {name} varía. Quite {name}.',
   'error.notFinite':
     'No es un número finito. Busque una división por cero, un desbordamiento o un valor de función no definido.',
+  'error.notLinear':
+    'La ecuación no es lineal en {name} y puede tener varias soluciones. Escríbala como {name} = …',
   'error.numberTooLarge': 'No es un número finito. Use un valor menor que 1.8e308.',
   'error.oneArgument': '{name} admite un solo argumento. Escriba {name}(x).',
+  'error.oneName': '{name} se lee como un solo nombre. Para un producto, escriba {product}.',
   'error.otherAlphabet':
     '{name} se parece a {cure}, pero es de otro alfabeto. Cambie de teclado y vuelva a escribirlo.',
-  'error.prime': 'Aquí no puede ir una derivada. Sustitúyala por el lado derecho de su ecuación.',
-  'error.roundBrackets': 'Solo los paréntesis agrupan términos. Use ( y ).',
+  'error.otherCase':
+    'Nombre desconocido: {name}, distinto de {other}. Vuelva a escribirlo o dele un valor, como {name} = 1.',
+  'error.otherLetter':
+    'Nombre desconocido: {name}. La variable independiente es {letter}, y solo puede haber una.',
+  'error.prime':
+    '{name} no puede ir aquí, porque la determina su propia ecuación. Sustitúyala por ese lado derecho.',
+  'error.productOrName': '¿{text} es un producto o un solo nombre? Escriba {product}, o renombre {name}.',
   'error.semicolon':
-    '«;» no tiene sentido aquí. Ponga cada ecuación en su propia línea y una coma entre los argumentos.',
+    '«;» separa enunciados. Cierre antes el paréntesis, o ponga una coma entre los argumentos.',
+  'error.statementForm':
+    "Escriba una ecuación como y' = -ky, una constante como k = 2 o un valor inicial como y(0) = 1.",
   'error.stepBelowPrecision':
-    'h es demasiado pequeño para que x avance de modo uniforme con esta magnitud. Use h = {cure} o más.',
+    'h es demasiado pequeño para dar pasos uniformes con esta magnitud. Use h = {cure} o más.',
   'error.stepNotPositive':
-    'h debe ser mayor que 0. Para integrar hacia atrás, elija un x final menor que x0.',
+    'h debe ser mayor que 0. Para integrar hacia atrás, elija un final menor que el inicio.',
   'error.thousandOrOne': '¿La coma de {text} separa miles o decimales? Escriba {whole} o {decimal}.',
   'error.tooDeep':
     'Los paréntesis, signos y potencias se pueden anidar {limit} niveles como máximo. Simplifique la expresión.',
-  'error.tooManyEquations': 'El límite es de {limit} ecuaciones. Quite las líneas que sobran.',
+  'error.tooManyEquations':
+    'El límite es de {limit} ecuaciones, y una de orden n cuenta como n. Quite las que sobran.',
+  'error.tooManyStatements':
+    'El límite es de {limit} ecuaciones, constantes, fórmulas y valores iniciales en total. Quite algunos.',
   'error.tooManySteps':
     'El cálculo supera el límite de {limit} pasos. Use h = {cure} o más, o aumente el límite en Ajustes.',
   'error.twoArguments':
     '{name} necesita dos argumentos, como en {name}(x, 0.5). Dentro, escriba los decimales con punto.',
+  'error.twoLetters':
+    'Tanto {one} como {other} figuran como variable independiente. Use la misma en todas partes.',
   'error.twoReadings': '{text} se puede leer de dos maneras. Escriba {one} o {other}.',
-  'error.unclosedBracket': 'Este paréntesis no se cierra. Añada «)».',
-  'error.unknownConstant': 'Nombre desconocido: {name}. Sustitúyalo por su valor.',
+  'error.unclosedBracket': 'Este paréntesis no se cierra. Añada «{closer}».',
+  'error.unit':
+    'Aquí los valores no llevan unidades. Escriba # antes de {name} para un comentario, o * para un producto.',
   'error.unknownMethod': 'Este método es desconocido. Elija uno de los ocho.',
-  'error.unknownName': "Nombre desconocido: {name}. Sustitúyalo por su valor o añada una línea {name}' = …",
+  'error.unknownName': 'Nombre desconocido: {name}. Dele un valor, como {name} = 1, o una ecuación.',
   'error.unknownNameTry': 'Nombre desconocido: {name}. Pruebe con {cure}.',
   'error.unopenedBracket': 'Este paréntesis no se abrió. Quítelo o añada «(».',
-  'error.useX': 'Nombre desconocido: {name}. La variable independiente es x.',
+  'error.unused': 'La constante {name} no se usa en ninguna parte.',
   'error.variableBracket':
-    '{name}(…) podría significar «{name} de». Escriba {name}*(…) para un producto, o solo {name}.',
-  'error.variableInExact': 'Una solución exacta solo depende de x. Quite {name}.',
+    '{name}(…) podría significar «{name} de», como en un retardo. Escriba {name}*(…) para un producto, o solo {name}.',
+  'error.variableInExact': 'Una solución exacta solo depende de {letter}. Quite {name}.',
   'error.writeAs': '«{text}» no tiene sentido aquí. Escriba {cure}.',
-  'error.xInField': 'Este campo solo admite una constante. Quite x.',
 };

@@ -213,75 +213,103 @@ export const fr: StringTable = {
   'exampleNote.blowUp': 'y devient infini en x = 1 et le calcul s’arrête juste avant.',
 
   'error.badNumber': '{text} a plusieurs séparateurs décimaux. Gardez-en un seul.',
+  'error.bars': 'Les barres ne peuvent pas s’imbriquer. Écrivez abs(…) pour la paire intérieure.',
+  'error.boundaryValue':
+    'Des conditions en deux valeurs de {letter} forment un problème aux limites. L’application résout les problèmes de Cauchy : donnez-les toutes au même {letter}.',
+  'error.cancels':
+    'Le coefficient de {name} est nul, donc l’équation ne la détermine pas. Modifiez ce coefficient.',
   'error.character':
-    '« {text} » n’a pas de sens ici. Utilisez des nombres, des noms, + - * / ^ et des parenthèses.',
+    '« {text} » n’a pas de sens ici. Utilisez des nombres, des noms, + - * / ^ et des parenthèses, ou ouvrez un commentaire avec #.',
+  'error.circular':
+    '{name} est défini à partir de lui-même. Donnez une valeur propre à l’un des noms du cycle.',
   'error.comma':
-    'Une virgule se place dans un nombre, comme 0,5, ou entre les arguments de min, max ou pow. Supprimez-la.',
+    'Une virgule se place dans un nombre, comme 0,5, entre des arguments ou entre des énoncés. Supprimez-la.',
+  'error.comparison':
+    'Une comparaison s’écrit if(a < b, alors, sinon), avec des points décimaux à l’intérieur.',
+  'error.conditionOrder':
+    '{name} découle de l’équation et ne prend pas de valeur initiale. Supprimez celle-ci.',
+  'error.derivativeForm':
+    "Écrivez la dérivée d’une seule variable, comme y'' ou d²y/dt². Développez la dérivée d’une expression plus longue.",
   'error.derivativeTooHigh':
     'La dérivée {name} est trop élevée pour cet ordre. Allez jusqu’à {highest} au plus, ou augmentez l’ordre. Une puissance s’écrit y^2.',
   'error.emptyField': 'Saisissez un nombre ou une expression comme 2*pi.',
-  'error.emptyInterval': 'x final est égal à x0. Choisissez une autre valeur finale.',
+  'error.emptyInterval': 'L’intervalle finit là où il commence. Choisissez une autre fin.',
   'error.endsEarly': 'L’expression est incomplète. Ajoutez un nombre ou un nom.',
   'error.equalsSign': 'Ce « = » est de trop. Supprimez-le ou passez à la ligne.',
-  'error.equationForm': "Écrivez la ligne sous la forme {name}' = …, avec la dérivée seule à gauche.",
   'error.exactCount':
     'Donnez une ligne par variable ou laissez le champ vide. Lignes : {found}, variables : {wanted}.',
   'error.exactName': 'Aucune équation n’a la variable {name}. Utilisez un nom tiré des équations.',
   'error.exponentOrProduct': '{text} est-il un exposant ou un produit ? Écrivez {power} ou {product}.',
+  'error.formulaArguments':
+    '{name} ne s’emploie que comme il est défini : {head}. Développez-le pour un autre argument, ou écrivez {name}*(…) pour un produit.',
+  'error.formulaHead':
+    'Les parenthèses d’une formule contiennent {letter} ou des variables du problème. Remplacez {name}.',
   'error.functionBrackets': '{name} demande des parenthèses. Écrivez {name}(x).',
   'error.functionPower': 'La puissance se place après les parenthèses. Écrivez {name}(x)^2.',
-  'error.higherOrder':
-    'Chaque ligne définit une dérivée première. Utilisez l’assistant d’ordre supérieur pour cette équation.',
-  'error.initialValueLine': 'Les valeurs initiales ont leurs propres champs plus bas. Supprimez cette ligne.',
-  'error.intervalTooLong': 'L’intervalle est trop long pour le calcul. Rapprochez x final de x0.',
-  'error.leibniz': "Écrivez la dérivée avec un prime : {name}' = …",
+  'error.intervalTooLong': 'L’intervalle est trop long pour le calcul. Rapprochez ses bornes.',
+  'error.letterTaken': '{name} est la variable indépendante. Choisissez un autre nom ici.',
   'error.lineTooLong': 'Une ligne contient au plus {limit} caractères. Raccourcissez-la.',
   'error.log': 'log est ambigu. Utilisez ln ou log10.',
   'error.longDash': 'Certains claviers changent deux signes moins en « — ». Séparez les signes : - -',
   'error.missingOperator': 'Il manque un opérateur avant {text}. Ajoutez-en un, comme * ou ^.',
   'error.missingValue': 'Il manque un nombre ou un nom avant « {text} ». Ajoutez-en un.',
-  'error.nameRepeated': '{name} a déjà une ligne. Renommez ou supprimez l’une des deux.',
+  'error.nameRepeated': '{name} est donné deux fois. Renommez ou supprimez l’un des deux.',
   'error.nameTaken':
-    'Le nom {name} est pris par x, une constante ou une fonction. Choisissez-en un autre, comme u.',
+    'Le nom {name} est pris par une constante ou une fonction intégrée. Choisissez-en un autre, comme u.',
   'error.negative': 'Cette valeur ne peut pas être négative. Saisissez 0 ou plus.',
+  'error.noDerivative': "Il n’y a pas encore de dérivée. Ajoutez une équation, ou un prime : {name}' = …",
   'error.noEquation': "Saisissez une équation, par exemple y' = x - 2y.",
-  'error.noPrime':
-    "Il manque le prime : écrivez {name}' = … Si {name} est une constante, mettez sa valeur dans l’équation.",
+  'error.noEquationFor': '{derivative} n’appartient à aucune variable. Donnez à {name} sa propre équation.',
   'error.noTolerance': 'rtol et atol ne peuvent pas valoir 0 tous les deux. Augmentez l’un des deux.',
+  'error.notConstant': 'Il faut ici une constante, or {name} varie. Supprimez {name}.',
   'error.notFinite':
     'Ce n’est pas un nombre fini. Cherchez une division par zéro, un dépassement de capacité ou une valeur de fonction non définie.',
+  'error.notLinear':
+    'L’équation n’est pas linéaire en {name} et peut admettre plusieurs solutions. Écrivez-la sous la forme {name} = …',
   'error.numberTooLarge': 'Ce n’est pas un nombre fini. Restez en dessous de 1.8e308.',
   'error.oneArgument': '{name} prend un seul argument. Écrivez {name}(x).',
+  'error.oneName': '{name} est lu comme un seul nom. Pour un produit, écrivez {product}.',
   'error.otherAlphabet':
     '{name} ressemble à {cure} mais vient d’un autre alphabet. Changez de clavier et retapez-le.',
-  'error.prime': 'Une dérivée ne peut pas figurer ici. Remplacez-la par le second membre de son équation.',
-  'error.roundBrackets': 'Seules les parenthèses regroupent des termes. Utilisez ( et ).',
+  'error.otherCase':
+    'Nom inconnu : {name}, distinct de {other}. Retapez-le, ou donnez-lui une valeur, comme {name} = 1.',
+  'error.otherLetter': 'Nom inconnu : {name}. La variable indépendante est {letter}, et il n’y en a qu’une.',
+  'error.prime':
+    '{name} ne peut pas figurer ici, car sa propre équation la détermine. Remplacez-la par ce second membre.',
+  'error.productOrName': '{text} est-il un produit ou un seul nom ? Écrivez {product}, ou renommez {name}.',
   'error.semicolon':
-    '« ; » n’a pas de sens ici. Mettez chaque équation sur sa propre ligne et une virgule entre les arguments.',
+    '« ; » sépare les énoncés. Fermez d’abord la parenthèse, ou mettez une virgule entre les arguments.',
+  'error.statementForm':
+    "Écrivez une équation comme y' = -ky, une constante comme k = 2 ou une valeur initiale comme y(0) = 1.",
   'error.stepBelowPrecision':
-    'h est trop petit pour que x avance régulièrement à cet ordre de grandeur. Utilisez h = {cure} ou plus.',
+    'h est trop petit pour des pas réguliers à cet ordre de grandeur. Utilisez h = {cure} ou plus.',
   'error.stepNotPositive':
-    'h doit être strictement positif. Pour intégrer à rebours, choisissez x final inférieur à x0.',
+    'h doit être strictement positif. Pour intégrer à rebours, choisissez une fin inférieure au début.',
   'error.thousandOrOne':
     'La virgule de {text} sépare-t-elle les milliers ou les décimales ? Écrivez {whole} ou {decimal}.',
   'error.tooDeep':
     'Parenthèses, signes et puissances s’imbriquent sur {limit} niveaux au plus. Simplifiez l’expression.',
-  'error.tooManyEquations': 'La limite est de {limit} équations. Supprimez les lignes en trop.',
+  'error.tooManyEquations':
+    'La limite est de {limit} équations, et une équation d’ordre n compte pour n. Supprimez celles en trop.',
+  'error.tooManyStatements':
+    'La limite est de {limit} équations, constantes, formules et valeurs initiales en tout. Supprimez-en.',
   'error.tooManySteps':
     'Ce calcul dépasse la limite de {limit} pas. Utilisez h = {cure} ou plus, ou augmentez la limite dans Réglages.',
   'error.twoArguments':
     '{name} prend deux arguments, comme dans {name}(x, 0.5). Écrivez-y les décimales avec un point.',
+  'error.twoLetters':
+    '{one} et {other} servent tous deux de variable indépendante. Employez la même partout.',
   'error.twoReadings': '{text} peut se lire de deux façons. Écrivez {one} ou {other}.',
-  'error.unclosedBracket': 'Cette parenthèse n’est pas fermée. Ajoutez « ) ».',
-  'error.unknownConstant': 'Nom inconnu : {name}. Remplacez-le par sa valeur.',
+  'error.unclosedBracket': 'Cette parenthèse n’est jamais fermée. Ajoutez « {closer} ».',
+  'error.unit':
+    'Les valeurs n’ont pas d’unité ici. Écrivez # devant {name} pour un commentaire, ou * pour un produit.',
   'error.unknownMethod': 'Cette méthode est inconnue. Choisissez l’une des huit.',
-  'error.unknownName': "Nom inconnu : {name}. Remplacez-le par sa valeur ou ajoutez une ligne {name}' = …",
+  'error.unknownName': 'Nom inconnu : {name}. Donnez-lui une valeur, comme {name} = 1, ou une équation.',
   'error.unknownNameTry': 'Nom inconnu : {name}. Essayez {cure}.',
   'error.unopenedBracket': 'Cette parenthèse n’a pas été ouverte. Supprimez-la ou ajoutez « ( ».',
-  'error.useX': 'Nom inconnu : {name}. La variable indépendante est x.',
+  'error.unused': 'La constante {name} n’est utilisée nulle part.',
   'error.variableBracket':
-    '{name}(…) pourrait signifier « {name} de ». Écrivez {name}*(…) pour un produit, ou simplement {name}.',
-  'error.variableInExact': 'Une solution exacte ne dépend que de x. Supprimez {name}.',
+    '{name}(…) pourrait signifier « {name} de », comme pour un retard. Écrivez {name}*(…) pour un produit, ou seulement {name}.',
+  'error.variableInExact': 'Une solution exacte ne dépend que de {letter}. Supprimez {name}.',
   'error.writeAs': '« {text} » n’a pas de sens ici. Écrivez {cure}.',
-  'error.xInField': 'Ce champ attend une constante. Supprimez x.',
 };

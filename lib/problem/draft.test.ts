@@ -7,12 +7,16 @@ const edited = (...texts) => texts.reduce((draft, text) => withEquations(draft, 
 test.each([
   ['a right side changes', ["y1' = (\ny2' = 2"], ['10', '20']],
   ['lines swap', ["y2' = 2\ny1' = 1"], ['20', '10']],
-  ['a line is added between them', ["y1' = 1\nz\ny2' = 2"], ['10', '1', '20']],
+  ['a line is added between them', ["y1' = 1\nz'\ny2' = 2"], ['10', '1', '20']],
+  ['a constant is added between them', ["y1' = 1\nk\ny2' = 2", "y1' = 1\nk = 3\ny2' = 2"], ['10', '20']],
+  ['an order is raised', ["y1'' = 1\ny2' = 2"], ['10', '0', '20']],
+  ['a prime is deleted and retyped', ["y1 = 1\ny2' = 2", "y1' = 1\ny2' = 2"], ['10', '20']],
+  ['the notation changes', ['dy2/dt = 5, dy1/dt = 4'], ['20', '10']],
   ['the first line is removed', ["y2' = 2"], ['20']],
   ['a line is cut and pasted lower', ["y2' = 2", "y2' = 2\ny1' = 1"], ['20', '10']],
   ['a name is retyped', ["y' = 1\ny2' = 2", "' = 1\ny2' = 2", "u' = 1\ny2' = 2"], ['10', '20']],
   ['a name passes through its neighbour’s', ["y2' = 1\ny2' = 2", "y23' = 1\ny2' = 2"], ['10', '20']],
-  ['everything is cleared and retyped', ['', 'y', "y1' = 0", "y1' = 0\ny", "y1' = 0\ny2"], ['10', '20']],
+  ['everything is cleared and retyped', ['', 'y', "y1' = 0", "y1' = 0\ny", "y1' = 0\ny2'"], ['10', '20']],
 ])('each y0 stays with its variable when %s', (_, texts, y0Exprs) => {
   expect(edited(...texts).input.y0Exprs).toEqual(y0Exprs);
 });

@@ -1,6 +1,7 @@
+import type { ErrorKey } from '../i18n/translate';
 import { followEdit, type Shelf } from './initial-values';
 import { filledLines } from './lines';
-import { MAX_EQUATIONS, NEW_PROBLEM, type ProblemInput } from './input';
+import { NEW_PROBLEM, type ParseError, type ProblemInput } from './input';
 
 /** What the editor holds. */
 export interface Draft {
@@ -33,10 +34,11 @@ export function isEdited({ input, baseline }: Draft): boolean {
   return JSON.stringify(input, INPUT_FIELDS) !== JSON.stringify(baseline, INPUT_FIELDS);
 }
 
-/** A problem may be saved with errors in it, but it has one to nine equations. */
-export function canBeSaved({ equations }: ProblemInput): boolean {
-  const { length } = filledLines(equations);
-  return length >= 1 && length <= MAX_EQUATIONS;
+const PAST_A_LIMIT: ErrorKey[] = ['error.noEquation', 'error.tooManyEquations', 'error.tooManyStatements'];
+
+/** A problem may be saved with errors in it, but it is neither empty nor too large. */
+export function canBeSaved(errors: ParseError[]): boolean {
+  return !errors.some(({ field, messageKey }) => field === 'equations' && PAST_A_LIMIT.includes(messageKey));
 }
 
 /** Whether any of the equations that were loaded is still there. */

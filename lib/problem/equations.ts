@@ -1,70 +1,55 @@
-import { isReserved } from '../expression/builtins';
+import { over, variable } from '../expression/build';
 import { ExpressionError } from '../expression/error';
-import { leadingName, tokenize, type Token } from '../expression/tokens';
+import { evaluate } from '../expression/evaluate';
+import { isolate } from '../expression/linear';
+import { WITH_Y } from '../expression/parse';
+import { derivativeName, type Token } from '../expression/tokens';
 import type { Tree } from '../expression/tree';
-import { filledLines } from './lines';
-import { MAX_EQUATIONS } from './input';
-import type { Report } from './report';
+import { checkExponents } from './definitions';
+import type { Equation } from './outline';
+import type { Reader } from './reader';
+import { partsOf } from './statements';
 
-const HEAD_LENGTH = 3;
+/** The right side of the equation's highest derivative. */
+function solved({ statement: { tokens }, name: base, order, doubt }: Equation, reader: Reader): Tree {
+  const name = derivativeName(base, order);
+  const [{ index }] = tokens;
+  const extra = tokens.filter(({ kind }) => kind === '=')[1];
+  if (extra) throw new ExpressionError('error.equalsSign', extra.index);
+  checkExponents(tokens, reader.outline.vocabulary.names);
+  if (partsOf(tokens, '=').length === 1 || base === '') {
+    const stray = tokens.find(({ kind }, at) => kind === "'" && at > 0);
+    throw stray
+      ? new ExpressionError('error.derivativeForm', stray.index)
+      : new ExpressionError('error.statementForm', index);
+  }
+  const sides = partsOf(reader.split(tokens), '=');
+  if (doubt) reader.report.doubt(doubt);
 
-/** One name for each filled line, found even while the line is half typed; empty if it has none yet. */
-export function variablesOf(equations: readonly string[]): string[] {
-  return filledLines(equations)
-    .slice(0, MAX_EQUATIONS)
-    .map(({ text }) => leadingName(text));
+  const sought = { name, tree: variable(-1) };
+  const [left, right] = sides.map((side) => reader.parse(side, WITH_Y, sought));
+  const isSought = (token: Token): boolean => token.text === base && token.order === order;
+  if (left.tree === sought.tree && !sides[1].some(isSought)) {
+    if (left.surprising || right.surprising) reader.show(`${name} = `, right.tree);
+    return right.tree;
+  }
+
+  const linear = isolate(left.tree, right.tree, sought.tree);
+  if (!linear) throw new ExpressionError('error.notLinear', index, { name });
+  if (evaluate(linear.coefficient, { parameters: reader.parameters }) === 0)
+    throw new ExpressionError('error.cancels', index, { name });
+  const tree = over(linear.value, linear.coefficient);
+  reader.show(`${name} = `, tree);
+  return tree;
 }
 
-/** Throws unless the line starts with `name' =` and the name is free. */
-function checkHead(tokens: Token[], earlier: readonly string[]): void {
-  const { kind, text: name, index } = tokens[0];
-  const shape = tokens
-    .slice(1, 6)
-    .map((token) => token.kind)
-    .join(' ');
-  if (kind !== 'name') throw new ExpressionError('error.equationForm', index, { name: 'y' });
-  if (
-    shape.startsWith("' '") ||
-    shape.startsWith('^ ( number ) =') ||
-    (/^d2?$/.test(name) && shape.startsWith('^'))
-  ) {
-    throw new ExpressionError('error.higherOrder', index);
+/** One right side for each variable. The list is complete only if no statement has a fault. */
+export function readEquations(reader: Reader): Tree[] {
+  const rightSides: Tree[] = [];
+  for (const equation of reader.outline.equations) {
+    for (let k = 1; k < equation.order; k++) rightSides.push(variable(rightSides.length + 1));
+    const tree = reader.report.read('equations', equation.statement, () => solved(equation, reader));
+    if (tree) rightSides.push(tree);
   }
-  if (shape.startsWith('/') && /^d./.test(name)) {
-    throw new ExpressionError('error.leibniz', index, { name: name.slice(1) });
-  }
-  if (/^(' )?\( number \) =/.test(shape)) throw new ExpressionError('error.initialValueLine', index);
-  if (shape.startsWith('=')) throw new ExpressionError('error.noPrime', index, { name });
-  if (shape.startsWith("'") && isReserved(name))
-    throw new ExpressionError('error.nameTaken', index, { name });
-  if (!shape.startsWith("' =")) {
-    throw new ExpressionError('error.equationForm', index, { name: isReserved(name) ? 'y' : name });
-  }
-  if (earlier.includes(name)) throw new ExpressionError('error.nameRepeated', index, { name });
-}
-
-/** The right sides. The list is complete only if nothing was reported. */
-export function readEquations(equations: readonly string[], variables: string[], report: Report): Tree[] {
-  const lines = filledLines(equations);
-  if (lines.length === 0) report.refuse('equations', 'error.noEquation');
-  if (lines.length > MAX_EQUATIONS) {
-    report.refuse(
-      'equations',
-      'error.tooManyEquations',
-      { limit: MAX_EQUATIONS },
-      lines[MAX_EQUATIONS].number,
-    );
-    return [];
-  }
-  return lines.flatMap(
-    (line, i) =>
-      report.readLine('equations', line, (parseRest) => {
-        const tokens = tokenize(line.text, variables);
-        checkHead(tokens, variables.slice(0, i));
-        // Found first, or `u' = v, v' = -u` would be refused for its unknown v.
-        const second = tokens.slice(HEAD_LENGTH).find(({ kind }) => kind === '=');
-        if (second) throw new ExpressionError('error.equalsSign', second.index);
-        return parseRest(tokens.slice(HEAD_LENGTH), { kind: 'equation', variables }, `${variables[i]}' = `);
-      }) ?? [],
-  );
+  return rightSides;
 }

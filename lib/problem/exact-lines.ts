@@ -1,50 +1,84 @@
+import { ONE, ZERO } from '../expression/build';
+import { ratesOf } from '../expression/derivative';
 import { ExpressionError } from '../expression/error';
-import { tokenize, type Token } from '../expression/tokens';
+import { WITH_X } from '../expression/parse';
+import { share } from '../expression/share';
+import { derivativeName } from '../expression/tokens';
 import type { Tree } from '../expression/tree';
-import { filledLines } from './lines';
-import type { Report } from './report';
+import { argumentsOf, headOf } from './kinds';
+import type { Reader } from './reader';
+import { partsOf, type Statement } from './statements';
 
-/** How many tokens a leading `name =` or `name(x) =` takes. */
-function headLength(tokens: Token[]): number {
-  const equalsAt = tokens.findIndex(({ kind }) => kind === '=');
-  const between = tokens.slice(1, equalsAt).map(({ text }) => text);
-  const isHead = equalsAt > 0 && tokens[0].kind === 'name' && ['', '(x)'].includes(between.join(''));
-  return isHead ? equalsAt + 1 : 0;
+/** In operations. Each derivative of a long expression is several times as long again. */
+const LARGEST_DIFFERENTIATED = 5000;
+
+const isDerivative = (name: string): boolean => name.endsWith("'");
+
+/** An expression, after `y =`, `y' =` or `y(t) =` if it names its variable. */
+function readSolution(
+  { tokens }: Statement,
+  reader: Reader,
+  named: Map<string, Tree>,
+  unnamed: Tree[],
+): void {
+  const [first, ...rest] = partsOf(tokens, '=');
+  const head = rest.length === 1 ? headOf(first) : undefined;
+  const name = head && derivativeName(head.name.text, head.name.order);
+  if (head?.inside && `${argumentsOf(head.inside)?.map(({ text }) => text)}` !== reader.independent)
+    throw new ExpressionError('error.otherLetter', head.inside[0].index, {
+      name: head.inside[0].text,
+      letter: reader.independent,
+    });
+  if (name && !reader.variables.includes(name))
+    throw new ExpressionError('error.exactName', tokens[0].index, { name });
+  if (name && named.has(name)) throw new ExpressionError('error.nameRepeated', tokens[0].index, { name });
+  const { tree, surprising } = reader.parse(reader.split(name ? rest[0] : tokens), WITH_X);
+  if (surprising) reader.show(name ? `${name} = ` : '', tree);
+  if (name) named.set(name, tree);
+  else unnamed.push(tree);
 }
 
-/** One tree for each variable, in their order, or null if the box is empty or has a fault. */
-export function readExactLines(
-  typed: readonly string[] | null,
-  variables: string[],
-  report: Report,
-): Tree[] | null {
-  const lines = filledLines(typed ?? []);
-  if (lines.length === 0 || variables.length === 0) return null;
-  if (lines.length !== variables.length) {
-    const { number } = lines[Math.min(variables.length, lines.length - 1)];
+function derivativeOf(tree: Tree): Tree | undefined {
+  const { trees, steps } = share([tree]);
+  return steps.length <= LARGEST_DIFFERENTIATED ? ratesOf(trees, ONE, () => ZERO)[0] : undefined;
+}
+
+/** One tree for each variable, in their order, or null if the box is empty or has a fault. A derivative may be left out. */
+export function readExactLines(reader: Reader): Tree[] | null {
+  const { report, variables, outline } = reader;
+  const { exact: statements } = outline;
+  if (statements.length === 0 || variables.length === 0) return null;
+  const refuseCount = (): null => {
+    const { line } = statements[Math.min(variables.length, statements.length - 1)];
     report.refuse(
       'exactExprs',
       'error.exactCount',
-      { found: lines.length, wanted: variables.length },
-      number,
+      { found: statements.length, wanted: variables.length },
+      line.number,
     );
-    if (lines.length > variables.length) return null;
-  }
+    return null;
+  };
+  if (statements.length > variables.length) return refuseCount();
 
   const named = new Map<string, Tree>();
   const unnamed: Tree[] = [];
-  for (const line of lines) {
-    report.readLine('exactExprs', line, (parseRest) => {
-      const tokens = tokenize(line.text);
-      const start = headLength(tokens);
-      if (start === 0) return unnamed.push(parseRest(tokens, { kind: 'exact', variables }));
-      const { text: name, index } = tokens[0];
-      if (!variables.includes(name)) throw new ExpressionError('error.exactName', index, { name });
-      if (named.has(name)) throw new ExpressionError('error.nameRepeated', index, { name });
-      return named.set(name, parseRest(tokens.slice(start), { kind: 'exact', variables }, `${name} = `));
-    });
+  for (const statement of statements)
+    report.read('exactExprs', statement, () => readSolution(statement, reader, named, unnamed));
+  report.refuseFaults('exactExprs', statements);
+  if (statements.some(({ fault }) => fault)) return null;
+
+  // Lines without a name fill the remaining variables in order, or those of them that are no derivatives.
+  const remaining = variables.filter((name) => !named.has(name));
+  const filled =
+    unnamed.length === remaining.length ? remaining : remaining.filter((name) => !isDerivative(name));
+  if (unnamed.length !== filled.length) return refuseCount();
+  filled.forEach((name, i) => named.set(name, unnamed[i]));
+
+  const trees: Tree[] = [];
+  for (const name of variables) {
+    const tree = named.get(name) ?? derivativeOf(trees[trees.length - 1]);
+    if (!tree) return refuseCount();
+    trees.push(tree);
   }
-  // Lines without a name fill the remaining variables in order.
-  const trees = variables.flatMap((name) => named.get(name) ?? unnamed.shift() ?? []);
-  return trees.length === variables.length ? trees : null;
+  return trees;
 }

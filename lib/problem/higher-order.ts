@@ -1,7 +1,11 @@
 import { ExpressionError } from '../expression/error';
-import { tokenize, type Token } from '../expression/tokens';
+import { joinOrders, joinPrimes } from '../expression/primes';
+import { scan, spell, type Token } from '../expression/tokens';
+import { lastLetter } from '../expression/words';
 import type { ParseError, Reading } from './input';
+import { outlineOf, type Outline } from './outline';
 import { Report } from './report';
+import { readText } from './text';
 
 export interface Rewriting {
   /** The first-order lines, or null if the right side has a fault. */
@@ -12,85 +16,87 @@ export interface Rewriting {
   bracketedOrders: number[];
 }
 
-export function derivativeName(order: number): string {
+const RAISED_DIGITS = ' ¹²³⁴⁵⁶⁷⁸⁹';
+
+export function derivativeLabel(order: number): string {
   return order <= 3 ? `y${"'".repeat(order)}` : `y^(${order})`;
 }
 
-interface Derivative extends Token {
-  order: number;
-  bracketed: boolean;
+/** "y1 = y, y2 = y′, …" if the equations are such a chain as the helper writes, and otherwise null. */
+export function chainLegend({ equations }: Outline): string | null {
+  const isChain = equations.every(({ name, order, statement }, k) => {
+    const isLink =
+      k === equations.length - 1 || spell(statement.tokens).replace(/ /g, '') === `y${k + 1}'=y${k + 2}`;
+    return name === `y${k + 1}` && order === 1 && isLink;
+  });
+  if (!isChain || equations.length < 2) return null;
+  return equations
+    .map((_, k) => `y${k + 1}\u00a0=\u00a0${derivativeLabel(k).replace(/'/g, '′')}`)
+    .join(',  ');
 }
 
-const isDerivative = (token: Token): token is Derivative => 'order' in token;
+function replaced(text: string, tokens: Token[], replacement: (token: Token) => string): string {
+  return tokens.reduceRight(
+    (result, token) => result.slice(0, token.index) + replacement(token) + result.slice(token.end),
+    text,
+  );
+}
 
-/** Joins each y with its primes or its `^(k)` into one name. */
-function joinDerivatives(tokens: Token[]): Token[] {
-  const joined: Token[] = [];
-  for (let at = 0; at < tokens.length; at++) {
-    const token = tokens[at];
-    if (token.kind !== 'name' || token.text !== 'y') {
-      joined.push(token);
-      continue;
-    }
-    const following = tokens.slice(at + 1, at + 5).map(({ text }) => text);
-    const bracket = /^\^ \( (\d+) \)$/.exec(following.join(' '));
-    let order = bracket ? Number(bracket[1]) : 0;
-    if (bracket) at += following.length;
-    else for (; tokens[at + 1].kind === "'"; at++) order++;
-    const derivative = {
-      ...token,
-      text: derivativeName(order),
-      end: tokens[at].end,
-      order,
-      bracketed: !!bracket,
-    };
-    joined.push(derivative);
+/** y⁽ᵏ⁾, which is a derivative anywhere, at the length of the token so that columns still hold. */
+function withRaisedOrder({ text, order, index, end }: Token): string {
+  return (order > 0 ? `${text}⁽${RAISED_DIGITS[order]}⁾` : text).padEnd(end - index);
+}
+
+/** Rewrites y^(order) = `typed` as first-order lines in y1 = y, y2 = y', … Constants may follow it after a comma. */
+export function rewriteHigherOrder(order: number, typed: string): Rewriting {
+  // Mathematical italics take two units each, which would shift what is replaced.
+  const text = typed.replace(/[\u{1d400}-\u{1d7ff}]/gu, (letter) => letter.normalize('NFKC'));
+  const tokens = joinOrders(joinPrimes(scan(text).tokens), 'y');
+  // The whole equation may be typed, left side included.
+  const hasHead = tokens[0].text === 'y' && tokens[0].order === order && tokens[1].kind === '=';
+  const head = hasHead ? '' : `y${"'".repeat(order)} = `;
+  const bracketed = tokens.filter(({ notation }) => notation === 'bracket');
+  const tooHigh = tokens
+    .slice(hasHead ? 1 : 0)
+    .find((token) => token.order >= order && lastLetter(token.text) === 'y');
+
+  const line = head + replaced(text, tooHigh ? [] : bracketed, withRaisedOrder);
+  const outline = outlineOf([line]);
+  if (tooHigh) {
+    const params = { name: text.slice(tooHigh.index, tooHigh.end), highest: derivativeLabel(order - 1) };
+    outline.statements[0].fault = new ExpressionError(
+      'error.derivativeTooHigh',
+      head.length + tooHigh.index,
+      params,
+    );
   }
-  return joined;
-}
-
-function renamed(text: string, tokens: Token[]): string {
-  let result = '';
-  let copied = tokens[0].index;
-  tokens.forEach((token, at) => {
-    if (!isDerivative(token)) return;
-    // Without its prime, y'x would become the single name y2x.
-    const touchesName = tokens[at + 1].kind === 'name' && tokens[at + 1].index === token.end;
-    result += `${text.slice(copied, token.index)}y${token.order + 1}${touchesName ? ' ' : ''}`;
-    copied = token.end;
-  });
-  return (result + text.slice(copied)).trim();
-}
-
-/** Rewrites y^(order) = `text` as first-order lines in y1 = y, y2 = y', … */
-export function rewriteHigherOrder(order: number, text: string): Rewriting {
   const report = new Report();
-  const variables = Array.from({ length: order }, (_, k) => derivativeName(k));
-  const rightSide = report.readLine('equations', { number: 1, text }, (parseRest) => {
-    const all = joinDerivatives(tokenize(text));
-    // The whole equation may be typed, left side included.
-    const tokens = all[0].text === derivativeName(order) && all[1].kind === '=' ? all.slice(2) : all;
-    if (tokens.some(({ kind }) => kind === '=')) {
-      throw new ExpressionError('error.equationForm', tokens[0].index, { name: `y${"'".repeat(order - 1)}` });
-    }
-    const tooHigh = tokens.filter(isDerivative).find((derivative) => derivative.order >= order);
-    if (tooHigh) {
-      const params = { name: text.slice(tooHigh.index, tooHigh.end), highest: variables[order - 1] };
-      throw new ExpressionError('error.derivativeTooHigh', tooHigh.index, params);
-    }
-    parseRest(tokens, { kind: 'equation', variables });
-    return tokens;
-  });
+  const { reader } = readText(outline, report);
+  const errors = report.errors.map((error) => ({
+    ...error,
+    column: Math.max(1, error.column - head.length),
+  }));
+  const { readings } = report;
+  if (errors.length > 0) return { equations: null, errors, readings, bracketedOrders: [] };
 
-  const { errors, readings } = report;
-  if (!rightSide) return { equations: null, errors, readings, bracketedOrders: [] };
-  const bracketed = rightSide.filter(isDerivative).filter((derivative) => derivative.bracketed);
+  const derivatives = outline.statements
+    .flatMap((statement) => reader.split(statement.tokens))
+    .filter((token) => token.text === 'y');
+  const last = replaced(line, derivatives, (token) => {
+    if (token.order === order) return `y${order}'`;
+    // Without its prime, y'x would be a single word.
+    const touchesName = token.order > 0 && /^\p{L}/u.test(line.slice(token.end));
+    return `y${token.order + 1}${touchesName ? ' ' : ''}`;
+  });
   return {
-    equations: variables.map(
-      (_, k) => `y${k + 1}' = ${k + 1 < order ? `y${k + 2}` : renamed(text, rightSide)}`,
-    ),
+    equations: [
+      ...Array.from({ length: order - 1 }, (_, k) => `y${k + 1}' = y${k + 2}`),
+      last.replace(/ +/g, ' ').trim(),
+    ],
     errors,
     readings,
-    bracketedOrders: [...new Set(bracketed.map((derivative) => derivative.order))],
+    bracketedOrders: [
+      ...new Set(bracketed.filter((token) => token.order < order).map((token) => token.order)),
+    ],
   };
 }

@@ -1,68 +1,77 @@
-import { variablesOf } from './equations';
-import { filledLines } from './lines';
-import { DEFAULT_Y0, MAX_EQUATIONS, type ProblemInput } from './input';
+import { derivativeName, spell } from '../expression/tokens';
+import { defaultY0, MAX_EQUATIONS, type ProblemInput } from './input';
+import { outlineOf } from './outline';
 
 export type Shelf = [name: string, y0: string][];
 
-interface Line {
+/** A variable, with the equation that declares it. */
+interface Slot {
   index: number;
   name: string;
+  /** Which derivative it is of the equation's own variable. */
+  order: number;
   text: string;
-  /** Undefined until the line has its `=`. Such a line may be passing through a name: `y` on the way to `y2`. */
+  /** Undefined until the equation has its `=`. It may then be passing through a name: `y'` on the way to `y2'`. */
   rightSide: string | undefined;
 }
 
 const SHELF_SIZE = 4 * MAX_EQUATIONS;
 
-/** The ways to know a line again after an edit, surest first. The last is a name that is retyped in place. */
-const LIKENESSES: ((old: Line, line: Line) => boolean)[] = [
-  (old, line) => old.text === line.text && old.index === line.index,
-  (old, line) => old.text === line.text,
-  (old, line) => old.name === line.name && isEquation(old) === isEquation(line),
-  (old, line) => isEquation(old) && old.rightSide === line.rightSide && old.index === line.index,
+/** The ways to know a variable again after an edit, surest first. The last is a name that is retyped in place. */
+const LIKENESSES: ((old: Slot, slot: Slot) => boolean)[] = [
+  (old, slot) => old.text === slot.text && old.index === slot.index,
+  (old, slot) => old.text === slot.text,
+  (old, slot) => old.name === slot.name && isWhole(old) === isWhole(slot),
+  (old, slot) => isWhole(old) && old.rightSide === slot.rightSide && old.index === slot.index,
 ];
 
-const isEquation = (line: Line): boolean => line.rightSide !== undefined;
+const isWhole = (slot: Slot): boolean => slot.rightSide !== undefined;
 
-function linesOf(equations: string[]): Line[] {
-  const lines = filledLines(equations);
-  return variablesOf(equations).map((name, index) => {
-    const { text } = lines[index];
-    return { index, name, text, rightSide: text.split(/[=＝]/).at(1) };
-  });
+function slotsOf(equations: string[]): Slot[] {
+  return outlineOf(equations)
+    .equations.flatMap(({ name, order: count, statement }) => {
+      const text = spell(statement.tokens);
+      const rightSide = text.split('=').at(1);
+      return Array.from({ length: count }, (_, order) => ({
+        name: derivativeName(name, order),
+        order,
+        text,
+        rightSide,
+      }));
+    })
+    .map((slot, index) => ({ ...slot, index }));
 }
 
-/** Each line's y0 after an edit: that of the line it was, or else the last one of its name, or else that of the equation it replaced. */
+/** Each variable's y0 after an edit: that of the one it was, or else the last one of its name, or else that of the one it replaced. */
 export function followEdit(
   before: Pick<ProblemInput, 'equations' | 'y0Exprs'>,
   shelf: Shelf,
   equations: string[],
 ): { y0Exprs: string[]; shelf: Shelf } {
-  const oldLines = linesOf(before.equations);
-  const lines = linesOf(equations);
-  const y0Of = ({ index }: Line): string => before.y0Exprs[index] ?? DEFAULT_Y0;
+  const oldSlots = slotsOf(before.equations);
+  const slots = slotsOf(equations);
+  const y0Of = ({ index, name }: Slot): string => before.y0Exprs[index] ?? defaultY0(name);
 
-  const unclaimed = new Set(oldLines);
-  const claim = (isLike: (old: Line) => boolean): string | undefined => {
-    const old = [...unclaimed].find(isLike);
+  const unclaimed = new Set(oldSlots);
+  const claim = (slot: Slot, isLike: (old: Slot, slot: Slot) => boolean): string | undefined => {
+    const old = [...unclaimed].find((candidate) => candidate.order === slot.order && isLike(candidate, slot));
     return old && unclaimed.delete(old) ? y0Of(old) : undefined;
   };
   const kept: (string | undefined)[] = [];
-  for (const isLike of LIKENESSES)
-    for (const line of lines) kept[line.index] ??= claim((old) => isLike(old, line));
+  for (const isLike of LIKENESSES) for (const slot of slots) kept[slot.index] ??= claim(slot, isLike);
 
   const byName = new Map(shelf);
-  for (const old of [...oldLines.filter((line) => !isEquation(line)), ...oldLines.filter(isEquation)]) {
+  for (const old of [...oldSlots.filter((slot) => !isWhole(slot)), ...oldSlots.filter(isWhole)]) {
     if (old.name) byName.set(old.name, y0Of(old));
   }
-  const y0Exprs = lines.map(
-    (line) =>
-      kept[line.index] ??
-      byName.get(line.name) ??
-      claim((old) => old.index === line.index && isEquation(old) && isEquation(line)) ??
-      DEFAULT_Y0,
+  const y0Exprs = slots.map(
+    (slot) =>
+      kept[slot.index] ??
+      byName.get(slot.name) ??
+      claim(slot, (old) => old.index === slot.index && isWhole(old) && isWhole(slot)) ??
+      defaultY0(slot.name),
   );
 
-  for (const { name } of lines) byName.delete(name);
-  return { y0Exprs, shelf: [...byName].filter(([, y0]) => y0 !== DEFAULT_Y0).slice(-SHELF_SIZE) };
+  for (const { name } of slots) byName.delete(name);
+  return { y0Exprs, shelf: [...byName].filter(([name, y0]) => y0 !== defaultY0(name)).slice(-SHELF_SIZE) };
 }

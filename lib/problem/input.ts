@@ -2,7 +2,9 @@ import type { ErrorKey, Params } from '../i18n/translate';
 import { DEFAULT_METHOD } from '../solver/method-table';
 import type { MethodId } from '../solver/spec';
 
+/** Of first order; one of order n counts as n. */
 export const MAX_EQUATIONS = 9;
+export const MAX_STATEMENTS = 60;
 
 /** A problem as typed: all that the solver needs. */
 export interface ProblemInput {
@@ -30,14 +32,17 @@ export interface ParseError {
   params: Params;
 }
 
-/** How a line was read, where precedence could surprise. */
+/** How a statement was read, where that could surprise. */
 export interface Reading {
   field: Field;
   line: number;
   text: string;
 }
 
-export const DEFAULT_Y0 = '1';
+/** A derivative starts at rest. */
+export function defaultY0(variable: string): string {
+  return variable.endsWith("'") ? '0' : '1';
+}
 
 export const NEW_PROBLEM: ProblemInput = {
   equations: [''],

@@ -10,7 +10,7 @@ test.each([
   [{ x0Expr: ' ' }, 'x0Expr 1 error.emptyField'],
   [{ x0Expr: '-1e308', xEndExpr: '1e308' }, 'xEndExpr 1 error.intervalTooLong'],
   [{ y0Exprs: ['sqrt(-1)'] }, 'y0Exprs.0 1 error.notFinite'],
-  [{ y0Exprs: ['k'] }, 'y0Exprs.0 1 error.unknownConstant'],
+  [{ y0Exprs: ['k'] }, 'y0Exprs.0 1 error.unknownName'],
   [{ atolExpr: '-1' }, 'atolExpr 1 error.negative'],
   [{ exactExprs: ['x', '', 'x'] }, 'exactExprs 3 error.exactCount'],
   [{ exactExprs: ['z = x'] }, 'exactExprs 1 error.exactName'],
@@ -41,7 +41,7 @@ test.each(['10', '2pi', '123456.789', '1e-7'])('the step suggested for 0 to %s i
 test('readings cover the fields and the exact box', () => {
   const { readings } = prepare(problemOf("y' = y", { xEndExpr: '1/2pi', exactExprs: ['e^-2x'] }), LIMITS);
   expect(readings.map(({ field, text }) => [field, text])).toEqual([
-    ['xEndExpr', '(1/2)·pi'],
+    ['xEndExpr', '(1/2)·pi = 1.5708'],
     ['exactExprs', 'e^(-2)·x'],
   ]);
 });

@@ -1,15 +1,18 @@
 import { ExpressionError } from '../expression/error';
-import { evaluate } from '../expression/evaluate';
 import type { Model } from '../expression/model';
-import { isBlank, tokenize } from '../expression/tokens';
+import { scan } from '../expression/tokens';
 import type { Tree } from '../expression/tree';
 import { gridOf, smallestStep } from '../solver/grid';
 import { METHODS } from '../solver/method-table';
 import { METHOD_IDS, type Limits, type RunSpec, type StepControl } from '../solver/spec';
-import { readEquations, variablesOf } from './equations';
+import { statedFields } from './conditions';
+import { doubtUnused } from './definitions';
 import { readExactLines } from './exact-lines';
 import { NEW_PROBLEM, type Field, type ParseError, type ProblemInput, type Reading } from './input';
+import { outlineOf, type Outline } from './outline';
+import type { Reader } from './reader';
 import { Report } from './report';
+import { readText } from './text';
 
 /** A valid problem as trees and numbers. */
 export interface Prepared {
@@ -21,18 +24,29 @@ export interface Prepared {
 export interface Preparation {
   errors: ParseError[];
   readings: Reading[];
+  /** What is valid, but may not be what was meant. */
+  doubts: ParseError[];
+  /** Unknown names that a constant each would cure. */
+  missing: string[];
+  outline: Outline;
+  /** The fields whose place a statement takes, each with that statement's text for it. */
+  stated: Map<Field, string>;
   /** Null exactly when there are errors. */
   prepared: Prepared | null;
 }
 
+/** Most fields hold one, and are read again at every key. */
+const PLAIN_NUMBER = /^-?\d{1,20}(?:\.\d{1,20})?(?:e-\d{1,3})?$/;
+
 /** A field's value. A fault gives NaN, which fails every later comparison and so is reported once. */
-function readNumber(field: Field, text: string, report: Report): number {
-  const value = report.readLine(field, { number: 1, text }, (parseRest) => {
-    if (isBlank(text)) throw new ExpressionError('error.emptyField', 0);
-    const result = evaluate(parseRest(tokenize(text), { kind: 'field', variables: [] }));
-    if (!Number.isFinite(result)) throw new ExpressionError('error.notFinite', 0);
-    return result;
+function readNumber(field: Field, text: string, reader: Reader): number {
+  if (PLAIN_NUMBER.test(text)) return Number(text);
+  const statement = { line: { number: 1, text }, ...scan(text) };
+  const value = reader.report.read(field, statement, () => {
+    if (statement.tokens.length === 1) throw new ExpressionError('error.emptyField', 0);
+    return reader.number(statement.tokens);
   });
+  reader.report.refuseFaults(field, [statement]);
   return value ?? NaN;
 }
 
@@ -48,9 +62,10 @@ function atolFor(typed: number, y0: number[]): number {
   return Number(`1e${Math.floor(Math.log10(least)) - ATOL_DECADES_BELOW}`);
 }
 
-function readStepControl(problem: ProblemInput, y0: number[], report: Report): StepControl {
+function readStepControl(problem: ProblemInput, y0: number[], reader: Reader): StepControl {
+  const { report } = reader;
   const [rtol, atol, hMin] = (['rtolExpr', 'atolExpr', 'hMinExpr'] as const).map((field) => {
-    const value = readNumber(field, problem[field], report);
+    const value = readNumber(field, problem[field], reader);
     if (value < 0) report.refuse(field, 'error.negative');
     return value;
   });
@@ -78,12 +93,15 @@ function checkFixedStep(x0: number, xEnd: number, h: number, { maxPoints }: Limi
 export function prepare(problem: ProblemInput, limits: Limits): Preparation {
   const report = new Report();
   const { method } = problem;
-  const variables = variablesOf(problem.equations);
-  const rightSides = readEquations(problem.equations, variables, report);
-  const y0 = variables.map((_, i) => readNumber(`y0Exprs.${i}`, problem.y0Exprs[i] ?? '', report));
-  const x0 = readNumber('x0Expr', problem.x0Expr, report);
-  const xEnd = readNumber('xEndExpr', problem.xEndExpr, report);
-  const h = readNumber('hExpr', problem.hExpr, report);
+  const outline = outlineOf(problem.equations, problem.exactExprs);
+  const { model, conditions, reader } = readText(outline, report);
+  const stated = statedFields(outline);
+  const valueOf = (field: Field, text: string): number =>
+    stated.has(field) ? (conditions.get(field) ?? NaN) : readNumber(field, text, reader);
+  const y0 = model.variables.map((_, i) => valueOf(`y0Exprs.${i}`, problem.y0Exprs[i] ?? ''));
+  const x0 = valueOf('x0Expr', problem.x0Expr);
+  const xEnd = valueOf('xEndExpr', problem.xEndExpr);
+  const h = valueOf('hExpr', problem.hExpr);
   const span = Math.abs(xEnd - x0);
 
   if (!METHOD_IDS.includes(method)) report.refuse('method', 'error.unknownMethod');
@@ -92,18 +110,16 @@ export function prepare(problem: ProblemInput, limits: Limits): Preparation {
   if (h <= 0) report.refuse('hExpr', 'error.stepNotPositive');
 
   const isAdaptive = METHODS[method]?.adapts;
-  const control = isAdaptive ? readStepControl(problem, y0, report) : { rtol: 0, atol: 0, hMin: 0 };
+  const control = isAdaptive ? readStepControl(problem, y0, reader) : { rtol: 0, atol: 0, hMin: 0 };
   if (!isAdaptive && h > 0 && span > 0 && span < Infinity) checkFixedStep(x0, xEnd, h, limits, report);
-  const exact = readExactLines(problem.exactExprs, variables, report);
+  const exact = readExactLines(reader);
 
-  const { errors, readings } = report;
-  const spec = { method, x0, xEnd, y0, parameters: [], h, ...control, maxPoints: limits.maxPoints };
-  const prepared = {
-    model: { independent: 'x', variables, rightSides, constants: [], formulas: [] },
-    spec,
-    exact,
-  };
-  return { errors, readings, prepared: errors.length === 0 ? prepared : null };
+  const { errors, readings, doubts } = report;
+  if (errors.length === 0) doubtUnused(reader);
+  const { parameters } = reader;
+  const spec = { method, x0, xEnd, y0, parameters, h, ...control, maxPoints: limits.maxPoints };
+  const prepared = errors.length === 0 ? { model, spec, exact } : null;
+  return { errors, readings, doubts, missing: [...report.missing], outline, stated, prepared };
 }
 
 export function validate(problem: ProblemInput, limits: Limits): ParseError[] {

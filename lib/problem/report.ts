@@ -1,51 +1,58 @@
 import { ExpressionError } from '../expression/error';
-import { parse } from '../expression/parse';
-import { print } from '../expression/print';
-import type { Token } from '../expression/tokens';
-import type { Tree } from '../expression/tree';
-import type { Scope } from '../expression/unknown-name';
 import type { ErrorKey, Params } from '../i18n/translate';
-import type { Line } from './lines';
 import type { Field, ParseError, Reading } from './input';
+import type { Line } from './lines';
+import type { Statement } from './statements';
 
-/** Parses the expression that ends a line. `label` stands before its reading. */
-export type ParseRest = (tokens: Token[], scope: Scope, label?: string) => Tree;
+function placed(field: Field, line: Line, { index, messageKey, params }: ExpressionError): ParseError {
+  const column = Array.from(line.text.slice(0, index)).length + 1;
+  return { field, line: line.number, column, messageKey, params };
+}
 
 /** Collects what the editor shows under the fields. */
 export class Report {
   readonly errors: ParseError[] = [];
   readonly readings: Reading[] = [];
+  /** What is valid, but may not be what was meant. */
+  readonly doubts: ParseError[] = [];
+  /** Unknown names that a constant each would cure. */
+  readonly missing = new Set<string>();
+  private field: Field = 'equations';
+  private line: Line = { number: 1, text: '' };
 
   refuse(field: Field, messageKey: ErrorKey, params: Params = {}, line = 1): void {
     this.errors.push({ field, line, column: 1, messageKey, params });
   }
 
-  /** Runs `read` on one line; a fault in the text is recorded and gives undefined. */
-  readLine<Result>(field: Field, line: Line, read: (parseRest: ParseRest) => Result): Result | undefined {
+  /** Runs `read` unless the statement has a fault. One that `read` throws stays with the statement. */
+  read<Result>(field: Field, statement: Statement, read: () => Result): Result | undefined {
+    if (statement.fault) return undefined;
+    this.field = field;
+    this.line = statement.line;
     try {
-      return read((tokens, scope, label = '') => {
-        const { tree, surprising } = parse(tokens, scope);
-        if (surprising)
-          this.readings.push({
-            field,
-            line: line.number,
-            text:
-              label +
-              print(tree, { independent: 'x', variables: [...scope.variables], constants: [], formulas: [] }),
-          });
-        return tree;
-      });
+      return read();
     } catch (error) {
       if (!(error instanceof ExpressionError)) throw error;
-      const column = Array.from(line.text.slice(0, error.index)).length + 1;
-      this.errors.push({
-        field,
-        line: line.number,
-        column,
-        messageKey: error.messageKey,
-        params: error.params,
-      });
+      statement.fault = error;
       return undefined;
     }
+  }
+
+  /** Tells the statements' faults, in the order of the text. */
+  refuseFaults(field: Field, statements: readonly Statement[]): void {
+    for (const { line, fault } of statements) {
+      if (!fault) continue;
+      this.errors.push(placed(field, line, fault));
+      fault.missing.forEach((name) => this.missing.add(name));
+    }
+  }
+
+  /** How the line in hand was read. */
+  show(text: string): void {
+    this.readings.push({ field: this.field, line: this.line.number, text });
+  }
+
+  doubt(doubt: ExpressionError): void {
+    this.doubts.push(placed(this.field, this.line, doubt));
   }
 }

@@ -1,6 +1,6 @@
 import { is } from 'valibot';
 import { inputOf } from '../problem/draft';
-import { variablesOf } from '../problem/equations';
+import { variablesOf } from '../problem/outline';
 import { filledLines } from '../problem/lines';
 import type { Problem, ProblemInput } from '../problem/input';
 import { problemSchema } from './schemas';

@@ -1,0 +1,101 @@
+import { ExpressionError } from './error';
+import { isReserved } from './functions';
+import { derivativeName, type Token } from './tokens';
+import { lastLetter } from './words';
+
+// Each function here turns one notation for derivatives into name tokens with an order.
+
+const DOTTED = /^(.*?[a-zα-ω])([\u0307\u0308\u20db])(\d*(?:_.*)?)(.*)$/iu;
+const DOT_ORDERS = '\u0307\u0308\u20db';
+/** In a longer word these are letters, as in höhe. */
+const UMLAUT_WORD = /^(?=.{3}).*[äëïöü]/i;
+const HIGHEST_ORDER = 99;
+
+export const isDerivative = ({ order }: Token): boolean => order > 0;
+
+/** y'' and, as chemists write it, [A]'. */
+export function joinPrimes(tokens: readonly Token[]): Token[] {
+  const joined: Token[] = [];
+  for (let at = 0; at < tokens.length; at++) {
+    let token = tokens[at];
+    if (token.text === '[' && tokens[at + 1].kind === 'name' && tokens[at + 2].text === ']') {
+      const after = tokens[at + 3].kind;
+      if (after === "'" || (at === 0 && (after === '(' || after === '='))) {
+        token = { ...tokens[at + 1], gap: token.gap };
+        at += 2;
+      }
+    }
+    const last = at;
+    if (token.kind === 'name') while (tokens[at + 1].kind === "'") at++;
+    joined.push(at === last ? token : { ...token, order: at - last, end: tokens[at].end });
+  }
+  return joined;
+}
+
+/** Newton's ẋ and mẍ. A word that has primes somewhere is a name, dots and all. */
+export function joinDots(token: Token, primed: ReadonlySet<string>): Token[] {
+  const { kind, text } = token;
+  const match =
+    kind === 'name' && !primed.has(text) && !UMLAUT_WORD.test(text) && DOTTED.exec(text.normalize('NFD'));
+  if (!match) return [token];
+  const [, letters, dots, index, rest] = match;
+  const order = DOT_ORDERS.indexOf(dots) + 1;
+  const derivative: Token = {
+    ...token,
+    text: (letters + index).normalize('NFC'),
+    order,
+    notation: 'dot',
+    letter: 't',
+  };
+  if (!rest) return [derivative];
+  return [derivative, ...joinDots({ ...token, text: rest.normalize('NFC'), gap: 'joined' }, primed)];
+}
+
+/** The k of a `name^(k)` that starts here. */
+function bracketedOrder(tokens: readonly Token[], at: number): number | undefined {
+  if (tokens[at].kind !== 'name' || tokens[at + 1].kind !== '^' || isDerivative(tokens[at])) return undefined;
+  const [open, order, close] = tokens.slice(at + 2, at + 5);
+  const isOrder = open.text === '(' && /^\d+$/.test(order.text) && close.text === ')';
+  return isOrder && Number(order.text) <= HIGHEST_ORDER ? Number(order.text) : undefined;
+}
+
+/** Reads each y^(k) of the given letter as a derivative. */
+export function joinOrders(tokens: readonly Token[], letter: string): Token[] {
+  const joined: Token[] = [];
+  for (let at = 0; at < tokens.length; at++) {
+    const token = tokens[at];
+    const order = bracketedOrder(tokens, at);
+    if (order === undefined || lastLetter(token.text) !== letter) joined.push(token);
+    else joined.push({ ...token, order, notation: 'bracket', end: tokens[(at += 4)].end });
+  }
+  return joined;
+}
+
+/** y^(4) is a derivative where it leads an equation as its highest one. Elsewhere it is a power, or unclear. */
+export function joinLeadingOrder(tokens: Token[]): Token[] {
+  const equals = tokens.findIndex(({ kind }) => kind === '=');
+  const termEnd = tokens.findIndex(({ kind }, at) => at > 0 && '+-='.includes(kind));
+  for (let at = 0; at < equals; at++) {
+    const order = bracketedOrder(tokens, at);
+    if (!order || isReserved(tokens[at].text)) continue;
+    const { text, index } = tokens[at];
+    const letter = lastLetter(text);
+    const others = tokens.filter(isDerivative);
+    const own = others.filter((other) => lastLetter(other.text) === letter);
+    const isHighest =
+      own.length > 0 ? order > 2 && own.every((other) => other.order < order) : others.length === 0;
+    // The x^(2) of x^(2) y^(4) is a coefficient.
+    if (!isHighest || (at + 5 < termEnd && tokens[at + 5].kind !== '(' && tokens[at + 5].kind !== '/'))
+      continue;
+    if (at < termEnd && !tokens.slice(0, termEnd).some(isDerivative)) return joinOrders(tokens, letter);
+    if (at > termEnd) {
+      const params = {
+        text: `${text}^(${order})`,
+        one: derivativeName(text, order),
+        other: `${text}^${order}`,
+      };
+      throw new ExpressionError('error.twoReadings', index, params);
+    }
+  }
+  return tokens;
+}
