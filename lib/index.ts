@@ -1,3 +1,4 @@
+export { check, type Check } from './analysis/check';
 export { solve, type SolveRun } from './analysis/run';
 export type { ParseError, ProblemInput } from './problem/input';
 export { validate } from './problem/prepare';

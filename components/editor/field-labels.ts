@@ -19,6 +19,6 @@ export function fieldLabel(field: Field, input: ProblemInput, t: Translate): str
   const [name, index] = field.split('.');
   if (name === 'y0Exprs')
     return t('editor.initialValue', { name: variablesOf(input.equations)[Number(index)] || '…' });
-  if (field === 'hExpr' && METHODS[input.method].adapts) return t('editor.firstStep');
+  if (field === 'hExpr' && METHODS[input.method].control === 'tolerances') return t('editor.firstStep');
   return t(LABEL_KEYS[name as keyof typeof LABEL_KEYS]);
 }

@@ -17,6 +17,7 @@ const FIELDS_PER_ROW = 3;
 export function ProblemForm(): ReactNode {
   const t = useTranslate();
   const { input, edit, editEquations } = useEditor();
+  const { control } = METHODS[input.method];
 
   const scalar = (
     field: `${'x0' | 'xEnd' | 'h' | 'rtol' | 'atol' | 'hMin'}Expr`,
@@ -52,7 +53,7 @@ export function ProblemForm(): ReactNode {
             <NumberFields key={i} fields={initialValues.slice(i, i + FIELDS_PER_ROW)} />
           ),
       )}
-      <NumberFields fields={[scalar('x0Expr', 'x0'), scalar('xEndExpr', 'x-end'), scalar('hExpr', 'h')]} />
+      <NumberFields fields={[scalar('x0Expr', 'x0'), scalar('xEndExpr', 'x-end')]} />
       <View>
         <ChipGroup label={t('editor.method')}>
           {METHOD_IDS.map((method) => (
@@ -69,7 +70,8 @@ export function ProblemForm(): ReactNode {
           {t(`methodNote.${input.method}`)}
         </Text>
       </View>
-      {METHODS[input.method].adapts && (
+      {control !== 'none' && <NumberFields fields={[scalar('hExpr', 'h')]} />}
+      {control === 'tolerances' && (
         <NumberFields
           fields={[scalar('rtolExpr', 'rtol'), scalar('atolExpr', 'atol'), scalar('hMinExpr', 'h-min')]}
         />

@@ -1,7 +1,8 @@
 import { perSystem, systemOf } from '../codegen/system';
 import type { Tree } from '../expression/tree';
-import { workOf, type Follower } from '../solver/driver';
-import { resized, type Trajectory } from '../solver/trajectory';
+import type { Job } from '../job';
+import type { Solution } from '../solver/solution';
+import { WORK_PER_CHUNK, workOf } from '../solver/work';
 
 export interface ExactComparison {
   /** The exact solution as typed, one tree for each variable. */
@@ -25,81 +26,71 @@ export const NO_COMPARISON: ExactComparison = {
   pointsLeftOut: 0,
 };
 
+const ROWS_PER_CHUNK = 8192;
+
 type ExactLoop = (xs: Float64Array, columns: Float64Array[], from: number, to: number) => void;
 
 const loopOf = perSystem((system) =>
   system.compile<ExactLoop>(
     'xs, columns, n, to',
-    `${system.each((i) => `var column${i} = columns[${i}];`)}
+    `${system.each((i) => `var column${i} = columns[${i}], value${i};`)}
     for (; n < to; n++) {
       ${system.assignSlopes(
-        (i) => `column${i}[n]`,
+        (i) => `value${i}`,
         'xs[n]',
         () => 'NaN',
       )}
+      ${system.each((i) => `column${i}[n] = value${i} + 0 * value${i};`)}
     }`,
   ),
 );
 
-/** Compares a run with its exact solution as it grows, so that a cancelled run has its errors at once. */
-export class Comparer implements Follower {
-  readonly work: number;
-  private readonly loop: ExactLoop;
-  private exact: Float64Array[];
-  private errors: Float64Array[];
-  private rows = 0;
-  private maxError = -1;
-  private endError = -1;
-  private pointsLeftOut = 0;
-
-  constructor(
-    private readonly trees: Tree[],
-    parameters: number[],
-  ) {
-    const system = systemOf(trees);
-    this.work = 2 * workOf(system);
-    this.loop = loopOf(system)(parameters);
-    this.exact = trees.map(() => new Float64Array(0));
-    this.errors = trees.map(() => new Float64Array(0));
-  }
-
-  catchUp(path: Trajectory): void {
-    this.resize(path.x.length);
-    this.loop(path.x, this.exact, this.rows, path.steps + 1);
-    for (; this.rows <= path.steps; this.rows++) this.compareRow(path.y, this.rows);
-  }
-
-  result(): ExactComparison {
-    this.resize(this.rows);
-    return {
-      exactTrees: this.trees,
-      exact: this.exact,
-      exactErrors: this.errors,
-      maxError: this.maxError < 0 ? null : this.maxError,
-      endError: this.endError < 0 ? null : this.endError,
-      pointsLeftOut: this.pointsLeftOut,
-    };
-  }
-
-  private resize(rows: number): void {
-    this.exact = this.exact.map((column) => resized(column, rows));
-    this.errors = this.errors.map((column) => resized(column, rows));
-  }
-
-  private compareRow(y: Float64Array[], row: number): void {
-    const { exact, errors } = this;
-    let largest = -1;
-    let complete = true;
-    for (let i = 0; i < y.length; i++) {
-      if (exact[i][row] * 0 !== 0) {
-        exact[i][row] = NaN;
-        complete = false;
-      }
-      const error = (errors[i][row] = Math.abs(y[i][row] - exact[i][row]));
-      if (error > largest) largest = error;
+/** |values − others|, column by column. */
+export function* errorsBetween(values: Float64Array[], others: Float64Array[]): Job<Float64Array[]> {
+  const errors = values.map(({ length }) => new Float64Array(length));
+  for (let i = 0; i < values.length; i++) {
+    const [column, other, error] = [values[i], others[i], errors[i]];
+    for (let from = 0; from < column.length; from += ROWS_PER_CHUNK) {
+      const to = Math.min(from + ROWS_PER_CHUNK, column.length);
+      for (let row = from; row < to; row++) error[row] = Math.abs(column[row] - other[row]);
+      yield 1;
     }
-    if (!complete) this.pointsLeftOut++;
-    if (largest > this.maxError) this.maxError = largest;
-    this.endError = largest;
   }
+  return errors;
+}
+
+export function* comparing({ points, spec }: Solution, exactTrees: Tree[]): Job<ExactComparison> {
+  const system = systemOf(exactTrees);
+  const loop = loopOf(system)(spec.parameters);
+  const rows = points.x.length;
+  const exact = exactTrees.map(() => new Float64Array(rows));
+  const chunk = Math.ceil(WORK_PER_CHUNK / (2 * workOf(system)));
+  for (let from = 0; from < rows; from += chunk) {
+    loop(points.x, exact, from, Math.min(from + chunk, rows));
+    yield 1;
+  }
+
+  const exactErrors = yield* errorsBetween(points.y, exact);
+  let [maxError, endError, pointsLeftOut] = [-1, -1, 0];
+  for (let row = 0; row < rows; row++) {
+    let isComplete = true;
+    endError = -1;
+    for (let i = 0; i < exact.length; i++) {
+      const error = exactErrors[i][row];
+      if (error > endError) endError = error;
+      else if (error !== error) isComplete = false;
+    }
+    if (!isComplete) pointsLeftOut++;
+    if (endError > maxError) maxError = endError;
+    if (row % chunk === 0) yield 1;
+  }
+  const known = (error: number): number | null => (error < 0 ? null : error);
+  return {
+    exactTrees,
+    exact,
+    exactErrors,
+    maxError: known(maxError),
+    endError: known(endError),
+    pointsLeftOut,
+  };
 }

@@ -1,10 +1,10 @@
 import { finish, type Job } from '../job';
 import type { ParseError, ProblemInput } from '../problem/input';
 import { prepare, type Prepared } from '../problem/prepare';
-import { integrate, type DriverOptions } from '../solver/driver';
-import type { Solution } from '../solver/solution';
+import type { SolveOptions } from '../solver/method';
+import { integrate, type Solution } from '../solver/solution';
 import type { Limits } from '../solver/spec';
-import { Comparer, NO_COMPARISON, type ExactComparison } from './exact';
+import { comparing, NO_COMPARISON, type ExactComparison } from './exact';
 
 /** A Solution beside its exact one. */
 export interface Run extends Solution, ExactComparison {
@@ -26,15 +26,15 @@ export interface Refusal extends Pick<
 
 export type SolveRun = (Run | Refusal) & { problemSnapshot: ProblemInput };
 
-export function* running({ model, spec, exact }: Prepared, options?: DriverOptions): Job<Run> {
+export function* running({ model, spec, exact }: Prepared, options?: SolveOptions): Job<Run> {
   const startedAt = Date.now();
-  const follower = exact ? new Comparer(exact, spec.parameters) : undefined;
-  const solution = yield* integrate(model, spec, { ...options, follower });
-  return { ...solution, ...(follower?.result() ?? NO_COMPARISON), elapsedMs: Date.now() - startedAt };
+  const solution = yield* integrate(model, spec, options);
+  const comparison = exact ? yield* comparing(solution, exact) : NO_COMPARISON;
+  return { ...solution, ...comparison, elapsedMs: Date.now() - startedAt };
 }
 
 /** Text in, points out. The app runs this job in slices; `solve` runs it in one go. */
-export function* solving(problem: ProblemInput, limits: Limits, options?: DriverOptions): Job<SolveRun> {
+export function* solving(problem: ProblemInput, limits: Limits, options?: SolveOptions): Job<SolveRun> {
   const { prepared, errors } = prepare(problem, limits);
   if (prepared) return { ...(yield* running(prepared, options)), problemSnapshot: problem };
   return {

@@ -1,3 +1,4 @@
+import { Enclosure } from '../expression/interval';
 import type { Tree } from '../expression/tree';
 import { perSystem, systemOf } from './system';
 
@@ -14,6 +15,8 @@ export const compiledSlopes = perSystem((system) =>
     ),
   ),
 );
+
+export const enclosureOf = perSystem(({ shared }) => new Enclosure(shared));
 
 export function slopesOf(trees: readonly Tree[], parameters: ArrayLike<number> = []): Slopes {
   return compiledSlopes(systemOf(trees))(parameters);

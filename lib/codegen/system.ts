@@ -23,18 +23,21 @@ export class System {
   readonly usesX: boolean;
   /** The operations in one evaluation. */
   readonly work: number;
+  /** The indices of the variables that are used. */
+  readonly variables: number[];
   private readonly formulas: Formulas;
   private readonly isInlined: boolean;
   private called?: Compiled<Called>;
 
   /** With a `watcher`, each evaluation is shown to whatever it holds at the time. */
   constructor(
-    shared: Shared,
+    readonly shared: Shared,
     private readonly watcher?: { current: Watcher },
   ) {
     this.trees = shared.trees;
     this.size = shared.trees.length;
     this.formulas = new Formulas(shared);
+    this.variables = this.formulas.variables.flatMap((_, i) => i);
     this.work = this.formulas.size;
     this.usesX = watcher !== undefined || this.formulas.usesX;
     this.isInlined = watcher === undefined && this.work <= LARGEST_INLINED;

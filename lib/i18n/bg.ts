@@ -8,6 +8,7 @@ export const bg: StringTable = {
   'common.cancel': 'Отказ',
   'common.back': 'Назад',
 
+  'method.auto': 'Автоматичен',
   'method.euler': 'Ойлер',
   'method.heun': 'Хойн',
   'method.midpoint': 'Средна точка',
@@ -16,6 +17,7 @@ export const bg: StringTable = {
   'method.dopri54': 'Дорманд–Принс',
   'method.implicitEuler': 'Неявен Ойлер',
   'method.trapezoid': 'Трапеци',
+  'methodNote.auto': 'Сам избира метода и стъпките и проверява резултата до пет цифри.',
   'methodNote.euler': 'Явен метод на Ойлер. Ред 1, постоянна стъпка.',
   'methodNote.heun': 'Предиктор-коректор на Хойн. Ред 2, постоянна стъпка.',
   'methodNote.midpoint': 'Явен метод на средната точка. Ред 2, постоянна стъпка.',

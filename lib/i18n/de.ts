@@ -8,6 +8,7 @@ export const de: StringTable = {
   'common.cancel': 'Abbrechen',
   'common.back': 'Zurück',
 
+  'method.auto': 'Automatisch',
   'method.euler': 'Euler',
   'method.heun': 'Heun',
   'method.midpoint': 'Mittelpunkt',
@@ -16,6 +17,7 @@ export const de: StringTable = {
   'method.dopri54': 'Dormand–Prince',
   'method.implicitEuler': 'Impliziter Euler',
   'method.trapezoid': 'Trapezregel',
+  'methodNote.auto': 'Wählt Verfahren und Schritte selbst und prüft das Ergebnis auf fünf Stellen.',
   'methodNote.euler': 'Explizites Euler-Verfahren. Ordnung 1, feste Schrittweite.',
   'methodNote.heun': 'Prädiktor-Korrektor nach Heun. Ordnung 2, feste Schrittweite.',
   'methodNote.midpoint': 'Explizite Mittelpunktsregel. Ordnung 2, feste Schrittweite.',

@@ -6,6 +6,7 @@ export const en = {
   'common.cancel': 'Cancel',
   'common.back': 'Back',
 
+  'method.auto': 'Automatic',
   'method.euler': 'Euler',
   'method.heun': 'Heun',
   'method.midpoint': 'Midpoint',
@@ -14,6 +15,7 @@ export const en = {
   'method.dopri54': 'Dormand–Prince',
   'method.implicitEuler': 'Implicit Euler',
   'method.trapezoid': 'Trapezoid',
+  'methodNote.auto': 'Chooses its own method and steps, and checks its answer to five digits.',
   'methodNote.euler': 'Explicit Euler. Order 1, fixed step.',
   'methodNote.heun': 'Heun’s predictor-corrector. Order 2, fixed step.',
   'methodNote.midpoint': 'Explicit midpoint rule. Order 2, fixed step.',

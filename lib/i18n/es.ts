@@ -8,6 +8,7 @@ export const es: StringTable = {
   'common.cancel': 'Cancelar',
   'common.back': 'Atrás',
 
+  'method.auto': 'Automático',
   'method.euler': 'Euler',
   'method.heun': 'Heun',
   'method.midpoint': 'Punto medio',
@@ -16,6 +17,7 @@ export const es: StringTable = {
   'method.dopri54': 'Dormand–Prince',
   'method.implicitEuler': 'Euler implícito',
   'method.trapezoid': 'Trapecio',
+  'methodNote.auto': 'Elige su método y sus pasos, y comprueba el resultado con cinco cifras.',
   'methodNote.euler': 'Euler explícito. Orden 1, paso fijo.',
   'methodNote.heun': 'Predictor-corrector de Heun. Orden 2, paso fijo.',
   'methodNote.midpoint': 'Regla explícita del punto medio. Orden 2, paso fijo.',

@@ -8,6 +8,7 @@ export const fr: StringTable = {
   'common.cancel': 'Annuler',
   'common.back': 'Retour',
 
+  'method.auto': 'Automatique',
   'method.euler': 'Euler',
   'method.heun': 'Heun',
   'method.midpoint': 'Point milieu',
@@ -16,6 +17,7 @@ export const fr: StringTable = {
   'method.dopri54': 'Dormand–Prince',
   'method.implicitEuler': 'Euler implicite',
   'method.trapezoid': 'Trapèzes',
+  'methodNote.auto': 'Choisit sa méthode et ses pas, et vérifie son résultat à cinq chiffres.',
   'methodNote.euler': 'Euler explicite. Ordre 1, pas fixe.',
   'methodNote.heun': 'Prédicteur-correcteur de Heun. Ordre 2, pas fixe.',
   'methodNote.midpoint': 'Méthode explicite du point milieu. Ordre 2, pas fixe.',

@@ -2,9 +2,8 @@ import { slopesOf } from '../codegen/slopes';
 import type { Job } from '../job';
 import { tracking } from '../plot/curves/run-tracks';
 import type { IndexedTrack } from '../plot/curves/track';
-import { integrate } from '../solver/driver';
 import { DEFAULT_METHOD } from '../solver/method-table';
-import type { Solution } from '../solver/solution';
+import { integrate, type Solution } from '../solver/solution';
 
 /** An orbit through a chosen point: its forward and its backward half, each with a track for every variable. */
 export interface ExtraOrbit {
@@ -12,7 +11,6 @@ export interface ExtraOrbit {
 }
 
 const STEPS_EACH_WAY = 600;
-const TOLERANCE = 1e-7;
 /** An orbit runs for as long as the user's own, or for this many crossings of the view at its first speed. */
 const CROSSINGS = 12;
 
@@ -34,10 +32,6 @@ export function* orbitThrough({ model, spec }: Solution, start: number[], radii:
       x0: 0,
       xEnd: direction * span,
       y0: start,
-      h: span / STEPS_EACH_WAY,
-      rtol: TOLERANCE,
-      atol: TOLERANCE * Math.min(...radii),
-      hMin: 0,
       maxPoints: STEPS_EACH_WAY,
     });
     halves.push({ direction, tracks: yield* tracking(half) });

@@ -96,6 +96,7 @@ export const EXAMPLES: ExampleTemplate[] = [
     equations: ["y' = y^2"],
     y0Exprs: ['1'],
     xEndExpr: '2',
+    method: 'dopri54',
     hMinExpr: '1e-4',
     exactExprs: ['1/(1 - x)'],
   }),

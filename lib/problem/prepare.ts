@@ -101,17 +101,18 @@ export function prepare(problem: ProblemInput, limits: Limits): Preparation {
   const y0 = model.variables.map((_, i) => valueOf(`y0Exprs.${i}`, problem.y0Exprs[i] ?? ''));
   const x0 = valueOf('x0Expr', problem.x0Expr);
   const xEnd = valueOf('xEndExpr', problem.xEndExpr);
-  const h = valueOf('hExpr', problem.hExpr);
+  const kind = METHODS[method]?.control;
+  const h = kind === 'none' ? 0 : valueOf('hExpr', problem.hExpr);
   const span = Math.abs(xEnd - x0);
 
   if (!METHOD_IDS.includes(method)) report.refuse('method', 'error.unknownMethod');
   if (span === 0) report.refuse('xEndExpr', 'error.emptyInterval');
   if (span === Infinity) report.refuse('xEndExpr', 'error.intervalTooLong');
-  if (h <= 0) report.refuse('hExpr', 'error.stepNotPositive');
+  if (kind !== 'none' && h <= 0) report.refuse('hExpr', 'error.stepNotPositive');
 
-  const isAdaptive = METHODS[method]?.adapts;
-  const control = isAdaptive ? readStepControl(problem, y0, reader) : { rtol: 0, atol: 0, hMin: 0 };
-  if (!isAdaptive && h > 0 && span > 0 && span < Infinity) checkFixedStep(x0, xEnd, h, limits, report);
+  const control =
+    kind === 'tolerances' ? readStepControl(problem, y0, reader) : { rtol: 0, atol: 0, hMin: 0 };
+  if (kind === 'step' && h > 0 && span > 0 && span < Infinity) checkFixedStep(x0, xEnd, h, limits, report);
   const exact = readExactLines(reader);
 
   const { errors, readings, doubts } = report;

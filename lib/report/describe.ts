@@ -23,9 +23,12 @@ const errorText = (error: number | null): string => formatNumber(error ?? NaN, E
 
 function settingsOf({ method, h, rtol, atol }: RunSpec, t: Translate): string {
   const tolerances = { rtol: formatNumber(rtol), atol: formatNumber(atol) };
-  const step = METHODS[method].adapts
-    ? t('results.tolerances', tolerances)
-    : t('results.step', { h: formatNumber(h) });
+  const { control } = METHODS[method];
+  if (control === 'none') return t(`method.${method}`);
+  const step =
+    control === 'tolerances'
+      ? t('results.tolerances', tolerances)
+      : t('results.step', { h: formatNumber(h) });
   return t(`method.${method}`) + SEPARATOR + step;
 }
 
@@ -54,8 +57,8 @@ function endValues({ model, spec, lastY }: RunSummary): string {
     .join(', ');
 }
 
-function adviceOf({ status, stopReason, divergence, model, spec }: Run, t: Translate): string | null {
-  if (divergence) return t(`advice.${divergence.cause}`, { name: divergence.variable });
+function adviceOf({ status, stopReason, fault, model, spec }: Run, t: Translate): string | null {
+  if (fault) return t(`advice.${fault.cause}`, { name: model.variables[fault.variable] });
   if (stopReason && stopReason !== 'divergence')
     return t(`advice.${stopReason}`, { limit: spec.maxPoints, letter: model.independent });
   return status === 'cancelled' ? t('advice.cancelled') : null;
@@ -65,7 +68,7 @@ function adviceOf({ status, stopReason, divergence, model, spec }: Run, t: Trans
 export function describeRun(run: Run, previous: RunSummary | null, t: Translate): RunDescription {
   const { spec, stopReason, stopX, stepsTaken: steps, rejectedSteps: rejected } = run;
   const letter = run.model.independent;
-  const isAdaptive = METHODS[spec.method].adapts;
+  const isAdaptive = METHODS[spec.method].control !== 'step';
   const counts = t(rejected > 0 ? 'results.rejected' : 'results.steps', { steps, rejected });
   const notes: string[] = [];
   if (run.pointsLeftOut > 0) notes.push(t('results.leftOut', { count: run.pointsLeftOut }));

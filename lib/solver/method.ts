@@ -1,13 +1,27 @@
 import type { System } from '../codegen/system';
+import type { Job } from '../job';
+import type { Fault } from './fault';
 import type { RunSpec } from './spec';
 import type { StopReason, Trajectory } from './trajectory';
+import type { SelfCheck } from './verdict';
 
-/** One run of a method. It keeps its own state between calls, so slicing cannot change a result. */
-export interface Stepper {
-  /** Tries at most `budget` steps. Null means that there are more to take. */
-  advance: (path: Trajectory, budget: number) => StopReason | 'done' | null;
-  /** The size of the step that was last tried. */
-  lastStep: () => number;
+export interface SolveOptions {
+  /** Asked between chunks. */
+  isCancelled?: () => boolean;
+  /** Steps in a chunk. It never changes the result. */
+  chunk?: number;
+  /** For a method that checks itself: one loose pass, unchecked, for a picture that is wanted at once. */
+  isDraft?: boolean;
+  /** For a method that checks itself: whether a path that has five digits, with these errors at its end, will do. */
+  isEnough?: (path: Trajectory, endErrors: number[], tolerance: number) => boolean;
+}
+
+export interface Outcome {
+  path: Trajectory;
+  /** Null if the run was cancelled. */
+  end: StopReason | 'done' | null;
+  fault: Fault | null;
+  selfCheck: SelfCheck | null;
 }
 
 /** The solution a share θ of the way through a step. */
@@ -22,10 +36,10 @@ export type Interpolant = (
 /** All that differs between methods. */
 export interface Method {
   order: number;
-  /** It chooses its steps by the tolerances, and keeps each step's bend. Otherwise every step is h. */
-  adapts: boolean;
-  /** About how often one step evaluates the right sides of `size` equations; it sizes the slices. */
-  evaluations: (size: number) => number;
-  stepper: (system: System, spec: RunSpec) => Stepper;
+  /** What the user sets: nothing, the size of every step, or the first step and the tolerances. */
+  control: 'none' | 'step' | 'tolerances';
+  /** The largest h·|λ| at which a decaying solution still decays. */
+  stableUpTo: number;
+  solve: (system: System, spec: RunSpec, options: SolveOptions) => Job<Outcome>;
   interpolant: Interpolant;
 }

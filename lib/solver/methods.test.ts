@@ -2,7 +2,8 @@ import { lastY, runOf } from '../fixtures/problems';
 import { METHODS } from './method-table';
 import { METHOD_IDS } from './spec';
 
-const FIXED = METHOD_IDS.filter((method) => method !== 'dopri54');
+const EIGHT = METHOD_IDS.filter((method) => method !== 'auto');
+const FIXED = EIGHT.filter((method) => method !== 'dopri54');
 const DIRECTIONS = [
   [0.25, 1.25],
   [1.25, 0.25],
@@ -37,7 +38,7 @@ function endError(method, x0, xEnd, steps) {
 }
 
 describe.each(DIRECTIONS)('from %d to %d', (x0, xEnd) => {
-  test.each(METHOD_IDS)('%s converges with its order', (method) => {
+  test.each(EIGHT)('%s converges with its order', (method) => {
     const steps = method === 'dopri54' ? 32 : 256;
     const order = Math.log2(endError(method, x0, xEnd, steps) / endError(method, x0, xEnd, 2 * steps));
     expect(Math.abs(order - METHODS[method].order)).toBeLessThan(0.2);
@@ -109,7 +110,7 @@ test.each([0.37, 3.1, 7, 9.6])('Dormand–Prince finds a narrow pulse at %d in b
   expect(lastY(runOf(pulse, between(10, 0, 0)))[0]).toBeCloseTo(-area, 5);
 });
 
-test.each(METHOD_IDS)('%s gives the same points when the equations are too large to inline', (method) => {
+test.each(EIGHT)('%s gives the same points when the equations are too large to inline', (method) => {
   const padding = Array.from({ length: 200 }, (_, k) => `+0(u+${k})`).join('');
   for (const forcing of ['sin(x)', '1']) {
     const [inlined, called] = ['', padding].map((extra) =>

@@ -1,9 +1,12 @@
 import { systemOf } from '../codegen/system';
 import type { Model } from '../expression/model';
-import type { Divergence } from './divergence';
+import type { Job } from '../job';
+import type { Fault } from './fault';
+import type { SolveOptions } from './method';
 import { METHODS } from './method-table';
 import type { RunSpec } from './spec';
-import { resize, rowAtOrBefore, valuesAt, type Points, type StopReason, type Trajectory } from './trajectory';
+import { resize, rowAtOrBefore, valuesAt, type Points, type StopReason } from './trajectory';
+import type { SelfCheck } from './verdict';
 
 /** What integrating a Model gave. It always holds at least the initial point. */
 export interface Solution {
@@ -13,24 +16,23 @@ export interface Solution {
   stopReason: StopReason | null;
   /** The x of the last point, unless the run reached x end. */
   stopX: number | null;
-  divergence: Divergence | null;
+  /** The value that was not finite, if that is what stopped the run. */
+  fault: Fault | null;
   points: Points;
   /** Each variable's bend in every step; null for a fixed-step method, whose steps are drawn straight. */
   bends: Float64Array[] | null;
   stepsTaken: number;
   rejectedSteps: number;
+  /** Null unless the method checks itself. */
+  selfCheck: SelfCheck | null;
   /** The variables at any x from the first point to the last, by the method's interpolant; NaN elsewhere. */
   at: (x: number) => number[];
 }
 
-/** Closes `path`. A run with no `end` was cancelled. */
-export function solutionOf(
-  model: Model,
-  spec: RunSpec,
-  path: Trajectory,
-  end: StopReason | 'done' | null,
-  divergence: Divergence | null,
-): Solution {
+export function* integrate(model: Model, spec: RunSpec, options: SolveOptions = {}): Job<Solution> {
+  const system = systemOf(model.rightSides);
+  const { solve, interpolant } = METHODS[spec.method];
+  const { path, end, fault, selfCheck } = yield* solve(system, spec, options);
   resize(path, path.steps + 1);
   const { x: xs, steps } = path;
   return {
@@ -39,17 +41,17 @@ export function solutionOf(
     status: end === 'done' ? 'done' : end ? 'stopped' : 'cancelled',
     stopReason: end === 'done' ? null : end,
     stopX: end === 'done' ? null : xs[steps],
-    divergence,
+    fault,
     points: { x: xs, y: path.y },
     bends: path.bends,
     stepsTaken: steps,
     rejectedSteps: path.rejected,
+    selfCheck,
     at(x) {
       const row = rowAtOrBefore(xs, x);
       if (x === xs[row]) return valuesAt(path, row);
       const theta = (x - xs[row]) / (xs[row + 1] - xs[row]);
-      if (!(theta >= 0)) return path.y.map(() => NaN);
-      return METHODS[spec.method].interpolant(systemOf(model.rightSides), spec, path, row, theta);
+      return theta >= 0 ? interpolant(system, spec, path, row, theta) : path.y.map(() => NaN);
     },
   };
 }

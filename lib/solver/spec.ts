@@ -1,4 +1,5 @@
 export const METHOD_IDS = [
+  'auto',
   'euler',
   'heun',
   'midpoint',
@@ -30,6 +31,6 @@ export interface RunSpec extends StepControl, Limits {
   y0: number[];
   /** The values of the trees' parameters. */
   parameters: number[];
-  /** The step's size; x0 and xEnd give the direction. */
+  /** The step's size; x0 and xEnd give the direction. 0 for a method that takes none. */
   h: number;
 }

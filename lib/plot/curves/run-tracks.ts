@@ -25,7 +25,7 @@ function byScale(): Record<'linear' | 'log', WeakMap<Solution, IndexedTrack[]>> 
 /** Errors are known only at the points, so their steps are straight. */
 function* indexingAll(run: Tracked, { errors, log }: TrackKind): Job<IndexedTrack[]> {
   const { x: xs, y } = run.points;
-  const isEven = !METHODS[run.spec.method].adapts;
+  const isEven = METHODS[run.spec.method].control === 'step';
   const columns = (errors && run.exactErrors) || y;
   const bends = errors ? null : run.bends;
   const tracks: IndexedTrack[] = [];

@@ -1,8 +1,8 @@
 import { assignSize, finiteness, larger, literal } from '../../codegen/block';
 import { perSystem, type System } from '../../codegen/system';
 import { BEND_PLACES, storeBend } from '../bend';
-import type { Stepper } from '../method';
 import type { RunSpec } from '../spec';
+import type { Stepper } from '../stepping';
 import { openingSource, reserve, type Trajectory } from '../trajectory';
 import { dormandPrinceStep, type TrialStep } from './dormand-prince-step';
 import { PULSE_CHECK_OPENING, pulseCheck } from './pulse-check';

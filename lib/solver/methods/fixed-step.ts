@@ -1,7 +1,7 @@
 import type { System } from '../../codegen/system';
 import { gridOf } from '../grid';
-import type { Stepper } from '../method';
 import type { RunSpec } from '../spec';
+import type { Stepper } from '../stepping';
 import { resize, type StopReason, type Trajectory } from '../trajectory';
 
 /** Equal steps of signed size h, up to row `to`. Row n lies at origin + n·spacing. */

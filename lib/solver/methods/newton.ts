@@ -28,8 +28,9 @@ function raiseTo(bound: string, name: string): string {
   return `if (${name} > ${bound}) ${bound} = ${name}; else if (-${name} > ${bound}) ${bound} = -${name};`;
 }
 
-/** Reads x and y0…, and writes known0… */
-function knownPart(system: System): string {
+/** Reads x and y0…, and writes known0… A slope without weight is not asked for: it may be undefined at x0. */
+function knownPart(system: System, weight: number): string {
+  if (weight === 0) return system.each((i) => `var known${i} = y${i};`);
   const slopes = system.assignSlopes(
     (i) => `var f${i}`,
     'x',
@@ -112,7 +113,7 @@ export function compileNewtonLoop(system: System, [start, end]: ImplicitWeights)
     for (; n < to; n++) {
       x = xNext;
       xs[n + 1] = xNext = origin + (n + 1) * spacing;
-      ${knownPart(system)}
+      ${knownPart(system, start)}
       ${iteration(system)}
       ${system.each((i) => `ys${i}[n + 1] = y${i} = z${i};`)}
       if (hasFailed || isSuspect) {

@@ -18,7 +18,10 @@ function compileLoop(system: System, tableau: Tableau): Compiled<ExplicitLoop> {
     .slopes(step, { x: () => 'x', y: (i) => `y${i}`, forcing })
     .forEach((slope, i) => step.add(`var f${i} = ${slope};`));
   const { k } = addStages(step, system, tableau, increment);
-  step.add(system.each((i) => `ys${i}[n] = y${i} += ${increment(tableau.b, k[i])};`));
+  // An undefined stage must stop the run even if it has no weight.
+  const unweighted = (i: number): string =>
+    k[i].map((slope, j) => (tableau.b[j] === 0 ? ` + 0 * ${slope}` : '')).join('');
+  step.add(system.each((i) => `ys${i}[n] = y${i} += ${increment(tableau.b, k[i])}${unweighted(i)};`));
   keepForcing(step);
 
   return system.compile(

@@ -69,16 +69,19 @@ describe.each(['euler', 'rk4', 'abm4'])('divergence under %s', (method) => {
     ["u' = 1/(x - 2)\nv' = u", 'u', 'undefined'],
     ["u' = 1\nv' = ln(x)", 'v', 'undefined'],
   ])('%j names %s and %s', (text, variable, cause) => {
-    expect(runOf(text, { method, hExpr: '0.125' }).divergence).toEqual({ variable, cause });
+    expect(runOf(text, { method, hExpr: '0.125' }).fault).toMatchObject({
+      variable: 'uv'.indexOf(variable),
+      cause,
+    });
   });
 });
 
 test('Dormand–Prince tells overflow from an undefined value too', () => {
-  expect(runOf("u' = 0\nv' = v", { xEndExpr: '800' }).divergence).toEqual({
-    variable: 'v',
+  expect(runOf("u' = 0\nv' = v", { xEndExpr: '800' }).fault).toMatchObject({
+    variable: 1,
     cause: 'overflow',
   });
-  expect(runOf("u' = 0\nv' = asin(x)").divergence).toEqual({ variable: 'v', cause: 'undefined' });
+  expect(runOf("u' = 0\nv' = asin(x)").fault).toMatchObject({ variable: 1, cause: 'undefined' });
 });
 
 describe('the exact comparison', () => {

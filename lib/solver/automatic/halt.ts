@@ -1,0 +1,60 @@
+import { faultAt, type Fault } from '../fault';
+import type { StopReason } from '../trajectory';
+import type { EndingCause } from '../verdict';
+import type { Tree } from '../../expression/tree';
+import { pointAt, pointAtRow, type Path, type Point } from './points';
+import type { Phase } from './regime';
+import { DISTANCE_RATIO, isUnbounded, slopeSamples, type Sample } from './singular';
+import { valuesOf } from './switching';
+
+/** Why a pass stops before x end. With no `cause` the solution goes on, beyond what can be computed. */
+export interface Halt {
+  reason: StopReason;
+  cause: EndingCause | null;
+  /** The variable that it concerns, and what is not finite. */
+  variable?: number;
+  fault?: Fault | null;
+}
+
+const SAMPLES = 4;
+const NEAR_OVERFLOW = 1e290;
+
+/** The singularity that the path has run into, if its values or slopes are unbounded there. */
+export function singularHalt(path: Path, phase: Phase, resolution: number): Halt | null {
+  const x = path.x[path.steps];
+  const travelled = x - path.x[phase.row];
+  const farthest = Math.min(resolution * DISTANCE_RATIO ** SAMPLES, Math.abs(travelled) / 2);
+  const ratio = (farthest / resolution) ** (1 / SAMPLES);
+  if (!(ratio > 2)) return null;
+  const points = Array.from({ length: SAMPLES }, (_, k) =>
+    pointAt(path, x - Math.sign(travelled) * resolution * ratio ** (k + 1)),
+  );
+  const valueSamples = (i: number): Sample[] =>
+    points.map(({ y }) => [y[i], 10 * Number.EPSILON * Math.abs(y[i])]);
+
+  const steep = slopeSamples(phase, points).map(isUnbounded);
+  const infinite = steep.findIndex((isSteep, i) => isSteep && isUnbounded(valueSamples(i)));
+  if (infinite >= 0) return { reason: 'divergence', cause: 'blowUp', variable: infinite };
+  return steep.includes(true)
+    ? { reason: 'stepTooSmall', cause: 'infiniteSlope', variable: steep.indexOf(true) }
+    : null;
+}
+
+/** Looks just ahead of the path for the part of the typed equations that is not finite. */
+export function faultyHalt(path: Path, phase: Phase, rightSides: readonly Tree[], resolution: number): Halt {
+  const { x, y } = pointAtRow(path, path.steps);
+  const slopes = valuesOf(phase.regime.system, phase.parameters, { x, y });
+  const direction = phase.parameters[phase.regime.locked.direction];
+  const ahead = (distance: number): Point => ({
+    x: x + direction * distance,
+    y: y.map((value, i) => value + (direction * distance * slopes[i] || 0)),
+  });
+  const reach = Math.max(resolution, Number.EPSILON * Math.abs(x - path.x[0]));
+  let fault: Fault | null = null;
+  for (let times = 0; !fault && times < 1e12; times = times * 100 || 1) {
+    fault = faultAt(rightSides, { ...ahead(times * reach), parameters: phase.parameters });
+  }
+  const largest = y.findIndex((value, i) => Math.abs(value) + Math.abs(slopes[i]) > NEAR_OVERFLOW);
+  if (!fault && largest >= 0) fault = { variable: largest, cause: 'overflow', part: null, x, y: [...y] };
+  return { reason: 'divergence', cause: fault?.cause === 'overflow' ? null : 'undefined', fault };
+}

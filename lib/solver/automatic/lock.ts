@@ -1,0 +1,146 @@
+import {
+  call,
+  choice,
+  minus,
+  negative,
+  number,
+  ONE,
+  parameter,
+  square,
+  times,
+  ZERO,
+} from '../../expression/build';
+import { childrenOf, foldAll, withChildren, type Tree } from '../../expression/tree';
+
+// A step must not straddle a jump or a kink. So each switch is locked to one side, its mode, which is a parameter:
+// the equations are then smooth, and a step that has crossed the switch is cut back to where it did.
+
+export interface Switch {
+  /** The mode is this tree's floor, or else its sign. */
+  test: Tree;
+  isFloor: boolean;
+  /** The slopes jump here and the test depends on y, so both sides may point into the switch. */
+  canStick: boolean;
+  /** The parameters that hold the mode, and the mode of the other side while the solution slides between the two. */
+  mode: number;
+  otherMode: number;
+}
+
+export interface Locked {
+  rightSides: Tree[];
+  switches: Switch[];
+  /** Roots and arcsines are held at the edge of their domain. Each such node, with a tree that is negative past the edge. */
+  edges: Map<Tree, Tree>;
+  /** The parameter that holds the run's direction; the problem's own come before it. */
+  direction: number;
+}
+
+interface Part {
+  tree: Tree;
+  usesX: boolean;
+  usesY: boolean;
+}
+
+const positivePart = (a: Tree): Tree => choice(a, a, ZERO);
+
+/** A test without its sign and numeric factor, as a difference: sign(−2v) and abs(v) are then one switch. */
+function bareTest(test: Tree): { sign: number; left: Tree; right: Tree } {
+  let sign = 1;
+  let left = test;
+  for (;;) {
+    if (left.kind === 'negate') [sign, left] = [-sign, left.operand];
+    else if (left.kind !== 'binary') break;
+    else if (left.operator === '-') return { sign, left: left.left, right: left.right };
+    else if (left.operator === '*' && left.left.kind === 'number' && left.left.value !== 0)
+      [sign, left] = [sign * Math.sign(left.left.value), left.right];
+    else if ('*/'.includes(left.operator) && left.right.kind === 'number' && left.right.value !== 0)
+      [sign, left] = [sign * Math.sign(left.right.value), left.left];
+    else break;
+  }
+  return { sign, left, right: ZERO };
+}
+
+/** The node held at the edge of its domain, and its margin from that edge; null if it has no edge with a finite value. */
+function heldAtEdge(node: Tree): [held: Tree, margin: Tree] | null {
+  const [a, b] = childrenOf(node);
+  if (node.kind === 'binary' && node.operator === '^') {
+    const fraction = minus(b, call('floor', b));
+    const margin = choice(fraction, a, ONE);
+    return margin.kind === 'number'
+      ? null
+      : [withChildren(node, [choice(fraction, positivePart(a), a), b]), margin];
+  }
+  if (node.kind !== 'call') return null;
+  if (node.name === 'sqrt') return [call('sqrt', positivePart(a)), a];
+  if (node.name === 'acosh') return [call('acosh', choice(minus(a, ONE), a, ONE)), minus(a, ONE)];
+  if (node.name !== 'asin' && node.name !== 'acos') return null;
+  const margin = minus(ONE, square(a));
+  return [call(node.name, choice(margin, a, call('sign', a))), margin];
+}
+
+export function lock(rightSides: readonly Tree[]): Locked {
+  const direction = Math.max(
+    ...foldAll<number>(rightSides, (node, counts) =>
+      Math.max(node.kind === 'parameter' ? node.index + 1 : 0, ...counts),
+    ),
+  );
+  const switches = new Map<string, Switch>();
+  const edges = new Map<Tree, Tree>();
+  const ids = new Map<Tree | number, number>();
+  const idOf = (tree: Tree): number => {
+    const key = tree.kind === 'number' ? tree.value : tree;
+    return ids.get(key) ?? ids.set(key, ids.size).size - 1;
+  };
+
+  function modeOf(key: string, test: Tree, isFloor: boolean, canStick: boolean): Tree {
+    const mode = direction + 1 + 2 * switches.size;
+    const found = switches.get(key) ?? { test, isFloor, canStick, mode, otherMode: mode + 1 };
+    found.canStick ||= canStick;
+    switches.set(key, found);
+    return parameter(found.mode);
+  }
+
+  function signOf(test: Tree, canStick: boolean): Tree {
+    const { sign, left, right } = bareTest(test);
+    const isInOrder = right.kind === 'number' || (left.kind !== 'number' && idOf(left) < idOf(right));
+    const [first, second] = isInOrder ? [left, right] : [right, left];
+    const mode = modeOf(`${idOf(first)}-${idOf(second)}`, minus(first, second), false, canStick);
+    return isInOrder === sign > 0 ? mode : negative(mode);
+  }
+
+  function locked(node: Tree, [first]: Part[]): Tree {
+    const [a, b, c] = childrenOf(node);
+    const difference = (): Tree => ({ kind: 'binary', operator: '-', left: a, right: b });
+    if (node.kind === 'choice')
+      return first.usesX || first.usesY ? choice(signOf(a, first.usesY), b, c) : node;
+    switch (node.kind === 'call' && node.name) {
+      case 'floor':
+        return modeOf(`${idOf(a)}`, a, true, first.usesY);
+      case 'sign':
+        return signOf(a, first.usesY);
+      case 'abs':
+        return times(signOf(a, false), a);
+      case 'min':
+        return choice(signOf(difference(), false), b, a);
+      case 'max':
+        return choice(signOf(difference(), false), a, b);
+      case 'atan2': {
+        // Each half plane's angle, continued across the cut.
+        const side = signOf(a, first.usesY);
+        const angle = minus(number(Math.PI / 2), call('atan2', b, times(side, a)));
+        return choice(call('abs', side), choice(b, node, times(side, angle)), node);
+      }
+    }
+    const edge = first?.usesX || first?.usesY ? heldAtEdge(node) : null;
+    if (edge) edges.set(...edge);
+    return edge ? edge[0] : node;
+  }
+
+  const parts = foldAll<Part>(rightSides, (node, children) => {
+    const usesX = node.kind === 'x' || children.some((child) => child.usesX);
+    const usesY = node.kind === 'variable' || children.some((child) => child.usesY);
+    const operands = children.map(({ tree }) => tree);
+    return { tree: usesX || usesY ? locked(withChildren(node, operands), children) : node, usesX, usesY };
+  });
+  return { rightSides: parts.map(({ tree }) => tree), switches: [...switches.values()], edges, direction };
+}

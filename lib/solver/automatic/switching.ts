@@ -1,0 +1,120 @@
+import { compiledSlopes } from '../../codegen/slopes';
+import type { System } from '../../codegen/system';
+import { ONE, ZERO } from '../../expression/build';
+import { ratesOf } from '../../expression/derivative';
+import type { Tree } from '../../expression/tree';
+import type { RunSpec } from '../spec';
+import type { Switch } from './lock';
+import type { Point } from './points';
+import { systemFrom, type Phase, type Regime } from './regime';
+
+/** Each slide doubles the equations. */
+const MAX_SLIDES = 4;
+
+type Setting = Omit<Phase, 'row'>;
+
+export function valuesOf(system: System, parameters: number[], { x, y }: Point): Float64Array {
+  const out = new Float64Array(system.size);
+  compiledSlopes(system)(parameters)(x, y, out);
+  return out;
+}
+
+const gradients = new WeakMap<Tree, System>();
+
+/** Moves y across the last rounding error onto tree = level, so that a block at rest has a speed of exactly 0. */
+export function project(point: Point, tree: Tree, level: number, parameters: number[]): void {
+  const { y } = point;
+  const partial = (j: number): Tree => ratesOf([tree], ZERO, (index) => (index === j ? ONE : ZERO))[0];
+  const system = gradients.get(tree) ?? systemFrom([...Array.from(y, (_, j) => partial(j)), tree]);
+  gradients.set(tree, system);
+  const values = valuesOf(system, parameters, point);
+  const length = Math.hypot(...values.subarray(0, y.length));
+  const distance = (values[y.length] - level) / length;
+  if (Number.isFinite(distance)) y.forEach((value, j) => (y[j] = value - (distance * values[j]) / length));
+}
+
+/** Gives each switch that is not slid along the mode of its test. Inner switches decide outer tests, so it repeats. */
+function settleModes({ regime, parameters }: Setting, point: Point): Float64Array {
+  for (;;) {
+    const tests = valuesOf(regime.tests, parameters, point);
+    let isSettled = true;
+    regime.locked.switches.forEach((one, k) => {
+      const mode = one.isFloor ? Math.floor(tests[k]) : Math.sign(tests[k]);
+      if (regime.slides.includes(one) || Object.is(mode, parameters[one.mode])) return;
+      parameters[one.mode] = mode;
+      isSettled = false;
+    });
+    if (isSettled) return tests;
+  }
+}
+
+export function firstSetting(regime: Regime, { x0, xEnd, parameters: own }: RunSpec, point: Point): Setting {
+  const { direction, switches } = regime.locked;
+  const modes = Array<number>(2 * switches.length).fill(0);
+  const setting = { regime, parameters: [...own.slice(0, direction), Math.sign(xEnd - x0), ...modes] };
+  if (switches.length > 0) settleModes(setting, point);
+  return setting;
+}
+
+function release(setting: Setting, free: Regime, of: Switch): void {
+  const others = setting.regime.slides.filter((slide) => slide !== of);
+  setting.regime = others.reduce((regime, slide) => regime.slidingAlong(slide), free);
+}
+
+/** Ends each slide that one side has let go of. */
+function releaseLoose(setting: Setting, free: Regime, point: Point): void {
+  const { regime, parameters } = setting;
+  if (regime.slides.length === 0 || !regime.watched) return;
+  const values = valuesOf(regime.watched, parameters, point);
+  const loose = regime.watches.find(({ kind }, k) => kind === 'release' && values[k] < 0);
+  if (loose?.kind !== 'release') return;
+  if (!loose.keepsMode) parameters[loose.of.mode] = parameters[loose.of.otherMode];
+  release(setting, free, loose.of);
+  releaseLoose(setting, free, point);
+}
+
+/** Starts to slide along a switch that was just crossed from `oldMode`, if its new side points back. False if it cannot. */
+function stick(setting: Setting, of: Switch, oldMode: number, point: Point): boolean {
+  const { regime, parameters } = setting;
+  const { switches, direction } = regime.locked;
+  const mode = parameters[of.mode];
+  const other = oldMode === 0 && !of.isFloor ? -mode : oldMode;
+  const rateAt = (side: number): number => {
+    const onSide = parameters.map((value, index) => (index === of.mode ? side : value));
+    const rate = valuesOf(regime.tests, onSide, point)[switches.length + switches.indexOf(of)];
+    return rate * parameters[direction] * Math.sign(mode - other);
+  };
+  if (!(rateAt(mode) <= 0)) return true;
+  project(point, of.test, of.isFloor ? Math.max(mode, other) : 0, parameters);
+  if (rateAt(mode) >= 0) return true;
+  if (rateAt(other) > 0) {
+    if (regime.slides.length >= MAX_SLIDES) return false;
+    parameters[of.otherMode] = other;
+    setting.regime = regime.slidingAlong(of);
+  } else {
+    parameters[of.mode] = other;
+  }
+  return true;
+}
+
+/** The equations that hold from `point`, which lies just past a guard and may be moved onto it. Null if too many switches stick. */
+export function settingAfter(old: Setting, free: Regime, point: Point): Setting | null {
+  const setting = { regime: old.regime, parameters: [...old.parameters] };
+  const { switches } = free.locked;
+  const before = valuesOf(old.regime.tests, old.parameters, point);
+  const after = settleModes(setting, point);
+
+  // A test that has itself jumped is no longer at its switch.
+  const torn = old.regime.slides.filter(
+    (one) => before[switches.indexOf(one)] !== after[switches.indexOf(one)],
+  );
+  torn.forEach((one) => release(setting, free, one));
+  if (torn.length > 0) settleModes(setting, point);
+
+  const crossed = switches.filter(
+    ({ canStick, mode }, k) =>
+      canStick && before[k] === after[k] && setting.parameters[mode] !== old.parameters[mode],
+  );
+  releaseLoose(setting, free, point);
+  return crossed.every((one) => stick(setting, one, old.parameters[one.mode], point)) ? setting : null;
+}
