@@ -25,8 +25,9 @@ test('a system is solved and drawn as a graph, a phase plane and a table', async
 test('export shares the file, and a refusal shows a toast and can be tried again', async () => {
   const { files } = await renderApp();
   await type('equations', "y' = 2");
+  await press('method-euler');
   await type('h', '5');
-  await press('method-euler', 'solve');
+  await press('solve');
   for (const operation of ['write', 'share']) {
     files.refusing = operation;
     await press('export-csv');
@@ -59,8 +60,8 @@ test('a run that ends behind a question is offered, not opened', async () => {
   const pauses = [];
   await renderApp(memoryStorage(), () => new Promise((resume) => pauses.push(resume)));
   await type('equations', "y' = x");
-  await type('h', '5e-4');
   await press('method-trapezoid');
+  await type('h', '5e-4');
   // Each slice seems to use up its time at once.
   let now = Date.now();
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));

@@ -60,7 +60,7 @@ test('6. divergence', async ({ app }) => {
 });
 
 test('7. step too small', async ({ app }) => {
-  await app.solve({ ...BLOW_UP, 'h-min': '1e-6' });
+  await app.solve({ ...BLOW_UP, method: 'dopri54', 'h-min': '1e-6' });
   await expect(app.id('status')).toContainText('Step too small at x = 0.9999');
 });
 
@@ -80,7 +80,7 @@ test('9. save, change and delete', async ({ app, page }) => {
   const before = await row.textContent();
   await row.tap();
   await expect(app.id('equations')).toHaveValue("y' = -y");
-  await app.fill({ h: '0.05' });
+  await app.fill({ method: 'rk4', h: '0.05' });
   await page.waitForTimeout(1000);
   await app.saveAs('Test');
   await app.tap('tab-saved');
@@ -102,7 +102,7 @@ test('10. CSV export', async ({ app }) => {
 });
 
 test('11. language switch', async ({ app, page }) => {
-  await app.fill({ equations: "y' = 0.5y + k" });
+  await app.fill({ equations: "y' = 0.5y + k", method: 'rk4' });
   await app.tap('tab-settings', 'language-de');
   await expect(app.id('tab-examples')).toContainText('Beispiele');
   await app.tap('tab-solve');

@@ -10,7 +10,7 @@ test('Lorenz is drawn, computed by generated code', async ({ app, page }) => {
       construct: (Target, args) => (window.sources.push(args.at(-1)), new Target(...args)),
     });
   });
-  await app.solve({ equations: LORENZ });
+  await app.solve({ equations: LORENZ, method: 'dopri54' });
   for (const i of [0, 1, 2]) await expect(app.id(`curve-${i}`)).toBeVisible();
   expect((await page.evaluate(() => window.sources)).join()).toMatch(/while[^]*\(28 - t\d+\)/);
 });
@@ -36,7 +36,7 @@ test('the field in use and Solve stay in sight when a keyboard takes half the sc
   app,
   page,
 }) => {
-  await app.fill({ equations: LORENZ, 'h-min': '1e-9' });
+  await app.fill({ equations: LORENZ, method: 'dopri54', 'h-min': '1e-9' });
   await page.setViewportSize({ width: 390, height: 420 });
   await expect(app.id('h-min')).toBeInViewport({ ratio: 1 });
   await expect(app.id('solve')).toBeInViewport({ ratio: 1 });
@@ -86,7 +86,7 @@ test('a double tap on Solve opens Results once', async ({ app, page }) => {
 });
 
 test('reloading Results returns to the editor with the form as it was', async ({ app, page }) => {
-  await app.solve({ equations: "y' = x", h: '0.3' });
+  await app.solve({ equations: "y' = x", method: 'rk4', h: '0.3' });
   await page.reload();
   await expect(app.id('equations')).toHaveValue("y' = x");
   await expect(app.id('h')).toHaveValue('0.3');
@@ -126,7 +126,7 @@ test('a saved problem can be renamed and duplicated from its menu', async ({ app
   await expect(app.id('saved-row')).toHaveText([/^Махало\/1 \(copy\)/, /^Махало\/1y/]);
   await app.tap('tab-solve');
   await app.solve();
-  expect((await app.exportCsv()).name).toBe('Махало_1_dopri54.csv');
+  expect((await app.exportCsv()).name).toBe('Махало_1_auto.csv');
 });
 
 test('settings change the table and the CSV', async ({ app }) => {

@@ -16,7 +16,7 @@ export interface NumberField {
   onChangeText: (text: string) => void;
 }
 
-/** Up to three short fields side by side. Their messages take the whole width below. */
+/** Up to four short fields side by side. Their messages take the whole width below. */
 export function NumberFields({ fields }: { fields: NumberField[] }): ReactNode {
   const t = useTranslate();
   const { input, errors, readings } = useEditor();

@@ -28,6 +28,7 @@ export function ProblemForm(): ReactNode {
     value: input[field],
     onChangeText: (text) => edit({ [field]: text }),
   });
+  const tolerances = [scalar('rtolExpr', 'rtol'), scalar('atolExpr', 'atol'), scalar('hMinExpr', 'h-min')];
   const y0Exprs = variablesOf(input.equations).map((_, i) => input.y0Exprs[i] ?? '');
   const initialValues = y0Exprs.map((value, i): NumberField => ({
     field: `y0Exprs.${i}`,
@@ -70,11 +71,8 @@ export function ProblemForm(): ReactNode {
           {t(`methodNote.${input.method}`)}
         </Text>
       </View>
-      {control !== 'none' && <NumberFields fields={[scalar('hExpr', 'h')]} />}
-      {control === 'tolerances' && (
-        <NumberFields
-          fields={[scalar('rtolExpr', 'rtol'), scalar('atolExpr', 'atol'), scalar('hMinExpr', 'h-min')]}
-        />
+      {control !== 'none' && (
+        <NumberFields fields={[scalar('hExpr', 'h'), ...(control === 'tolerances' ? tolerances : [])]} />
       )}
       <LinesField
         field="exactExprs"
