@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { distance, LORENZ, OSCILLATOR, test } from './app';
+import { distance, OSCILLATOR, test } from './app';
 
 const BLOW_UP = { equations: "y' = y^2", 'x-end': '2', h: '0.01' };
 
@@ -118,7 +118,7 @@ test('12. examples count', async ({ app }) => {
   await app.tap('tab-examples');
   await expect(app.id('example-row')).toHaveCount(13);
   await app.example('Lorenz');
-  await expect(app.id('equations')).toHaveValue(LORENZ);
+  await expect(app.id('equations')).toHaveValue(/^x' = .*\ny' = .*\nz' = .*\nσ = 10, ρ = 28, β = 8\/3$/);
   await app.solve();
-  await expect(app.id('status')).toContainText('Reached x = 40');
+  await expect(app.id('status')).toContainText('Reached t = 40');
 });

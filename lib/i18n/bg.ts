@@ -201,7 +201,7 @@ export const bg: StringTable = {
   'example.vanDerPol': 'Осцилатор на Ван дер Пол',
   'exampleNote.vanDerPol': 'Малко начално отклонение прераства в граничен цикъл с амплитуда 2.',
   'example.lotkaVolterra': 'Лотка–Волтера',
-  'exampleNote.lotkaVolterra': 'Жертвите u и хищниците v следват затворен цикъл.',
+  'exampleNote.lotkaVolterra': 'Жертвите x и хищниците y следват затворен цикъл.',
   'example.lorenz': 'Система на Лоренц',
   'exampleNote.lorenz': 'Хаотична траектория прескача между две крила.',
   'example.stiff': 'Твърдо уравнение, неявен метод',
@@ -209,7 +209,7 @@ export const bg: StringTable = {
   'example.unstable': 'Твърдо уравнение, явен метод',
   'exampleNote.unstable': 'Малко над h = 0.04 методът на Ойлер осцилира все по-силно.',
   'example.blowUp': 'Избухване на решението',
-  'exampleNote.blowUp': 'y става безкрайно при x = 1 и пресмятането спира малко преди това.',
+  'exampleNote.blowUp': 'y става безкрайно при t = 1 и пресмятането спира малко преди това.',
 
   'error.badNumber': '{text} има повече от един десетичен разделител. Оставете само един.',
   'error.bars': 'Модулните черти не могат да се влагат. Напишете abs(…) за вътрешната двойка.',

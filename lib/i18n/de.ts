@@ -206,7 +206,7 @@ export const de: StringTable = {
   'example.vanDerPol': 'Van-der-Pol-Oszillator',
   'exampleNote.vanDerPol': 'Eine kleine Auslenkung wächst zu einem Grenzzyklus der Amplitude 2.',
   'example.lotkaVolterra': 'Lotka–Volterra',
-  'exampleNote.lotkaVolterra': 'Beute u und Räuber v durchlaufen einen geschlossenen Zyklus.',
+  'exampleNote.lotkaVolterra': 'Beute x und Räuber y durchlaufen einen geschlossenen Zyklus.',
   'example.lorenz': 'Lorenz-System',
   'exampleNote.lorenz': 'Ein chaotischer Orbit wechselt zwischen zwei Flügeln.',
   'example.stiff': 'Steife Gleichung, implizit',
@@ -214,7 +214,7 @@ export const de: StringTable = {
   'example.unstable': 'Steife Gleichung, explizit',
   'exampleNote.unstable': 'Knapp über h = 0.04 schwingt Euler immer weiter aus.',
   'example.blowUp': 'Explodierende Lösung',
-  'exampleNote.blowUp': 'y wird bei x = 1 unendlich, und die Rechnung stoppt kurz davor.',
+  'exampleNote.blowUp': 'y wird bei t = 1 unendlich, und die Rechnung stoppt kurz davor.',
 
   'error.badNumber': '{text} hat mehr als ein Dezimaltrennzeichen. Behalten Sie nur eines.',
   'error.bars': 'Betragsstriche lassen sich nicht verschachteln. Schreiben Sie abs(…) für das innere Paar.',

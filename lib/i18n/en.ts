@@ -197,7 +197,7 @@ export const en = {
   'example.vanDerPol': 'Van der Pol oscillator',
   'exampleNote.vanDerPol': 'A small start grows into a limit cycle of amplitude 2.',
   'example.lotkaVolterra': 'Lotka–Volterra',
-  'exampleNote.lotkaVolterra': 'Prey u and predators v follow a closed cycle.',
+  'exampleNote.lotkaVolterra': 'Prey x and predators y follow a closed cycle.',
   'example.lorenz': 'Lorenz system',
   'exampleNote.lorenz': 'A chaotic orbit switches between two wings.',
   'example.stiff': 'Stiff equation, implicit',
@@ -205,7 +205,7 @@ export const en = {
   'example.unstable': 'Stiff equation, explicit',
   'exampleNote.unstable': 'Just past h = 0.04, Euler swings ever wider.',
   'example.blowUp': 'Blow-up',
-  'exampleNote.blowUp': 'y is infinite at x = 1, and the run stops just before.',
+  'exampleNote.blowUp': 'y is infinite at t = 1, and the run stops just before.',
 
   'error.badNumber': '{text} has more than one decimal mark. Keep one.',
   'error.bars': 'Bars cannot stand inside bars. Write abs(…) for the inner pair.',

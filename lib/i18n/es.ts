@@ -202,7 +202,7 @@ export const es: StringTable = {
   'example.vanDerPol': 'Oscilador de Van der Pol',
   'exampleNote.vanDerPol': 'Una pequeña desviación inicial crece hasta un ciclo límite de amplitud 2.',
   'example.lotkaVolterra': 'Lotka–Volterra',
-  'exampleNote.lotkaVolterra': 'Las presas u y los depredadores v siguen un ciclo cerrado.',
+  'exampleNote.lotkaVolterra': 'Las presas x y los depredadores y siguen un ciclo cerrado.',
   'example.lorenz': 'Sistema de Lorenz',
   'exampleNote.lorenz': 'Una órbita caótica alterna entre dos alas.',
   'example.stiff': 'Ecuación rígida, método implícito',
@@ -210,7 +210,7 @@ export const es: StringTable = {
   'example.unstable': 'Ecuación rígida, método explícito',
   'exampleNote.unstable': 'Justo por encima de h = 0.04, Euler oscila cada vez más.',
   'example.blowUp': 'Explosión en tiempo finito',
-  'exampleNote.blowUp': 'y se hace infinita en x = 1 y el cálculo se detiene justo antes.',
+  'exampleNote.blowUp': 'y se hace infinita en t = 1 y el cálculo se detiene justo antes.',
 
   'error.badNumber': '{text} tiene más de un separador decimal. Deje solo uno.',
   'error.bars': 'Las barras no se pueden anidar. Escriba abs(…) para el par interior.',

@@ -204,7 +204,7 @@ export const fr: StringTable = {
   'example.vanDerPol': 'Oscillateur de Van der Pol',
   'exampleNote.vanDerPol': 'Un petit écart initial croît vers un cycle limite d’amplitude 2.',
   'example.lotkaVolterra': 'Lotka–Volterra',
-  'exampleNote.lotkaVolterra': 'Les proies u et les prédateurs v suivent un cycle fermé.',
+  'exampleNote.lotkaVolterra': 'Les proies x et les prédateurs y suivent un cycle fermé.',
   'example.lorenz': 'Système de Lorenz',
   'exampleNote.lorenz': 'Une orbite chaotique passe d’une aile à l’autre.',
   'example.stiff': 'Équation raide, méthode implicite',
@@ -212,7 +212,7 @@ export const fr: StringTable = {
   'example.unstable': 'Équation raide, méthode explicite',
   'exampleNote.unstable': 'Juste au-delà de h = 0.04, Euler oscille de plus en plus.',
   'example.blowUp': 'Explosion en temps fini',
-  'exampleNote.blowUp': 'y devient infini en x = 1 et le calcul s’arrête juste avant.',
+  'exampleNote.blowUp': 'y devient infini en t = 1 et le calcul s’arrête juste avant.',
 
   'error.badNumber': '{text} a plusieurs séparateurs décimaux. Gardez-en un seul.',
   'error.bars': 'Les barres ne peuvent pas s’imbriquer. Écrivez abs(…) pour la paire intérieure.',

@@ -150,7 +150,9 @@ describe('equilibria', () => {
 });
 
 test.each([
-  ...FUNCTION_NAMES.map((name) => `${name}(u v${takesTwoArguments(name) ? ', v' : ''})`),
+  ...FUNCTION_NAMES.map(
+    (name) => `${name}(${name === 'acosh' ? '1 + ' : ''}u v${takesTwoArguments(name) ? ', v' : ''})`,
+  ),
   '-u/v - u^v',
 ])('the Jacobian of %s agrees with differences', (text) => {
   const { slopes, linearise } = flowOf(problem(text, '0'), 0);

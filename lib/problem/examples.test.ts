@@ -81,5 +81,6 @@ test('there are 13 examples', () => expect(EXAMPLES).toHaveLength(13));
 test.each(EXAMPLES)('$id ends as it says', (example) => {
   const run = solve(example, LIMITS);
   expect(run.status).toBe(example.id === 'blowUp' ? 'stopped' : 'done');
+  expect(run.model.independent).toBe('t');
   CLAIMS[example.id](run);
 });
