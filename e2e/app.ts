@@ -92,8 +92,10 @@ export class App {
     await this.touch('touchEnd');
   }
 
+  /** Waits until the tap can no longer become a double tap. */
   async tapPlot([x, y]) {
     await this.id('plot').tap({ position: { x, y } });
+    await this.page.waitForTimeout(300);
   }
 
   /** Waits until the plot has been redrawn and stands still. */

@@ -1,7 +1,6 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View as Box } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { scheduleOnUI } from 'react-native-worklets';
 import { themedStyles } from '@/contexts/theme';
 import { listenToWheel } from '@/lib/platform/wheel';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
@@ -14,9 +13,11 @@ import { MovingPicture } from './moving-picture';
 import { Picture } from './picture';
 import { CameraContext, DrawingContext } from './surface-context';
 import { useCamera } from './use-camera';
-import { useGestures, ZOOM_MS, ZOOM_STEP, type PlotTouches } from './use-gestures';
+import { useFollow } from './use-follow';
+import { useGestures, ZOOM_STEP, type PlotTouches } from './use-gestures';
 import { useGlide } from './use-glide';
 import { useRedraw } from './use-redraw';
+import { useZoom } from './use-zoom';
 
 const WHEEL_PIXELS_PER_DOUBLING = 300;
 
@@ -54,20 +55,14 @@ export function Canvas({
     () => overlay.flatMap((mark) => (mark.kind === 'cursor' ? mark.at : [])),
     [overlay],
   );
-  const gesture = useGestures(camera, glide, handles, touches);
+  const { gesture, grip } = useGestures(camera, glide, handles, touches);
+  const zoomBy = useZoom(scene, handles, size, glide);
+  useFollow(scene, handles, camera, glide, grip);
   const drawing = useRedraw(camera, onMove);
   const { frame, resting } = drawing;
   const ticks = useTicks(frame);
   const marks = useMemo(() => scene.marks(frame), [scene, frame]);
   const surface = useRef<Box>(null);
-
-  function zoomBy(factor: number): void {
-    scheduleOnUI(() => {
-      'worklet';
-      const centre = { x: size.width / 2, y: size.height / 2 };
-      glide.to(zoomedAt({ ...size, view: glide.destination() }, centre, factor), ZOOM_MS);
-    });
-  }
 
   useImperativeHandle(ref, () => ({
     zoomIn: () => zoomBy(ZOOM_STEP),

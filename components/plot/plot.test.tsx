@@ -1,5 +1,5 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { makeMutable, useAnimatedReaction } from 'react-native-reanimated';
 import { frameOf, SIZE } from '@/lib/fixtures/plots';
 import { openingOf } from '@/lib/plot/view/opening';
@@ -125,11 +125,13 @@ describe('a plot', () => {
       onTap: jest.fn(),
       onHandleDrag: jest.fn(),
     };
-    render(<Plot scene={sceneOf(FRAMING)} {...props} />);
+    const scene = sceneOf(FRAMING);
+    render(<Plot scene={scene} {...props} />);
     fireEvent(screen.getByTestId('plot-area'), 'layout', { nativeEvent: { layout: SIZE } });
     return {
       ref: state.ref,
       change: (framing) => screen.rerender(<Plot scene={sceneOf({ ...FRAMING, ...framing })} {...props} />),
+      mark: (mark, on = scene) => screen.rerender(<Plot scene={on} {...props} overlay={[mark]} />),
     };
   }
   const edges = () => screen.getByTestId('edges').props.d;
@@ -159,6 +161,24 @@ describe('a plot', () => {
     act(() => ref.current.goHome());
     await pass(1000);
     expect(edges()).toBe('M 0 1');
+  });
+
+  test('follows a cursor that is moved out of view, but not one that a new scene puts there', async () => {
+    const { mark } = show();
+    mark({ kind: 'cursor', at: { x: 12, y: 0.5 }, paint: 0 });
+    await pass(1000);
+    expect(edges()).toBe('M 7 1');
+    mark({ kind: 'cursor', at: { x: 12, y: 9 }, paint: 0 }, sceneOf(FRAMING));
+    await pass(1000);
+    expect(edges()).toBe('M 7 1');
+  });
+
+  test('has a callout spoken once, and not by a live region too', async () => {
+    show().mark({ kind: 'notice', text: 'Too many' });
+    await pass(1000);
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Too many']]);
+    const { props } = screen.getByTestId('too-many');
+    expect(props['aria-live'] ?? props.accessibilityLiveRegion).toBeUndefined();
   });
 
   test('keeps out of the back gesture’s zone on Android', () => {

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture, type GestureTouchEvent, type SimultaneousGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   afterLanding,
@@ -14,6 +14,7 @@ import { moved, toPixels, zoomedAt, type Frame, type Point } from '@/lib/plot/vi
 import { size as themeSize } from '@/lib/theme';
 import type { Camera } from './use-camera';
 import type { Glide } from './use-glide';
+import { DOUBLE_TAP_MS, useHeldTap } from './use-held-tap';
 
 export const ZOOM_STEP = 2;
 export const ZOOM_MS = 220;
@@ -35,7 +36,7 @@ export interface PlotTouches {
 }
 
 /** What a touch has turned out to be. */
-type Mode = 'undecided' | 'onHandle' | 'cursor' | 'drag' | 'pinch';
+type Mode = 'undecided' | 'onHandle' | 'secondTap' | 'cursor' | 'drag' | 'pinch';
 
 function now(): number {
   'worklet';
@@ -56,16 +57,18 @@ export function useGestures(
   glide: Glide,
   handles: Point[],
   { onTap, onHandleDrag, onLongPress }: PlotTouches,
-): SimultaneousGesture {
+): { gesture: SimultaneousGesture; grip: SharedValue<Grip | null> } {
   const grip = useSharedValue<Grip | null>(null);
   const mode = useSharedValue<Mode>('undecided');
   const movedAt = useSharedValue(0);
+  const lastTap = useSharedValue<(Point & { at: number }) | null>(null);
+  const { holdTap, dropTap } = useHeldTap(onTap);
   const liveHandles = useSharedValue(handles);
   useEffect(() => liveHandles.set(handles), [handles, liveHandles]);
   // Fingers lose their hold when the camera jumps.
   useEffect(() => grip.set(null), [grip, live]);
 
-  return useMemo(() => {
+  const gesture = useMemo(() => {
     const frameNow = (): Frame => {
       'worklet';
       return { ...size, view: live.get() };
@@ -75,6 +78,16 @@ export function useGestures(
       const marks = liveHandles.get().map((handle) => toPixels(frameNow(), handle));
       return marks.some(({ x, y }) => Math.hypot(x - finger.x, y - finger.y) <= HANDLE_REACH);
     };
+    // The library's double tap would let the first tap through, or in a browser take any two quick taps for one.
+    const modeOnLanding = (fingers: Finger[]): Mode => {
+      'worklet';
+      if (fingers.length > 1) return 'pinch';
+      const [{ x, y }] = fingers;
+      const tap = lastTap.get();
+      if (tap && now() - tap.at < DOUBLE_TAP_MS && Math.hypot(x - tap.x, y - tap.y) <= themeSize.tapSlop)
+        return 'secondTap';
+      return isOnHandle({ x, y }) ? 'onHandle' : 'undecided';
+    };
 
     const touches = Gesture.Pan()
       .minDistance(TAP_SLOP)
@@ -82,7 +95,9 @@ export function useGestures(
         glide.stop();
         const next = afterLanding(grip.get(), fingersOf(event), frameNow());
         grip.set(next);
-        mode.set(next.fingers.length > 1 ? 'pinch' : isOnHandle(next.fingers[0]) ? 'onHandle' : 'undecided');
+        mode.set(modeOnLanding(next.fingers));
+        lastTap.set(null);
+        if (mode.get() === 'secondTap') scheduleOnRN(dropTap);
       })
       .onTouchesMove((event) => {
         const held = grip.get();
@@ -92,7 +107,7 @@ export function useGestures(
         grip.set(next);
         movedAt.set(now());
         if (Math.hypot(x - next.anchors[0].x, y - next.anchors[0].y) > TAP_SLOP) {
-          if (mode.get() === 'undecided') mode.set('drag');
+          if (mode.get() === 'undecided' || mode.get() === 'secondTap') mode.set('drag');
           if (mode.get() === 'onHandle') mode.set('cursor');
         }
         if (mode.get() === 'cursor') scheduleOnRN(onHandleDrag, { x, y }, frameNow());
@@ -118,20 +133,31 @@ export function useGestures(
     const tap = Gesture.Tap()
       .maxDuration(LONG_PRESS_MS)
       .onEnd(({ x, y }) => {
-        if (isStill()) scheduleOnRN(onTap, { x, y }, frameNow());
-      });
-    const doubleTap = Gesture.Tap()
-      .numberOfTaps(2)
-      .maxDelay(250)
-      .maxDistance(HANDLE_REACH)
-      .onEnd(({ x, y }) => {
-        if (isStill()) glide.to(zoomedAt(frameNow(), { x, y }, ZOOM_STEP), ZOOM_MS);
+        if (mode.get() === 'secondTap') glide.to(zoomedAt(frameNow(), { x, y }, ZOOM_STEP), ZOOM_MS);
+        if (!isStill()) return;
+        lastTap.set({ x, y, at: now() });
+        scheduleOnRN(holdTap, { x, y }, frameNow());
       });
     const longPress = Gesture.LongPress()
       .minDuration(LONG_PRESS_MS)
       .onStart(({ x, y }) => {
         if (onLongPress && isStill()) scheduleOnRN(onLongPress, { x, y }, frameNow());
       });
-    return Gesture.Simultaneous(touches, tap, doubleTap, longPress);
-  }, [live, size, equalScales, glide, grip, mode, movedAt, liveHandles, onTap, onHandleDrag, onLongPress]);
+    return Gesture.Simultaneous(touches, tap, longPress);
+  }, [
+    live,
+    size,
+    equalScales,
+    glide,
+    grip,
+    mode,
+    movedAt,
+    lastTap,
+    liveHandles,
+    holdTap,
+    dropTap,
+    onHandleDrag,
+    onLongPress,
+  ]);
+  return { gesture, grip };
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAnnouncement } from './announcement';
+import { LIVE_IN_BROWSER, useAnnouncement } from './announcement';
 import { Text } from './text';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 export function FieldNote({ testID, isError, children }: Props): ReactNode {
   useAnnouncement(isError ? children : '');
   return (
-    <Text testID={testID} variant="note" tone={isError ? 'error' : 'quiet'} aria-live="polite">
+    <Text testID={testID} variant="note" tone={isError ? 'error' : 'quiet'} aria-live={LIVE_IN_BROWSER}>
       {children}
     </Text>
   );

@@ -7,7 +7,7 @@ import { useTapShield } from '@/contexts/tap-shield';
 import { themedStyles } from '@/contexts/theme';
 import { useCurrentToast, useShowToast, type Toast } from '@/contexts/toasts';
 import { radius, size, space, TIGHT_FONT_SCALE } from '@/lib/theme';
-import { useAnnouncement } from './announcement';
+import { LIVE_IN_BROWSER, useAnnouncement } from './announcement';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -58,7 +58,7 @@ export function ToastHost(): ReactNode {
       behavior="padding"
       style={[layout.area, { bottom: bottom + size.tabBar, left, right }]}
     >
-      <View aria-live="polite" style={layout.stack}>
+      <View aria-live={LIVE_IN_BROWSER} style={layout.stack}>
         {(toast || offer) && (
           <View testID="toast" style={layout.lines}>
             {toast && <Line toast={toast} onAction={() => showToast(null)} />}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/contexts/theme';
 import { toPixels, type Point } from '@/lib/plot/view/viewport';
 import { radius, size, space } from '@/lib/theme';
-import { useAnnouncement } from '../../ui/announcement';
+import { LIVE_IN_BROWSER, useAnnouncement } from '../../ui/announcement';
 import { useDrawing } from '../surface-context';
 
 interface Props extends PropsWithChildren {
@@ -29,7 +29,7 @@ export function Callout({ testID, about, spoken, children }: Props): ReactNode {
         },
       ]}
     >
-      <View testID={testID} accessible aria-live="polite" aria-label={spoken} style={styles.card}>
+      <View testID={testID} accessible aria-live={LIVE_IN_BROWSER} aria-label={spoken} style={styles.card}>
         {children}
       </View>
     </View>

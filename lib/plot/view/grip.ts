@@ -1,4 +1,5 @@
 'worklet';
+import { pinchZoom } from './pinch';
 import { moved, type Frame, type Point, type View } from './viewport';
 
 export interface Finger extends Point {
@@ -41,18 +42,14 @@ function midpoint(a: Point, b: Point): Point {
   return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
 }
 
-/** Fingers that start under 40 pt apart say too little about scale; ones that meet or cross do not flip it. */
-function stretch(startGap: number, gap: number): number {
-  return Math.abs(startGap) < 40 ? 1 : Math.max(gap / startGap, 4 / Math.abs(startGap));
+function spanOf(a: Point, b: Point): Point {
+  return { x: Math.abs(b.x - a.x), y: Math.abs(b.y - a.y) };
 }
 
-/** The view that keeps the first two fingers on the values they took hold of. */
+/** The view that keeps the point between the first two fingers on its value, and zooms as they pinch. */
 export function heldView({ frame, anchors, fingers }: Grip, equalScales: boolean): View {
   const second = Math.min(1, fingers.length - 1);
   const [a0, b0, a, b] = [anchors[0], anchors[second], fingers[0], fingers[second]];
-  const both = stretch(Math.hypot(b0.x - a0.x, b0.y - a0.y), Math.hypot(b.x - a.x, b.y - a.y));
-  const zoom = equalScales
-    ? { x: both, y: both }
-    : { x: stretch(b0.x - a0.x, b.x - a.x), y: stretch(b0.y - a0.y, b.y - a.y) };
+  const zoom = pinchZoom(spanOf(a0, b0), spanOf(a, b), equalScales);
   return moved(frame, midpoint(a0, b0), midpoint(a, b), zoom);
 }

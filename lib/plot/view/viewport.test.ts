@@ -87,19 +87,21 @@ describe('fingers', () => {
   const at = (x, y) => ({ x, y });
 
   test('each stay on their value in a diagonal pinch', () => {
-    const corners = fc
-      .tuple(pixels, between(40, 200), between(40, 200))
-      .map(([a, dx, dy]) => [a, at(a.x + dx, a.y - dy)]);
+    const corners = (least) =>
+      fc
+        .tuple(pixels, between(least, 1.5 * least), between(least, 1.5 * least))
+        .map(([a, dx, dy]) => [a, at(a.x + dx, a.y - dy)]);
     check(
-      fc.property(frames, corners, corners, (start, from, to) => {
-        from.forEach((finger, k) => drift(start, pinched(start, from, to), finger, to[k]));
+      fc.property(frames, corners(50), corners(100), (start, narrow, wide) => {
+        narrow.forEach((finger, k) => drift(start, pinched(start, narrow, wide), finger, wide[k]));
+        wide.forEach((finger, k) => drift(start, pinched(start, wide, narrow), finger, narrow[k]));
       }),
     );
   });
 
-  test('under 40 pt apart along an axis only pan it', () => {
-    const view = pinched(frame, [at(100, 200), at(200, 239)], [at(50, 100), at(250, 300)]);
-    expect([view.x.radius, view.y.radius]).toEqual([2.5, 1]);
+  test('that lie level only pan y', () => {
+    const view = pinched(frame, [at(100, 200), at(200, 239)], [at(50, 180), at(250, 220)]);
+    expect([view.x.radius, view.y.radius]).toEqual([expect.closeTo(2.5, 12), 1]);
     drift(frame, view, at(150, 219.5), at(150, 200));
   });
 
@@ -110,7 +112,7 @@ describe('fingers', () => {
   });
 
   test('that cross do not mirror the view', () => {
-    expect(pinched(frame, [at(100, 0), at(200, 0)], [at(250, 0), at(50, 0)]).x.radius).toBeGreaterThan(5);
+    expect(pinched(frame, [at(100, 0), at(200, 0)], [at(250, 0), at(50, 0)]).x.radius).toBeCloseTo(2.5, 12);
   });
 
   test('move nothing by landing or lifting', () => {
