@@ -61,8 +61,8 @@ module.exports = defineConfig([
       ],
     },
   },
-  // The benchmark writes one module before it bundles.
-  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['/\\.build/'] }] } },
+  // The benchmark is told where this peer is.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^diff-grok$'] }] } },
   {
     files: ['components/plot/**'],
     ignores: tests,

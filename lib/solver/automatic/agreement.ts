@@ -72,7 +72,7 @@ class Comparison {
   readonly firstRow: number;
   readonly lastRow: number;
   readonly spreads: number[];
-  private readonly ranges: number[];
+  private ranges: number[];
   /** The passes end at the same x, as far as it can be told. */
   readonly endsAlike: boolean;
   /** The largest relative difference in the recent rows. */
@@ -87,7 +87,7 @@ class Comparison {
     const travelled = fine.lastX - xs[0];
     const gap = Math.abs(fine.lastX - coarse.lastX);
     this.endsAlike = gap <= (END_SHARE * Math.abs(travelled)) / GAIN + 100 * fine.resolution;
-    const margin = Math.max(GAIN * gap, 1e-9 * Math.abs(travelled), 1e3 * fine.resolution);
+    const margin = Math.max(GAIN * gap, 1e-9 * Math.abs(travelled), 100 * fine.resolution);
     const isTrimmed = isSingular(fine) && this.endsAlike;
     this.lastRow = isTrimmed ? rowAtOrBefore(xs, fine.lastX - Math.sign(travelled) * margin, steps) : steps;
     const settled = xs[0] + (fine.isBeside ? HAIR_SHARE * travelled : 0);
@@ -95,6 +95,12 @@ class Comparison {
     this.ranges = y.map((column) => rangeOf(column, this.lastRow));
     this.spreads = y.map(() => 0);
     this.recent = y.map(() => 0);
+  }
+
+  /** Takes the ranges only up to x, since values that are off may have widened them beyond measure. */
+  trustUpTo(x: number): void {
+    const { path } = this.fine;
+    this.ranges = path.y.map((column) => rangeOf(column, rowAtOrBefore(path.x, x, path.steps)));
   }
 
   /** The rows of the coarse pass that can be compared. */
@@ -146,23 +152,24 @@ class Comparison {
       const hasDigits = doubt <= END_SHARE * Math.max(own, CROSSING_SHARE * nearby) + UNDERFLOW;
       if (!hasDigits && !this.fine.halt && !this.isNoise(i, x, doubt)) isPrecise = false;
       const least = own * Math.max(this.fine.effort.tolerance, Number.EPSILON * Math.sqrt(this.lastRow + 1));
-      return Math.max(hasDigits && isConverged ? doubt / GAIN : doubt, least);
+      const error = Math.max(hasDigits && isConverged ? doubt / GAIN : doubt, least);
+      // Rounding can be the same in both passes, as in 1 − cos(x) near 0.
+      const gathered = this.fine.floors.gathered[i] / GAIN;
+      return gathered > error ? Math.max(error, Math.min(gathered, this.noiseAt(i, x, true))) : error;
     });
     return { errors, isPrecise };
   }
 
   private isNoise(i: number, x: number, difference: number): boolean {
-    const { path, phases } = this.fine;
-    const row = Math.min(rowAtOrBefore(path.x, x, path.steps), path.steps - 1);
-    const phase = phases.findLast((one) => one.row <= row) ?? phases[0];
-    const point = pointAt(path, x);
-    const covers = (isDamped: boolean): boolean =>
-      difference <=
-      this.noiseTimes *
-        (noiseOver(phase, point, Math.abs(x - path.x[0]), isDamped)[i] +
-          Number.EPSILON * Math.abs(point.y[i]));
     // The undamped noise is the larger, and needs no Jacobian.
-    return covers(false) && covers(true);
+    return [false, true].every((isDamped) => difference <= this.noiseTimes * this.noiseAt(i, x, isDamped));
+  }
+
+  private noiseAt(i: number, x: number, isDamped: boolean): number {
+    const { path } = this.fine;
+    const point = pointAt(path, x);
+    const noise = noiseOver(this.fine.phaseAt(x), point, Math.abs(x - path.x[0]), isDamped);
+    return noise[i] + Number.EPSILON * Math.abs(point.y[i]);
   }
 }
 
@@ -172,8 +179,8 @@ function* disagreeing(
   coarse: Path,
   fine: Path,
   isStrict: boolean,
+  rows = comparison.rows,
 ): Job<[number, number] | null> {
-  const { rows } = comparison;
   const direction = Math.sign(fine.x[fine.steps] - fine.x[0]);
   let found: [number, number] | null = null;
   for (
@@ -206,7 +213,12 @@ export function* lastAgreement(coarse: Pass, fine: Pass): Job<Agreement> {
   const precise = yield* preciseAgreement(coarse, fine, true);
   if (precise) return precise;
   const comparison = new Comparison(coarse, fine, LAST_NOISE_TIMES);
-  const rows = yield* disagreeing(comparison, coarse.path, fine.path, false);
+  let rows = yield* disagreeing(comparison, coarse.path, fine.path, false);
+  for (let earlier = rows; rows && earlier;) {
+    rows = [earlier[0], rows[1]];
+    comparison.trustUpTo(coarse.path.x[rows[0]]);
+    earlier = yield* disagreeing(comparison, coarse.path, fine.path, false, rows[0] - 1);
+  }
   const { errors, isPrecise: hasDigits } = comparison.end(false);
   const { lastRow, spreads, endsAlike } = comparison;
   const agreement = { isPrecise: false, lastRow, spreads };

@@ -20,8 +20,12 @@ export interface Effort {
 
 /** Sets the error that each variable may make whatever its size. No fixed floor is safe: 1e-60 can grow back. */
 export class Floors {
-  /** The x at which each variable first underflowed; NaN if it has not. */
-  readonly underflows: number[];
+  /** The variables that have decayed until they underflowed. */
+  readonly underflowed = new Set<number>();
+  /** The rounding noise that each variable has gathered, as if none of it had died away. */
+  readonly gathered: number[];
+  private readonly noiseRates: number[];
+  private lastX: number;
   private readonly peaks: number[];
 
   constructor(
@@ -29,7 +33,9 @@ export class Floors {
     private readonly control: Control,
     private readonly effort: Effort,
   ) {
-    this.underflows = path.y.map(() => NaN);
+    this.gathered = path.y.map(() => 0);
+    this.noiseRates = path.y.map(() => 0);
+    this.lastX = path.x[0];
     this.peaks = path.y.map((column) => Math.abs(column[0]) || 1);
   }
 
@@ -42,11 +48,12 @@ export class Floors {
     const isTinyStep = asked <= 1e-4 * tolerance * Math.abs(xEnd - path.x[0]);
     let hasChanged = false;
     for (let i = 0; i < floors.length; i++) {
+      this.gathered[i] += this.noiseRates[i] * Math.abs(point.x - this.lastX);
+      this.noiseRates[i] = noise[i] / asked;
       let size = Math.abs(point.y[i]);
       if (size > peaks[i]) peaks[i] = size;
       if (size > 0 && size < UNDERFLOW && path.steps > 0) {
-        if (size < Math.abs(path.y[i][path.steps - 1]) && Number.isNaN(this.underflows[i]))
-          this.underflows[i] = point.x;
+        if (size < Math.abs(path.y[i][path.steps - 1])) this.underflowed.add(i);
         path.y[i][path.steps] = size = 0;
       }
       let floor = isStiff ? STIFF_NOISE * noise[i] : noise[i];
@@ -60,6 +67,7 @@ export class Floors {
         floor === Infinity || (floor > LEAST_FLOOR && isStale) || (size > 0 && size < NEGLIGIBLE * peaks[i]);
       floors[i] = floor;
     }
+    this.lastX = point.x;
     return hasChanged;
   }
 

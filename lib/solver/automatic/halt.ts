@@ -4,7 +4,7 @@ import type { EndingCause } from '../verdict';
 import type { Tree } from '../../expression/tree';
 import { pointAt, pointAtRow, type Path, type Point } from './points';
 import type { Phase } from './regime';
-import { DISTANCE_RATIO, isUnbounded, slopeSamples, type Sample } from './singular';
+import { distancesBetween, slopeSamples, unboundedFrom, type Sample } from './singular';
 import { valuesOf } from './switching';
 
 /** Why a pass stops before x end. With no `cause` the solution goes on, beyond what can be computed. */
@@ -16,28 +16,24 @@ export interface Halt {
   fault?: Fault | null;
 }
 
-const SAMPLES = 4;
 const NEAR_OVERFLOW = 1e290;
 
 /** The singularity that the path has run into, if its values or slopes are unbounded there. */
 export function singularHalt(path: Path, phase: Phase, resolution: number): Halt | null {
   const x = path.x[path.steps];
   const travelled = x - path.x[phase.row];
-  const farthest = Math.min(resolution * DISTANCE_RATIO ** SAMPLES, Math.abs(travelled) / 2);
-  const ratio = (farthest / resolution) ** (1 / SAMPLES);
-  if (!(ratio > 2)) return null;
-  const points = Array.from({ length: SAMPLES }, (_, k) =>
-    pointAt(path, x - Math.sign(travelled) * resolution * ratio ** (k + 1)),
-  );
+  const farthest = Math.abs(travelled) / 2;
+  if (farthest < 10 * resolution) return null;
+  const distances = distancesBetween(Math.min(100 * resolution, farthest / 4), farthest);
+  const points = distances.map((distance) => pointAt(path, x - Math.sign(travelled) * distance));
   const valueSamples = (i: number): Sample[] =>
     points.map(({ y }) => [y[i], 10 * Number.EPSILON * Math.abs(y[i])]);
 
-  const steep = slopeSamples(phase, points).map(isUnbounded);
-  const infinite = steep.findIndex((isSteep, i) => isSteep && isUnbounded(valueSamples(i)));
+  const steepFrom = slopeSamples(phase, points).map((samples) => unboundedFrom(samples));
+  const infinite = steepFrom.findIndex((from, i) => from >= 0 && unboundedFrom(valueSamples(i), from) >= 0);
   if (infinite >= 0) return { reason: 'divergence', cause: 'blowUp', variable: infinite };
-  return steep.includes(true)
-    ? { reason: 'stepTooSmall', cause: 'infiniteSlope', variable: steep.indexOf(true) }
-    : null;
+  const steep = steepFrom.findIndex((from) => from >= 0);
+  return steep >= 0 ? { reason: 'stepTooSmall', cause: 'infiniteSlope', variable: steep } : null;
 }
 
 /** Looks just ahead of the path for the part of the typed equations that is not finite. */

@@ -19,7 +19,7 @@ export interface Switch {
   /** The mode is this tree's floor, or else its sign. */
   test: Tree;
   isFloor: boolean;
-  /** The slopes jump here and the test depends on y, so both sides may point into the switch. */
+  /** The test depends on y, so the solution may come to rest on the switch, or slide along it. */
   canStick: boolean;
   /** The parameters that hold the mode, and the mode of the other side while the solution slides between the two. */
   mode: number;
@@ -95,7 +95,6 @@ export function lock(rightSides: readonly Tree[]): Locked {
   function modeOf(key: string, test: Tree, isFloor: boolean, canStick: boolean): Tree {
     const mode = direction + 1 + 2 * switches.size;
     const found = switches.get(key) ?? { test, isFloor, canStick, mode, otherMode: mode + 1 };
-    found.canStick ||= canStick;
     switches.set(key, found);
     return parameter(found.mode);
   }
@@ -108,7 +107,7 @@ export function lock(rightSides: readonly Tree[]): Locked {
     return isInOrder === sign > 0 ? mode : negative(mode);
   }
 
-  function locked(node: Tree, [first]: Part[]): Tree {
+  function locked(node: Tree, [first, second]: Part[]): Tree {
     const [a, b, c] = childrenOf(node);
     const difference = (): Tree => ({ kind: 'binary', operator: '-', left: a, right: b });
     if (node.kind === 'choice')
@@ -119,11 +118,15 @@ export function lock(rightSides: readonly Tree[]): Locked {
       case 'sign':
         return signOf(a, first.usesY);
       case 'abs':
-        return times(signOf(a, false), a);
+        return times(signOf(a, first.usesY), a);
       case 'min':
-        return choice(signOf(difference(), false), b, a);
+        return choice(signOf(difference(), first.usesY || second.usesY), b, a);
       case 'max':
-        return choice(signOf(difference(), false), a, b);
+        return choice(signOf(difference(), first.usesY || second.usesY), a, b);
+      case 'cbrt': {
+        const side = signOf(a, first.usesY);
+        return times(side, call('cbrt', positivePart(times(side, a))));
+      }
       case 'atan2': {
         // Each half plane's angle, continued across the cut.
         const side = signOf(a, first.usesY);

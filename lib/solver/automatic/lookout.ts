@@ -51,7 +51,7 @@ export class Lookout {
 
   static of(path: Path, phase: Phase): Lookout | null {
     const { watched } = phase.regime;
-    return watched && new Lookout(path, phase, new Probe(path, watched, phase.parameters));
+    return watched && new Lookout(path, phase, new Probe(path, phase.regime, watched, phase.parameters));
   }
 
   /** Searches the steps from row `from` to row `to`, halving them until their enclosures are calm. */
@@ -112,8 +112,12 @@ export class Lookout {
     );
   }
 
-  private isClear({ lows, highs }: Box): boolean {
-    return this.watches.every((_, k) => this.isCalmOver(k, lows[k], highs[k]));
+  private isClear(from: number, to: number): boolean {
+    const { probe, step, watches } = this;
+    const areCalm = ({ lows, highs }: Box): boolean =>
+      watches.every((_, k) => this.isCalmOver(k, lows[k], highs[k]));
+    const ranges = probe.between(step, from, to);
+    return areCalm(ranges) || areCalm(probe.narrow(ranges, step, from, to));
   }
 
   /** A point at which some watch is not calm, and an earlier one up to which all are. */
@@ -126,10 +130,7 @@ export class Lookout {
     const watch = isEndCalm ? -1 : this.troubledAt(to);
     if (watch >= 0) return [from, to, watch];
     const share = (to - from) / (this.path.x[this.step + 1] - this.path.x[this.step]);
-    const isDone =
-      --this.enclosuresLeft < 0
-        ? share < SAMPLE_SHARE
-        : this.isClear(this.probe.between(this.step, from, to));
+    const isDone = --this.enclosuresLeft < 0 ? share < SAMPLE_SHARE : this.isClear(from, to);
     const middle = from + (to - from) / 2;
     if (isDone || middle === from || middle === to || share < Number.EPSILON) return null;
     return this.troubleBetween(from, middle) ?? this.troubleBetween(middle, to, true);

@@ -5,13 +5,15 @@ import { jacobianAt } from './jacobian';
 import { pointAtRow } from './points';
 import type { Phase } from './regime';
 import { stiffBurstOf } from './rosenbrock';
-import { dampsGrowth, fastestRate } from './stability';
+import { fastestRate, growingOscillation } from './stability';
 
 /** In h·|λ|. Dormand–Prince is stable up to 3.3, but a fast mode already limits its accuracy well below that. */
 const STIFF_FROM = 0.8;
 const EXPLICIT_BELOW = 2;
 /** Changing method is not worth it for fewer steps than this. */
 const STEPS_WORTH_SAVING = 20;
+/** A step resolves an oscillation at h·|λ| of this times the fifth root of the tolerance. */
+const RESOLVING = 8;
 const LONGEST_STIFF_BURST = 12;
 /** Trials that the stiff method gets to lengthen the step, and that the explicit one then gets before it is tried again. */
 const PROBATION = 8;
@@ -26,6 +28,9 @@ export class Pacer {
   /** Trials before the method may change, and how many the explicit method gets next time. */
   private wait = 0;
   private patience = PROBATION;
+  /** The stiff step's bound while an oscillation grows, and how far from x end one was last found. */
+  private longestStiff = Infinity;
+  private unstableLeft = Infinity;
 
   constructor(
     private readonly path: Trajectory,
@@ -55,16 +60,23 @@ export class Pacer {
   private stiffBurst({ regime: { system }, parameters }: Phase, trials: number): BurstEnd {
     const { path, control } = this;
     const from = path.steps;
+    const { longest, xEnd } = control;
+    control.longest = Math.min(longest, this.longestStiff);
     const end = (this.stiff ??= stiffBurstOf(system, parameters))(path, control, trials);
+    control.longest = longest;
     this.wait -= trials;
     if (path.steps === from) return end;
 
-    const jacobian = jacobianAt(system, parameters, pointAtRow(path, path.steps));
-    const h = path.x[path.steps] - path.x[path.steps - 1];
-    if (dampsGrowth(jacobian, h, path.x[path.steps] - path.x[from])) {
+    const point = pointAtRow(path, path.steps);
+    const jacobian = jacobianAt(system, parameters, point);
+    const left = Math.abs(xEnd - point.x);
+    const resolving =
+      (RESOLVING * control.tolerance ** 0.2) / growingOscillation(jacobian, xEnd - path.x[from]);
+    if (left <= this.unstableLeft) this.longestStiff = resolving;
+    if (Math.abs(point.x - path.x[path.steps - 1]) > 2 * resolving) {
+      [this.longestStiff, this.unstableLeft] = [resolving, left];
       path.rejected += path.steps - from;
       path.steps = from;
-      control.asked = Math.abs(h) / 10;
       return 'rejected';
     }
     this.stiffSteps += path.steps - from;

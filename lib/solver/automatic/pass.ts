@@ -1,7 +1,7 @@
 import type { System } from '../../codegen/system';
 import type { Job } from '../../job';
 import type { RunSpec } from '../spec';
-import { reserve, startTrajectory } from '../trajectory';
+import { reserve, rowAtOrBefore, startTrajectory } from '../trajectory';
 import { WORK_PER_CHUNK, workOf } from '../work';
 import type { BurstEnd, Control } from './burst';
 import { Floors, type Effort } from './floors';
@@ -26,6 +26,7 @@ const POLE_APPROACH = 0.3;
 const POLE_MEMORY = 12;
 
 const CHATTER: Halt = { reason: 'stepTooSmall', cause: 'chatter' };
+const BLOCKED: Halt = { reason: 'stepTooSmall', cause: null };
 const OUT_OF_POINTS: Halt = { reason: 'maxPoints', cause: null };
 
 /** One integration at one tolerance: bursts of smooth steps, and between them switches, edges, peaks and poles. */
@@ -91,6 +92,19 @@ export class Pass {
     const x = this.lastX;
     const scale = Math.min(Math.abs(x - x0), xEnd === 0 ? Infinity : Math.abs(xEnd - x));
     return 4 * Number.EPSILON * Math.max(Math.abs(x), scale) + 1e-300;
+  }
+
+  /** The equations in force at x, or just before the last point. */
+  phaseAt(x: number): Phase {
+    const { path, phases } = this;
+    const row = Math.min(rowAtOrBefore(path.x, x, path.steps), path.steps - 1);
+    let [low, high] = [0, phases.length - 1];
+    while (low < high) {
+      const middle = (low + high + 1) >> 1;
+      if (phases[middle].row <= row) low = middle;
+      else high = middle - 1;
+    }
+    return phases[low];
   }
 
   *run(isCancelled?: () => boolean): Job<void> {
@@ -163,16 +177,24 @@ export class Pass {
       if (control.asked > 1e6 * resolution) this.hops = 0;
     } else {
       this.halt = this.hops === 0 || this.poleMemory > 0 ? singularHalt(path, phase, resolution) : null;
-      if (!this.halt && ++this.hops > MAX_HOPS) this.haltAtFault();
+      // Only x end itself is left, where a slope may be 0/0 or infinite although the solution has a value.
+      if (
+        this.halt?.cause !== 'blowUp' &&
+        path.steps > 0 &&
+        Math.abs(control.xEnd - this.lastX) <= 100 * resolution
+      ) {
+        [path.x[path.steps], this.halt] = [control.xEnd, null];
+      } else if (!this.halt && ++this.hops > MAX_HOPS) {
+        this.haltAtFault();
+        if (this.poleMemory <= 0 && !(this.halt as Halt | null)?.fault) this.halt = BLOCKED;
+      }
     }
   }
 
   private haltAtFault(): void {
     const halt = faultyHalt(this.path, this.phase, this.system.trees, this.resolution);
     // What a variable does after it has underflowed says nothing of the true solution.
-    const hasUnderflowed = this.floors.underflows.some(
-      (x, i) => x === x && this.path.y[i][this.path.steps] === 0,
-    );
+    const hasUnderflowed = [...this.floors.underflowed].some((i) => this.path.y[i][this.path.steps] === 0);
     this.halt = hasUnderflowed ? { ...halt, cause: null } : halt;
   }
 

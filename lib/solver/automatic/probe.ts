@@ -3,6 +3,7 @@ import type { System } from '../../codegen/system';
 import { boxOf, type Box, type Enclosure } from '../../expression/interval';
 import { BEND_SIZE, bendReach } from '../bend';
 import { valueIn, type Path } from './points';
+import type { Regime } from './regime';
 
 /** Evaluates watches along a path, at points and over stretches. Each result is written over by the next of its kind. */
 export class Probe {
@@ -17,13 +18,14 @@ export class Probe {
 
   constructor(
     private readonly path: Path,
+    private readonly regime: Regime,
     private readonly watched: System,
     private readonly parameters: number[],
   ) {
     this.evaluate = compiledSlopes(watched)(parameters);
     this.enclosure = enclosureOf(watched);
     this.variables = watched.variables;
-    this.box = boxOf(path.y.length + 1);
+    this.box = boxOf(2 * path.y.length + 1);
     this.y = new Float64Array(path.y.length);
     this.values = new Float64Array(watched.size);
   }
@@ -76,6 +78,33 @@ export class Probe {
       box.highs[i + 1] = (first < last ? last : first) + reach;
     }
     return this.enclose(from, to);
+  }
+
+  /**
+   * Narrows what `between` has just found by the mean-value theorem. Plain enclosures are too wide where terms
+   * cancel, as in x² − 2x + 1, by the length of the stretch; these only by its square.
+   */
+  narrow(ranges: Box, step: number, from: number, to: number): Box {
+    const { path, variables, box } = this;
+    const h = path.x[step + 1] - path.x[step];
+    const [start, end] = [from, to].map((x) => (x - path.x[step]) / h);
+    for (const i of variables) {
+      const slope = (valueIn(path, i, step, end) - valueIn(path, i, step, start)) / (to - from);
+      const tilt = Math.abs((4 * bendReach(path.bends[i], step * BEND_SIZE) * (end - start)) / h);
+      box.lows[path.y.length + i + 1] = slope - tilt;
+      box.highs[path.y.length + i + 1] = slope + tilt;
+    }
+    const { watchedRates } = this.regime;
+    const rates = enclosureOf(watchedRates).over(box, this.parameters);
+    this.work += 10 * watchedRates.work;
+    const first = Array.from(this.at(step, from));
+    this.at(step, to).forEach((last, k) => {
+      const slack = Math.max(0, Math.min(-rates.lows[k], rates.highs[k])) * Math.abs(to - from);
+      const [low, high] = [Math.min(first[k], last) - slack, Math.max(first[k], last) + slack];
+      if (low > ranges.lows[k]) ranges.lows[k] = low;
+      if (high < ranges.highs[k]) ranges.highs[k] = high;
+    });
+    return ranges;
   }
 
   private enclose(from: number, to: number): Box {

@@ -1,5 +1,5 @@
 import { perSystem, System } from '../../codegen/system';
-import { call, minus, negative, ONE, over, parameter, times } from '../../expression/build';
+import { call, minus, negative, ONE, over, parameter, times, variable } from '../../expression/build';
 import { ratesOf } from '../../expression/derivative';
 import { share } from '../../expression/share';
 import { foldAll, withChildren, type Tree } from '../../expression/tree';
@@ -33,6 +33,7 @@ export class Regime {
   readonly watched: System | null;
   private readonly inner = new Map<Switch, Regime>();
   private switchStates?: System;
+  private watchRates?: System;
 
   constructor(
     readonly locked: Locked,
@@ -44,6 +45,14 @@ export class Regime {
     const guards = locked.switches.filter((one) => !slides.includes(one)).flatMap(guardsOf);
     this.watches = [...guards, ...releases, ...shapeWatches];
     this.watched = this.watches.length > 0 ? systemFrom(this.watches.map(({ tree }) => tree)) : null;
+  }
+
+  /** Each watch's rate of change, where the variables after the system's own are their slopes. */
+  get watchedRates(): System {
+    const trees = (): Tree[] => this.watches.map(({ tree }) => tree);
+    return (this.watchRates ??= systemFrom(
+      ratesOf(trees(), ONE, (index) => variable(this.system.size + index)),
+    ));
   }
 
   /** Every switch's test, and then the rate of each along the solution. */

@@ -5,20 +5,27 @@ import type { Phase } from './regime';
 /** A value at one distance from a point, and how far rounding may have moved it. */
 export type Sample = [value: number, noise: number];
 
-/** Each distance is this many times the one before. */
-export const DISTANCE_RATIO = 100;
+const DISTANCE_RATIO = 30;
+const MOST_DISTANCES = 10;
+
+/** At least three distances from `nearest` on, in equal ratios, and about up to `farthest`. */
+export function distancesBetween(nearest: number, farthest: number): number[] {
+  const ratio = Math.max(2, Math.min(DISTANCE_RATIO, Math.sqrt(farthest / nearest)));
+  const count = Math.max(3, Math.floor(Math.log(farthest / nearest) / Math.log(ratio)) + 1);
+  return Array.from({ length: Math.min(count, MOST_DISTANCES) }, (_, k) => nearest * ratio ** k);
+}
 
 /**
- * Whether samples, nearest first, grow without bound towards the point. A finite limit is approached in ever
- * smaller changes; even a logarithm's stay the same. Changes that may be noise are passed over.
+ * If samples, nearest first, grow without bound towards the point, the first that shows it; otherwise −1. A finite limit
+ * is approached in ever smaller changes; even a logarithm's stay the same. Changes that may be noise are passed over.
  */
-export function isUnbounded(samples: Sample[]): boolean {
-  for (let k = 0; k + 2 < samples.length; k++) {
+export function unboundedFrom(samples: Sample[], first = 0): number {
+  for (let k = first; k + 2 < samples.length; k++) {
     const [[near, nearNoise], [middle, middleNoise], [far]] = samples.slice(k, k + 3);
     const change = Math.abs(near - middle);
-    if (change > 4 * (nearNoise + middleNoise)) return change > 0.75 * Math.abs(middle - far);
+    if (change > 4 * (nearNoise + middleNoise)) return change > 0.75 * Math.abs(middle - far) ? k : -1;
   }
-  return false;
+  return -1;
 }
 
 /** For each variable, its slope at each point. */
@@ -40,14 +47,15 @@ export function isPoleAt(path: Path, phase: Phase, step: number, x: number): boo
     x: at,
     y: y.map((value, i) => value + ((at - x) / h) * (path.y[i][step + 1] - path.y[i][step])),
   });
-  const nearest = DISTANCE_RATIO * Number.EPSILON * Math.max(Math.abs(x), Math.abs(h));
-  const distances = [nearest];
-  while (distances.length < 3 || distances[distances.length - 1] < Math.abs(h) / DISTANCE_RATIO ** 2)
-    distances.push(distances[distances.length - 1] * DISTANCE_RATIO);
+  const scale = Math.max(Math.abs(x - path.x[0]), Math.abs(h));
+  const distances = distancesBetween(
+    DISTANCE_RATIO * Number.EPSILON * Math.max(Math.abs(x), scale),
+    scale / DISTANCE_RATIO,
+  );
   return [-1, 1].some((side) =>
     slopeSamples(
       phase,
       distances.map((distance) => pointAt(x + side * distance)),
-    ).some(isUnbounded),
+    ).some((samples) => unboundedFrom(samples) >= 0),
   );
 }

@@ -30,13 +30,13 @@ function isPlainlyStable(jacobian: number[][], length: number): boolean {
 }
 
 /**
- * Whether implicit steps of size h, over `length`, have damped an oscillation that should grow. While it is smaller
- * than the tolerance the error test cannot see it, and the solution would stay on an unstable branch for ever.
+ * The largest |λ| of an oscillation that grows by more than e over the signed `length`; 0 if there is none. Long implicit
+ * steps damp it, the error test cannot see it while it is tiny, and the solution would stay on an unstable branch for ever.
  */
-export function dampsGrowth(jacobian: number[][], h: number, length: number): boolean {
-  if (jacobian.length < 2 || isPlainlyStable(jacobian, length)) return false;
-  return eigenvaluesOf(jacobian).some(
-    ({ real, imaginary }) =>
-      real * length > 1 && imaginary !== 0 && Math.abs(h) * Math.hypot(real, imaginary) > 1,
+export function growingOscillation(jacobian: number[][], length: number): number {
+  if (jacobian.length < 2 || isPlainlyStable(jacobian, length)) return 0;
+  const growing = eigenvaluesOf(jacobian).filter(
+    ({ real, imaginary }) => real * length > 1 && imaginary !== 0,
   );
+  return Math.max(0, ...growing.map(({ real, imaginary }) => Math.hypot(real, imaginary)));
 }

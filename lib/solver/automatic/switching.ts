@@ -8,8 +8,8 @@ import type { Switch } from './lock';
 import type { Point } from './points';
 import { systemFrom, type Phase, type Regime } from './regime';
 
-/** Each slide doubles the equations. */
-const MAX_SLIDES = 4;
+/** In operations. Each slide doubles the part of the equations that depends on its switch. */
+const LARGEST_WITH_SLIDES = 2000;
 
 type Setting = Omit<Phase, 'row'>;
 
@@ -84,11 +84,10 @@ function stick(setting: Setting, of: Switch, oldMode: number, point: Point): boo
     const rate = valuesOf(regime.tests, onSide, point)[switches.length + switches.indexOf(of)];
     return rate * parameters[direction] * Math.sign(mode - other);
   };
-  if (!(rateAt(mode) <= 0)) return true;
   project(point, of.test, of.isFloor ? Math.max(mode, other) : 0, parameters);
-  if (rateAt(mode) >= 0) return true;
+  if (!(rateAt(mode) < 0)) return true;
   if (rateAt(other) > 0) {
-    if (regime.slides.length >= MAX_SLIDES) return false;
+    if (regime.slides.length > 0 && regime.system.work > LARGEST_WITH_SLIDES) return false;
     parameters[of.otherMode] = other;
     setting.regime = regime.slidingAlong(of);
   } else {

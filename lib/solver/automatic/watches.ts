@@ -113,6 +113,6 @@ export function shapeWatchesOf({ rightSides, edges }: Locked): Watch[] {
   });
   mark(candidates.map(({ watch }) => watch.tree));
   return candidates
-    .filter(({ watch }) => varying.has(watch.tree))
+    .filter(({ watch }) => watch.kind === 'edge' || varying.has(watch.tree))
     .map(({ watch, used }) => ({ ...watch, tree: choice(used, watch.tree, ONE) }));
 }
