@@ -78,7 +78,7 @@ test('an example keeps its name while one of its equations is left', async () =>
   await renderApp();
   await press('tab-examples');
   await act(async () => void fireEvent.press(await screen.findByText('Lorenz system')));
-  await type('equations', "u'=10(v-u)\nv' = -u");
+  await type('equations', "x'=σ(y-x)\nv' = -u");
   expect(screen.getByRole('heading', { name: 'Lorenz system' })).toBeOnTheScreen();
   await type('equations', "y' = x");
   expect(screen.getByRole('heading', { name: 'New problem' })).toBeOnTheScreen();

@@ -1,5 +1,12 @@
 import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { isEdited, keepsAnEquation, withEquations, type Draft } from '@/lib/problem/draft';
+import {
+  isEdited,
+  keepsAnEquation,
+  withEquations,
+  withRewriting,
+  withStatement,
+  type Draft,
+} from '@/lib/problem/draft';
 import { EXAMPLES } from '@/lib/problem/examples';
 import type { ProblemInput } from '@/lib/problem/input';
 import { prepare, type Preparation } from '@/lib/problem/prepare';
@@ -20,6 +27,10 @@ interface Editor extends Preparation {
   isUnsaved: boolean;
   edit: (changes: Partial<ProblemInput>) => void;
   editEquations: (equations: string[]) => void;
+  /** As a line of its own, after the others. */
+  addStatement: (statement: string) => void;
+  /** Takes the higher-order helper's lines. */
+  applyRewriting: (equations: string[]) => void;
   save: () => Promise<void>;
 }
 
@@ -83,6 +94,8 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
     isUnsaved,
     edit: (changes) => setDraft((old) => ({ ...old, input: { ...old.input, ...changes } })),
     editEquations: (equations) => setDraft((old) => withEquations(old, equations)),
+    addStatement: (statement) => setDraft((old) => withStatement(old, statement)),
+    applyRewriting: (equations) => setDraft((old) => withRewriting(old, equations)),
     async save() {
       const answer = await ask({
         title: 'save.dialogTitle',

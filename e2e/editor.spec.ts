@@ -101,17 +101,6 @@ test('New and an example ask before discarding edits', async ({ app }) => {
   await expect(app.id('equations')).toHaveValue('');
 });
 
-test('the higher-order helper writes the lines and their y0 fields', async ({ app, page }) => {
-  await app.tap('helper', 'order-3');
-  await app.fill({ 'helper-right-side': "y''' + 1" });
-  await expect(app.id('error-equations')).toContainText('column 1');
-  await app.fill({ 'helper-right-side': "y^(2) - y'y^2" });
-  await expect(page.getByText('y^(2) is read as the derivative of order 2')).toBeVisible();
-  await app.tap('helper-use');
-  await expect(app.id('equations')).toHaveValue("y1' = y2\ny2' = y3\ny3' = y3 - y2 y1^2");
-  await expect(app.id('y0-2')).toHaveValue('1');
-});
-
 test('a saved problem can be renamed and duplicated from its menu', async ({ app, page }) => {
   await app.fill({ equations: "y' = x" });
   await app.saveAs('<b>First</b>');

@@ -107,9 +107,10 @@ test('a quick tap elsewhere counts, and so does each quick tap on a button that 
   await page.touchscreen.tap(...discard);
   await expect(app.id('equations')).toHaveValue('');
   await page.waitForTimeout(700);
-  const opener = await centreOf(app.id('helper'));
-  for (let taps = 0; taps < 2; taps++) await page.touchscreen.tap(...opener);
-  await expect(app.id('helper')).toHaveAttribute('aria-expanded', 'false');
+  await app.tap('equations');
+  const key = await centreOf(app.id('key-7'));
+  for (let taps = 0; taps < 2; taps++) await page.touchscreen.tap(...key);
+  await expect(app.id('equations')).toHaveValue('77');
 });
 
 test('a row whose menu was cancelled opens at the next tap', async ({ app, page }) => {

@@ -63,19 +63,24 @@ export const COLORS: Record<Scheme, Colors> = { light, dark };
 
 export const space = { hair: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 
-export const radius = { box: 12, dialog: 20, pill: 999 };
+export const radius = { key: 8, box: 12, dialog: 20, pill: 999 };
 
 export const size = {
   target: 44,
   /** How far the second tap of a double tap may land from the first. */
   tapSlop: 28,
   icon: 22,
+  tinyIcon: 12,
   smallIcon: 18,
   largeIcon: 44,
   border: 1,
   focusBorder: 2,
   bar: 56,
   tabBar: 58,
+  solveBar: 60,
+  /** What the form keeps above the keyboard: at least a field with its label, and its messages if bars can give way. */
+  leastForm: 96,
+  roomyForm: 160,
   field: 84,
   equationBoard: 104,
   readingWidth: 640,

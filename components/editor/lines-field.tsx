@@ -12,7 +12,7 @@ interface Props extends Omit<TextFieldProps, 'label'> {
   onChangeLines: (lines: string[]) => void;
 }
 
-/** A box with one expression on each line. */
+/** A box of statements. */
 export function LinesField({ field, hint, onChangeLines, ...props }: Props): ReactNode {
   const t = useTranslate();
   const editor = useEditor();
@@ -21,18 +21,19 @@ export function LinesField({ field, hint, onChangeLines, ...props }: Props): Rea
     (error) => error.field === field && error.messageKey !== 'error.noEquation',
   );
   const readings = editor.readings.filter((reading) => reading.field === field);
+  const doubts = editor.doubts.filter((doubt) => doubt.field === field);
   return (
     <TextField
       {...props}
       multiline
       scrollEnabled={false}
-      label={fieldLabel(field, editor.input, t)}
+      label={fieldLabel(field, editor, t)}
       value={editor.input[field]?.join('\n') ?? ''}
       isInvalid={errors.length > 0}
       onChangeText={(text) => onChangeLines(text.split('\n'))}
     >
-      <Messages errors={errors} readings={readings} />
-      {errors.length + readings.length === 0 && (
+      <Messages errors={errors} readings={readings} doubts={doubts} onDefine={editor.addStatement} />
+      {errors.length + readings.length + doubts.length === 0 && (
         <Text variant="note" tone="quiet">
           {hint}
         </Text>

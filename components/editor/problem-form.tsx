@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useEditor } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
-import { variablesOf } from '@/lib/problem/outline';
+import { chainLegend } from '@/lib/problem/higher-order';
+import { useTapShield } from '@/contexts/tap-shield';
 import { METHODS } from '@/lib/solver/method-table';
 import { METHOD_IDS } from '@/lib/solver/spec';
+import { Button } from '../ui/button';
 import { Chip, ChipGroup } from '../ui/chip';
 import { Form } from '../ui/form';
 import { Text } from '../ui/text';
-import { HigherOrderHelper } from './higher-order-helper';
 import { LinesField } from './lines-field';
 import { NumberFields, type NumberField } from './number-fields';
 
 const FIELDS_PER_ROW = 3;
 
-export function ProblemForm(): ReactNode {
+export function ProblemForm({ onOpenHelper }: { onOpenHelper: () => void }): ReactNode {
   const t = useTranslate();
-  const { input, edit, editEquations } = useEditor();
+  const { input, outline, edit, editEquations } = useEditor();
+  const { shield } = useTapShield();
+  const legend = chainLegend(outline);
   const { control } = METHODS[input.method];
 
   const scalar = (
@@ -29,7 +32,7 @@ export function ProblemForm(): ReactNode {
     onChangeText: (text) => edit({ [field]: text }),
   });
   const tolerances = [scalar('rtolExpr', 'rtol'), scalar('atolExpr', 'atol'), scalar('hMinExpr', 'h-min')];
-  const y0Exprs = variablesOf(input.equations).map((_, i) => input.y0Exprs[i] ?? '');
+  const y0Exprs = outline.variables.map((_, i) => input.y0Exprs[i] ?? '');
   const initialValues = y0Exprs.map((value, i): NumberField => ({
     field: `y0Exprs.${i}`,
     testID: `y0-${i}`,
@@ -47,7 +50,22 @@ export function ProblemForm(): ReactNode {
         hint={t('editor.equationsHint')}
         onChangeLines={editEquations}
       />
-      <HigherOrderHelper />
+      <Button
+        testID="helper"
+        icon="layers"
+        label={t('helper.open')}
+        onPress={() => {
+          Keyboard.dismiss();
+          shield();
+          onOpenHelper();
+        }}
+        style={styles.helper}
+      />
+      {legend && (
+        <Text testID="chain-legend" variant="figure" tone="quiet">
+          {legend}
+        </Text>
+      )}
       {initialValues.map(
         (_, i) =>
           i % FIELDS_PER_ROW === 0 && (
@@ -77,9 +95,11 @@ export function ProblemForm(): ReactNode {
       <LinesField
         field="exactExprs"
         testID="exact"
-        hint={t('editor.exactHint')}
+        hint={t('editor.exactHint', { letter: outline.independent })}
         onChangeLines={(lines) => edit({ exactExprs: lines.join('\n') === '' ? null : lines })}
       />
     </Form>
   );
 }
+
+const styles = StyleSheet.create({ helper: { alignSelf: 'flex-start' } });

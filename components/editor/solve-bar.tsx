@@ -1,63 +1,65 @@
-import { router, useNavigation } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useOpenDialog } from '@/contexts/dialogs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useEditor } from '@/contexts/editor';
 import { useSolver } from '@/contexts/run';
-import { useSettings } from '@/contexts/settings';
+import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
-import { useShowToast } from '@/contexts/toasts';
 import { canBeSaved } from '@/lib/problem/draft';
 import { radius, size, space } from '@/lib/theme';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { fieldLabel } from './field-labels';
 
-const showResults = (): void => router.navigate('/results');
-
-export function SolveBar(): ReactNode {
+export function SolveButton({ onPress, isKey }: { onPress: () => void; isKey?: boolean }): ReactNode {
+  const t = useTranslate();
   const styles = useStyles();
-  const { settings, t } = useSettings();
-  const { input, title, errors, save } = useEditor();
-  const { progress, start, cancel } = useSolver();
-  const navigation = useNavigation();
-  const showToast = useShowToast();
-  const { dialog } = useOpenDialog();
-  const isAsking = useRef(false);
-  useEffect(() => {
-    isAsking.current = dialog !== null;
-  }, [dialog]);
+  const { errors } = useEditor();
+  return (
+    <Button
+      testID="solve"
+      kind="main"
+      label={t('editor.solve')}
+      disabled={errors.length > 0}
+      onPress={onPress}
+      icon={isKey ? 'play' : undefined}
+      iconOnly={isKey}
+      style={!isKey && styles.wide}
+    />
+  );
+}
 
-  async function solve(): Promise<void> {
-    Keyboard.dismiss();
-    if (!(await start(input, title, settings))) return;
-    // Someone who has moved on during a long run is told, not pulled back.
-    if (navigation.isFocused() && !isAsking.current) showResults();
-    else showToast({ message: 'results.ready', action: { label: 'results.show', run: showResults } });
-  }
+/** Why Solve is disabled, for the field may be out of view. */
+function Obstacle(): ReactNode {
+  const t = useTranslate();
+  const editor = useEditor();
+  const [error] = editor.errors;
+  if (!error) return null;
+  const { field, line, messageKey, params } = error;
+  const isEmpty = messageKey === 'error.noEquation';
+  const place = field === 'equations' ? t('editor.line', { line }) : fieldLabel(field, editor, t);
+  const message = t(messageKey, params);
+  return (
+    <Text testID="obstacle" variant="note" tone={isEmpty ? 'quiet' : 'error'} numberOfLines={1}>
+      {isEmpty ? message : t('editor.obstacle', { place, message })}
+    </Text>
+  );
+}
 
+export function SolveBar({ onSolve }: { onSolve: () => void }): ReactNode {
+  const styles = useStyles();
+  const t = useTranslate();
+  const { errors, save } = useEditor();
+  const { progress, cancel } = useSolver();
   const percent = Math.floor(100 * (progress ?? 0));
   const progressText = t('editor.solving', { percent });
-  const [firstError] = errors;
   // Cancel takes Save's place and not Solve's, so that a double tap on Solve cancels nothing.
   return (
     <View style={styles.bar}>
-      {firstError && firstError.field !== 'equations' && (
-        <Text variant="note" tone="error" numberOfLines={1}>
-          {t('editor.fixField', { field: fieldLabel(firstError.field, input, t) })}
-        </Text>
-      )}
+      <Obstacle />
       {progress === null ? (
         <View key="idle" style={styles.buttons}>
           <Button testID="save" label={t('save.save')} disabled={!canBeSaved(errors)} onPress={save} />
-          <Button
-            testID="solve"
-            kind="main"
-            label={t('editor.solve')}
-            disabled={errors.length > 0}
-            onPress={solve}
-            style={styles.wide}
-          />
+          <SolveButton onPress={onSolve} />
         </View>
       ) : (
         <View key="running" style={styles.buttons}>

@@ -9,7 +9,7 @@ export type IconName = keyof typeof Feather.glyphMap;
 interface Props {
   name: IconName;
   tone?: Tone;
-  scale?: 'icon' | 'smallIcon' | 'largeIcon';
+  scale?: 'icon' | 'tinyIcon' | 'smallIcon' | 'largeIcon';
 }
 
 export function Icon({ name, tone = 'ink', scale = 'icon' }: Props): ReactNode {

@@ -9,9 +9,11 @@ interface Props extends PropsWithChildren {
   title?: string;
   /** Stands in the band of board at the top, after the title. */
   bar?: ReactNode;
+  /** Leaves only the board behind the status bar. */
+  hidesBar?: boolean;
 }
 
-export function Screen({ title, bar, children }: Props): ReactNode {
+export function Screen({ title, bar, hidesBar, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
@@ -19,7 +21,7 @@ export function Screen({ title, bar, children }: Props): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.board, sides, { paddingTop: top }]}>
-        <View style={styles.bar}>
+        <View style={[styles.bar, hidesBar && styles.hidden]}>
           {title !== undefined && (
             <Text
               role="heading"
@@ -44,6 +46,7 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   board: { backgroundColor: colors.board },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.bar, paddingHorizontal: space.xs },
+  hidden: { display: 'none' },
   title: { flex: 1, paddingLeft: space.m },
   body: { flex: 1 },
 }));

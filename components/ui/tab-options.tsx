@@ -1,4 +1,6 @@
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { useMemo } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/contexts/settings';
 import { useColors } from '@/contexts/theme';
@@ -12,10 +14,19 @@ const ICONS = {
   settings: 'sliders',
 } satisfies Record<string, IconName>;
 
+export function useTabBarStyle(isHidden = false): ViewStyle {
+  const backgroundColor = useColors().board;
+  const height = size.tabBar + useSafeAreaInsets().bottom;
+  return useMemo(
+    () => ({ display: isHidden ? 'none' : 'flex', height, backgroundColor, borderTopWidth: 0 }),
+    [isHidden, height, backgroundColor],
+  );
+}
+
 export function useTabOptions(): (tab: keyof typeof ICONS) => BottomTabNavigationOptions {
   const t = useTranslate();
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const tabBarStyle = useTabBarStyle();
   return (tab) => ({
     title: t(`tab.${tab}`),
     headerShown: false,
@@ -24,7 +35,7 @@ export function useTabOptions(): (tab: keyof typeof ICONS) => BottomTabNavigatio
     tabBarInactiveTintColor: colors.onBoardQuiet,
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: text.tab,
-    tabBarStyle: { height: size.tabBar + bottom, backgroundColor: colors.board, borderTopWidth: 0 },
+    tabBarStyle,
     tabBarIcon: ({ focused }) => <Icon name={ICONS[tab]} tone={focused ? 'chalk' : 'onBoardQuiet'} />,
   });
 }

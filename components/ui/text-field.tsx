@@ -1,10 +1,12 @@
 import { use, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useColors } from '@/contexts/theme';
 import { textBoxStyle } from '@/lib/platform/styles';
 import { radius, size, space, text } from '@/lib/theme';
 import { FocusContext } from './form';
+import { LineNumbers, useGutterWidth } from './line-numbers';
 import { Text } from './text';
+import { useTypingTarget } from './typing';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -41,40 +43,52 @@ export function TextField({
   const field = useRef<View>(null);
   const tellForm = use(FocusContext);
   const [isFocused, setFocused] = useState(false);
+  const typing = useTypingTarget(isFocused && !isProse && !props.readOnly, props);
+  const gutter = useGutterWidth(props.value ?? '');
   // iOS tints the cursor with this colour and thins it behind the text; Android paints it there as it is.
   const boardSelection = Platform.OS === 'android' ? colors.chalkWash : colors.chalk;
   return (
     <View ref={field} style={styles.field}>
       <Text variant="label">{label}</Text>
-      <TextInput
-        aria-label={label}
-        aria-invalid={isInvalid}
-        disableFullscreenUI
-        placeholderTextColor={onBoard ? colors.onBoardQuiet : colors.quiet}
-        cursorColor={onBoard ? colors.chalk : colors.ink}
-        selectionColor={onBoard ? boardSelection : undefined}
-        selectionHandleColor={onBoard ? colors.chalk : undefined}
-        {...(!isProse && MATHS)}
-        {...props}
-        onFocus={() => {
-          setFocused(true);
-          tellForm(field.current);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          tellForm(null);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.box,
-          textBoxStyle,
-          isProse && styles.prose,
-          props.multiline && styles.lines,
-          onBoard && styles.board,
-          isFocused && (onBoard ? styles.focusedBoard : styles.focused),
-          isInvalid && styles.invalid,
-        ]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          disableFullscreenUI
+          placeholderTextColor={onBoard ? colors.onBoardQuiet : colors.quiet}
+          cursorColor={onBoard ? colors.chalk : colors.ink}
+          selectionColor={onBoard ? boardSelection : undefined}
+          selectionHandleColor={onBoard ? colors.chalk : undefined}
+          {...(!isProse && MATHS)}
+          {...typing}
+          {...props}
+          onFocus={() => {
+            setFocused(true);
+            tellForm(field.current);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            tellForm(null);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.box,
+            textBoxStyle,
+            isProse && styles.prose,
+            props.multiline && styles.lines,
+            onBoard && [styles.board, styles.boardInsets],
+            props.multiline && { paddingLeft: gutter },
+            props.readOnly && styles.readOnly,
+            isFocused && (onBoard ? styles.focusedBoard : styles.focused),
+            isInvalid && styles.invalid,
+          ]}
+        />
+        {props.multiline && !!props.value && (
+          <View aria-hidden style={[styles.numbers, onBoard && styles.boardInsets]}>
+            <LineNumbers value={props.value} tone={onBoard ? 'onBoardQuiet' : 'quiet'} />
+          </View>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -98,12 +112,22 @@ const useStyles = themedStyles((colors) => ({
   lines: { ...text.equation, textAlignVertical: 'top' },
   board: {
     minHeight: size.equationBoard,
-    paddingVertical: space.m,
-    borderWidth: size.focusBorder,
     borderColor: colors.boardRaised,
     backgroundColor: colors.board,
     color: colors.onBoard,
   },
+  boardInsets: { paddingVertical: space.m, borderWidth: size.focusBorder },
+  // The same insets as the box, so that its copy of the text wraps alike.
+  numbers: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    overflow: 'hidden',
+    paddingRight: space.m,
+    paddingVertical: space.s,
+    borderWidth: size.border,
+    borderColor: colors.clear,
+  },
+  readOnly: { borderColor: colors.rule, backgroundColor: colors.fill },
   focused: { borderColor: colors.ink, boxShadow: `0 0 0 ${size.border}px ${colors.ink}` },
   focusedBoard: { borderColor: colors.chalk },
   invalid: { borderColor: colors.error },

@@ -86,7 +86,7 @@ test.each([
   ["y' = y(2)", 6, 'y*(…)'],
   ["y' = y[1 - x]", 6, 'y*(…)'],
   ["y' = sin -x", 6, 'needs brackets'],
-  ["y' = sin^x(y)", 6, 'sin(x)^2'],
+  ["y' = sin^x(y)", 6, 'sin(…)^2'],
   ["y' = ||y| - 1|", 7, 'inside bars'],
   ["y' = |2|y| - 1|", 10, 'inside bars'],
   ["y' = |y", 6, 'Add “|”'],

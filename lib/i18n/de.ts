@@ -31,11 +31,13 @@ export const de: StringTable = {
   'editor.untitled': 'Neue Aufgabe',
   'editor.new': 'Neu',
   'editor.equations': 'Gleichungen',
-  'editor.equationsPlaceholder': "y' = x - 2y",
-  'editor.equationsHint': "Eine pro Zeile, bis zu 9, etwa y' = x - 2y. Die unabhängige Variable ist x.",
-  'editor.initialValue': '{name}(x0)',
-  'editor.x0': 'x0',
-  'editor.xEnd': 'x Ende',
+  'editor.equationsPlaceholder': "y'' + ky = cos 2t\nk = 9\ny(0) = 1",
+  'editor.equationsHint':
+    "Tippen Sie wie im Buch: y' = x - 2y, dN/dt = rN, ein System, Konstanten, Anfangswerte.",
+  'editor.x0': '{letter} von',
+  'editor.xEnd': '{letter} bis',
+  'editor.to': 'bis',
+  'editor.stated': 'Hinterlegte Werte sind in den Gleichungen festgelegt.',
   'editor.step': 'Schrittweite h',
   'editor.firstStep': 'Startschritt h',
   'editor.method': 'Verfahren',
@@ -43,24 +45,30 @@ export const de: StringTable = {
   'editor.atol': 'atol',
   'editor.hMin': 'h min',
   'editor.exact': 'Exakte Lösung (optional)',
-  'editor.exactHint': 'Ein Ausdruck in x pro Variable, in der Reihenfolge der Gleichungen.',
+  'editor.exactHint':
+    'Ein Ausdruck in {letter} pro Gleichung, in deren Reihenfolge. Ableitungen dürfen fehlen.',
   'editor.readAs': 'Gelesen als {text}',
+  'editor.define': '{definition} hinzufügen',
   'editor.atLine': 'Zeile {line}, Spalte {column}: {message}',
   'editor.atColumn': '{field}, Spalte {column}: {message}',
   'editor.solve': 'Lösen',
   'editor.solving': 'Berechnung… {percent} %',
-  'editor.fixField': 'Prüfen Sie zuerst dieses Feld: {field}',
+  'editor.line': 'Zeile {line}',
+  'editor.obstacle': '{place}: {message}',
   'editor.discardTitle': 'Änderungen verwerfen?',
   'editor.discardMessage': 'Die Aufgabe im Editor enthält ungespeicherte Änderungen.',
   'editor.discard': 'Verwerfen',
+  'keys.title': 'Mathe-Tasten',
+  'keys.more': 'Funktionen, griechische Buchstaben und Namen',
+  'keys.digits': 'Ziffern und Zeichen',
 
   'helper.open': 'Assistent für höhere Ordnung',
   'helper.order': 'Ordnung',
   'helper.rightSide': '{derivative} = …',
-  'helper.hint': "Die rechte Seite, in x, y, y', y'' usw. y^(k) ist die k-te Ableitung.",
+  'helper.hint': "Die rechte Seite, in x oder t, y, y', y'' usw. y^(k) ist die k-te Ableitung.",
   'helper.bracketed':
     'y^({order}) gilt als Ableitung der Ordnung {order}. Schreiben Sie y^{order} für eine Potenz.',
-  'helper.use': 'Gleichungen übernehmen',
+  'helper.apply': 'Übernehmen',
   'helper.replaceTitle': 'Gleichungen ersetzen?',
   'helper.replace': 'Ersetzen',
 
@@ -248,8 +256,8 @@ export const de: StringTable = {
     '{name} lässt sich nur wie definiert verwenden: {head}. Schreiben Sie es für ein anderes Argument aus, oder {name}*(…) für ein Produkt.',
   'error.formulaHead':
     'In den Klammern einer Formel stehen {letter} oder Variablen der Aufgabe. Ersetzen Sie {name}.',
-  'error.functionBrackets': '{name} braucht Klammern. Schreiben Sie {name}(x).',
-  'error.functionPower': 'Der Exponent steht nach der Klammer. Schreiben Sie {name}(x)^2.',
+  'error.functionBrackets': '{name} braucht Klammern. Schreiben Sie {name}(…).',
+  'error.functionPower': 'Der Exponent steht nach der Klammer. Schreiben Sie {name}(…)^2.',
   'error.intervalTooLong':
     'Das Intervall ist für die Rechnung zu lang. Rücken Sie seine Enden näher zusammen.',
   'error.letterTaken': '{name} ist die unabhängige Variable. Wählen Sie hier einen anderen Namen.',
@@ -275,7 +283,7 @@ export const de: StringTable = {
   'error.notLinear':
     'Die Gleichung ist nicht linear in {name} und kann dafür mehrere Lösungen haben. Schreiben Sie sie als {name} = …',
   'error.numberTooLarge': 'Das ist keine endliche Zahl. Bleiben Sie unter 1.8e308.',
-  'error.oneArgument': '{name} erwartet ein Argument. Schreiben Sie {name}(x).',
+  'error.oneArgument': '{name} erwartet ein Argument. Schreiben Sie {name}(…).',
   'error.oneName': '{name} wird als ein Name gelesen. Für ein Produkt schreiben Sie {product}.',
   'error.otherAlphabet':
     '{name} sieht aus wie {cure}, stammt aber aus einem anderen Alphabet. Wechseln Sie die Tastatur und tippen Sie es neu.',
@@ -306,7 +314,7 @@ export const de: StringTable = {
   'error.tooManySteps':
     'Dafür sind mehr als die erlaubten {limit} Schritte nötig. Verwenden Sie h = {cure} oder mehr oder erhöhen Sie die Höchstzahl in den Einstellungen.',
   'error.twoArguments':
-    '{name} erwartet zwei Argumente, wie in {name}(x, 0.5). Schreiben Sie Dezimalzahlen darin mit Punkt.',
+    '{name} erwartet zwei Argumente, wie in {name}(a, 0.5). Schreiben Sie Dezimalzahlen darin mit Punkt.',
   'error.twoLetters':
     'Sowohl {one} als auch {other} stehen als unabhängige Variable. Verwenden Sie überall dieselbe.',
   'error.twoReadings': '{text} lässt sich auf zwei Arten lesen. Schreiben Sie {one} oder {other}.',

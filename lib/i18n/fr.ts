@@ -31,12 +31,13 @@ export const fr: StringTable = {
   'editor.untitled': 'Nouveau problème',
   'editor.new': 'Nouveau',
   'editor.equations': 'Équations',
-  'editor.equationsPlaceholder': "y' = x - 2y",
+  'editor.equationsPlaceholder': "y'' + ky = cos 2t\nk = 9\ny(0) = 1",
   'editor.equationsHint':
-    "Une par ligne, jusqu’à 9, par exemple y' = x - 2y. La variable indépendante est x.",
-  'editor.initialValue': '{name}(x0)',
-  'editor.x0': 'x0',
-  'editor.xEnd': 'x final',
+    "Saisissez comme dans le livre : y' = x - 2y, dN/dt = rN, un système, des constantes, des valeurs initiales.",
+  'editor.x0': '{letter} de',
+  'editor.xEnd': '{letter} jusqu’à',
+  'editor.to': 'à',
+  'editor.stated': 'Les valeurs grisées sont fixées dans les équations.',
   'editor.step': 'Pas h',
   'editor.firstStep': 'Pas initial h',
   'editor.method': 'Méthode',
@@ -44,24 +45,30 @@ export const fr: StringTable = {
   'editor.atol': 'atol',
   'editor.hMin': 'h min',
   'editor.exact': 'Solution exacte (facultative)',
-  'editor.exactHint': 'Une expression en x par variable, dans l’ordre des équations.',
+  'editor.exactHint':
+    'Une expression en {letter} par équation, dans leur ordre. Les dérivées sont facultatives.',
   'editor.readAs': 'Lu comme {text}',
+  'editor.define': 'Ajouter {definition}',
   'editor.atLine': 'Ligne {line}, colonne {column} : {message}',
   'editor.atColumn': '{field}, colonne {column} : {message}',
   'editor.solve': 'Résoudre',
   'editor.solving': 'Calcul… {percent} %',
-  'editor.fixField': 'Vérifiez d’abord ce champ : {field}',
+  'editor.line': 'Ligne {line}',
+  'editor.obstacle': '{place} : {message}',
   'editor.discardTitle': 'Abandonner les modifications ?',
   'editor.discardMessage': 'Le problème dans l’éditeur comporte des modifications non enregistrées.',
   'editor.discard': 'Abandonner',
+  'keys.title': 'Touches mathématiques',
+  'keys.more': 'Fonctions, lettres grecques et noms',
+  'keys.digits': 'Chiffres et signes',
 
   'helper.open': 'Assistant d’ordre supérieur',
   'helper.order': 'Ordre',
   'helper.rightSide': '{derivative} = …',
-  'helper.hint': "Le second membre, en x, y, y', y'', etc. y^(k) est la dérivée k-ième.",
+  'helper.hint': "Le second membre, en x ou t, y, y', y'', etc. y^(k) est la dérivée k-ième.",
   'helper.bracketed':
     'y^({order}) désigne la dérivée d’ordre {order}. Pour une puissance, écrivez y^{order}.',
-  'helper.use': 'Utiliser ces équations',
+  'helper.apply': 'Appliquer',
   'helper.replaceTitle': 'Remplacer les équations ?',
   'helper.replace': 'Remplacer',
 
@@ -246,8 +253,8 @@ export const fr: StringTable = {
     '{name} ne s’emploie que comme il est défini : {head}. Développez-le pour un autre argument, ou écrivez {name}*(…) pour un produit.',
   'error.formulaHead':
     'Les parenthèses d’une formule contiennent {letter} ou des variables du problème. Remplacez {name}.',
-  'error.functionBrackets': '{name} demande des parenthèses. Écrivez {name}(x).',
-  'error.functionPower': 'La puissance se place après les parenthèses. Écrivez {name}(x)^2.',
+  'error.functionBrackets': '{name} demande des parenthèses. Écrivez {name}(…).',
+  'error.functionPower': 'La puissance se place après les parenthèses. Écrivez {name}(…)^2.',
   'error.intervalTooLong': 'L’intervalle est trop long pour le calcul. Rapprochez ses bornes.',
   'error.letterTaken': '{name} est la variable indépendante. Choisissez un autre nom ici.',
   'error.lineTooLong': 'Une ligne contient au plus {limit} caractères. Raccourcissez-la.',
@@ -269,7 +276,7 @@ export const fr: StringTable = {
   'error.notLinear':
     'L’équation n’est pas linéaire en {name} et peut admettre plusieurs solutions. Écrivez-la sous la forme {name} = …',
   'error.numberTooLarge': 'Ce n’est pas un nombre fini. Restez en dessous de 1.8e308.',
-  'error.oneArgument': '{name} prend un seul argument. Écrivez {name}(x).',
+  'error.oneArgument': '{name} prend un seul argument. Écrivez {name}(…).',
   'error.oneName': '{name} est lu comme un seul nom. Pour un produit, écrivez {product}.',
   'error.otherAlphabet':
     '{name} ressemble à {cure} mais vient d’un autre alphabet. Changez de clavier et retapez-le.',
@@ -298,7 +305,7 @@ export const fr: StringTable = {
   'error.tooManySteps':
     'Ce calcul dépasse la limite de {limit} pas. Utilisez h = {cure} ou plus, ou augmentez la limite dans Réglages.',
   'error.twoArguments':
-    '{name} prend deux arguments, comme dans {name}(x, 0.5). Écrivez-y les décimales avec un point.',
+    '{name} prend deux arguments, comme dans {name}(a, 0.5). Écrivez-y les décimales avec un point.',
   'error.twoLetters':
     '{one} et {other} servent tous deux de variable indépendante. Employez la même partout.',
   'error.twoReadings': '{text} peut se lire de deux façons. Écrivez {one} ou {other}.',

@@ -1,5 +1,5 @@
 import { problemOf } from '../fixtures/problems';
-import { draftOf, isEdited, withEquations } from './draft';
+import { draftOf, isEdited, restoredDraft, withEquations, withRewriting } from './draft';
 
 const start = draftOf(problemOf("y1' = 1\ny2' = 2", { y0Exprs: ['10', '20'] }));
 const edited = (...texts) => texts.reduce((draft, text) => withEquations(draft, text.split('\n')), start);
@@ -67,4 +67,34 @@ test('equations that are replaced at once hand on their y0 by place', () => {
 test('an edit that is undone leaves nothing unsaved', () => {
   expect(isEdited(edited("y1' = 1"))).toBe(true);
   expect(isEdited(edited("y1' = 1", "y1' = 1\ny2' = 2"))).toBe(false);
+});
+
+describe('a text that format 1 stored with errors, and a y0 for each line,', () => {
+  test.each([
+    ["k = 2\ny' = k y", ['k', 'y'], ['1', '5'], ['5']],
+    ["k = 2\ny'' = k y", ['k', 'y'], ['1', '5'], ['5', '0']],
+    ["dy/dx = u\nu' = 1", ['dy', 'u'], ['4', '5'], ['4', '5']],
+    ["y' = 1\ny' = 2", ['y', 'y'], ['4', '5'], ['4', '5']],
+  ])('%j opens with each y0 at its variable', (text, variables, y0Exprs, expected) => {
+    expect(draftOf(problemOf(text, { variables, y0Exprs })).input.y0Exprs).toEqual(expected);
+  });
+
+  test('keeps the y0 of a line that lacks its prime, and is not taken for edited', () => {
+    const input = problemOf("u = v\nv' = -u", { y0Exprs: ['4', '5'] });
+    const draft = restoredDraft({ ...start, input, baseline: input });
+    expect(isEdited(draft)).toBe(false);
+    expect(withEquations(draft, ["u' = v", "v' = -u"]).input.y0Exprs).toEqual(['4', '5']);
+  });
+});
+
+test.each([
+  ["y'' = -y", ['4', '5', '0']],
+  ["y1' = y2\ny2' = -y1", ['4', '5', '0']],
+  ["u' = v\nv' = u", ['4', '0', '0']],
+])('the helper’s lines replace %j with the initial values %j', (text, y0Exprs) => {
+  const draft = draftOf(problemOf(text, { y0Exprs: ['4', '5'], exactExprs: ['x'] }));
+  expect(withRewriting(draft, ["y1' = y2", "y2' = y3", "y3' = 0"]).input).toMatchObject({
+    y0Exprs,
+    exactExprs: null,
+  });
 });

@@ -1,6 +1,8 @@
 import type { ErrorKey } from '../i18n/translate';
-import { followEdit, type Shelf } from './initial-values';
+import { chainLegend } from './higher-order';
+import { followEdit, y0ByVariable, type Shelf } from './initial-values';
 import { filledLines } from './lines';
+import { outlineOf } from './outline';
 import { NEW_PROBLEM, type ParseError, type ProblemInput } from './input';
 
 /** What the editor holds. */
@@ -26,8 +28,20 @@ export function draftOf(
   source: ProblemInput,
   origin: Partial<Pick<Draft, 'problemId' | 'exampleId' | 'title'>> = {},
 ): Draft {
-  const input = inputOf(source);
-  return { input, baseline: input, problemId: null, exampleId: null, title: '', shelvedY0: [], ...origin };
+  const { y0Exprs, shelf } = y0ByVariable(source);
+  const input = { ...inputOf(source), y0Exprs };
+  return { input, baseline: input, problemId: null, exampleId: null, title: '', shelvedY0: shelf, ...origin };
+}
+
+/** A draft as it was stored, by this release or an earlier one. */
+export function restoredDraft(stored: Draft): Draft {
+  const { input, shelvedY0 } = draftOf(stored.input);
+  return {
+    ...stored,
+    input,
+    baseline: draftOf(stored.baseline).input,
+    shelvedY0: [...stored.shelvedY0, ...shelvedY0],
+  };
 }
 
 export function isEdited({ input, baseline }: Draft): boolean {
@@ -52,4 +66,20 @@ export function keepsAnEquation({ input, baseline }: Draft): boolean {
 export function withEquations(draft: Draft, equations: string[]): Draft {
   const { y0Exprs, shelf } = followEdit(draft.input, draft.shelvedY0, equations);
   return { ...draft, input: { ...draft.input, equations, y0Exprs }, shelvedY0: shelf };
+}
+
+export function withStatement(draft: Draft, statement: string): Draft {
+  const text = draft.input.equations.join('\n').trimEnd();
+  return withEquations(draft, [...(text === '' ? [] : text.split('\n')), statement]);
+}
+
+/** Takes the helper's lines. The exact solution was another equation's, and y2, y3, … start at rest unless they were derivatives before. */
+export function withRewriting(draft: Draft, equations: string[]): Draft {
+  const before = outlineOf(draft.input.equations);
+  const wasOneEquation = before.equations.length === 1 || chainLegend(before) !== null;
+  const next = withEquations(draft, equations);
+  const y0Exprs = next.input.y0Exprs.map(
+    (y0, i) => (wasOneEquation ? draft.input.y0Exprs[i] : undefined) ?? (i === 0 ? y0 : '0'),
+  );
+  return { ...next, input: { ...next.input, y0Exprs, exactExprs: null } };
 }

@@ -22,17 +22,22 @@ export function derivativeLabel(order: number): string {
   return order <= 3 ? `y${"'".repeat(order)}` : `y^(${order})`;
 }
 
-/** "y1 = y, y2 = y′, …" if the equations are such a chain as the helper writes, and otherwise null. */
+/** y1 = y, y2 = y′, … */
+export function legendOf(order: number): string {
+  return Array.from(
+    { length: order },
+    (_, k) => `y${k + 1}\u00a0=\u00a0${derivativeLabel(k).replace(/'/g, '′')}`,
+  ).join(',  ');
+}
+
+/** The legend if the equations are such a chain as the helper writes, and otherwise null. */
 export function chainLegend({ equations }: Outline): string | null {
   const isChain = equations.every(({ name, order, statement }, k) => {
     const isLink =
       k === equations.length - 1 || spell(statement.tokens).replace(/ /g, '') === `y${k + 1}'=y${k + 2}`;
     return name === `y${k + 1}` && order === 1 && isLink;
   });
-  if (!isChain || equations.length < 2) return null;
-  return equations
-    .map((_, k) => `y${k + 1}\u00a0=\u00a0${derivativeLabel(k).replace(/'/g, '′')}`)
-    .join(',  ');
+  return isChain && equations.length > 1 ? legendOf(equations.length) : null;
 }
 
 function replaced(text: string, tokens: Token[], replacement: (token: Token) => string): string {

@@ -1,5 +1,6 @@
 import { derivativeName, spell } from '../expression/tokens';
 import { defaultY0, MAX_EQUATIONS, type ProblemInput } from './input';
+import { filledLines, type Line } from './lines';
 import { outlineOf } from './outline';
 
 export type Shelf = [name: string, y0: string][];
@@ -74,4 +75,36 @@ export function followEdit(
 
   for (const { name } of slots) byName.delete(name);
   return { y0Exprs, shelf: [...byName].filter(([name, y0]) => y0 !== defaultY0(name)).slice(-SHELF_SIZE) };
+}
+
+/**
+ * Format 1 holds a y0 for each line. In a text that was stored with errors, a line may now be a constant or of higher
+ * order. Such an input is known by its list of variables, or else by the number of its values.
+ */
+export function y0ByVariable(
+  stored: Pick<ProblemInput, 'equations' | 'y0Exprs'> & { variables?: string[] },
+): { y0Exprs: string[]; shelf: Shelf } {
+  const { variables, equations, statements } = outlineOf(stored.equations);
+  const lines = filledLines(stored.equations).slice(0, MAX_EQUATIONS);
+  const isCurrent =
+    stored.y0Exprs.length === variables.length && `${stored.variables ?? variables}` === `${variables}`;
+  if (isCurrent || stored.y0Exprs.length !== lines.length) return { y0Exprs: stored.y0Exprs, shelf: [] };
+
+  const byLine = new Map(lines.map(({ number }, i) => [number, stored.y0Exprs[i]]));
+  const take = ({ number }: Line): string | undefined => {
+    const y0 = byLine.get(number);
+    byLine.delete(number);
+    return y0;
+  };
+  const y0Exprs = variables.map((name) => {
+    const equation = equations.find(
+      (candidate) => candidate.name === name && byLine.has(candidate.statement.line.number),
+    );
+    return (equation && take(equation.statement.line)) ?? defaultY0(name);
+  });
+  const shelf = statements.flatMap(({ line, tokens: [{ text }] }): Shelf => {
+    const y0 = take(line);
+    return y0 === undefined || y0 === defaultY0(text) ? [] : [[text, y0]];
+  });
+  return { y0Exprs, shelf };
 }

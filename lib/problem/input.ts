@@ -30,6 +30,8 @@ export interface ParseError {
   column: number;
   messageKey: ErrorKey;
   params: Params;
+  /** Unknown names that a constant each would cure. */
+  missing?: readonly string[];
 }
 
 /** How a statement was read, where that could surprise. */

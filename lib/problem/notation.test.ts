@@ -104,12 +104,13 @@ test.each([
 
 test.each([
   ["my'' + cy' + ky = 0", ['m', 'c', 'k']],
+  ["my' = -ky", ['m', 'k']],
   ["P' = rP(1 - P/K)", ['r', 'K']],
   ["y' = rate*y + tau", ['rate', 'tau']],
   ["y' = Fcos(ωt)", ['F', 'ω']],
   ["y' = log(y)", []],
   ["y' = x + t", []],
-])('%s lacks %j', (text, names) => expect(read(text).missing).toEqual(names));
+])('%s lacks %j', (text, names) => expect(read(text).errors[0].missing).toEqual(names));
 
 test.each([
   ["yy' = -x", "yy is read as one name. For a product, write y y'."],

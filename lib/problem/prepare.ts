@@ -26,8 +26,6 @@ export interface Preparation {
   readings: Reading[];
   /** What is valid, but may not be what was meant. */
   doubts: ParseError[];
-  /** Unknown names that a constant each would cure. */
-  missing: string[];
   outline: Outline;
   /** The fields whose place a statement takes, each with that statement's text for it. */
   stated: Map<Field, string>;
@@ -120,7 +118,7 @@ export function prepare(problem: ProblemInput, limits: Limits): Preparation {
   const { parameters } = reader;
   const spec = { method, x0, xEnd, y0, parameters, h, ...control, maxPoints: limits.maxPoints };
   const prepared = errors.length === 0 ? { model, spec, exact } : null;
-  return { errors, readings, doubts, missing: [...report.missing], outline, stated, prepared };
+  return { errors, readings, doubts, outline, stated, prepared };
 }
 
 export function validate(problem: ProblemInput, limits: Limits): ParseError[] {

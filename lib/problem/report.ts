@@ -4,9 +4,13 @@ import type { Field, ParseError, Reading } from './input';
 import type { Line } from './lines';
 import type { Statement } from './statements';
 
-function placed(field: Field, line: Line, { index, messageKey, params }: ExpressionError): ParseError {
+function placed(
+  field: Field,
+  line: Line,
+  { index, messageKey, params, missing }: ExpressionError,
+): ParseError {
   const column = Array.from(line.text.slice(0, index)).length + 1;
-  return { field, line: line.number, column, messageKey, params };
+  return { field, line: line.number, column, messageKey, params, missing };
 }
 
 /** Collects what the editor shows under the fields. */
@@ -15,8 +19,6 @@ export class Report {
   readonly readings: Reading[] = [];
   /** What is valid, but may not be what was meant. */
   readonly doubts: ParseError[] = [];
-  /** Unknown names that a constant each would cure. */
-  readonly missing = new Set<string>();
   private field: Field = 'equations';
   private line: Line = { number: 1, text: '' };
 
@@ -40,11 +42,7 @@ export class Report {
 
   /** Tells the statements' faults, in the order of the text. */
   refuseFaults(field: Field, statements: readonly Statement[]): void {
-    for (const { line, fault } of statements) {
-      if (!fault) continue;
-      this.errors.push(placed(field, line, fault));
-      fault.missing.forEach((name) => this.missing.add(name));
-    }
+    for (const { line, fault } of statements) if (fault) this.errors.push(placed(field, line, fault));
   }
 
   /** How the line in hand was read. */

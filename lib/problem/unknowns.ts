@@ -20,18 +20,23 @@ interface Word {
 }
 
 /** Bounds on the search, far above what a person types. */
-const MOST_WORDS = 200;
+const MOST_LETTERS = 600;
 const MOST_CANDIDATES = 12;
 /** What a derivative or an initial value of no variable counts as, in unknown letters. */
 const STRAY = 3;
+/** What an unknown factor of a derivative counts as. A little less, so that `my' = -ky` lacks m and k, not ky. */
+const FACTOR = 7 / 8;
 
 /** The distinct words, in the order of the text. */
 function wordsOf(statements: readonly Statement[]): Word[] {
   const words = new Map<string, Word>();
+  let letters = 0;
   for (const { tokens } of statements) {
     tokens.forEach((token, at) => {
-      if (token.kind !== 'name' || words.size >= MOST_WORDS) return;
-      words.set(`${token.text} ${token.order} ${tokens[at + 1].kind}`, { token, next: tokens[at + 1] });
+      if (token.kind !== 'name' || letters > MOST_LETTERS) return;
+      const key = `${token.text} ${token.order} ${tokens[at + 1].kind}`;
+      if (!words.has(key)) letters += token.text.length;
+      words.set(key, { token, next: tokens[at + 1] });
     });
   }
   return [...words.values()];
@@ -162,7 +167,7 @@ class Search {
       const [cover] = isKnownWhole(token, vocabulary)
         ? [{ parts: [token.text], unknown: [] }]
         : coversOf(token, next, vocabulary);
-      count += cover?.unknown.length ?? STRAY;
+      count += cover ? cover.unknown.length * (isDerivative(token) ? FACTOR : 1) : STRAY;
       cover?.parts.forEach((part) => used.add(part));
     }
     const independent = this.letters.filter((letter) => used.has(letter) && !variables.includes(letter));

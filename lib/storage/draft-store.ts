@@ -1,5 +1,5 @@
 import { is } from 'valibot';
-import type { Draft } from '../problem/draft';
+import { restoredDraft, type Draft } from '../problem/draft';
 import { draftSchema } from './schemas';
 import { StoredValue, type Storage } from './stored-value';
 
@@ -15,7 +15,7 @@ export class DraftStore {
   async read(): Promise<Draft | null> {
     const draft = await this.value.read();
     this.hasSeenStored = true;
-    return draft;
+    return draft && restoredDraft(draft);
   }
 
   /** A stored draft that could not be read at start is backed up before it is replaced. */
