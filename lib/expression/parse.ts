@@ -290,7 +290,8 @@ class Parser extends Cursor {
     this.take();
     const isBracketed = this.at('(') && this.peek(2).kind === ')';
     const exponent = this.peek(isBracketed ? 1 : 0);
-    const isInverse = this.at('-') || (this.at('(') && this.peek(1).kind === '-');
+    const sign = this.at('(') ? 1 : 0;
+    const isInverse = this.peek(sign).kind === '-' && this.peek(sign + 1).text === '1';
     if (isInverse && functionNamed(`a${name}`)) {
       const params = { text: `${name}^-1`, one: `a${name}(…)`, other: `1/${name}(…)` };
       throw new ExpressionError('error.twoReadings', index, params);

@@ -33,6 +33,12 @@ function missingNames({ text, order }: Token, cover: Cover | undefined): string[
   return order > 0 || unknown.length <= parts.length / 2 ? unknown : [text];
 }
 
+/** `(t)`, `(t - 2)` or `(t - π)` */
+function isCalledAtLetter([opener, argument, third, shift]: Token[], letter: string): boolean {
+  if (opener.kind !== '(' || argument.text !== letter) return false;
+  return third.kind === ')' || (third.kind === '-' && (shift.kind === 'number' || shift.text === 'pi'));
+}
+
 /** The most helpful reason why the word at `at` cannot be read. `cover` is the nearest that it comes to a product. */
 export function unknownName(
   tokens: readonly Token[],
@@ -53,8 +59,9 @@ export function unknownName(
     });
   if (/^.?log.?$/i.test(text)) return new ExpressionError('error.log', index);
 
-  // Books call the unit step u or H. As a constant it would make u(t - 2) a product.
-  const isStep = /^[uUH]$/.test(text) && tokens[at + 1].kind === '(' && tokens[at + 2].text === letter;
+  // As constants, the g of g(t) and the u that books call the unit step would make products.
+  const isCalled = isCalledAtLetter(tokens.slice(at + 1, at + 5), letter);
+  const isStep = isCalled && /^[uUH]$/.test(text) && tokens[at + 3].kind !== ')';
   const cure = isStep ? 'step(…)' : OTHER_NOTATIONS.get(text.toLowerCase());
   if (cure) return new ExpressionError('error.unknownNameTry', index, { name: text, cure });
 
@@ -63,6 +70,8 @@ export function unknownName(
   const place = index + text.indexOf(name);
   // A constant called x would turn the independent variable into t.
   if (name === 'x' || name === 't') return new ExpressionError('error.otherLetter', place, { name, letter });
+  if (isCalled && text.endsWith(name))
+    return new ExpressionError('error.unknownFunction', place, { name, letter });
   const other = [...names].find((candidate) => candidate.toLowerCase() === name.toLowerCase());
   return other
     ? new ExpressionError('error.otherCase', place, { name, other }, missing)

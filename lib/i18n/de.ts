@@ -257,7 +257,8 @@ export const de: StringTable = {
   'error.formulaHead':
     'In den Klammern einer Formel stehen {letter} oder Variablen der Aufgabe. Ersetzen Sie {name}.',
   'error.functionBrackets': '{name} braucht Klammern. Schreiben Sie {name}(…).',
-  'error.functionPower': 'Der Exponent steht nach der Klammer. Schreiben Sie {name}(…)^2.',
+  'error.functionPower':
+    'Schreiben Sie diesen Exponenten nach der Klammer: {name}(…)^(…). Eine Umkehrfunktion schreiben Sie aus.',
   'error.intervalTooLong':
     'Das Intervall ist für die Rechnung zu lang. Rücken Sie seine Enden näher zusammen.',
   'error.letterTaken': '{name} ist die unabhängige Variable. Wählen Sie hier einen anderen Namen.',
@@ -321,6 +322,8 @@ export const de: StringTable = {
   'error.unclosedBracket': 'Diese Klammer wird nicht geschlossen. Ergänzen Sie „{closer}“.',
   'error.unit':
     'Werte haben hier keine Einheiten. Schreiben Sie # vor {name} für einen Kommentar oder * für ein Produkt.',
+  'error.unknownFunction':
+    'Unbekannter Name {name}. Definieren Sie ihn als Formel, {name}({letter}) = …, oder für ein Produkt als Konstante, {name} = …',
   'error.unknownMethod': 'Dieses Verfahren ist unbekannt. Wählen Sie eines der acht.',
   'error.unknownName':
     'Unbekannter Name {name}. Geben Sie ihm einen Wert, etwa {name} = 1, oder eine Gleichung.',

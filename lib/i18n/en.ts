@@ -243,7 +243,8 @@ export const en = {
     '{name} can be used only as it is defined: {head}. Write it out for another argument, or {name}*(…) for a product.',
   'error.formulaHead': 'A formula’s brackets hold {letter} or variables of the problem. Replace {name}.',
   'error.functionBrackets': '{name} needs brackets. Write {name}(…).',
-  'error.functionPower': 'A power goes after the brackets. Write {name}(…)^2.',
+  'error.functionPower':
+    'Write this power after the brackets, as {name}(…)^(…). Write an inverse function out.',
   'error.intervalTooLong': 'The interval is too long to compute with. Bring its ends closer.',
   'error.letterTaken': '{name} is the independent variable. Choose another name here.',
   'error.lineTooLong': 'A line can hold {limit} characters at most. Shorten it.',
@@ -296,6 +297,8 @@ export const en = {
   'error.twoReadings': '{text} can be read in two ways. Write {one} or {other}.',
   'error.unclosedBracket': 'This bracket is never closed. Add “{closer}”.',
   'error.unit': 'Values have no units here. Write # before {name} to make it a comment, or * for a product.',
+  'error.unknownFunction':
+    'Unknown name {name}. Define it as a formula, {name}({letter}) = …, or as a constant for a product, {name} = …',
   'error.unknownMethod': 'This method is unknown. Choose one of the eight.',
   'error.unknownName': 'Unknown name {name}. Give it a value, as in {name} = 1, or an equation.',
   'error.unknownNameTry': 'Unknown name {name}. Try {cure}.',

@@ -249,7 +249,8 @@ export const es: StringTable = {
   'error.formulaHead':
     'Los paréntesis de una fórmula contienen {letter} o variables del problema. Sustituya {name}.',
   'error.functionBrackets': '{name} necesita paréntesis. Escriba {name}(…).',
-  'error.functionPower': 'La potencia va después del paréntesis. Escriba {name}(…)^2.',
+  'error.functionPower':
+    'Escriba esta potencia tras el paréntesis: {name}(…)^(…). Una función inversa escríbala explícitamente.',
   'error.intervalTooLong': 'El intervalo es demasiado largo para el cálculo. Acerque sus extremos.',
   'error.letterTaken': '{name} es la variable independiente. Elija otro nombre aquí.',
   'error.lineTooLong': 'Una línea admite {limit} caracteres como máximo. Acórtela.',
@@ -306,6 +307,8 @@ export const es: StringTable = {
   'error.unclosedBracket': 'Este paréntesis no se cierra. Añada «{closer}».',
   'error.unit':
     'Aquí los valores no llevan unidades. Escriba # antes de {name} para un comentario, o * para un producto.',
+  'error.unknownFunction':
+    'Nombre desconocido: {name}. Defínalo como fórmula, {name}({letter}) = …, o como constante para un producto, {name} = …',
   'error.unknownMethod': 'Este método es desconocido. Elija uno de los ocho.',
   'error.unknownName': 'Nombre desconocido: {name}. Dele un valor, como {name} = 1, o una ecuación.',
   'error.unknownNameTry': 'Nombre desconocido: {name}. Pruebe con {cure}.',

@@ -254,7 +254,8 @@ export const fr: StringTable = {
   'error.formulaHead':
     'Les parenthèses d’une formule contiennent {letter} ou des variables du problème. Remplacez {name}.',
   'error.functionBrackets': '{name} demande des parenthèses. Écrivez {name}(…).',
-  'error.functionPower': 'La puissance se place après les parenthèses. Écrivez {name}(…)^2.',
+  'error.functionPower':
+    'Écrivez cette puissance après les parenthèses : {name}(…)^(…). Explicitez une fonction réciproque.',
   'error.intervalTooLong': 'L’intervalle est trop long pour le calcul. Rapprochez ses bornes.',
   'error.letterTaken': '{name} est la variable indépendante. Choisissez un autre nom ici.',
   'error.lineTooLong': 'Une ligne contient au plus {limit} caractères. Raccourcissez-la.',
@@ -312,6 +313,8 @@ export const fr: StringTable = {
   'error.unclosedBracket': 'Cette parenthèse n’est jamais fermée. Ajoutez « {closer} ».',
   'error.unit':
     'Les valeurs n’ont pas d’unité ici. Écrivez # devant {name} pour un commentaire, ou * pour un produit.',
+  'error.unknownFunction':
+    'Nom inconnu : {name}. Définissez-le comme formule, {name}({letter}) = …, ou comme constante pour un produit, {name} = …',
   'error.unknownMethod': 'Cette méthode est inconnue. Choisissez l’une des huit.',
   'error.unknownName': 'Nom inconnu : {name}. Donnez-lui une valeur, comme {name} = 1, ou une équation.',
   'error.unknownNameTry': 'Nom inconnu : {name}. Essayez {cure}.',

@@ -109,6 +109,7 @@ test.each([
   ["y' = rate*y + tau", ['rate', 'tau']],
   ["y' = Fcos(ωt)", ['F', 'ω']],
   ["y' = log(y)", []],
+  ["y' = δ(t - 1)", []],
   ["y' = x + t", []],
 ])('%s lacks %j', (text, names) => expect(read(text).errors[0].missing).toEqual(names));
 

@@ -1,0 +1,37 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { find, press, renderApp, type } from './fixtures/render-app';
+
+const showKeyboard = (room) =>
+  act(async () => {
+    const { width, height } = Dimensions.get('window');
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+      endCoordinates: { screenX: 0, screenY: room, width, height: height - room },
+    });
+  });
+
+test('a maths key replaces the selection and leaves the cursor after it, once', async () => {
+  await renderApp();
+  await type('equations', "y' = abc + y");
+  const box = await find('equations');
+  const select = (start, end) =>
+    fireEvent(box, 'selectionChange', { nativeEvent: { selection: { start, end } } });
+  fireEvent(box, 'focus');
+  select(5, 8);
+  await press('key-4', 'key-2');
+  expect(box.props).toMatchObject({ value: "y' = 42 + y", selection: { start: 7, end: 7 } });
+  select(7, 7);
+  expect(box.props.selection).toBeUndefined();
+});
+
+test('the bars give way to a keyboard that leaves little room, and Solve stays', async () => {
+  await renderApp();
+  fireEvent(await find('equations'), 'focus');
+  const shown = () => ['new', 'save', 'solve', 'maths-keys'].filter((id) => screen.queryByTestId(id));
+  await showKeyboard(600);
+  expect(shown()).toEqual(['new', 'save', 'solve', 'maths-keys']);
+  await showKeyboard(140);
+  expect(shown()).toEqual(['solve', 'maths-keys']);
+  fireEvent(await find('equations'), 'blur');
+  expect(shown()).toEqual(['new', 'save', 'solve']);
+});
