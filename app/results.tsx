@@ -1,17 +1,18 @@
 import { Redirect } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Results } from '@/components/results/results';
 import { PlotProvider } from '@/contexts/plot';
 import { useLatest } from '@/contexts/run';
-import { studyOf } from '@/lib/plot/scenes/study';
+import { StudyProvider } from '@/contexts/study';
 
 export default function ResultsScreen(): ReactNode {
   const { result } = useLatest();
-  const study = useMemo(() => result && studyOf(result.run), [result]);
-  if (!result || !study) return <Redirect href="/" />;
+  if (!result) return <Redirect href="/" />;
   return (
-    <PlotProvider key={result.serial} study={study}>
-      <Results result={result} />
-    </PlotProvider>
+    <StudyProvider key={result.serial} run={result.run}>
+      <PlotProvider>
+        <Results result={result} />
+      </PlotProvider>
+    </StudyProvider>
   );
 }

@@ -2,6 +2,23 @@ import { useEffect, useMemo, useState } from 'react';
 import { runSlice, runSliced, type Job } from '@/lib/job';
 import { useServices } from './services';
 
+/** Works on a job in slices, from the next pause on, and returns the function that drops it. */
+export function startJob<Result>(
+  job: Job<Result>,
+  yieldToUi: () => Promise<void>,
+  onDone: (result: Result) => void,
+): () => void {
+  let isWanted = true;
+  // A job that is no longer wanted is never resumed.
+  const pause = (): Promise<void> => yieldToUi().then(() => (isWanted ? undefined : new Promise(() => {})));
+  pause()
+    .then(() => runSliced(job, pause))
+    .then((result) => isWanted && onDone(result));
+  return () => {
+    isWanted = false;
+  };
+}
+
 /**
  * Runs the job that `start` makes, and drops it as soon as `start` changes: the latest request wins.
  * A short job is done within the render that asks for it. While a long one works in slices, the result before it
@@ -16,18 +33,7 @@ export function useJob<Result extends object>(start: () => Job<Result>): Result 
   const [latest, setLatest] = useState(first.done ? first.value : null);
   if (first.done && first.value !== latest) setLatest(first.value);
 
-  useEffect(() => {
-    if (first.done) return;
-    let isWanted = true;
-    // A job that is no longer wanted is never resumed.
-    const pause = (): Promise<void> => yieldToUi().then(() => (isWanted ? undefined : new Promise(() => {})));
-    pause()
-      .then(() => runSliced(job, pause))
-      .then((result) => isWanted && setLatest(result));
-    return () => {
-      isWanted = false;
-    };
-  }, [job, first, yieldToUi]);
+  useEffect(() => (first.done ? undefined : startJob(job, yieldToUi, setLatest)), [job, first, yieldToUi]);
 
   return latest;
 }

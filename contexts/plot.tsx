@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { FIRST_GRAPH_CHOICES, graphScene, type GraphChoices } from '@/lib/plot/scenes/graph';
+import { FIRST_GRAPH_CHOICES, graphScene, type GraphChoices, type GraphScene } from '@/lib/plot/scenes/graph';
 import { FIRST_PHASE_CHOICES, phaseScene, type PhaseChoices, type PhaseScene } from '@/lib/plot/scenes/phase';
-import type { Scene } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import type { MovedView } from '@/lib/plot/view/opening';
 import { useJob } from './job';
 import { requiredContext } from './required-context';
 import { useTranslate } from './settings';
+import { useStudy } from './study';
 
 /** Where the user has moved a plot. It changes with every frame of a gesture, so it is not state. */
 export interface KeptView {
@@ -21,8 +21,15 @@ export interface PlotState<Choices> {
   keptView: KeptView;
 }
 
+export const TOOLS = ['read', 'view'] as const;
+export type Tool = (typeof TOOLS)[number];
+
+interface OpenTool {
+  tool: Tool | null;
+  setTool: (tool: Tool | null) => void;
+}
+
 interface Plots {
-  study: Study;
   graph: PlotState<GraphChoices>;
   phase: PlotState<PhaseChoices>;
 }
@@ -35,7 +42,8 @@ interface Cursor {
 
 const [PlotsContext, usePlots] = requiredContext<Plots>('Plots');
 const [CursorContext, useCursor] = requiredContext<Cursor>('Plots');
-export { useCursor };
+const [ToolContext, useOpenTool] = requiredContext<OpenTool>('Plots');
+export { useCursor, useOpenTool };
 
 function createKeptView(): KeptView {
   let kept: MovedView | null = null;
@@ -52,15 +60,19 @@ function usePlotState<Choices>(first: Choices): PlotState<Choices> {
   return useMemo(() => ({ choices, choose, keptView }), [choices, choose, keptView]);
 }
 
-export function PlotProvider({ study, children }: PropsWithChildren<{ study: Study }>): ReactNode {
+export function PlotProvider({ children }: PropsWithChildren): ReactNode {
   const graph = usePlotState(FIRST_GRAPH_CHOICES);
   const phase = usePlotState(FIRST_PHASE_CHOICES);
   const [x, setX] = useState<number | null>(null);
-  const plots = useMemo(() => ({ study, graph, phase }), [study, graph, phase]);
+  const plots = useMemo(() => ({ graph, phase }), [graph, phase]);
+  const [tool, setTool] = useState<Tool | null>(null);
+  const openTool = useMemo(() => ({ tool, setTool }), [tool]);
   const cursor = useMemo(() => ({ x, setX }), [x]);
   return (
     <PlotsContext value={plots}>
-      <CursorContext value={cursor}>{children}</CursorContext>
+      <ToolContext value={openTool}>
+        <CursorContext value={cursor}>{children}</CursorContext>
+      </ToolContext>
     </PlotsContext>
   );
 }
@@ -68,9 +80,10 @@ export function PlotProvider({ study, children }: PropsWithChildren<{ study: Stu
 /** `scene` is null until the first is ready. After a change, the one before stands until the next is. */
 type Shown<Choices, Shape> = PlotState<Choices> & { study: Study; scene: Shape | null };
 
-export function useGraph(): Shown<GraphChoices, Scene> {
+export function useGraph(): Shown<GraphChoices, GraphScene> {
   const t = useTranslate();
-  const { study, graph } = usePlots();
+  const study = useStudy();
+  const { graph } = usePlots();
   const { choices } = graph;
   const scene = useJob(useCallback(() => graphScene(study, choices, t), [study, choices, t]));
   return { ...graph, study, scene };
@@ -78,7 +91,8 @@ export function useGraph(): Shown<GraphChoices, Scene> {
 
 export function usePhasePlane(): Shown<PhaseChoices, PhaseScene> {
   const t = useTranslate();
-  const { study, phase } = usePlots();
+  const study = useStudy();
+  const { phase } = usePlots();
   const { choices } = phase;
   const scene = useJob(useCallback(() => phaseScene(study, choices, t), [study, choices, t]));
   return { ...phase, study, scene };

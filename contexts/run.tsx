@@ -2,7 +2,6 @@ import { useCallback, useMemo, useRef, useState, type PropsWithChildren, type Re
 import { solving, type Run } from '@/lib/analysis/run';
 import { runSliced } from '@/lib/job';
 import type { ProblemInput } from '@/lib/problem/input';
-import { summaryToCompare, type RunSummary } from '@/lib/report/previous';
 import type { Limits } from '@/lib/solver/spec';
 import { requiredContext } from './required-context';
 import { useServices } from './services';
@@ -12,8 +11,8 @@ export interface Result {
   serial: number;
   run: Run;
   title: string;
-  /** The run before, if it differed only in method or step. */
-  previous: RunSummary | null;
+  /** The text that was solved. The editor may have moved on since. */
+  problem: ProblemInput;
 }
 
 interface Solver {
@@ -69,7 +68,7 @@ export function RunProvider({ children }: PropsWithChildren): ReactNode {
       serial: (old?.serial ?? 0) + 1,
       run,
       title,
-      previous: old && summaryToCompare(run, old.run, old.previous),
+      problem,
     }));
     return true;
   }

@@ -17,8 +17,8 @@ test('2. exact comparison', async ({ app }) => {
   await expect(app.id('exact-curve-0')).toHaveAttribute('stroke-dasharray', /\d/);
   const { pixelOf } = await app.scales();
   expect(distance((await app.pointsOn('exact-curve-0')).at(-1), pixelOf([1, Math.E]))).toBeLessThan(1);
-  await app.tap('cursor-previous');
-  await expect(app.id('readout')).toContainText('y = 2.71828');
+  await app.tap('tool-read', 'cursor-previous');
+  await expect(app.id('readout')).toContainText('y = 2.7182797');
 });
 
 test('3. expressions in fields and implicit multiplication', async ({ app }) => {
@@ -51,7 +51,7 @@ test('5. too many equations', async ({ app }) => {
 
 test('6. divergence', async ({ app }) => {
   await app.solve({ ...BLOW_UP, method: 'euler' });
-  await expect(app.id('status')).toContainText(/Divergence after x = 1\.13\s*y overflowed/);
+  await expect(app.id('status')).toContainText(/Divergence after x = 1\.13.*ends at x = 1, where y blows up/);
   await expect(app.id('exit-mark')).toBeVisible();
   await expect(app.drawn('stop-mark')).toBeAttached();
   const { pixelOf } = await app.scales();

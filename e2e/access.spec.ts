@@ -41,6 +41,8 @@ for (const language of ['en', 'bg', 'de', 'fr', 'es']) {
       ['key-more'],
       ['helper-cancel', 'save'],
       ['dialog-cancel', 'solve'],
+      ['tool-read'],
+      ['tool-view'],
       ['view-phase', 'pick-vertical'],
       ['view-table'],
     ];

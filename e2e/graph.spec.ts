@@ -114,12 +114,12 @@ test('the cursor is placed by a tap, dragged and stepped, and leaves the view al
   const on = (x) => before.pixelOf([x, Math.cos(x)]);
   await app.tapPlot(on(2));
   await expect(app.id('readout')).toHaveAccessibleName(
-    /^x = 2; y1 = -0\.41614\d, exact -0\.416147, error 1\.\de-6; y2 = /,
+    /^x = 2; y1 = -0\.41614\d+, exact -0\.41614684, error 1\.\de-6; y2 = /,
   );
   await app.gesture([on(2)], [on(5)]);
   await expect(app.id('readout')).toContainText('x = 5');
   await expectCarried(app, before, [50, 50], [50, 50]);
-  await app.tap('cursor-next');
+  await app.tap('tool-read', 'cursor-next');
   await expect(app.id('readout')).toContainText('x = 5.1');
   await app.tap('cursor-hide');
   await expect(app.id('readout')).toHaveCount(0);
@@ -138,7 +138,7 @@ test('the legend hides series, and an untouched view refits', async ({ app }) =>
 });
 
 test('the logarithmic axis says what it leaves out, and errors can be plotted', async ({ app }) => {
-  await app.tap('log-y');
+  await app.tap('tool-view', 'log-y');
   await expect(app.id('plot-note')).toContainText('not positive');
   await app.tap('show-errors');
   await expect(app.id('tick-y').filter({ hasText: '1e-6' })).toBeVisible();

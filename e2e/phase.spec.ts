@@ -37,7 +37,7 @@ test('a level pinch scales both axes under the lock, and one without it', async 
   ]);
   expect(distance(locked.pixelOf(before.valueAt([150, 150])), [150, 150])).toBeLessThanOrEqual(2);
 
-  await app.tap('equal-scales');
+  await app.tap('tool-view', 'equal-scales', 'tool-view');
   await app.settle();
   await pinch();
   const { perUnit } = await app.scales();
@@ -48,6 +48,7 @@ test('the lock starts off when the ranges differ widely, and x on the right rule
   app,
 }) => {
   await openPhase(app, { equations: "u' = v\nv' = -100u + sin(x)" });
+  await app.tap('tool-view');
   await expect(app.id('equal-scales')).not.toBeChecked();
   await expect(app.id('plot-note')).toContainText('depend on x');
   await expect(app.drawn('field')).toHaveCount(0);
@@ -57,6 +58,7 @@ test('the cursor is shared with the graph and follows the scrubber', async ({ ap
   await openPhase(app, { ...OSCILLATOR, 'x-end': '6' });
   await app.tapPlot((await app.scales()).pixelOf([Math.cos(2), -Math.sin(2)]));
   await expect(app.id('readout')).toContainText('x = 2y1');
+  await app.tap('tool-read');
   const { width } = await app.id('scrubber').boundingBox();
   await app.gesture([[width / 3, 22]], [[width + 20, 22]], app.id('scrubber'));
   await app.tap('view-graph');
@@ -71,7 +73,7 @@ test('an equilibrium tells its kind, and each layer has a switch', async ({ app 
   );
   await expect(app.id('equilibrium')).toHaveCount(1);
   await expect(app.id('field')).toBeVisible();
-  await app.tap('layer-field', 'layer-nullclines', 'layer-equilibria');
+  await app.tap('tool-view', 'layer-field', 'layer-nullclines', 'layer-equilibria');
   await expect(app.drawn(/^nullcline-/)).toHaveCount(2);
   await expect(app.drawn(/^(field|equilibrium.*)$/)).toHaveCount(0);
 });
@@ -84,6 +86,6 @@ test('a long press starts an orbit that stays out of the CSV and can be cleared'
     expect(distance(point, pixelOf([0, 0])) / perUnit[0]).toBeCloseTo(0.5, 1);
   await expect(app.id('readout')).toHaveCount(0);
   expect((await app.exportCsv()).lines).toHaveLength(102);
-  await app.tap('clear-orbits');
+  await app.tap('tool-view', 'clear-orbits');
   await expect(app.drawn('extra-orbit')).toHaveCount(0);
 });

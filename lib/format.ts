@@ -33,3 +33,13 @@ export function formatOnGrid(value: number, neighbour: number): string {
   const digits = Math.ceil(Math.log10(Math.abs(value / (value - neighbour)))) + 2;
   return formatNumber(value, digits > 6 ? Math.min(digits, 17) : 6);
 }
+
+/** The digits that resolve a hundredth of the way from one value to another. */
+export function digitsAcross(low: number, high: number): number {
+  const digits = Math.ceil(Math.log10(Math.max(Math.abs(low), Math.abs(high)) / Math.abs(high - low))) + 2;
+  return digits > 3 ? Math.min(digits, 17) : 3;
+}
+
+export function formatSpan(low: number, high: number): string {
+  return [low, high].map((end) => formatNumber(end, digitsAcross(low, high))).join(' … ');
+}

@@ -28,6 +28,8 @@ const light = {
   error: '#B3261E',
   onError: '#FFFFFF',
   success: '#17694A',
+  off: '#C99A94',
+  offWash: '#B3261E12',
   field: '#A5B3AD',
   extraOrbit: '#0B8A6C',
   equilibrium: '#8A3FA0',
@@ -53,6 +55,8 @@ const dark: Colors = {
   error: '#FFB0A3',
   onError: '#3A0A04',
   success: '#86DDB0',
+  off: '#8F6F68',
+  offWash: '#FFB0A31A',
   field: '#55706A',
   extraOrbit: '#5CC9A7',
   equilibrium: '#DFA9F0',
@@ -85,15 +89,23 @@ export const size = {
   equationBoard: 104,
   readingWidth: 640,
   dialogWidth: 400,
-  sidePanel: 288,
-  leastView: 160,
+  sidePanel: 320,
+  toolBar: 48,
+  leastPanel: 100,
+  /** From this height on, a screen gives its plot the larger share. */
+  tallScreen: 740,
+  /** The visible part of a button that sits on the plot. */
+  plotButton: 32,
   /** The widest that Android's back gesture reaches in from an edge. */
   backGesture: 40,
   swipeAction: 104,
   tableRow: 32,
 };
 
-export const opacity = { pressed: 0.6, disabled: 0.4, faint: 0.55 };
+/** The least share of the screen's height that a plot has. */
+export const viewShare = { tall: { alone: 0.6, withPanel: 0.4 }, short: { alone: 0.45, withPanel: 0.22 } };
+
+export const opacity = { pressed: 0.6, disabled: 0.4, faint: 0.55, ghost: 0.3 };
 
 export const font = { regular: 'FiraSans-Regular', strong: 'FiraSans-SemiBold', mono: 'FiraMono-Regular' };
 
@@ -112,6 +124,7 @@ export const text = {
   tab: { fontFamily: font.strong, fontSize: 11, lineHeight: 15 },
   equation: { fontFamily: font.mono, fontSize: 17, lineHeight: 26 },
   input: { fontFamily: font.mono, fontSize: 16 },
+  answer: { fontFamily: font.mono, fontSize: 16, lineHeight: 24 },
   figure: { fontFamily: font.mono, fontSize: 13, lineHeight: 18 },
   tick: { fontFamily: font.mono, fontSize: 11, lineHeight: 14 },
 };
@@ -124,6 +137,9 @@ export const plot = {
   exactDot: 2.5,
   exactDashes: '0.1 7',
   stopDashes: '5 4',
+  /** One for each run that is compared. */
+  runDashes: [undefined, '9 5', '3 5', '12 5 1 5', '6 9', '16 6'],
+  keyLine: 24,
   nullcline: 1.5,
   equilibriumLine: 5,
   marker: 12,

@@ -58,7 +58,9 @@ export function Grid({ frame, ticks }: { frame: Frame; ticks: AxisTicks }): Reac
     <>
       <Line path={pathOf(linesAt(ticks.x.lines, ticks.y.lines))} look={GRID} />
       <Line
-        path={pathOf(linesAt(zeroOf(ticks.x), frame.view.y.log ? [] : zeroOf(ticks.y)))}
+        path={pathOf(
+          linesAt(frame.view.x.log ? [] : zeroOf(ticks.x), frame.view.y.log ? [] : zeroOf(ticks.y)),
+        )}
         look={ZERO_LINE}
       />
     </>

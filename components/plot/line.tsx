@@ -10,7 +10,7 @@ export function Line({ id, path, look }: { id?: string; path: string; look: Styl
     <Path
       testID={id}
       d={path}
-      fill="none"
+      fill={look.isFilled ? color : 'none'}
       stroke={color}
       strokeWidth={look.width}
       strokeDasharray={look.dashes}

@@ -24,14 +24,17 @@ function SeriesLines({ series, frame }: { series: Series[]; frame: Frame }): Rea
       {series.map(({ id, style }, k) => (
         <Line key={k} id={id} path={pathOf(traced[k])} look={style} />
       ))}
-      {series.map(({ dotsId, curve, style: { paint, opacity } }, k) => (
-        <Line
-          key={k}
-          id={dotsId}
-          path={pathOf(stepDots(curve, frame))}
-          look={{ paint, opacity, width: plot.stepDot }}
-        />
-      ))}
+      {series.map(
+        ({ dotsId, curve, style: { paint, opacity } }, k) =>
+          dotsId && (
+            <Line
+              key={k}
+              id={dotsId}
+              path={pathOf(stepDots(curve, frame))}
+              look={{ paint, opacity, width: plot.stepDot }}
+            />
+          ),
+      )}
     </>
   );
 }

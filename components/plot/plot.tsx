@@ -5,6 +5,9 @@ import { size as themeSize, space } from '@/lib/theme';
 import { useGutters } from './axes';
 import { Canvas, type PlotProps } from './canvas';
 
+/** Android takes a drag that starts near the screen's edge for Back. The left gutter is wider than that already. */
+export const RIGHT_MARGIN = Platform.OS === 'android' ? themeSize.backGesture : space.l;
+
 /** Draws a scene in all the room it is given, and lets the user move around in it. */
 export function Plot(props: PlotProps): ReactNode {
   const gutters = useGutters();
@@ -30,7 +33,6 @@ const styles = StyleSheet.create({
   area: {
     flex: 1,
     marginTop: space.s,
-    // Android takes a drag that starts near the screen's edge for Back. The left gutter is wider than that already.
-    marginRight: Platform.OS === 'android' ? themeSize.backGesture : space.l,
+    marginRight: RIGHT_MARGIN,
   },
 });

@@ -1,25 +1,25 @@
 import { useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useCursor, type KeptView } from '@/contexts/plot';
-import { useTranslate } from '@/contexts/settings';
+import { useCursor, useOpenTool, type KeptView } from '@/contexts/plot';
+import { useSettings } from '@/contexts/settings';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
-import { space } from '@/lib/theme';
 import type { PlotHandle } from '../plot/canvas';
 import { Plot } from '../plot/plot';
 import type { PlotTouch } from '../plot/use-gestures';
-import { Button } from '../ui/button';
-import { Text } from '../ui/text';
-import { Scrubber } from './scrubber';
+import { Form } from '../ui/form';
+import { Scrubber } from './tools/scrubber';
+import { ToolBar } from './tools/tool-bar';
 import { ViewLayout } from './view-layout';
+import { ZoomButtons } from './zoom-buttons';
 
 interface Props {
   study: Study;
   scene: Scene;
   keptView: KeptView;
-  /** The chips that belong to this plot. */
+  /** The one row above the plot: its legend, or its axis pickers. */
   choices: ReactNode;
-  extraButton?: ReactNode;
+  /** This plot's own part of the View panel. */
+  viewControls: ReactNode;
   /** Shown while the cursor is hidden. */
   card?: Mark | null;
   /** Returns whether it has taken the tap, which otherwise places the cursor. */
@@ -27,21 +27,25 @@ interface Props {
   onLongPress?: PlotTouch;
 }
 
-/** A scene with its cursor, notes and controls. */
+/** A scene with its cursor, notes and tools. */
 export function PlotView({
   study,
   scene,
   keptView,
   choices,
-  extraButton,
+  viewControls,
   card,
   takeTap,
   onLongPress,
 }: Props): ReactNode {
-  const t = useTranslate();
+  const digits = useSettings().settings.sigDigits;
+  const { tool } = useOpenTool();
   const plot = useRef<PlotHandle>(null);
   const { x, setX } = useCursor();
-  const overlay = useMemo(() => (x !== null ? scene.cursorAt(x) : card ? [card] : []), [scene, x, card]);
+  const overlay = useMemo(
+    () => (x !== null ? scene.cursorAt(x, digits) : card ? [card] : []),
+    [scene, x, digits, card],
+  );
   const onTap = useCallback<PlotTouch>(
     (pixel, frame) => setX(takeTap?.(pixel, frame) ? null : scene.xTapped(pixel, frame)),
     [scene, setX, takeTap],
@@ -51,47 +55,23 @@ export function PlotView({
     [scene, setX],
   );
 
+  const panels = {
+    read: <Scrubber xs={study.runs[0].points.x} />,
+    view: viewControls,
+  };
+
   return (
     <ViewLayout
-      choices={
-        <>
-          {choices}
-          {scene.notes.map((note) => (
-            <Text key={note} testID="plot-note" variant="note" tone="quiet" style={styles.note}>
-              {note}
-            </Text>
-          ))}
-        </>
+      choices={choices}
+      notes={scene.notes}
+      panel={
+        tool && (
+          <Form key={tool} isDense>
+            {panels[tool]}
+          </Form>
+        )
       }
-      controls={
-        <>
-          <Scrubber xs={study.runs[0].points.x} />
-          <View style={styles.buttons}>
-            <Button
-              testID="zoom-out"
-              iconOnly
-              icon="minus"
-              label={t('plot.zoomOut')}
-              onPress={() => plot.current?.zoomOut()}
-            />
-            <Button
-              testID="zoom-in"
-              iconOnly
-              icon="plus"
-              label={t('plot.zoomIn')}
-              onPress={() => plot.current?.zoomIn()}
-            />
-            <Button
-              testID="reset-view"
-              icon="maximize"
-              label={t('plot.reset')}
-              onPress={() => plot.current?.goHome()}
-              style={styles.reset}
-            />
-            {extraButton}
-          </View>
-        </>
-      }
+      toolBar={<ToolBar />}
     >
       <Plot
         ref={plot}
@@ -103,12 +83,7 @@ export function PlotView({
         onHandleDrag={onHandleDrag}
         onLongPress={onLongPress}
       />
+      <ZoomButtons plot={plot} />
     </ViewLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.l },
-  buttons: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },
-  reset: { flex: 1 },
-});

@@ -8,7 +8,7 @@ import { ViewLayout } from './view-layout';
 export function Preparing(): ReactNode {
   const t = useTranslate();
   return (
-    <ViewLayout>
+    <ViewLayout isWaiting>
       <ActivityIndicator
         aria-label={t('plot.preparing')}
         size="large"

@@ -1,61 +1,120 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useLatest } from '@/contexts/run';
+import { memo, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslate } from '@/contexts/settings';
-import { describeRun } from '@/lib/report/describe';
-import { space } from '@/lib/theme';
+import { useStudy } from '@/contexts/study';
+import type { Answer } from '@/lib/report/answer';
+import { describeRun, SEPARATOR } from '@/lib/report/describe';
+import { space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
+import { useAnnouncement } from '../ui/announcement';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
 
-const LOOKS = {
-  done: { icon: 'check-circle', tone: 'success' },
-  stopped: { icon: 'alert-triangle', tone: 'error' },
-  cancelled: { icon: 'pause-circle', tone: 'ink' },
-} as const;
-
-/** How the run ended, how it was computed, and how far it is from the exact solution. */
-export const Summary = memo(function Summary(): ReactNode {
-  const t = useTranslate();
-  const { result } = useLatest();
-  if (!result) return null;
-  const { status, advice, method, errors, notes } = describeRun(result.run, result.previous, t);
-  const { icon, tone } = LOOKS[result.run.status];
+/** Closed, it shows the answers that fit on one line, each whole. */
+function Answers({ answers, isOpen }: { answers: Answer[]; isOpen: boolean }): ReactNode {
+  const line = text.answer.lineHeight * Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE);
+  const look = { variant: 'answer', maxFontSizeMultiplier: TIGHT_FONT_SCALE } as const;
+  const [firstHeight, setFirstHeight] = useState(line);
   return (
-    <View testID="summary" style={styles.summary}>
-      <View testID="status">
-        <View style={styles.status}>
-          <Icon name={icon} tone={tone} scale="smallIcon" />
-          <Text role="heading" variant="heading" tone={tone} style={styles.statusText}>
-            {status}
+    <View testID="answer" style={[styles.answers, !isOpen && { maxHeight: firstHeight }]}>
+      {answers.map(({ name, rest }, i) => (
+        <View
+          key={name}
+          style={styles.answer}
+          onLayout={
+            i === 0 ? ({ nativeEvent }) => setFirstHeight(nativeEvent.layout.height || line) : undefined
+          }
+        >
+          <Text {...look} numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Text {...look} style={styles.rest}>
+            {i < answers.length - 1 ? `${rest} ` : rest}
           </Text>
         </View>
-        {advice && <Text variant="note">{advice}</Text>}
+      ))}
+    </View>
+  );
+}
+
+/** The answer, whether it can be trusted, and how it was computed. A tap shows what does not fit. */
+export const Summary = memo(function Summary({
+  isOpen,
+  onToggle,
+}: {
+  isOpen: boolean;
+  onToggle: () => void;
+}): ReactNode {
+  const t = useTranslate();
+  const { runs, checks } = useStudy();
+  const [[run], [check]] = [runs, checks];
+  const { answers, status, method, verdict, errors, notes } = useMemo(
+    () => describeRun(run, check, t),
+    [run, check, t],
+  );
+  useAnnouncement(verdict?.words ?? '');
+  return (
+    <Touchable
+      testID="summary"
+      aria-expanded={isOpen}
+      accessibilityHint={t('results.details')}
+      onPress={onToggle}
+      style={styles.summary}
+    >
+      <View style={styles.top}>
+        <Answers answers={answers} isOpen={isOpen} />
+        <View style={styles.signs}>
+          {verdict?.isSound && (
+            <View testID="verdict-sound" role="img" aria-label={verdict.words}>
+              <Icon name="check-circle" tone="success" scale="smallIcon" />
+            </View>
+          )}
+          {verdict?.isSound === false && <Icon name="alert-circle" tone="error" scale="smallIcon" />}
+        </View>
+        <View style={[styles.signs, styles.opener]}>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" scale="smallIcon" />
+        </View>
       </View>
-      <Text variant="note" tone="quiet">
-        {method}
-      </Text>
+      <View testID="status">
+        <Text variant="note" tone="quiet" numberOfLines={isOpen ? undefined : 1}>
+          <Text variant="note" tone={run.status === 'stopped' ? 'error' : 'quiet'}>
+            {status}
+          </Text>
+          {SEPARATOR + method}
+        </Text>
+        {verdict && (!verdict.isSound || isOpen) && (
+          <Text testID={verdict.isSound ? undefined : 'verdict-off'} variant="note">
+            {verdict.words}
+          </Text>
+        )}
+      </View>
       <View style={styles.errors}>
         {errors.map(({ id, label, value }) => (
-          <Text key={id} variant="note">
+          <Text key={id} variant="note" tone="quiet">
             {label}{' '}
-            <Text testID={id} variant="label">
+            <Text testID={id} variant="figure">
               {value}
             </Text>
           </Text>
         ))}
       </View>
       {notes.map((note) => (
-        <Text key={note} variant="note" tone="quiet">
+        <Text key={note} variant="note">
           {note}
         </Text>
       ))}
-    </View>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.xs },
-  status: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingBottom: space.hair },
-  statusText: { flex: 1 },
+  summary: { justifyContent: 'flex-start', paddingHorizontal: space.l, paddingTop: space.s },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  answers: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, overflow: 'hidden' },
+  answer: { flexDirection: 'row', maxWidth: '100%' },
+  name: { flexShrink: 1000, minWidth: space.m - space.hair },
+  rest: { flexShrink: 1 },
+  signs: { height: text.answer.lineHeight, justifyContent: 'center' },
+  opener: { marginLeft: 'auto' },
   errors: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
 });

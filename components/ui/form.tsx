@@ -7,7 +7,7 @@ import { size, space } from '@/lib/theme';
 export const FocusContext = createContext<(field: View | null) => void>(() => {});
 
 /** Scrolls so that the field in use stays in sight as the keyboard opens and messages come and go. */
-export function Form({ children }: PropsWithChildren): ReactNode {
+export function Form({ isDense, children }: PropsWithChildren<{ isDense?: boolean }>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<View | null>(null);
@@ -40,7 +40,7 @@ export function Form({ children }: PropsWithChildren): ReactNode {
         reveal();
       }}
     >
-      <View ref={content} onLayout={reveal} style={styles.content}>
+      <View ref={content} onLayout={reveal} style={[styles.content, isDense && styles.dense]}>
         <FocusContext value={focus}>{children}</FocusContext>
       </View>
     </ScrollView>
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
     padding: space.l,
     gap: space.l,
   },
+  dense: { paddingHorizontal: 0, paddingVertical: space.xs, gap: space.xs },
 });

@@ -130,11 +130,12 @@ export const de: StringTable = {
   'results.endError': 'Endfehler',
   'results.lastError': 'Fehler im letzten Punkt',
   'results.leftOut': 'Ausgelassene Punkte, in denen die exakte Lösung nicht endlich ist: {count}',
-  'results.unchecked':
-    'Ein Verfahren mit fester Schrittweite prüft seine Genauigkeit nicht. Halbieren Sie h und vergleichen Sie.',
-  'results.previous': 'Vorher: {settings}',
-  'results.previousErrors': 'max. Fehler {max}, Endfehler {end}',
-  'results.previousStopped': 'gestoppt bei {letter} = {x}',
+  'results.cancelled': 'Die bisherigen Punkte werden ungeprüft angezeigt.',
+  'results.wrongExact':
+    'Die eingegebene exakte Lösung für {names} löst dieses Problem nicht. Korrigieren Sie die Formel; am Verfahren liegt es nicht.',
+  'results.checking': 'Prüfung…',
+  'results.useAutomatic': 'Automatisch lösen',
+  'results.details': 'Details der Rechnung',
 
   'status.done': '{letter} = {x} erreicht',
   'status.cancelled': 'Abgebrochen bei {letter} = {x}',
@@ -142,17 +143,46 @@ export const de: StringTable = {
   'status.stepTooSmall': 'Schrittweite zu klein bei {letter} = {x}',
   'status.newtonFailed': 'Newton-Iteration nach {letter} = {x} gescheitert',
   'status.maxPoints': 'Höchstzahl der Punkte bei {letter} = {x} erreicht',
-  'advice.cancelled': 'Die bisher berechneten Punkte werden angezeigt.',
-  'advice.overflow':
-    'Überlauf bei {name}. Die Lösung explodiert oder das Verfahren ist instabil: Versuchen Sie ein kleineres h, ein implizites Verfahren oder ein früheres Ende.',
-  'advice.undefined':
-    "{name}' ist nicht mehr definiert, wie bei 1/0, ln(0) oder sqrt(-1). Prüfen Sie die Gleichung und die Anfangswerte oder versuchen Sie ein kleineres h.",
-  'advice.stepTooSmall':
-    'Die Toleranzen verlangen eine Schrittweite unter h min oder unter der Genauigkeit von {letter}. Die Lösung explodiert hier möglicherweise. Verringern Sie h min oder wählen Sie ein früheres Ende.',
-  'advice.newtonFailed':
-    'Für den impliziten Schritt wurde keine Lösung gefunden. Versuchen Sie ein kleineres h und prüfen Sie, ob die Gleichungen hier definiert sind.',
-  'advice.maxPoints':
-    'Alle {limit} Schritte sind verbraucht. Lockern Sie die Toleranzen, erhöhen Sie die Höchstzahl in den Einstellungen oder versuchen Sie bei einem steifen Problem ein implizites Verfahren.',
+  'answer.none': 'existiert nicht',
+  'answer.notReached': 'nicht erreicht',
+  'answer.unknown': 'ist unbekannt',
+  'sound.own': 'Geprüft: Eine zweite, genauere Rechnung stimmt auf fünf Stellen überein.',
+  'sound.held': 'Geprüft: Der Fehler bleibt überall unter {percent} % der Spanne der wahren Lösung.',
+  'off.wrong': 'Ab {letter} = {from} um über {percent} % falsch.',
+  'off.wrongBetween': 'Von {letter} = {from} bis {to} um über {percent} % falsch.',
+  'off.ended': 'Nach {letter} = {from} gibt es keine wahre Lösung. Beenden Sie das Intervall davor.',
+  'off.chaos': 'Chaos verstärkt jeden Fehler: Die Werte gelten bis {letter} = {from}, danach nur die Form.',
+  'off.magnified':
+    'Die Gleichungen verstärken Rundungsfehler; Werte nach {letter} = {from} sind unsicher. Beenden Sie das Intervall davor.',
+  'off.unchecked':
+    'Nach {letter} = {from} nicht geprüft: Das braucht zu viele Schritte. Kürzen Sie das Intervall.',
+  'off.imprecise': 'Fünf Stellen sind hier nicht erreichbar. Nur die gezeigten gelten.',
+  'ending.blowUp': 'Die wahre Lösung endet bei {letter} = {x}, wo {name} unendlich wird.',
+  'ending.infiniteSlope': 'Die wahre Lösung endet bei {letter} = {x}, wo {name} senkrecht verläuft.',
+  'ending.undefined': 'Die wahre Lösung endet bei {letter} = {x}: {part} ist nicht definiert.',
+  'ending.chatter': 'Ab {letter} = {x} flattert ein Schalter endlos hin und her.',
+  'cure.ignorePast': 'Werte danach bedeuten nichts.',
+  'cure.endEarlier': 'Beenden Sie das Intervall davor.',
+  'cure.otherStart': 'Starten Sie an einem anderen Punkt.',
+  'cure.smooth': 'Glätten Sie ihn, etwa sign(v) zu tanh(100v).',
+  'cure.smallerStep': 'Verkleinern Sie h.',
+  'cure.tighten': 'Verschärfen Sie die Toleranzen.',
+  'cause.partWith': '{part} mit {values}',
+  'cause.overflow': '{part} läuft über: Zahlen enden bei 1.8e308. Beenden Sie das Intervall früher.',
+  'cause.domain':
+    'Ein Schritt verließ den Definitionsbereich: {part} ist nicht definiert. Lösen Sie automatisch.',
+  'cause.undefinedStart': '{part} ist nur am Start nicht definiert. „Automatisch“ beginnt knapp daneben.',
+  'cause.unstable': '{method} ist bei diesem h instabil. Verkleinern Sie h.',
+  'cause.stiff':
+    'Das Problem ist steif; das hält die Schritte dieses Verfahrens kurz. Lösen Sie automatisch.',
+  'cause.chatter':
+    'Ein Schalter flattert: Das Verfahren springt über ihn hin und her. Lösen Sie automatisch.',
+  'cause.longStep': 'Der Schritt ist zu lang, um der Lösung zu folgen. Verkleinern Sie h.',
+  'cause.shortStep':
+    'Die Lösung braucht kürzere Schritte, als dieses Verfahren machen darf. Lösen Sie automatisch.',
+  'cause.pointLimit':
+    'Die Lösung braucht mehr als {limit} Schritte. Erhöhen Sie die Höchstzahl in den Einstellungen.',
+  'cause.lost': 'Die Rechnung verließ die wahre Lösung schon bei {letter} = {from}. Lösen Sie automatisch.',
 
   'plot.zoomIn': 'Vergrößern',
   'plot.zoomOut': 'Verkleinern',
@@ -165,6 +195,15 @@ export const de: StringTable = {
   'plot.hideCursor': 'Cursor ausblenden',
   'plot.exact': 'exakt',
   'plot.error': 'Fehler',
+  'plot.true': 'wahr',
+  'plot.off': 'falsch',
+  'plot.doubtful': 'unsicher',
+  'plot.before': 'vorher',
+  'plot.interpolated': 'interpoliert',
+  'tool.read': 'Ablesen',
+  'tool.vary': 'Variieren',
+  'tool.compare': 'Vergleich',
+  'tool.view': 'Ansicht',
 
   'graph.description': 'Graph von {names} über {letter}',
   'graph.log': 'Log y',
@@ -172,6 +211,10 @@ export const de: StringTable = {
   'graph.allHidden': 'Alle Kurven sind ausgeblendet. Tippen Sie zum Einblenden auf einen Namen.',
   'graph.notPositive': 'Nicht positive Werte werden ausgelassen.',
   'graph.leavesFrame': '{name} verlässt den Ausschnitt und erreicht {value}.',
+  'graph.errorLeavesFrame': 'Der Fehler von {name} verlässt das Bild und erreicht {value}.',
+  'graph.logX': 'Log {letter}',
+  'graph.truth': 'Wahre Lösung',
+  'graph.ownScales': 'Eigene Skalen',
 
   'phase.description': 'Phasenebene mit {vertical} über {horizontal}',
   'phase.horizontal': 'Waagerechte Achse: {name}',

@@ -7,10 +7,10 @@ import { Pinned } from '../pinned';
 import { useDrawing } from '../surface-context';
 import { usePaint } from '../use-paint';
 
-export function ExitMark({ x, isHigh, paint }: MarkOf<'exit'>): ReactNode {
+export function ExitMark({ kind, x, isHigh, paint }: MarkOf<'exit' | 'beyond'>): ReactNode {
   const { frame, isHome } = useDrawing();
   const backgroundColor = usePaint(paint);
-  if (!isHome) return null;
+  if (kind === 'exit' && !isHome) return null;
   return (
     <Pinned testID="exit-mark" x={x} style={{ top: isHigh ? 0 : frame.height }}>
       <View style={[styles.badge, { backgroundColor }]}>

@@ -6,6 +6,7 @@ import { CursorMark, Rule } from './cursor';
 import { EndMark } from './end-mark';
 import { EquilibriumCallout, EquilibriumMark } from './equilibrium';
 import { ExitMark } from './exit-mark';
+import { HomeNote, OffWord } from './notes';
 import { Readout } from './readout';
 import { StopWord } from './stop-word';
 
@@ -20,7 +21,12 @@ function viewOf(mark: Mark, key: string): ReactNode {
       return <Rule key={key} {...mark} />;
     case 'stop':
       return <StopWord key={key} {...mark} />;
+    case 'off':
+      return <OffWord key={key} {...mark} />;
+    case 'homeNote':
+      return <HomeNote key={key} {...mark} />;
     case 'exit':
+    case 'beyond':
       return <ExitMark key={key} {...mark} />;
     case 'start':
     case 'end':

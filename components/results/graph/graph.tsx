@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useGraph } from '@/contexts/plot';
 import { PlotView } from '../plot-view';
 import { Preparing } from '../preparing';
+import { GraphControls } from './graph-controls';
 import { Legend } from './legend';
 
 export function Graph(): ReactNode {
@@ -12,7 +13,8 @@ export function Graph(): ReactNode {
       study={study}
       scene={scene}
       keptView={keptView}
-      choices={<Legend study={study} choices={choices} choose={choose} />}
+      choices={<Legend variables={study.model.variables} scene={scene} choices={choices} choose={choose} />}
+      viewControls={<GraphControls study={study} choices={choices} choose={choose} />}
     />
   );
 }

@@ -1,53 +1,53 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PlotState } from '@/contexts/plot';
-import { useTranslate } from '@/contexts/settings';
-import type { GraphChoices } from '@/lib/plot/scenes/graph';
-import type { Study } from '@/lib/plot/scenes/study';
+import { formatSpan } from '@/lib/format';
+import type { GraphChoices, GraphScene } from '@/lib/plot/scenes/graph';
+import { valueAt } from '@/lib/plot/view/viewport';
+import { space } from '@/lib/theme';
+import { KeyLine } from '../../plot/key-line';
 import { Swatch } from '../../plot/swatch';
 import { Chip } from '../../ui/chip';
-import { ChipRow } from '../chip-row';
+import { Text } from '../../ui/text';
 
 interface Props extends Pick<PlotState<GraphChoices>, 'choices' | 'choose'> {
-  study: Study;
+  variables: string[];
+  scene: GraphScene;
 }
 
-/** A switch for each series, and those that change what the y axis shows. */
-export function Legend({ study, choices, choose }: Props): ReactNode {
-  const t = useTranslate();
+/** A switch for each variable, and a key to the other lines. It keeps to one row, and scrolls. */
+export function Legend({ variables, scene: { keys, ownAxes }, choices, choose }: Props): ReactNode {
   const toggle = (variable: number): void =>
     choose(({ hidden }) => ({
       hidden: hidden.includes(variable) ? hidden.filter((i) => i !== variable) : [...hidden, variable],
     }));
   return (
-    <ChipRow>
-      {study.model.variables.map((name, i) => (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      {variables.map((name, i) => (
         <Chip
           key={name}
           testID={`legend-${i}`}
           role="switch"
-          label={name}
+          label={ownAxes ? `${name}: ${formatSpan(valueAt(ownAxes[i], 0), valueAt(ownAxes[i], 1))}` : name}
           isOn={!choices.hidden.includes(i)}
           onPress={() => toggle(i)}
         >
           <Swatch paint={i} isHollow={choices.hidden.includes(i)} />
         </Chip>
       ))}
-      <Chip
-        testID="log-y"
-        role="switch"
-        label={t('graph.log')}
-        isOn={choices.log}
-        onPress={() => choose(({ log }) => ({ log: !log }))}
-      />
-      {study.runs[0].exact && (
-        <Chip
-          testID="show-errors"
-          role="switch"
-          label={t('graph.errors')}
-          isOn={choices.errors}
-          onPress={() => choose(({ errors }) => ({ errors: !errors }))}
-        />
-      )}
-    </ChipRow>
+      {keys.map(({ label, style }) => (
+        <View key={label} testID="legend-key" style={styles.key}>
+          <KeyLine look={style} />
+          <Text variant="note" tone="quiet">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', gap: space.xs, paddingLeft: space.l, paddingRight: space.s },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.xs },
+});

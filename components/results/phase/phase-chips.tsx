@@ -5,18 +5,17 @@ import type { PhaseChoices } from '@/lib/plot/scenes/phase';
 import { Swatch } from '../../plot/swatch';
 import { Chip } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
+import { ActionChip } from '../action-chip';
 import { ChipRow } from '../chip-row';
 
 interface Props extends Pick<PlotState<PhaseChoices>, 'choices' | 'choose'> {
   variables: readonly string[];
-  equalScales: boolean;
   hasFlow: boolean;
 }
 
 const LAYERS = ['field', 'nullclines', 'equilibria'] as const;
 
-/** The axis pickers, the lock, and for a flow its layers. */
-export function PhaseChips({ variables, equalScales, hasFlow, choices, choose }: Props): ReactNode {
+export function AxisPickers({ variables, hasFlow, choices, choose }: Props): ReactNode {
   const t = useTranslate();
   const [openAxis, setOpenAxis] = useState<number | null>(null);
 
@@ -46,24 +45,6 @@ export function PhaseChips({ variables, equalScales, hasFlow, choices, choose }:
             {hasFlow && choices.nullclines && <Swatch paint={variable} />}
           </Chip>
         ))}
-        <Chip
-          testID="equal-scales"
-          role="switch"
-          label={t('phase.equalScale')}
-          isOn={equalScales}
-          onPress={() => choose(() => ({ equalScales: !equalScales }))}
-        />
-        {hasFlow &&
-          LAYERS.map((layer) => (
-            <Chip
-              key={layer}
-              testID={`layer-${layer}`}
-              role="switch"
-              label={t(`phase.${layer}`)}
-              isOn={choices[layer]}
-              onPress={() => choose((old) => ({ [layer]: !old[layer] }))}
-            />
-          ))}
       </ChipRow>
       {openAxis !== null && (
         <ChipRow>
@@ -79,5 +60,45 @@ export function PhaseChips({ variables, equalScales, hasFlow, choices, choose }:
         </ChipRow>
       )}
     </>
+  );
+}
+
+/** The lock, and for a flow its layers. */
+export function PhaseControls({
+  equalScales,
+  hasFlow,
+  choices,
+  choose,
+}: Omit<Props, 'variables'> & { equalScales: boolean }): ReactNode {
+  const t = useTranslate();
+  return (
+    <ChipRow>
+      <Chip
+        testID="equal-scales"
+        role="switch"
+        label={t('phase.equalScale')}
+        isOn={equalScales}
+        onPress={() => choose(() => ({ equalScales: !equalScales }))}
+      />
+      {hasFlow &&
+        LAYERS.map((layer) => (
+          <Chip
+            key={layer}
+            testID={`layer-${layer}`}
+            role="switch"
+            label={t(`phase.${layer}`)}
+            isOn={choices[layer]}
+            onPress={() => choose((old) => ({ [layer]: !old[layer] }))}
+          />
+        ))}
+      {choices.seeds.length > 0 && (
+        <ActionChip
+          testID="clear-orbits"
+          icon="trash-2"
+          label={t('phase.clearOrbits')}
+          onPress={() => choose(() => ({ seeds: [] }))}
+        />
+      )}
+    </ChipRow>
   );
 }

@@ -1,18 +1,15 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { usePhasePlane } from '@/contexts/plot';
-import { useTranslate } from '@/contexts/settings';
 import { seedsWith } from '@/lib/plot/scenes/phase';
 import type { EquilibriumCard } from '@/lib/plot/scenes/scene';
 import type { Frame, Point } from '@/lib/plot/view/viewport';
-import { Button } from '../../ui/button';
 import { PlotView } from '../plot-view';
 import { Preparing } from '../preparing';
-import { PhaseChips } from './phase-chips';
+import { AxisPickers, PhaseControls } from './phase-chips';
 
 export function PhasePlane(): ReactNode {
-  const t = useTranslate();
   const { study, scene, keptView, choices, choose } = usePhasePlane();
-  const { axes, equilibria, seeds } = choices;
+  const { axes, equilibria } = choices;
 
   // A tapped equilibrium takes the cursor's place, and holds only for the axes it was found in.
   const [tapped, setTapped] = useState<{ card: EquilibriumCard; axes: number[] } | null>(null);
@@ -36,24 +33,20 @@ export function PhasePlane(): ReactNode {
       scene={scene}
       keptView={keptView}
       choices={
-        <PhaseChips
+        <AxisPickers
           variables={study.model.variables}
-          equalScales={scene.axes.equalScales}
           hasFlow={scene.hasFlow}
           choices={choices}
           choose={choose}
         />
       }
-      extraButton={
-        seeds.length > 0 && (
-          <Button
-            testID="clear-orbits"
-            iconOnly
-            icon="trash-2"
-            label={t('phase.clearOrbits')}
-            onPress={() => choose(() => ({ seeds: [] }))}
-          />
-        )
+      viewControls={
+        <PhaseControls
+          equalScales={scene.axes.equalScales}
+          hasFlow={scene.hasFlow}
+          choices={choices}
+          choose={choose}
+        />
       }
       card={equilibria && tapped?.axes === axes ? tapped.card : null}
       takeTap={takeTap}

@@ -24,6 +24,11 @@ export function compileExact(tree: Tree, parameters: number[] = []): ExactFuncti
   };
 }
 
+/** What has no logarithm lies infinitely far to the left. */
+export function pixelOfX({ view, width }: Frame, x: number): number {
+  return view.x.log && x <= 0 ? -Infinity : fractionOf(view.x, plotted(x, view.x.log)) * width;
+}
+
 /** Samples an exact solution at screen resolution between two values of x, and breaks it at poles and gaps. */
 export function exactStrokes(exact: ExactFunction, [x0, xEnd]: [number, number], frame: Frame): Strokes {
   const { view, width, height } = frame;
@@ -35,7 +40,8 @@ export function exactStrokes(exact: ExactFunction, [x0, xEnd]: [number, number],
 
   function heightAt(pixel: number): number {
     // Rounding must not carry an end of the interval out of the expression's domain.
-    const x = valueAt(view.x, pixel / width);
+    const place = valueAt(view.x, pixel / width);
+    const x = view.x.log ? 10 ** place : place;
     const value = exact(clamp(x, lowest, highest));
     return value * 0 === 0 ? (1 - fractionOf(view.y, plotted(value, view.y.log))) * height : NaN;
   }
@@ -59,8 +65,8 @@ export function exactStrokes(exact: ExactFunction, [x0, xEnd]: [number, number],
     }
   }
 
-  const from = Math.max(-plot.overscan, fractionOf(view.x, lowest) * width);
-  const to = Math.min(width + plot.overscan, fractionOf(view.x, highest) * width);
+  const from = Math.max(-plot.overscan, pixelOfX(frame, lowest));
+  const to = Math.min(width + plot.overscan, pixelOfX(frame, highest));
   for (let xa = from, ya = heightAt(from); xa < to;) {
     const xb = Math.min(xa + INTERVAL, to);
     const yb = heightAt(xb);

@@ -1,44 +1,31 @@
-import type { ExactComparison } from '../../analysis/exact';
 import { remembered, type Job } from '../../job';
-import { METHODS } from '../../solver/method-table';
 import type { Solution } from '../../solver/solution';
 import { indexing } from './indexing';
+import { bendsForLog, sheetOf, type Sheet } from './sheet';
 import type { IndexedTrack } from './track';
 
-type Tracked = Solution & Partial<Pick<ExactComparison, 'exactErrors'>>;
+/** Every scene of a run draws from the same tracks, which last as long as its columns. */
+const known: Record<'linear' | 'log', WeakMap<Sheet['columns'], IndexedTrack[]>> = {
+  linear: new WeakMap(),
+  log: new WeakMap(),
+};
 
-export interface TrackKind {
-  /** Plot each variable's error instead of its value. */
-  errors: boolean;
-  log: boolean;
-}
-
-const VALUES: TrackKind = { errors: false, log: false };
-
-/** Every scene of a run draws from the same tracks, which last as long as the run. */
-const known = { values: byScale(), errors: byScale() };
-
-function byScale(): Record<'linear' | 'log', WeakMap<Solution, IndexedTrack[]>> {
-  return { linear: new WeakMap(), log: new WeakMap() };
-}
-
-/** Errors are known only at the points, so their steps are straight. */
-function* indexingAll(run: Tracked, { errors, log }: TrackKind): Job<IndexedTrack[]> {
-  const { x: xs, y } = run.points;
-  const isEven = METHODS[run.spec.method].control === 'step';
-  const columns = (errors && run.exactErrors) || y;
-  const bends = errors ? null : run.bends;
+function* indexingAll({ xs, columns, bends, isEven, floor }: Sheet, log: boolean): Job<IndexedTrack[]> {
   const tracks: IndexedTrack[] = [];
-  for (let i = 0; i < columns.length; i++)
-    tracks.push(yield* indexing({ xs, raw: columns[i], bends: bends?.[i] ?? null, isEven }, log));
+  for (let i = 0; i < columns.length; i++) {
+    const raw = columns[i];
+    const own = bends && (log ? bendsForLog(raw, bends[i], floor) : bends[i]);
+    tracks.push(yield* indexing({ xs, raw, bends: own, isEven }, log));
+  }
   return tracks;
 }
 
+/** One track for each column. */
+export function trackingSheet(sheet: Sheet, log = false): Job<IndexedTrack[]> {
+  return remembered(known[log ? 'log' : 'linear'], sheet.columns, indexingAll(sheet, log));
+}
+
 /** One track for each variable. */
-export function tracking(run: Tracked, kind = VALUES): Job<IndexedTrack[]> {
-  return remembered(
-    known[kind.errors ? 'errors' : 'values'][kind.log ? 'log' : 'linear'],
-    run,
-    indexingAll(run, kind),
-  );
+export function tracking(run: Solution, log = false): Job<IndexedTrack[]> {
+  return trackingSheet(sheetOf(run), log);
 }

@@ -1,4 +1,4 @@
-import type { Run } from '../../analysis/run';
+import type { Solution } from '../../solver/solution';
 import { rowAtOrBefore } from '../../solver/trajectory';
 import { extentOf, union, type Extent } from '../curves/extent';
 import { plotted, type IndexedTrack } from '../curves/track';
@@ -18,6 +18,10 @@ const WORTH_CUTTING = 10;
 /** A curve that leaves the frame within this share of its run is shown only that far. */
 const EARLY = 0.25;
 
+/** In ranges of the curve that is framed first. */
+const NEAR = 1;
+const ROOM_TO_LEAVE = 0.2;
+
 const halfRange = ({ low, high }: Extent): number => high / 2 - low / 2;
 
 function axisAround({ low, high }: Extent, margin: number, log = false): Axis {
@@ -25,7 +29,7 @@ function axisAround({ low, high }: Extent, margin: number, log = false): Axis {
 }
 
 /** The part of a track that is worth framing: all of it, unless a failed run's last values flatten the rest. */
-function framedExtent(track: IndexedTrack, { points, stopReason }: Run): Extent {
+function framedExtent(track: IndexedTrack, { points, stopReason }: Solution): Extent {
   const whole = extentOf(track);
   if (track.log || stopReason === null || stopReason === 'maxPoints') return whole;
   const xs = points.x;
@@ -92,7 +96,7 @@ export function exitOf(track: IndexedTrack, axis: Axis): Exit | null {
 
 /** The phase plane's first view, and whether its two ranges are alike enough to be shown at one scale. */
 export function firstPhaseView(
-  run: Run,
+  run: Solution,
   across: IndexedTrack,
   up: IndexedTrack,
 ): { view: View; suitsEqualScales: boolean } {
@@ -100,25 +104,62 @@ export function firstPhaseView(
   return { view: { x, y }, suitsEqualScales: Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE };
 }
 
-/** The graph's first view. `shown` pairs each visible track with the exact values that are drawn beside it. */
-export function firstGraphView(
-  run: Run,
-  shown: { track: IndexedTrack; exact?: Float64Array }[],
-  log: boolean,
-): View {
+/** A run and one of its tracks. */
+export interface Tracked {
+  run: Solution;
+  track: IndexedTrack;
+}
+
+/** A variable of the first run, with what is drawn beside it. */
+export interface Framed {
+  track: IndexedTrack;
+  exact?: Float64Array;
+  /** The true solution, if the run is off from it. */
+  truth?: Tracked;
+  rivals?: Tracked[];
+}
+
+/** Another curve is framed too if it keeps near. If it does not, there is only room to see it leave. */
+function alongside(base: Extent, other: Extent): Extent {
+  const range = 2 * halfRange(base);
+  if (!(range > 0)) return union([base, other]);
+  const isNear = other.low >= base.low - NEAR * range && other.high <= base.high + NEAR * range;
+  const room = isNear ? Infinity : ROOM_TO_LEAVE * range;
+  return union([
+    base,
+    { low: Math.max(other.low, base.low - room), high: Math.min(other.high, base.high + room) },
+  ]);
+}
+
+function extentFor(run: Solution, { track, exact, truth, rivals = [] }: Framed): Extent {
+  const own = framedExtent(track, run);
+  const trueExtent = truth && framedExtent(truth.track, truth.run);
+  const base =
+    trueExtent && halfRange(trueExtent) > 0
+      ? alongside(trueExtent, own)
+      : exact && !run.stopReason
+        ? withExact(own, exact, track.log)
+        : own;
+  return union([base, ...rivals.map((rival) => alongside(base, framedExtent(rival.track, rival.run)))]);
+}
+
+/** Whether a track leaves an axis within the first part of its run, as that of an unstable method does. */
+export function leavesEarly({ points: { x: xs }, stepsTaken }: Solution, exit: Exit | null): boolean {
+  return exit !== null && (xs[exit.row] - xs[0]) / (xs[stepsTaken] - xs[0]) < EARLY;
+}
+
+/** The graph's first view of some variables. */
+export function firstGraphView(run: Solution, shown: Framed[], log: boolean): View {
   const { x0, xEnd } = run.spec;
-  const extents = shown.map(({ track, exact }) => {
-    const extent = framedExtent(track, run);
-    return exact && !run.stopReason ? withExact(extent, exact, log) : extent;
-  });
-  const y = axisAround(union(extents), Y_MARGIN, log);
+  const y = axisAround(union(shown.map((framed) => extentFor(run, framed))), Y_MARGIN, log);
+  const reachOf = ({ points, stepsTaken }: Solution): number => points.x[stepsTaken];
+  const others = shown.flatMap(({ truth, rivals = [] }) => (truth ? [truth, ...rivals] : rivals));
   // An unstable method leaves the frame hundreds of steps before it overflows, and those would show as a solid block.
-  const firstExit = Math.min(...shown.map(({ track }) => exitOf(track, y)?.row ?? Infinity));
-  const { x: xs } = run.points;
-  const leavesEarly = (xs[firstExit] - x0) / (xs[run.stepsTaken] - x0) < EARLY;
-  const lastX = leavesEarly ? xs[firstExit] : run.stepsTaken > 0 ? xs[run.stepsTaken] : xEnd;
-  return {
-    x: fitAxis(Math.min(x0, lastX), Math.max(x0, lastX), run.stopX === null ? X_MARGIN : Y_MARGIN),
-    y,
-  };
+  const earlyRows = shown
+    .map(({ track }) => exitOf(track, y))
+    .map((exit) => (exit && leavesEarly(run, exit) ? exit.row : run.stepsTaken));
+  const lastRow = others.length > 0 ? run.stepsTaken : Math.min(run.stepsTaken, ...earlyRows);
+  const ends = [x0, run.points.x[lastRow], ...others.map((other) => reachOf(other.run))];
+  if (ends.every((x) => x === x0)) ends.push(xEnd);
+  return { x: fitAxis(Math.min(...ends), Math.max(...ends), run.stopX === null ? X_MARGIN : Y_MARGIN), y };
 }

@@ -1,129 +1,179 @@
+import type { Check } from '../../analysis/check';
+import type { Run } from '../../analysis/run';
 import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
-import type { Run } from '../../analysis/run';
-import { plot } from '../../theme';
-import { compileExact, exactStrokes } from '../curves/exact-curve';
-import { nearestX, rowNearestX } from '../curves/nearest';
-import { pathOf } from '../curves/path';
-import { createPen } from '../curves/pen';
-import { tracking, type TrackKind } from '../curves/run-tracks';
-import { pointAt, trackOfX, type Curve } from '../curves/track';
-import { toPixels, toValues } from '../view/viewport';
-import { exitOf, firstGraphView } from './first-view';
-import type { Layer, Mark, Scene, Series, Style } from './scene';
+import { opacity, plot } from '../../theme';
+import { curvesThrough, type Lens } from '../curves/lens';
+import { errorSheetOf, sheetOf, type Sheet } from '../curves/sheet';
+import { plotted } from '../curves/track';
+import type { Axis } from '../view/viewport';
+import { leavesEarly } from './first-view';
+import { graphCursor } from './graph-cursor';
+import { framing, type GraphFrame } from './graph-frame';
+import { exactCurves, offBand, offMarks, stopLine } from './graph-layers';
+import { EXACT_LOOK, ghostLook, runLook, shownTruth, TRUE_LOOK, trustedSheetOf } from './run-looks';
+import type { Mark, Scene, Series, Style } from './scene';
 import type { Study } from './study';
-import { exitNote, readoutOf } from './words';
+import { exitNote } from './words';
 
-export interface GraphChoices extends TrackKind {
+export interface GraphChoices {
   /** Indices of the variables that are left out. */
   hidden: number[];
+  log: boolean;
+  logX: boolean;
+  /** Plot each variable's error instead of its value. */
+  errors: boolean;
+  /** Null until the user has chosen. */
+  truth: boolean | null;
+  ownScales: boolean;
 }
 
-export const FIRST_GRAPH_CHOICES: GraphChoices = { hidden: [], log: false, errors: false };
+export const FIRST_GRAPH_CHOICES: GraphChoices = {
+  hidden: [],
+  log: false,
+  logX: false,
+  errors: false,
+  truth: null,
+  ownScales: false,
+};
+
+export interface GraphScene extends Scene {
+  /** What the lines that are not the run's own stand for. */
+  keys: { label: string; style: Style }[];
+  ownAxes: Axis[] | null;
+}
 
 const MANY_VARIABLES = 4;
 const MOST_EXIT_NOTES = 2;
 
-function stopLine(x: number): Layer {
-  return {
-    id: 'stop-mark',
-    style: { paint: 'error', width: plot.hairline, dashes: plot.stopDashes },
-    path: (frame) => {
-      const { strokes, line } = createPen(frame);
-      const pixel = toPixels(frame, { x, y: 0 }).x;
-      line(pixel, -plot.overscan, pixel, frame.height + plot.overscan);
-      return pathOf(strokes);
-    },
-  };
+/** A typed exact solution comes first; without one, the check's errors stand in. */
+function errorsOf(run: Run, check: Check | null): Sheet | null {
+  const errors = run.exactErrors ?? check?.errors;
+  return errors ? errorSheetOf(run, errors) : null;
 }
 
-/** A lone exact curve is in ink. Among several it takes its series' colour, in dots wider than the line. */
-function exactCurves(
-  { exactTrees, spec: { x0, xEnd, parameters } }: Run,
+/** Automatic is its own truth, so it has errors only against an exact solution. */
+export function hasErrors({ runs }: Study): boolean {
+  return runs.some(({ exact, selfCheck, status }) => exact || (!selfCheck && status !== 'cancelled'));
+}
+
+export function variableLook({ model }: Study, variable: number): Style {
+  return { paint: variable, width: model.variables.length < MANY_VARIABLES ? plot.curve : plot.thinCurve };
+}
+
+function* seriesOf(
+  name: string,
+  sheet: Sheet,
+  lens: Lens,
   shown: number[],
-  width: number,
-): Layer[] {
-  if (!exactTrees) return [];
-  return shown.map((variable) => {
-    const look: Style =
-      shown.length === 1
-        ? { paint: 'ink', width: plot.exactDot }
-        : { paint: variable, width: width + plot.curve };
-    const solution = compileExact(exactTrees[variable], parameters);
-    return {
-      id: `exact-curve-${variable}`,
-      style: { ...look, dashes: plot.exactDashes },
-      path: (frame) => pathOf(exactStrokes(solution, [x0, xEnd], frame)),
-    };
-  });
+  look: (variable: number) => Style,
+): Job<Series[]> {
+  const curves = yield* curvesThrough(lens, sheet);
+  return shown.map((i) => ({ id: `${name}-${i}`, curve: curves[i], style: look(i) }));
 }
 
-function* curvesOf(run: Run, shown: number[], kind: TrackKind): Job<Curve[]> {
-  const tracks = yield* tracking(run, kind);
-  return shown.map((variable) => ({ across: trackOfX(run.points.x), up: tracks[variable] }));
+function exitMarks(
+  { model, runs: [run] }: Study,
+  { exits, lens }: GraphFrame,
+  areErrors: boolean,
+  t: Translate,
+): Mark[] {
+  const { x: xs } = run.points;
+  const lines = exits
+    .slice(0, MOST_EXIT_NOTES)
+    .map((exit) => exitNote(model.variables[exit.variable], exit, t, areErrors));
+  const arrows = exits.map(({ variable, row, share, isHigh }): Mark => {
+    const x = xs[row - 1] * (1 - share) + xs[row] * share;
+    return { kind: 'exit', x: plotted(x, lens.logX), isHigh, paint: variable };
+  });
+  return exits.length > 0 ? [...arrows, { kind: 'homeNote', lines }] : [];
 }
 
 /** Each variable, or its error, against x. */
-export function* graphScene(study: Study, choices: GraphChoices, t: Translate): Job<Scene> {
-  const { hidden, log, errors } = choices;
-  const { variables, independent: letter } = study.model;
-  const [run] = study.runs;
-  const { x: xs } = run.points;
-  const shown = variables.flatMap((_, variable) => (hidden.includes(variable) ? [] : variable));
-  const width = variables.length < MANY_VARIABLES ? plot.curve : plot.thinCurve;
+export function* graphScene(study: Study, choices: GraphChoices, t: Translate): Job<GraphScene> {
+  const { model, runs, checks } = study;
+  const { variables, independent: letter } = model;
+  const [[run], [check]] = [runs, checks];
+  const { log, logX } = choices;
+  const errors = choices.errors && hasErrors(study);
+  const shown = variables.flatMap((_, variable) => (choices.hidden.includes(variable) ? [] : variable));
+  const sheets = runs.map((each, k) => (errors ? errorsOf(each, checks[k]) : sheetOf(each)));
+  const truth = errors ? null : shownTruth(check, choices.truth);
+  const ghost = errors ? null : study.ghost;
+  const off = check?.off;
 
-  const series: Series[] = [];
-  for (const each of study.runs) {
-    const ofRun = yield* curvesOf(each, shown, choices);
-    shown.forEach((i, k) =>
-      series.push({ id: `curve-${i}`, dotsId: `dots-${i}`, curve: ofRun[k], style: { paint: i, width } }),
-    );
-  }
-  const curves = series.slice(0, shown.length).map(({ curve }) => curve);
-
-  const framed = shown.map((i, k) => ({ track: curves[k].up, exact: errors ? undefined : run.exact?.[i] }));
-  const home = firstGraphView(run, framed, log);
-  const exits = shown.flatMap((variable, k) => {
-    const exit = exitOf(curves[k].up, home.y);
-    return exit ? { ...exit, variable } : [];
+  const frame = yield* framing(study, {
+    ...choices,
+    sheets,
+    shown,
+    truth: off ? truth : null,
+    showsExact: !errors,
   });
+  const { home, lens, exits, ownAxes } = frame;
+  // A run that swings far out of the frame fills it with strokes, which would hide the true solution.
+  const isFaint = truth !== null && exits.some((exit) => leavesEarly(run, exit));
+  const byRun: Series[][] = [];
+  for (const [k, sheet] of sheets.entries()) {
+    const look = (i: number): Style => ({
+      ...runLook(variableLook(study, i), k, variables.length),
+      ...(isFaint && k === 0 && { opacity: opacity.faint }),
+    });
+    // On a logarithmic x axis, bent steps are cut into rows that were never computed.
+    const hasDots = !(logX && sheet?.bends) && !(study.isDraft && sheet?.bends);
+    const lines = sheet ? yield* seriesOf('curve', sheet, lens, shown, look) : [];
+    byRun.push(lines.map((line, n) => (hasDots ? { ...line, dotsId: `dots-${shown[n]}` } : line)));
+  }
+  const ghosts = ghost
+    ? yield* seriesOf('ghost-curve', sheetOf(ghost), lens, shown, (i) => ghostLook(variableLook(study, i)))
+    : [];
+  const truths = truth
+    ? yield* seriesOf('true-curve', trustedSheetOf(truth), lens, shown, () => TRUE_LOOK)
+    : [];
+  const exact = errors ? [] : exactCurves(run, shown, lens);
+  const curves = byRun[0].map(({ curve }) => curve);
 
-  const marks = exits.map(({ variable, row, share, isHigh }): Mark => ({
-    kind: 'exit',
-    x: xs[row - 1] * (1 - share) + xs[row] * share,
-    isHigh,
-    paint: variable,
-  }));
-  if (run.stopX !== null) marks.unshift({ kind: 'stop', x: run.stopX, word: t('plot.stop') });
+  const marks = exitMarks(study, frame, errors, t);
+  if (run.stopX !== null) marks.unshift({ kind: 'stop', x: plotted(run.stopX, logX), word: t('plot.stop') });
+  const offWord = t(
+    check?.offCause === 'wrong' || check?.offCause === 'ended' ? 'plot.off' : 'plot.doubtful',
+  );
 
-  const notes = exits.slice(0, MOST_EXIT_NOTES).map((exit) => exitNote(variables[exit.variable], exit, t));
-  if (shown.length === 0) notes.push(t('graph.allHidden'));
-  if (curves.some(({ up }) => up.leavesOut)) notes.push(t('graph.notPositive'));
+  const notes = shown.length === 0 ? [t('graph.allHidden')] : [];
+  const leavesOutX = logX && Math.min(run.spec.x0, run.points.x[run.stepsTaken]) <= 0;
+  if (leavesOutX || curves.some(({ up }) => up.leavesOut)) notes.push(t('graph.notPositive'));
 
+  const yName = variables.length === 1 || ownAxes ? variables[shown[0] ?? 0] : '';
   return {
     axes: {
       home,
-      names: { x: letter, y: errors ? t('plot.error') : variables.length === 1 ? variables[0] : '' },
-      meaning: { x: 'x', y: `${log ? 'log ' : ''}${errors ? 'errors' : 'values'}` },
+      names: { x: letter, y: errors ? t('plot.error') : yName },
+      meaning: {
+        x: logX ? 'log x' : 'x',
+        y: `${log ? 'log ' : ''}${errors ? 'errors' : 'values'}${ownAxes ? ` of ${shown[0]}` : ''}`,
+      },
       equalScales: false,
     },
-    under: run.stopX === null ? [] : [stopLine(run.stopX)],
-    series,
+    under: [...(off ? [offBand(off)] : []), ...(run.stopX === null ? [] : [stopLine(run.stopX)])],
+    series: [...ghosts, ...byRun.flat(), ...truths],
     orbits: [],
-    over: errors ? [] : exactCurves(run, shown, width),
-    marks: () => marks,
+    over: exact.map(({ layer }) => layer),
+    marks: (seen) => [
+      ...marks,
+      ...(off ? offMarks(off, offWord, seen) : []),
+      ...exact.flatMap((curve) => curve.marks(seen)),
+    ],
     description: t('graph.description', { names: shown.map((i) => variables[i]).join(', '), letter }),
     notes,
-    cursorAt: (x) => {
-      const row = rowNearestX(xs, x);
-      const points = curves.map((curve) => pointAt(curve, row));
-      return [
-        { kind: 'rule', x: xs[row] },
-        ...points.map((at, k): Mark => ({ kind: 'cursor', at, paint: shown[k] })),
-        readoutOf(study, { row, variables: shown, about: points[0] ?? { x: xs[row], y: 0 } }, t),
-      ];
-    },
-    xTapped: (pixel, frame) => nearestX(xs, curves, frame, pixel),
-    xDragged: (pixel, frame) => xs[rowNearestX(xs, toValues(frame, pixel).x)],
+    keys: [
+      ...(exact.length > 0 ? [{ label: t('plot.exact'), style: EXACT_LOOK }] : []),
+      ...(truth ? [{ label: t('plot.true'), style: TRUE_LOOK }] : []),
+      ...(ghost ? [{ label: t('plot.before'), style: ghostLook(variableLook(study, shown[0] ?? 0)) }] : []),
+    ],
+    ownAxes,
+    ...graphCursor(
+      study,
+      { shown: sheets[0] ? shown : [], curves, lens, errors: errors ? sheets[0] : null },
+      t,
+    ),
   };
 }

@@ -3,14 +3,16 @@ import { remembered, type Job } from '../../job';
 import { orbitThrough, type ExtraOrbit } from '../../phase/extra-orbit';
 import { flowOf } from '../../phase/flow';
 import { portraitOf } from '../../phase/portrait';
+import { onSolution } from '../../analysis/reading';
 import type { Run } from '../../analysis/run';
 import { plot } from '../../theme';
-import { nearestX, rowNearestX } from '../curves/nearest';
+import { nearestX } from '../curves/nearest';
 import { tracking } from '../curves/run-tracks';
 import { pointAt, type Curve } from '../curves/track';
 import { toValues, type Frame, type Point } from '../view/viewport';
 import { exitOf, firstPhaseView } from './first-view';
 import { cardTapped, equilibriumLineLayer, equilibriumMarks, fieldLayer, nullclineLayers } from './flow';
+import { runOrbits } from './run-orbits';
 import type { EquilibriumCard, Layer, Mark, Orbit, Scene } from './scene';
 import type { Study } from './study';
 import { exitNote, readoutOf } from './words';
@@ -79,20 +81,6 @@ function* seededOrbits(run: Run, { axes, seeds }: PhaseChoices): Job<Orbit[]> {
   return orbits;
 }
 
-function* orbitsOfRuns({ model, runs }: Study, axes: number[]): Job<Orbit[]> {
-  const orbits: Orbit[] = [];
-  for (const run of runs) {
-    const tracks = yield* tracking(run);
-    const direction = Math.sign(run.spec.xEnd - run.spec.x0);
-    orbits.push({
-      id: 'orbit',
-      style: { paint: 'ink', width: model.variables.length > 2 ? plot.thinCurve : plot.curve },
-      pieces: [{ across: tracks[axes[0]], up: tracks[axes[1]], direction }],
-    });
-  }
-  return orbits;
-}
-
 function endMarks({ stepsTaken, stopX }: Run, curve: Curve, t: Translate): Mark[] {
   const isStop = stopX !== null;
   return [
@@ -109,7 +97,8 @@ export function* phaseScene(study: Study, choices: PhaseChoices, t: Translate): 
   const { x: xs } = run.points;
   const names = { x: variables[axes[0]], y: variables[axes[1]] };
 
-  const orbits = [...(yield* seededOrbits(run, choices)), ...(yield* orbitsOfRuns(study, axes))];
+  const own = yield* runOrbits(study, axes);
+  const orbits = [...(yield* seededOrbits(run, choices)), ...own.orbits];
   const tracks = yield* tracking(run);
   const curve = { across: tracks[axes[0]], up: tracks[axes[1]] };
   const { view: home, suitsEqualScales } = firstPhaseView(run, curve.across, curve.up);
@@ -134,7 +123,7 @@ export function* phaseScene(study: Study, choices: PhaseChoices, t: Translate): 
     under,
     series: [],
     orbits,
-    over: [],
+    over: own.over,
     marks: (frame) => [
       ...endMarks(run, curve, t),
       ...(withEquilibria ? equilibriumMarks(withEquilibria, frame, names, t) : []),
@@ -144,12 +133,13 @@ export function* phaseScene(study: Study, choices: PhaseChoices, t: Translate): 
       ...exits.flatMap((exit, k) => (exit ? exitNote(variables[axes[k]], exit, t) : [])),
       t(typeof flow === 'string' ? `phase.${flow}` : 'phase.hint', { letter: study.model.independent }),
     ],
-    cursorAt: (x) => {
-      const row = rowNearestX(xs, x);
-      const at = pointAt(curve, row);
+    cursorAt: (wanted, digits) => {
+      const x = onSolution(run, wanted);
+      const y = run.at(x);
+      const at = { x: y[axes[0]], y: y[axes[1]] };
       return [
         { kind: 'cursor', at, paint: 'chalk' },
-        readoutOf(study, { row, variables: axes, about: at }, t),
+        readoutOf(study, { x, variables: axes, about: at, digits }, t),
       ];
     },
     xTapped: xNear,

@@ -14,6 +14,7 @@ export interface Style {
   opacity?: number;
   /** Ends and corners are round unless this is set. Hundreds of small shapes are cheaper without. */
   isSharp?: boolean;
+  isFilled?: boolean;
 }
 
 /** An id names the kind of thing drawn, for tests; several things may share it. */
@@ -25,7 +26,8 @@ interface Styled {
 /** A quantity against x, with a dot on each computed point where there is room. */
 export interface Series extends Styled {
   curve: Curve;
-  dotsId: string;
+  /** Without it, no dots are drawn. */
+  dotsId?: string;
 }
 
 /** One quantity against another, with arrows toward increasing x. */
@@ -44,7 +46,10 @@ export interface Readout {
   kind: 'readout';
   about: Point;
   heading: string;
-  values: { paint: Paint; text: string }[];
+  /** Says that the values lie between computed points. */
+  remark: string | null;
+  /** A formula has no paint. */
+  values: { paint: Paint | null; name: string; text: string }[];
   /** Further columns, each a heading and a cell for each value. */
   comparisons: string[][];
   spoken: string;
@@ -63,6 +68,12 @@ export interface EquilibriumCard {
 export type Mark =
   | { kind: 'cursor'; at: Point; paint: Paint }
   | { kind: 'rule'; x: number }
+  /** Names the stretch that is off, at its middle. */
+  | { kind: 'off'; x: number; word: string }
+  /** Shown only in the first view. */
+  | { kind: 'homeNote'; lines: string[] }
+  /** Points to a curve that lies wholly above or below the view. */
+  | { kind: 'beyond'; x: number; isHigh: boolean; paint: Paint }
   | { kind: 'stop'; x: number; word: string }
   /** Where a curve leaves the first view, and shown only in that view. */
   | { kind: 'exit'; x: number; isHigh: boolean; paint: Paint }
@@ -92,7 +103,7 @@ export interface Scene {
   notes: string[];
 
   /** The cursor's marks. They are asked for apart, so that moving the cursor redraws no curve. */
-  cursorAt: (x: number) => Mark[];
+  cursorAt: (x: number, digits: number) => Mark[];
   /** The cursor's x for a tap, and for a drag of the cursor; null if there is nothing to point at. */
   xTapped: (pixel: Point, frame: Frame) => number | null;
   xDragged: (pixel: Point, frame: Frame) => number | null;

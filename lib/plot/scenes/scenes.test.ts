@@ -43,28 +43,28 @@ describe('the graph', () => {
     const study = studyOf(circle());
     const scene = graph(study, { hidden: [0] });
     expect(ids([...scene.series, ...scene.over])).toEqual(['curve-1', 'exact-curve-1']);
-    expect(scene.cursorAt(0).at(-1).spoken).toBe('x = 0; v = 0, exact 0, error 0');
+    expect(scene.cursorAt(0, 8).at(-1).spoken).toBe('x = 0; v = 0, exact 0, error 0');
     expect(scene.series[0].curve.up === graph(study).series[1].curve.up).toBe(true);
   });
 
   test.each([
-    ['10', 2.04, 2],
-    ['-10', -2.06, -2.1],
+    ['10', 2.04, 2.04],
+    ['-10', -2.06, -2.06],
     ['10', 99, 10],
-  ])('to %s puts a cursor at %d on the point at %d', (xEndExpr, x, snapped) => {
-    const [, { at }] = graph(studyOf(circle({ xEndExpr }))).cursorAt(x);
+  ])('to %s puts a cursor at %d on the solution at %d', (xEndExpr, x, snapped) => {
+    const [, { at }] = graph(studyOf(circle({ xEndExpr }))).cursorAt(x, 8);
     expect(at).toEqual({ x: expect.closeTo(snapped, 12), y: expect.closeTo(Math.cos(snapped), 4) });
   });
 
   test('marks where a blow-up leaves the frame and where it stopped', () => {
     const run = runOf("y' = y^2", { method: 'euler', hExpr: '0.01', xEndExpr: '2' });
-    const { marks, under, notes, axes } = graph(studyOf(run));
+    const { marks, under, axes } = graph(studyOf(run));
     expect(marks({ ...SIZE, view: axes.home })).toMatchObject([
       { kind: 'stop', x: run.stopX },
       { kind: 'exit', isHigh: true, x: expect.closeTo(1, 1) },
+      { kind: 'homeNote', lines: [expect.stringContaining('y leaves the frame')] },
     ]);
     expect(ids(under)).toEqual(['stop-mark']);
-    expect(notes).toEqual([expect.stringContaining('y leaves the frame')]);
   });
 });
 

@@ -1,4 +1,7 @@
-import { formatNumber, formatOnGrid } from '../../format';
+import { isInterpolated, quantitiesAt, quantitiesOf } from '../../analysis/reading';
+import type { Run } from '../../analysis/run';
+import { evaluate } from '../../expression/evaluate';
+import { formatNumber } from '../../format';
 import type { Translate } from '../../i18n/translate';
 import type { Point } from '../view/viewport';
 import type { Exit } from './first-view';
@@ -7,31 +10,89 @@ import type { Study } from './study';
 
 const ERROR_DIGITS = 2;
 const EXIT_DIGITS = 2;
+const MOST_DIGITS = 15;
+const RANGE_SAMPLES = 32;
+/** A range below this share of its values is rounding noise. */
+const NOISE = 1e-12;
 
-/** A row's x, and the given variables' values there with their exact values and errors. */
-export function readoutOf(
-  { model, runs: [{ points, exact, exactErrors }] }: Study,
-  { row, variables, about }: { row: number; variables: number[]; about: Point },
-  t: Translate,
-): Readout {
-  const heading = `${model.independent} = ${formatOnGrid(points.x[row], points.x[row > 0 ? row - 1 : 1])}`;
-  const values = variables.map((i) => ({
-    paint: i,
-    text: `${model.variables[i]} = ${formatNumber(points.y[i][row])}`,
-  }));
-  const comparisons =
-    exact && exactErrors
-      ? [
-          [t('plot.exact'), ...variables.map((i) => formatNumber(exact[i][row]))],
-          [t('plot.error'), ...variables.map((i) => formatNumber(exactErrors[i][row], ERROR_DIGITS))],
-        ]
-      : [];
-  const lines = values.map(({ text }, k) =>
-    [text, ...comparisons.map((column) => `${column[0]} ${column[k + 1]}`)].join(', '),
+/** The digits of Settings, or more if they would not resolve a hundredth of the column's range. */
+function formatInColumn(value: number, column: Float64Array | undefined, digits: number): string {
+  if (!column) return formatNumber(value, digits);
+  const samples = Array.from(
+    { length: RANGE_SAMPLES + 1 },
+    (_, k) => column[Math.round((k * (column.length - 1)) / RANGE_SAMPLES)],
   );
-  return { kind: 'readout', about, heading, values, comparisons, spoken: [heading, ...lines].join('; ') };
+  const share = (Math.max(...samples) - Math.min(...samples)) / Math.abs(value);
+  const needed = share > NOISE ? Math.ceil(-Math.log10(share)) + 2 : 0;
+  return formatNumber(value, Math.min(MOST_DIGITS, Math.max(digits, needed)));
 }
 
-export function exitNote(name: string, { reaches }: Exit, t: Translate): string {
-  return t('graph.leavesFrame', { name, value: formatNumber(reaches, EXIT_DIGITS) });
+/** x and each quantity there, as they are shown. */
+export function readingAt(run: Run, x: number, digits: number): { x: string; values: string[] } {
+  const { points } = run;
+  return {
+    x: formatInColumn(x, points.x, digits),
+    values: quantitiesAt(run, x).map((value, i) => formatInColumn(value, points.y[i], digits) || '—'),
+  };
+}
+
+/** The exact solution that was typed, or else the true one where the check knows it, with the errors against it. */
+function comparisonsAt(
+  { runs: [run], checks: [check] }: Study,
+  x: number,
+  variables: number[],
+  digits: number,
+  t: Translate,
+): string[][] {
+  const { exactTrees, spec, points } = run;
+  const doubted = check?.truth?.selfCheck.verdict.off;
+  const isKnown = !doubted || Math.abs(x - spec.x0) <= Math.abs(doubted.from - spec.x0);
+  const others = exactTrees
+    ? exactTrees.map((tree) => evaluate(tree, { x, parameters: spec.parameters }))
+    : check?.off && isKnown && check.truth?.at(x);
+  if (!others || others.every(Number.isNaN)) return [];
+  const own = run.at(x);
+  const text = (i: number): string =>
+    exactTrees
+      ? formatInColumn(others[i], points.y[i], digits)
+      : formatNumber(others[i], Math.min(digits, 5));
+  return [
+    [t(exactTrees ? 'plot.exact' : 'plot.true'), ...variables.map(text)],
+    [t('plot.error'), ...variables.map((i) => formatNumber(Math.abs(own[i] - others[i]), ERROR_DIGITS))],
+  ];
+}
+
+/** The given variables and every formula at an x of the first run. */
+export function readoutOf(
+  study: Study,
+  { x, variables, about, digits }: { x: number; variables: number[]; about: Point; digits: number },
+  t: Translate,
+): Readout {
+  const { model, runs } = study;
+  const reading = readingAt(runs[0], x, digits);
+  const names = quantitiesOf(model);
+  const formulas = model.formulas.map((_, k) => model.variables.length + k);
+  const values = [...variables, ...formulas].map((i) => ({
+    paint: i < model.variables.length ? i : null,
+    name: names[i],
+    text: reading.values[i],
+  }));
+  const heading = `${model.independent} = ${reading.x}`;
+  const remark = isInterpolated(runs[0], x) ? t('plot.interpolated') : null;
+  const comparisons = comparisonsAt(study, x, variables, digits, t);
+  const lines = values.map(({ name, text }, k) =>
+    [
+      `${name} = ${text}`,
+      ...comparisons.flatMap((column) => (column[k + 1] ? `${column[0]} ${column[k + 1]}` : [])),
+    ].join(', '),
+  );
+  const spoken = [heading, ...lines, ...(remark ? [remark] : [])].join('; ');
+  return { kind: 'readout', about, heading, remark, values, comparisons, spoken };
+}
+
+export function exitNote(name: string, { reaches }: Exit, t: Translate, isError = false): string {
+  return t(isError ? 'graph.errorLeavesFrame' : 'graph.leavesFrame', {
+    name,
+    value: formatNumber(reaches, EXIT_DIGITS),
+  });
 }

@@ -6,7 +6,7 @@ import { useTranslate } from '@/contexts/settings';
 import { useColors } from '@/contexts/theme';
 import { rowNearestX } from '@/lib/plot/curves/nearest';
 import { size, space } from '@/lib/theme';
-import { Button } from '../ui/button';
+import { Button } from '../../ui/button';
 
 /** Moves the cursor over a run's `xs`, freely or point by point. */
 export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
@@ -65,6 +65,6 @@ export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.l },
+  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   slider: { flex: 1, height: size.target },
 });

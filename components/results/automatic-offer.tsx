@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useEditor } from '@/contexts/editor';
+import { useLatest } from '@/contexts/run';
+import { useTranslate } from '@/contexts/settings';
+import { usePlanner, useStudy } from '@/contexts/study';
+import { withMethod } from '@/lib/analysis/plan';
+import { automaticHelps } from '@/lib/report/verdict';
+import { DEFAULT_METHOD } from '@/lib/solver/method-table';
+import { ActionChip } from './action-chip';
+
+/** One tap solves the problem again with Automatic, where that would help. The editor's picker follows. */
+export function AutomaticOffer(): ReactNode {
+  const t = useTranslate();
+  const { runs, checks } = useStudy();
+  const { replan } = usePlanner();
+  const { input, edit } = useEditor();
+  const { result } = useLatest();
+  if (!checks[0] || !automaticHelps(runs[0], checks[0])) return null;
+
+  function solve(): void {
+    replan((plan) => withMethod(plan, DEFAULT_METHOD));
+    if (input.equations === result?.problem.equations) edit({ method: DEFAULT_METHOD });
+  }
+
+  return <ActionChip testID="solve-automatic" isMain label={t('results.useAutomatic')} onPress={solve} />;
+}

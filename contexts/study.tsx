@@ -1,0 +1,78 @@
+import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { checking, type Check } from '@/lib/analysis/check';
+import { planOf, solvingPlan, type Plan, type Solved } from '@/lib/analysis/plan';
+import type { Run } from '@/lib/analysis/run';
+import type { Job } from '@/lib/job';
+import type { Study } from '@/lib/plot/scenes/study';
+import { startJob, useJob } from './job';
+import { requiredContext } from './required-context';
+import { useServices } from './services';
+
+interface Planner {
+  /** What was last asked for. The Study follows it as fast as it can be solved. */
+  plan: Plan;
+  replan: (change: (old: Plan) => Plan) => void;
+  /** Keeps a run on the plots as the Study's ghost. */
+  setGhost: (run: Run | null) => void;
+}
+
+const [StudyContext, useStudy] = requiredContext<Study>('Study');
+const [PlannerContext, usePlanner] = requiredContext<Planner>('Study');
+/** A view calls this once it has drawn. No check starts before. */
+const [ShownContext, useReportShown] = requiredContext<() => void>('Study');
+export { usePlanner, useReportShown, useStudy };
+
+/** Checks the runs one after another. */
+function useChecks(runs: Run[], isWanted: boolean): Map<Run, Check> {
+  const { yieldToUi } = useServices();
+  const [checks, setChecks] = useState(new Map<Run, Check>());
+  useEffect(() => {
+    const next = isWanted && runs.find((run) => run.status !== 'cancelled' && !checks.has(run));
+    if (!next) return;
+    const kept = [...checks].filter(([run]) => runs.includes(run));
+    return startJob(checking(next), yieldToUi, (check) => setChecks(new Map([...kept, [next, check]])));
+  }, [runs, isWanted, checks, yieldToUi]);
+  return checks;
+}
+
+/** A draft is finished before the next is begun, or a slow problem would show nothing until the finger rests. */
+function useSolved(wanted: Plan, first: Solved): Solved {
+  const requestFor = (plan: Plan): { plan: Plan; start: () => Job<Solved> } => ({ plan, start: () => solvingPlan(plan) });
+  const [{ plan: begun, start }, setRequest] = useState(() => requestFor(wanted));
+  const solved = useJob(start) ?? first;
+  if (wanted !== begun && (!wanted.isDraft || !begun.isDraft || solved.plan === begun)) setRequest(requestFor(wanted));
+  return solved;
+}
+
+export function StudyProvider({ run, children }: PropsWithChildren<{ run: Run }>): ReactNode {
+  const [first] = useState((): Solved => ({ plan: planOf(run), runs: [run] }));
+  const [plan, replan] = useState(first.plan);
+  const [ghost, setGhost] = useState<Run | null>(null);
+  const [isShown, setShown] = useState(false);
+  const { runs, plan: solvedPlan } = useSolved(plan, first);
+  const { isDraft } = solvedPlan;
+
+  // A verdict on runs that are about to be replaced would be taken for one on their successors.
+  const isCurrent =
+    !isDraft && solvedPlan.problem === plan.problem && solvedPlan.entries[0] === plan.entries[0];
+  const checks = useChecks(runs, isShown && isCurrent);
+  const study = useMemo(
+    (): Study => ({
+      model: runs[0].model,
+      runs,
+      checks: runs.map((each) => (isCurrent && checks.get(each)) || null),
+      ghost,
+      isDraft,
+    }),
+    [runs, isCurrent, checks, ghost, isDraft],
+  );
+  const planner = useMemo(() => ({ plan, replan, setGhost }), [plan]);
+  const reportShown = useCallback(() => setShown(true), []);
+  return (
+    <StudyContext value={study}>
+      <PlannerContext value={planner}>
+        <ShownContext value={reportShown}>{children}</ShownContext>
+      </PlannerContext>
+    </StudyContext>
+  );
+}

@@ -1,0 +1,125 @@
+import { runOf } from '../fixtures/problems';
+import { en } from '../i18n/en';
+import { LOCALES } from '../i18n/locales';
+import { translator } from '../i18n/translate';
+import { check } from '../index';
+import { digitsThatHold } from './answer';
+import { describeRun } from './describe';
+import { automaticHelps } from './verdict';
+
+const t = translator(en);
+const plain = (text) => text.replace(/\u00a0/g, ' ');
+
+function header(text, fields, limits) {
+  const run = runOf(text, fields, limits);
+  const checked = check(run);
+  const { answers, verdict, ...rest } = describeRun(run, checked, t);
+  return {
+    ...rest,
+    run,
+    checked,
+    answer: answers.map(({ name, rest }) => name + rest).join(', '),
+    isSound: verdict.isSound,
+    words: plain(verdict.words),
+    offers: automaticHelps(run, checked),
+  };
+}
+
+const auto = { method: 'auto' };
+const euler = (hExpr, xEndExpr = '10') => ({ method: 'euler', hExpr, xEndExpr });
+
+describe('the answer', () => {
+  test('has no digits and no verdict before the check', () => {
+    const { answers, verdict } = describeRun(runOf("y' = y", auto), null, t);
+    expect([answers, verdict]).toEqual([[{ name: 'y', rest: '(10) = …' }], null]);
+  });
+
+  test('of Automatic has the digits that hold', () => {
+    expect(header("y' = y", { ...auto, xEndExpr: '1' })).toMatchObject({ answer: 'y(1) = 2.71828', isSound: true, offers: false });
+  });
+
+  test.each([
+    ['euler', 2.59374],
+    ['heun', 2.71408],
+  ])('of %s is its own value, with an error that reaches the truth', (method, value) => {
+    const { answer } = header("y' = y", { method, xEndExpr: '1' });
+    const [shown, error] = answer.match(/^y\(1\) = (\S+) ± (\S+)$/).slice(1).map(Number);
+    expect(shown).toBe(value);
+    expect(error / (Math.E - value)).toBeGreaterThanOrEqual(1);
+    expect(error / (Math.E - value)).toBeLessThan(1.2);
+  });
+
+  test.each([
+    [2.718, 0.004, 3],
+    [2.718, 0.006, 2],
+    [101325, 40, 4],
+    [1e-9, 1e-8, 0],
+    [0, 1e-8, 0],
+    [0, 0, 6],
+  ])('%d ± %d has %d digits that hold', (value, error, digits) => {
+    expect(digitsThatHold(value, error)).toBe(digits);
+  });
+
+  test('of a cancelled run claims nothing', () => {
+    const run = { ...runOf("y' = y", euler('1')), status: 'cancelled', stopX: 4 };
+    expect(describeRun(run, null, t)).toMatchObject({
+      answers: [{ rest: '(10) not reached' }],
+      status: 'Cancelled at x = 4',
+      verdict: null,
+      notes: [expect.stringContaining('not checked')],
+    });
+  });
+});
+
+// prettier-ignore
+const FAULTS = [
+  ['a coarse step', "y' = y", euler('0.25', '3'), /^Off by over 5% from x = [\d.]+ on\. Try a smaller h\.$/, true],
+  ['a rough start', "y' = -50y", { method: 'trapezoid', xEndExpr: '2' }, /^Off by over 5% from x = 0 to [\d.]+\. /, true],
+  ['a loose atol', "y' = (x-10)y", { xEndExpr: '20' }, /^Off by over 5% .* Tighten the tolerances\.$/, true],
+  ['a pole that is stepped over', "y' = 1 + y^2", { ...euler('0.1', '2'), y0Exprs: ['0'] }, /ends at x = 1\.5708, where y blows up\. Values past it mean nothing\.$/, true],
+  ['a blow-up', "y' = y^2", auto, /ends at x = 1, where y blows up\./, false],
+  ['a vertical slope', "y' = -1/y", auto, /ends at x = 0\.5, where the slope of y becomes vertical\./, false],
+  ['the domain’s end', "y' = sqrt(1 - x)", auto, /ends at x = 1: sqrt\(1 - x\) with x = 1\.0*\d+ is undefined\./, false],
+  ['no solution at all', "y' = 1/x", auto, /ends at x = 0.* Start from another point\.$/, false],
+  ['a step out of the domain', "y' = -sqrt(y)", euler('0.1', '3'), /sqrt\(y\) with y = -[\d.e-]+ is undefined\. Use Automatic\.$/, true],
+  ['an undefined start', "y' = sin(x)/x", euler('0.1'), /^sin\(x\)\/x with x = 0 is undefined, but only at the start/, true],
+  ['an unstable step', "y' = -20y", euler('0.25', '200'), /^Euler is unstable at this h\. Try a smaller h\.$/, true],
+  ['stiffness', "y' = -1e6(y - cos(x))", {}, /^The problem is stiff/, true],
+  ['an overflow', "y' = y", { ...auto, xEndExpr: '800' }, /^y overflows/, false],
+  ['chaos', "u' = 10(v - u)\nv' = u*(28 - w) - v\nw' = u v - 8/3*w", { xEndExpr: '40' }, /values hold up to x = \d+(\.\d)?, and after that only the shape\.$/, true],
+];
+
+test.each(FAULTS)('%s gets one cause and one cure', (_, text, fields, words, offers) => {
+  const found = header(text, fields);
+  expect({ words: found.words, isSound: found.isSound, offers: found.offers }).toEqual({
+    words: expect.stringMatching(words),
+    isSound: false,
+    offers,
+  });
+  for (const { strings } of Object.values(LOCALES))
+    expect(describeRun(found.run, found.checked, translator(strings)).verdict.words).not.toMatch(/NaN|= undefined|[{}]/);
+});
+
+test('a value past the true solution’s end is said not to exist, and the status stays the method’s', () => {
+  expect(header("y' = y^2", euler('0.01', '2'))).toMatchObject({
+    answer: 'y(2) does not exist',
+    status: 'Divergence after x = 1.13',
+    method: 'Euler · h = 0.01 · steps:\u00a0113',
+  });
+});
+
+test('the point limit is named', () => {
+  const { words, answer } = header("y' = cos(100x)", {}, { maxPoints: 100 });
+  expect([words, answer]).toEqual([expect.stringContaining('more than 100 steps'), 'y(10) not reached']);
+});
+
+test('a wrong exact solution is blamed, and the method keeps its tick', () => {
+  const { isSound, notes } = header("y' = -y", { method: 'rk4', exactExprs: ['exp(-2x)'] });
+  expect([isSound, notes]).toEqual([true, [expect.stringContaining('Correct the formula')]]);
+});
+
+test('Automatic without its five digits shows only those that hold, and says so', () => {
+  const { run, checked } = header("y' = y", { ...auto, xEndExpr: '1' });
+  const { answers, verdict } = describeRun(run, { ...checked, isSound: false, endErrors: [0.003] }, t);
+  expect([answers[0].rest, verdict.words]).toEqual(['(1) = 2.72', expect.stringContaining('Only the digits shown hold')]);
+});
