@@ -37,10 +37,14 @@ function useChecks(runs: Run[], isWanted: boolean): Map<Run, Check> {
 
 /** A draft is finished before the next is begun, or a slow problem would show nothing until the finger rests. */
 function useSolved(wanted: Plan, first: Solved): Solved {
-  const requestFor = (plan: Plan): { plan: Plan; start: () => Job<Solved> } => ({ plan, start: () => solvingPlan(plan) });
+  const requestFor = (plan: Plan): { plan: Plan; start: () => Job<Solved> } => ({
+    plan,
+    start: () => solvingPlan(plan),
+  });
   const [{ plan: begun, start }, setRequest] = useState(() => requestFor(wanted));
   const solved = useJob(start) ?? first;
-  if (wanted !== begun && (!wanted.isDraft || !begun.isDraft || solved.plan === begun)) setRequest(requestFor(wanted));
+  if (wanted !== begun && (!wanted.isDraft || !begun.isDraft || solved.plan === begun))
+    setRequest(requestFor(wanted));
   return solved;
 }
 

@@ -96,7 +96,10 @@ const GESTURE_CASES = {
     { equations: LORENZ, method: 'rk4', 'x-end': '100', h: '0.005' },
     ['view-phase'],
   ],
-  'pendulum with every layer': [{ equations: "u' = v\nv' = -sin(u)" }, ['view-phase', 'tool-view', 'layer-nullclines', 'tool-view']],
+  'pendulum with every layer': [
+    { equations: "u' = v\nv' = -sin(u)" },
+    ['view-phase', 'tool-view', 'layer-nullclines', 'tool-view'],
+  ],
 };
 
 for (const [name, [fields, taps]] of Object.entries(GESTURE_CASES)) {

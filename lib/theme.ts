@@ -124,7 +124,7 @@ export const text = {
   tab: { fontFamily: font.strong, fontSize: 11, lineHeight: 15 },
   equation: { fontFamily: font.mono, fontSize: 17, lineHeight: 26 },
   input: { fontFamily: font.mono, fontSize: 16 },
-  answer: { fontFamily: font.mono, fontSize: 16, lineHeight: 24 },
+  answer: { fontFamily: font.mono, fontSize: 16, lineHeight: 22 },
   figure: { fontFamily: font.mono, fontSize: 13, lineHeight: 18 },
   tick: { fontFamily: font.mono, fontSize: 11, lineHeight: 14 },
 };

@@ -71,7 +71,7 @@ export const Summary = memo(function Summary({
           )}
           {verdict?.isSound === false && <Icon name="alert-circle" tone="error" scale="smallIcon" />}
         </View>
-        <View style={[styles.signs, styles.opener]}>
+        <View style={styles.signs}>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="quiet" scale="smallIcon" />
         </View>
       </View>
@@ -108,13 +108,12 @@ export const Summary = memo(function Summary({
 });
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'flex-start', paddingHorizontal: space.l, paddingTop: space.s },
+  summary: { justifyContent: 'flex-start', paddingHorizontal: space.l, paddingTop: space.xs },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
-  answers: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, overflow: 'hidden' },
+  answers: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, overflow: 'hidden' },
   answer: { flexDirection: 'row', maxWidth: '100%' },
   name: { flexShrink: 1000, minWidth: space.m - space.hair },
   rest: { flexShrink: 1 },
   signs: { height: text.answer.lineHeight, justifyContent: 'center' },
-  opener: { marginLeft: 'auto' },
   errors: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
 });

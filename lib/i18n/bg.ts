@@ -129,7 +129,7 @@ export const bg: StringTable = {
   'results.wrongExact':
     'Въведеното точно решение за {names} не решава тази задача. Поправете формулата; методът не е виновен.',
   'results.checking': 'Проверка…',
-  'results.useAutomatic': 'Реши автоматично',
+  'results.useAutomatic': 'Автоматично',
   'results.details': 'Подробности за решението',
 
   'status.done': 'Достигнато е {letter} = {x}',

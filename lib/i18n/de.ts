@@ -134,7 +134,7 @@ export const de: StringTable = {
   'results.wrongExact':
     'Die eingegebene exakte Lösung für {names} löst dieses Problem nicht. Korrigieren Sie die Formel; am Verfahren liegt es nicht.',
   'results.checking': 'Prüfung…',
-  'results.useAutomatic': 'Automatisch lösen',
+  'results.useAutomatic': 'Automatisch',
   'results.details': 'Details der Rechnung',
 
   'status.done': '{letter} = {x} erreicht',

@@ -35,7 +35,11 @@ describe('the answer', () => {
   });
 
   test('of Automatic has the digits that hold', () => {
-    expect(header("y' = y", { ...auto, xEndExpr: '1' })).toMatchObject({ answer: 'y(1) = 2.71828', isSound: true, offers: false });
+    expect(header("y' = y", { ...auto, xEndExpr: '1' })).toMatchObject({
+      answer: 'y(1) = 2.71828',
+      isSound: true,
+      offers: false,
+    });
   });
 
   test.each([
@@ -43,7 +47,10 @@ describe('the answer', () => {
     ['heun', 2.71408],
   ])('of %s is its own value, with an error that reaches the truth', (method, value) => {
     const { answer } = header("y' = y", { method, xEndExpr: '1' });
-    const [shown, error] = answer.match(/^y\(1\) = (\S+) ± (\S+)$/).slice(1).map(Number);
+    const [shown, error] = answer
+      .match(/^y\(1\) = (\S+) ± (\S+)$/)
+      .slice(1)
+      .map(Number);
     expect(shown).toBe(value);
     expect(error / (Math.E - value)).toBeGreaterThanOrEqual(1);
     expect(error / (Math.E - value)).toBeLessThan(1.2);
@@ -81,11 +88,11 @@ const FAULTS = [
   ['a vertical slope', "y' = -1/y", auto, /ends at x = 0\.5, where the slope of y becomes vertical\./, false],
   ['the domain’s end', "y' = sqrt(1 - x)", auto, /ends at x = 1: sqrt\(1 - x\) with x = 1\.0*\d+ is undefined\./, false],
   ['no solution at all', "y' = 1/x", auto, /ends at x = 0.* Start from another point\.$/, false],
-  ['a step out of the domain', "y' = -sqrt(y)", euler('0.1', '3'), /sqrt\(y\) with y = -[\d.e-]+ is undefined\. Use Automatic\.$/, true],
+  ['a step out of the domain', "y' = -3sqrt(y) + 0.1y", euler('0.5', '3'), /sqrt\(y\) with y = -[\d.e-]+ is undefined\. Use Automatic\.$/, true],
   ['an undefined start', "y' = sin(x)/x", euler('0.1'), /^sin\(x\)\/x with x = 0 is undefined, but only at the start/, true],
   ['an unstable step', "y' = -20y", euler('0.25', '200'), /^Euler is unstable at this h\. Try a smaller h\.$/, true],
   ['stiffness', "y' = -1e6(y - cos(x))", {}, /^The problem is stiff/, true],
-  ['an overflow', "y' = y", { ...auto, xEndExpr: '800' }, /^y overflows/, false],
+  ['an overflow', "y' = exp(x)/(1 + exp(x))", { method: 'rk4', hExpr: '1', xEndExpr: '800' }, /^exp\(x\) with x = [\d.]+ overflows/, false],
   ['chaos', "u' = 10(v - u)\nv' = u*(28 - w) - v\nw' = u v - 8/3*w", { xEndExpr: '40' }, /values hold up to x = \d+(\.\d)?, and after that only the shape\.$/, true],
 ];
 
@@ -97,7 +104,9 @@ test.each(FAULTS)('%s gets one cause and one cure', (_, text, fields, words, off
     offers,
   });
   for (const { strings } of Object.values(LOCALES))
-    expect(describeRun(found.run, found.checked, translator(strings)).verdict.words).not.toMatch(/NaN|= undefined|[{}]/);
+    expect(describeRun(found.run, found.checked, translator(strings)).verdict.words).not.toMatch(
+      /NaN|= undefined|[{}]/,
+    );
 });
 
 test('a value past the true solution’s end is said not to exist, and the status stays the method’s', () => {
@@ -121,5 +130,8 @@ test('a wrong exact solution is blamed, and the method keeps its tick', () => {
 test('Automatic without its five digits shows only those that hold, and says so', () => {
   const { run, checked } = header("y' = y", { ...auto, xEndExpr: '1' });
   const { answers, verdict } = describeRun(run, { ...checked, isSound: false, endErrors: [0.003] }, t);
-  expect([answers[0].rest, verdict.words]).toEqual(['(1) = 2.72', expect.stringContaining('Only the digits shown hold')]);
+  expect([answers[0].rest, verdict.words]).toEqual([
+    '(1) = 2.72',
+    expect.stringContaining('Only the digits shown hold'),
+  ]);
 });

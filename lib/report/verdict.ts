@@ -39,7 +39,7 @@ function faultText(
   const add = (name: string, value: number, last: number): void => {
     const isNear = value !== last && formatNumber(value) === formatNumber(last);
     values.add(
-      `${name}\u00a0=\u00a0${isNear ? formatApart(value, last) : formatNumber(value, name === model.independent ? undefined : VALUE_DIGITS)}`,
+      `${name}\u00a0=\u00a0${isNear ? formatApart(value, Number(formatNumber(value))) : formatNumber(value, name === model.independent ? undefined : VALUE_DIGITS)}`,
     );
   };
   fold<void>(part, (node) => {

@@ -30,7 +30,10 @@ const Row = memo(function Row({ sheet, row }: { sheet: Sheet; row: number }): Re
   const styles = useStyles();
   const isOff = isOffAt(sheet.off, sheet.columns[0].at(row));
   return (
-    <View testID="table-row" style={[styles.row, row % 2 === 1 && styles.odd, isOff && styles.off, { height: sheet.rowHeight }]}>
+    <View
+      testID="table-row"
+      style={[styles.row, row % 2 === 1 && styles.odd, isOff && styles.off, { height: sheet.rowHeight }]}
+    >
       <Text variant="figure" tone={isOff ? 'error' : 'ink'} numberOfLines={1}>
         {lineOf(sheet, ({ at }) => formatPadded(at(row), sheet.digits))}
       </Text>
