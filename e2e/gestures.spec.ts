@@ -43,6 +43,8 @@ test('+ keeps the curve in the plot, and − comes back', async ({ app }) => {
 });
 
 test('+ zooms about the cursor, which is followed when it is stepped out of view', async ({ app }) => {
+  await app.tap('tool-read');
+  await app.settle();
   const placed = await placeCursor(app, 1);
   await app.tap('zoom-in', 'zoom-in', 'zoom-in');
   expect(distance(await cursorOf(app), placed)).toBeLessThan(2);

@@ -88,7 +88,7 @@ const FAULTS = [
   ['a vertical slope', "y' = -1/y", auto, /ends at x = 0\.5, where the slope of y becomes vertical\./, false],
   ['the domain’s end', "y' = sqrt(1 - x)", auto, /ends at x = 1: sqrt\(1 - x\) with x = 1\.0*\d+ is undefined\./, false],
   ['no solution at all', "y' = 1/x", auto, /ends at x = 0.* Start from another point\.$/, false],
-  ['a step out of the domain', "y' = -3sqrt(y) + 0.1y", euler('0.5', '3'), /sqrt\(y\) with y = -[\d.e-]+ is undefined\. Use Automatic\.$/, true],
+  ['a step out of the domain', "y' = -y\nz' = sqrt(y)", euler('1.5'), /sqrt\(y\) with y = -[\d.e-]+ is undefined\. Use Automatic\.$/, true],
   ['an undefined start', "y' = sin(x)/x", euler('0.1'), /^sin\(x\)\/x with x = 0 is undefined, but only at the start/, true],
   ['an unstable step', "y' = -20y", euler('0.25', '200'), /^Euler is unstable at this h\. Try a smaller h\.$/, true],
   ['stiffness', "y' = -1e6(y - cos(x))", {}, /^The problem is stiff/, true],

@@ -37,7 +37,7 @@ function faultText(
   const values = new Set<string>();
   // A value that is barely past an edge must not read as the edge itself.
   const add = (name: string, value: number, last: number): void => {
-    const isNear = value !== last && formatNumber(value) === formatNumber(last);
+    const isNear = formatNumber(value) === formatNumber(last);
     values.add(
       `${name}\u00a0=\u00a0${isNear ? formatApart(value, Number(formatNumber(value))) : formatNumber(value, name === model.independent ? undefined : VALUE_DIGITS)}`,
     );
@@ -100,7 +100,7 @@ export function verdictWords(run: Run, check: Check, t: Translate): string {
 
 /** Whether Automatic's own run would be right for longer than this one, or stop where this one ran on. */
 export function automaticHelps({ spec, stopX }: Run, { isSound, truth, off, stopCause }: Check): boolean {
-  if (isSound || !truth) return false;
+  if (isSound || !truth || stopCause === 'overflow') return false;
   if (stopCause === 'ending') return off !== null;
   const travelled = (x: number | null): number => Math.abs((x ?? spec.xEnd) - spec.x0);
   const ownOff = truth.selfCheck.verdict.off;
