@@ -26,6 +26,7 @@ test('a maths key replaces the selection and leaves the cursor after it, once', 
 
 test('the bars give way to a keyboard that leaves little room, and Solve stays', async () => {
   await renderApp();
+  await type('equations', "y' = x");
   fireEvent(await find('equations'), 'focus');
   const shown = () => ['new', 'save', 'solve', 'maths-keys'].filter((id) => screen.queryByTestId(id));
   await showKeyboard(600);

@@ -66,6 +66,9 @@ test('in a short window the bars give way to the field in use, and come back', a
   await page.setViewportSize({ width: 780, height: 130 });
   for (const id of ['x-end', 'key-=', 'solve']) await expect(app.id(id)).toBeInViewport({ ratio: 1 });
   for (const id of ['new', 'tab-saved']) await expect(app.id(id)).toHaveCount(0);
+  await app.tap('key-+', 'hide-keyboard');
+  await expect(app.id('obstacle')).toContainText('x to: The expression ends too early');
+  await app.fill({ 'x-end': '3' });
   await app.tap('solve');
   await page.setViewportSize({ width: 780, height: 360 });
   await app.tap('back');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useEditor } from '@/contexts/editor';
 import { useSolver } from '@/contexts/run';
 import { useTranslate } from '@/contexts/settings';
@@ -14,6 +14,17 @@ export function SolveButton({ onPress, isKey }: { onPress: () => void; isKey?: b
   const t = useTranslate();
   const styles = useStyles();
   const { errors } = useEditor();
+  // Among the keys there is no room to say what is wrong; the bar that comes back says it.
+  if (isKey && errors.length > 0)
+    return (
+      <Button
+        testID="hide-keyboard"
+        icon="chevron-down"
+        iconOnly
+        label={t('keys.hide')}
+        onPress={() => Keyboard.dismiss()}
+      />
+    );
   return (
     <Button
       testID="solve"

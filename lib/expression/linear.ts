@@ -1,43 +1,57 @@
-import { minus, negative, ONE, over, plus, times, ZERO } from './build';
+import { isNumber, minus, negative, ONE, over, plus, sum, times, ZERO } from './build';
 import { foldAll, type Tree } from './tree';
 
-/** coefficient·unknown + rest. A tree without the unknown has no coefficient. */
+/** coefficient·unknown + the sum of the terms. The terms stay apart, to cross the `=` one by one as they do on paper. */
 interface Linear {
+  /** Null in a tree without the unknown. */
   coefficient: Tree | null;
-  rest: Tree;
+  terms: Tree[];
+}
+
+function scaled({ coefficient, terms }: Linear, scale: (tree: Tree) => Tree): Linear {
+  return { coefficient: scale(coefficient ?? ZERO), terms: [scale(sum(terms))] };
+}
+
+function negated({ coefficient, terms }: Linear): Linear {
+  return { coefficient: negative(coefficient ?? ZERO), terms: terms.map(negative) };
+}
+
+function added(a: Linear, b: Linear): Linear {
+  return { coefficient: plus(a.coefficient ?? ZERO, b.coefficient ?? ZERO), terms: [...a.terms, ...b.terms] };
 }
 
 function combined(node: Tree, [a, b]: Linear[]): Linear | null {
-  const each = (part: Linear, change: (tree: Tree) => Tree): Linear => ({
-    coefficient: change(part.coefficient ?? ZERO),
-    rest: change(part.rest),
-  });
-  if (node.kind === 'negate') return each(a, negative);
+  if (node.kind === 'negate') return negated(a);
   if (node.kind !== 'binary' || node.operator === '^') return null;
-  if (node.operator === '+' || node.operator === '-') {
-    const join = node.operator === '+' ? plus : minus;
-    return { coefficient: join(a.coefficient ?? ZERO, b.coefficient ?? ZERO), rest: join(a.rest, b.rest) };
-  }
-  if (!b.coefficient) return each(a, (tree) => (node.operator === '*' ? times : over)(tree, b.rest));
-  return node.operator === '*' && !a.coefficient ? each(b, (tree) => times(a.rest, tree)) : null;
+  if (node.operator === '+') return added(a, b);
+  if (node.operator === '-') return added(a, negated(b));
+  if (!b.coefficient) return scaled(a, (tree) => (node.operator === '*' ? times : over)(tree, node.right));
+  return node.operator === '*' && !a.coefficient ? scaled(b, (tree) => times(node.left, tree)) : null;
 }
 
-/** Turns left = right into coefficient·unknown = value. Null if the equation is not linear in that node. */
-export function isolate(left: Tree, right: Tree, unknown: Tree): { coefficient: Tree; value: Tree } | null {
+/** Solves left = right for the node `unknown`, dividing by `coefficient`. Null if the equation is not linear in it. */
+export function isolate(
+  left: Tree,
+  right: Tree,
+  unknown: Tree,
+): { coefficient: Tree; solution: Tree } | null {
   const sides = foldAll<Linear | null>([left, right], (node, children) => {
-    if (node === unknown) return { coefficient: ONE, rest: ZERO };
+    if (node === unknown) return { coefficient: ONE, terms: [] };
     if (children.includes(null)) return null;
     const parts = children as Linear[];
     return parts.some(({ coefficient }) => coefficient)
       ? combined(node, parts)
-      : { coefficient: null, rest: node };
+      : { coefficient: null, terms: [node] };
   });
-  const [a, b] = sides[0]?.coefficient ? sides : sides.reverse();
-  if (!a || !b) return null;
-  const coefficient = minus(a.coefficient ?? ZERO, b.coefficient ?? ZERO);
-  const isNegative =
-    coefficient.kind === 'negate' || (coefficient.kind === 'number' && coefficient.value < 0);
-  return isNegative
-    ? { coefficient: negative(coefficient), value: minus(a.rest, b.rest) }
-    : { coefficient, value: minus(b.rest, a.rest) };
+  const [near, far] = sides[0]?.coefficient ? sides : sides.reverse();
+  if (!near || !far) return null;
+
+  const signed = minus(near.coefficient ?? ZERO, far.coefficient ?? ZERO);
+  const isNegative = signed.kind === 'negate' || (signed.kind === 'number' && signed.value < 0);
+  const coefficient = isNegative ? negative(signed) : signed;
+  const value = sum((isNegative ? added(near, negated(far)) : added(far, negated(near))).terms);
+  // y'/y = x gives x·y, not x/(1/y).
+  const isInverse =
+    coefficient.kind === 'binary' && coefficient.operator === '/' && isNumber(coefficient.left, 1);
+  return { coefficient, solution: isInverse ? times(value, coefficient.right) : over(value, coefficient) };
 }

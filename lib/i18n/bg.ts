@@ -58,6 +58,7 @@ export const bg: StringTable = {
   'editor.discardMessage': 'Задачата в редактора има незапазени промени.',
   'editor.discard': 'Отхвърляне',
   'keys.title': 'Математически клавиши',
+  'keys.hide': 'Скриване на клавиатурата',
   'keys.more': 'Функции, гръцки букви и имена',
   'keys.digits': 'Цифри и знаци',
 

@@ -59,6 +59,7 @@ export const de: StringTable = {
   'editor.discardMessage': 'Die Aufgabe im Editor enthält ungespeicherte Änderungen.',
   'editor.discard': 'Verwerfen',
   'keys.title': 'Mathe-Tasten',
+  'keys.hide': 'Tastatur ausblenden',
   'keys.more': 'Funktionen, griechische Buchstaben und Namen',
   'keys.digits': 'Ziffern und Zeichen',
 

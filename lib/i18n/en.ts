@@ -56,6 +56,7 @@ export const en = {
   'editor.discardMessage': 'The problem in the editor has changes that are not saved.',
   'editor.discard': 'Discard',
   'keys.title': 'Maths keys',
+  'keys.hide': 'Hide the keyboard',
   'keys.more': 'Functions, Greek letters and names',
   'keys.digits': 'Digits and signs',
 

@@ -57,6 +57,7 @@ export const es: StringTable = {
   'editor.discardMessage': 'El problema del editor tiene cambios sin guardar.',
   'editor.discard': 'Descartar',
   'keys.title': 'Teclas matemáticas',
+  'keys.hide': 'Ocultar el teclado',
   'keys.more': 'Funciones, letras griegas y nombres',
   'keys.digits': 'Cifras y signos',
 

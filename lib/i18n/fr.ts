@@ -59,6 +59,7 @@ export const fr: StringTable = {
   'editor.discardMessage': 'Le problème dans l’éditeur comporte des modifications non enregistrées.',
   'editor.discard': 'Abandonner',
   'keys.title': 'Touches mathématiques',
+  'keys.hide': 'Masquer le clavier',
   'keys.more': 'Fonctions, lettres grecques et noms',
   'keys.digits': 'Chiffres et signes',
 

@@ -1,4 +1,4 @@
-import { over, variable } from '../expression/build';
+import { variable } from '../expression/build';
 import { ExpressionError } from '../expression/error';
 import { evaluate } from '../expression/evaluate';
 import { isolate } from '../expression/linear';
@@ -38,9 +38,8 @@ function solved({ statement: { tokens }, name: base, order, doubt }: Equation, r
   if (!linear) throw new ExpressionError('error.notLinear', index, { name });
   if (evaluate(linear.coefficient, { parameters: reader.parameters }) === 0)
     throw new ExpressionError('error.cancels', index, { name });
-  const tree = over(linear.value, linear.coefficient);
-  reader.show(`${name} = `, tree);
-  return tree;
+  reader.show(`${name} = `, linear.solution);
+  return linear.solution;
 }
 
 /** One right side for each variable. The list is complete only if no statement has a fault. */

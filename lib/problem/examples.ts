@@ -53,7 +53,7 @@ export const EXAMPLES: ExampleTemplate[] = [
     exactExprs: ['cos(ωt)'],
   }),
   example('damped', {
-    equations: ["y'' + 2γy' + (ω² + γ²)y = 0", 'γ = 0.2, ω = 2'],
+    equations: ["x'' + 2γx' + (ω² + γ²)x = 0", 'γ = 0.2, ω = 2'],
     y0Exprs: ['1', '-γ'],
     xEndExpr: '20',
     hExpr: '0.05',
