@@ -19,7 +19,7 @@ test('a system is solved and drawn as a graph, a phase plane and a table', async
   await layOutPlot();
   expect(await find('equilibrium')).toHaveAccessibleName(/Centre of the linearisation/);
   await press('view-table');
-  expect(screen.getAllByTestId('table-row')[0]).toHaveTextContent(/0\.0000000\s+1\.0000000\s+1\.0000000/);
+  expect(screen.getAllByTestId('table-row')[0]).toHaveTextContent(/^\s*0\s+1\.0000000\s+1\.0000000/);
 });
 
 test('export shares the file, and a refusal shows a toast and can be tried again', async () => {
@@ -30,13 +30,13 @@ test('export shares the file, and a refusal shows a toast and can be tried again
   await press('solve');
   for (const operation of ['write', 'share']) {
     files.refusing = operation;
-    await press('export-csv');
+    await press('share', 'export-csv');
     await expectToast('Could not write or share');
     await pass(5000);
     expect(screen.queryByTestId('toast')).toBeNull();
   }
   files.refusing = null;
-  await press('export-csv');
+  await press('share', 'export-csv');
   await waitFor(() =>
     expect(files.shared).toEqual([{ name: 'solution_euler.csv', text: 'x,y\r\n0,1\r\n5,11\r\n10,21\r\n' }]),
   );

@@ -10,6 +10,7 @@ import {
 import { EXAMPLES } from '@/lib/problem/examples';
 import type { ProblemInput } from '@/lib/problem/input';
 import { prepare, type Preparation } from '@/lib/problem/prepare';
+import { withSharedText } from '@/lib/problem/shared-text';
 import { useAsk, type Question } from './dialogs';
 import { useStoredDraft } from './draft';
 import { useProblemActions, useProblems } from './problems';
@@ -93,7 +94,8 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
     title,
     isUnsaved,
     edit: (changes) => setDraft((old) => ({ ...old, input: { ...old.input, ...changes } })),
-    editEquations: (equations) => setDraft((old) => withEquations(old, equations)),
+    editEquations: (equations) =>
+      setDraft((old) => withSharedText(old, equations) ?? withEquations(old, equations)),
     addStatement: (statement) => setDraft((old) => withStatement(old, statement)),
     applyRewriting: (equations) => setDraft((old) => withRewriting(old, equations)),
     async save() {

@@ -145,7 +145,10 @@ export class App {
   }
 
   async exportCsv() {
-    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap('export-csv')]);
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tap('share', 'export-csv'),
+    ]);
     const text = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
     return { name: download.suggestedFilename(), lines: text.trimEnd().split('\r\n') };
   }

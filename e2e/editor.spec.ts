@@ -113,7 +113,7 @@ test('settings change the table and the CSV', async ({ app }) => {
   await app.solve({ h: '0.5' });
   expect((await app.exportCsv()).lines[2]).toBe('0,5;1,1666666666666667');
   await app.tap('view-table');
-  await expect(app.id('table-row').nth(1)).toHaveText(/^\s*0\.5000\s+1\.167$/);
+  await expect(app.id('table-row').nth(1)).toHaveText(/^\s*0\.5\s+1\.167$/);
 });
 
 test('200,000 points of nine equations with exact solutions reach every view', async ({ app }) => {
@@ -129,7 +129,7 @@ test('200,000 points of nine equations with exact solutions reach every view', a
   await expect(app.id('table-header')).toContainText('error_9');
   await expect(async () => {
     await app.id('table').evaluate((list) => list.scrollTo({ y: list.scrollHeight, animated: false }));
-    await expect(app.id('table-row').last()).toHaveText(/^\s*10\.000000\s+0\.36787944/, { timeout: 500 });
+    await expect(app.id('table-row').last()).toHaveText(/^\s*10\s+0\.36787944/, { timeout: 500 });
   }).toPass();
   expect(await app.id('table-row').count()).toBeLessThan(150);
 });

@@ -32,7 +32,9 @@ async function timed(page, label, act, testId) {
     window.shown = new Promise((resolve) => {
       const look = () => {
         const isShown =
-          window.watch.startedAt && document.querySelector(`[data-testid="${id}"]:not([aria-disabled])`);
+          window.watch.startedAt &&
+          document.querySelector(`[data-testid="${id}"]:not([aria-disabled])`) &&
+          !document.querySelector('[data-testid="share-cancel"]');
         if (isShown)
           setTimeout(() => resolve([performance.now() - window.watch.startedAt, window.watch.longest]), 2);
         else requestAnimationFrame(look);
@@ -72,7 +74,8 @@ for (const steps of [20000, 200000]) {
     await timed(page, `phase, ${steps} points`, () => app.tap('view-phase'), 'orbit');
     await timed(page, `table, ${steps} × 28`, () => app.tap('view-table'), 'table-row');
     const download = page.waitForEvent('download', { timeout: 120_000 });
-    await timed(page, `export, ${steps} × 28`, () => app.tap('export-csv'), 'export-csv');
+    await app.tap('share');
+    await timed(page, `export, ${steps} × 28`, () => app.tap('export-csv'), 'share');
     expect((await download).suggestedFilename()).toBe('solution_rk4.csv');
   });
 }

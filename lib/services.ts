@@ -6,6 +6,9 @@ export interface SharedFile {
   share: () => Promise<void>;
 }
 
+/** A phone hands text to the system's sheet, and a browser to the clipboard. */
+export type TextFate = 'shared' | 'copied';
+
 /** What the app needs from the device. Tests pass stand-ins. */
 export interface Services {
   storage: Storage;
@@ -13,4 +16,8 @@ export interface Services {
   yieldToUi: () => Promise<void>;
   newId: () => string;
   createCsvFile: (name: string) => SharedFile;
+  /** A native view as a PNG, in base64. */
+  capturePng: (view: object) => Promise<string>;
+  sharePng: (name: string, base64: string) => Promise<void>;
+  shareText: (text: string) => Promise<TextFate>;
 }

@@ -100,6 +100,8 @@ export const size = {
   backGesture: 40,
   swipeAction: 104,
   tableRow: 32,
+  /** The picture that is shared. */
+  figure: { width: 640, plotHeight: 420 },
 };
 
 /** The least share of the screen's height that a plot has. */

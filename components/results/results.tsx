@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import type { Result } from '@/contexts/run';
 import { useStudy } from '@/contexts/study';
+import type { Spacing } from '@/lib/report/rows';
 import { Screen } from '../ui/screen';
-import { ExportButton } from './export-button';
 import { Graph } from './graph/graph';
 import { PhasePlane } from './phase/phase-plane';
+import { ShareButton } from './share/share-button';
 import { Table } from './table/table';
 import { TitleBar } from './title-bar';
 import { ViewSwitch, type ResultView } from './view-switch';
@@ -12,6 +13,7 @@ import { ViewSwitch, type ResultView } from './view-switch';
 export function Results({ result }: { result: Result }): ReactNode {
   const [run] = useStudy().runs;
   const [view, setView] = useState<ResultView>('graph');
+  const [spacing, setSpacing] = useState<Spacing | null>(null);
   const isSystem = run.points.y.length > 1;
   return (
     <Screen
@@ -25,13 +27,13 @@ export function Results({ result }: { result: Result }): ReactNode {
               onChoose={setView}
             />
           }
-          share={<ExportButton result={{ ...result, run }} />}
+          share={<ShareButton result={result} view={view} spacing={spacing} />}
         />
       }
     >
       {view === 'graph' && <Graph />}
       {view === 'phase' && <PhasePlane />}
-      {view === 'table' && <Table run={run} />}
+      {view === 'table' && <Table spacing={spacing} onSpacing={setSpacing} />}
     </Screen>
   );
 }

@@ -11,6 +11,8 @@ import { useTypingTarget } from './typing';
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   label: string;
+  /** What stands beside the box says it already. A screen reader still hears it. */
+  isLabelHidden?: boolean;
   isInvalid?: boolean;
   /** Chalk on a board, for the equations. */
   onBoard?: boolean;
@@ -31,6 +33,7 @@ const MATHS: TextInputProps = {
 
 export function TextField({
   label,
+  isLabelHidden,
   isInvalid,
   onBoard,
   isProse,
@@ -49,7 +52,7 @@ export function TextField({
   const boardSelection = Platform.OS === 'android' ? colors.chalkWash : colors.chalk;
   return (
     <View ref={field} style={styles.field}>
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View>
         <TextInput
           aria-label={label}

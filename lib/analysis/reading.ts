@@ -1,5 +1,6 @@
 import { evaluate } from '../expression/evaluate';
 import type { Model } from '../expression/model';
+import { smallestStep } from '../solver/grid';
 import { METHODS } from '../solver/method-table';
 import type { Solution } from '../solver/solution';
 import { rowAtOrBefore } from '../solver/trajectory';
@@ -16,11 +17,14 @@ export function quantitiesAt({ model, spec: { parameters }, at }: Solution, x: n
 }
 
 /** The nearest x that the solution covers. One that is a point's but for rounding becomes that point's. */
-export function onSolution({ points: { x: xs } }: Solution, x: number): number {
+export function onSolution({ spec, points: { x: xs } }: Solution, x: number): number {
   const row = rowAtOrBefore(xs, x);
   const [from, to] = [xs[row], xs[row + 1]];
   const share = (x - from) / (to - from);
-  return !(share > 1e-9) ? from : share > 1 - 1e-9 ? to : x;
+  // Far from 0, the rounding of x0 + k·h is a larger share of a step.
+  const isGrid = METHODS[spec.method].control === 'step';
+  const slack = Math.max(1e-9, isGrid ? smallestStep(spec.x0, x) / 2 / spec.h : 0);
+  return !(share > slack) ? from : share > 1 - slack ? to : x;
 }
 
 /** An adaptive method's interpolant is part of its answer; a fixed-step method answers only at its points. */
@@ -28,7 +32,8 @@ export function isInterpolated({ spec, points: { x: xs } }: Solution, x: number)
   return METHODS[spec.method].control === 'step' && xs[rowAtOrBefore(xs, x)] !== x;
 }
 
-/** The stretch's first x is still good, and its last is not. */
-export function isOffAt(off: Off | null | undefined, x: number): boolean {
-  return !!off && x !== off.from && x >= Math.min(off.from, off.to) && x <= Math.max(off.from, off.to);
+/** The stretch's first x is still good. Its last is not, and nor is the step that leads on from there. */
+export function isOffAt({ spec, points: { x: xs } }: Solution, off: Off | null, x: number): boolean {
+  const direction = Math.sign(spec.xEnd - spec.x0);
+  return !!off && direction * (x - off.from) > 0 && direction * (xs[rowAtOrBefore(xs, x)] - off.to) <= 0;
 }

@@ -115,6 +115,22 @@ export const de: StringTable = {
   'settings.aboutText':
     'Löst Anfangswertprobleme mit bis zu neun gewöhnlichen Differentialgleichungen. Die App arbeitet offline, sammelt keine Daten und gibt keine weiter.',
 
+  'share.open': 'Teilen',
+  'share.picture': 'Diagramm als Bild teilen',
+  'share.text': 'Problem als Text teilen',
+  'share.copied': 'Kopiert. Ins Gleichungsfeld eingefügt, stellt der Text das Problem wieder her.',
+  'share.textFailed': 'Der Text konnte nicht geteilt werden. Versuchen Sie es erneut.',
+  'table.rows': 'Zeilen',
+  'table.steps': 'Schritte',
+  'table.every': 'Alle Δ',
+  'table.spacing': 'Δ, der Abstand der Zeilen',
+  'table.spacingRule': 'Geben Sie eine Zahl ab {least} ein.',
+  'table.lastRow': 'Zur letzten Zeile',
+  'table.firstRow': 'Zur ersten Zeile',
+  'table.moreColumns': 'Weitere Spalten: {count}',
+  'table.interpolated': '{mark} zwischen den Punkten des Verfahrens interpoliert',
+  'table.off': '{mark} abseits der wahren Lösung oder von der Prüfung nicht bestätigt',
+
   'results.ready': 'Die Ergebnisse liegen vor.',
   'results.show': 'Anzeigen',
   'results.graph': 'Graph',

@@ -107,6 +107,22 @@ export const en = {
   'settings.aboutText':
     'Solves initial-value problems for up to nine ordinary differential equations. It works offline, and collects and shares no data.',
 
+  'share.open': 'Share',
+  'share.picture': 'Share the plot as a picture',
+  'share.text': 'Share the problem as text',
+  'share.copied': 'Copied. Paste it into the equations box to restore the problem.',
+  'share.textFailed': 'Could not share the text. Try again.',
+  'table.rows': 'Rows',
+  'table.steps': 'Steps',
+  'table.every': 'Every Δ',
+  'table.spacing': 'Δ, the distance between rows',
+  'table.spacingRule': 'Enter a number of {least} or more.',
+  'table.lastRow': 'Go to the last row',
+  'table.firstRow': 'Go to the first row',
+  'table.moreColumns': 'More columns: {count}',
+  'table.interpolated': '{mark} interpolated between the method’s points',
+  'table.off': '{mark} off the true solution, or not confirmed by the check',
+
   'results.ready': 'The results are ready.',
   'results.show': 'Show',
   'results.graph': 'Graph',

@@ -111,6 +111,22 @@ export const es: StringTable = {
   'settings.aboutText':
     'Resuelve problemas de valor inicial de hasta nueve ecuaciones diferenciales ordinarias. Funciona sin conexión y no recopila ni comparte datos.',
 
+  'share.open': 'Compartir',
+  'share.picture': 'Compartir la gráfica como imagen',
+  'share.text': 'Compartir el problema como texto',
+  'share.copied': 'Copiado. Péguelo en el cuadro de ecuaciones para recuperar el problema.',
+  'share.textFailed': 'No se pudo compartir el texto. Inténtelo de nuevo.',
+  'table.rows': 'Filas',
+  'table.steps': 'Pasos',
+  'table.every': 'Cada Δ',
+  'table.spacing': 'Δ, la distancia entre filas',
+  'table.spacingRule': 'Introduzca un número de {least} o más.',
+  'table.lastRow': 'Ir a la última fila',
+  'table.firstRow': 'Ir a la primera fila',
+  'table.moreColumns': 'Más columnas: {count}',
+  'table.interpolated': '{mark} interpolado entre los puntos del método',
+  'table.off': '{mark} lejos de la solución verdadera, o sin confirmar por la comprobación',
+
   'results.ready': 'Los resultados están listos.',
   'results.show': 'Ver',
   'results.graph': 'Gráfica',

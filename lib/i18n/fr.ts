@@ -113,6 +113,22 @@ export const fr: StringTable = {
   'settings.aboutText':
     'Résout des problèmes de Cauchy comptant jusqu’à neuf équations différentielles ordinaires. Fonctionne hors ligne, sans collecter ni partager de données.',
 
+  'share.open': 'Partager',
+  'share.picture': 'Partager le tracé en image',
+  'share.text': 'Partager le problème en texte',
+  'share.copied': 'Copié. Collez-le dans la zone des équations pour retrouver le problème.',
+  'share.textFailed': 'Impossible de partager le texte. Réessayez.',
+  'table.rows': 'Lignes',
+  'table.steps': 'Pas',
+  'table.every': 'Tous les Δ',
+  'table.spacing': 'Δ, l’écart entre les lignes',
+  'table.spacingRule': 'Saisissez un nombre d’au moins {least}.',
+  'table.lastRow': 'Aller à la dernière ligne',
+  'table.firstRow': 'Aller à la première ligne',
+  'table.moreColumns': 'Autres colonnes\u00a0: {count}',
+  'table.interpolated': '{mark} interpolé entre les points de la méthode',
+  'table.off': '{mark} loin de la vraie solution, ou non confirmé par la vérification',
+
   'results.ready': 'Les résultats sont prêts.',
   'results.show': 'Afficher',
   'results.graph': 'Courbes',

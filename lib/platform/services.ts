@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { captureRef } from 'react-native-view-shot';
 import type { Services } from '../services';
-import { createCsvFile } from './csv-file';
+import { createCsvFile, sharePng, shareText } from './sharing';
 import { yieldToUi } from './yield-to-ui';
 
 export const deviceServices: Services = {
@@ -9,4 +10,8 @@ export const deviceServices: Services = {
   yieldToUi,
   newId: randomUUID,
   createCsvFile,
+  // The view is off the screen, where iOS's usual way of capturing can come out blank.
+  capturePng: (view) => captureRef({ current: view }, { result: 'base64', useRenderInContext: true }),
+  sharePng,
+  shareText,
 };

@@ -10,7 +10,7 @@ import { doubtUnused } from './definitions';
 import { readExactLines } from './exact-lines';
 import { NEW_PROBLEM, type Field, type ParseError, type ProblemInput, type Reading } from './input';
 import { outlineOf, type Outline } from './outline';
-import type { Reader } from './reader';
+import { Reader } from './reader';
 import { Report } from './report';
 import { readText } from './text';
 
@@ -48,6 +48,11 @@ function readNumber(field: Field, text: string, reader: Reader): number {
   return value ?? NaN;
 }
 
+/** A constant expression that is typed outside the editor; NaN if it has a fault. */
+export function numberIn(text: string): number {
+  return readNumber('hExpr', text, new Reader(outlineOf([]), new Report()));
+}
+
 const DEFAULT_ATOL = Number(NEW_PROBLEM.atolExpr);
 const ATOL_DECADES_BELOW = 6;
 
@@ -71,7 +76,8 @@ function readStepControl(problem: ProblemInput, y0: number[], reader: Reader): S
   return { rtol, atol: atolFor(atol, y0), hMin };
 }
 
-function roundedUp(value: number): number {
+/** To two digits, for a cure. */
+export function roundedUp(value: number): number {
   const nearest = Number(value.toPrecision(2));
   return nearest >= value
     ? nearest

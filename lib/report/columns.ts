@@ -1,22 +1,25 @@
-import type { Refusal, Run } from '../analysis/run';
+import { quantitiesOf } from '../analysis/reading';
+import type { Study } from '../plot/scenes/study';
 
+/** A column after x. */
 export interface Column {
   name: string;
-  /** NaN marks an empty cell. */
-  at: (row: number) => number;
+  /** The index of its run; null for an exact value, which all runs share. */
+  run: number | null;
+  /** Which of the model's quantities it is of. */
+  index: number;
+  isError: boolean;
 }
 
-/** What the table and the CSV show: x, the variables, then exact_1, error_1, … */
-export function columnsOf(run: Run | Refusal): Column[] {
-  const column = (name: string, values: Float64Array): Column => ({ name, at: (row) => values[row] });
-  const x = column(run.status === 'error' ? 'x' : run.model.independent, run.points.x);
-  if (run.status === 'error') return [x];
-  const { model, points, exact, exactErrors } = run;
+/** The variables, the formulas, then exact_1, error_1, …, with each quantity's runs side by side. */
+export function columnsOf({ model, runs }: Study): Column[] {
+  const ofEachRun = (name: string, index: number, isError: boolean): Column[] =>
+    runs.map((_, run) => ({ name, run, index, isError }));
   return [
-    x,
-    ...model.variables.map((name, i) => column(name, points.y[i])),
-    ...(exactErrors ?? []).flatMap((errors, i) =>
-      exact ? [column(`exact_${i + 1}`, exact[i]), column(`error_${i + 1}`, errors)] : [],
-    ),
+    ...quantitiesOf(model).flatMap((name, i) => ofEachRun(name, i, false)),
+    ...(runs[0].exactTrees ?? []).flatMap((_, i) => [
+      { name: `exact_${i + 1}`, run: null, index: i, isError: false },
+      ...ofEachRun(`error_${i + 1}`, i, true),
+    ]),
   ];
 }

@@ -1,4 +1,4 @@
-import { csvFileName } from './file-name';
+import { fileName } from './file-name';
 
 test.each([
   ['Test', 'Test_rk4.csv'],
@@ -11,10 +11,10 @@ test.each([
   ['\u202evsc.exe', 'vsc.exe_rk4.csv'],
   ['', 'solution_rk4.csv'],
   ['///', 'solution_rk4.csv'],
-])('the title “%s” gives %s', (title, name) => expect(csvFileName(title, 'solution', 'rk4')).toBe(name));
+])('the title “%s” gives %s', (title, name) => expect(fileName(title, 'solution', 'rk4', 'csv')).toBe(name));
 
 test('a long title is cut between letters to fit 255 bytes', () => {
-  expect(csvFileName('𝔸'.repeat(80), 'solution', 'implicitEuler')).toBe(
-    `${'𝔸'.repeat(59)}_implicitEuler.csv`,
+  expect(fileName('𝔸'.repeat(80), 'solution', 'implicitEuler', 'png')).toBe(
+    `${'𝔸'.repeat(59)}_implicitEuler.png`,
   );
 });

@@ -1,92 +1,62 @@
-import { memo, useMemo, type ReactNode } from 'react';
-import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { useSettings } from '@/contexts/settings';
 import { useStudy } from '@/contexts/study';
-import { themedStyles } from '@/contexts/theme';
-import { columnsOf, type Column } from '@/lib/report/columns';
-import { formatPadded, paddedLength } from '@/lib/format';
-import { isOffAt } from '@/lib/analysis/reading';
-import type { Off } from '@/lib/solver/verdict';
-import type { Run } from '@/lib/analysis/run';
-import { MONO_WIDTH, size, space, text } from '@/lib/theme';
+import { firstSpacing, type Spacing } from '@/lib/report/rows';
+import { tabulate } from '@/lib/report/tabulate';
+import { space } from '@/lib/theme';
+import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { ViewLayout } from '../view-layout';
+import { Grid } from './grid';
+import { INTERPOLATED_MARK, layoutOf, OFF_MARK } from './layout';
+import { RowChooser } from './row-chooser';
 
-interface Sheet {
-  columns: (Column & { length: number })[];
-  digits: number;
-  rowHeight: number;
-  off?: Off | null;
+interface Props {
+  /** Null until the user has chosen. */
+  spacing: Spacing | null;
+  onSpacing: (spacing: Spacing) => void;
 }
 
-const LONGEST_HEADING = 24;
+export function Table({ spacing: chosen, onSpacing }: Props): ReactNode {
+  const { settings, t } = useSettings();
+  const study = useStudy();
+  const spacing = chosen ?? firstSpacing(study);
+  const table = useMemo(() => tabulate(study, spacing), [study, spacing]);
+  const layout = useMemo(() => layoutOf(table, settings.sigDigits, t), [table, settings.sigDigits, t]);
+  const list = useRef<FlatList<number>>(null);
+  const [isPastHalf, setPastHalf] = useState(false);
+  const keys = [
+    table.interpolates.includes(true) && t('table.interpolated', { mark: INTERPOLATED_MARK }),
+    study.checks.some((check) => check?.off) && t('table.off', { mark: OFF_MARK }),
+  ].filter(Boolean);
 
-/** A row is one line of monospaced text: a view for each of 28 cells would make scrolling stutter. */
-function lineOf({ columns }: Sheet, cell: (column: Column) => string): string {
-  return columns.map((column) => cell(column).padStart(column.length, '\u00a0')).join('');
-}
-
-const Row = memo(function Row({ sheet, row }: { sheet: Sheet; row: number }): ReactNode {
-  const styles = useStyles();
-  const isOff = isOffAt(sheet.off, sheet.columns[0].at(row));
-  return (
-    <View
-      testID="table-row"
-      style={[styles.row, row % 2 === 1 && styles.odd, isOff && styles.off, { height: sheet.rowHeight }]}
-    >
-      <Text variant="figure" tone={isOff ? 'error' : 'ink'} numberOfLines={1}>
-        {lineOf(sheet, ({ at }) => formatPadded(at(row), sheet.digits))}
-      </Text>
-    </View>
-  );
-});
-
-export function Table({ run }: { run: Run }): ReactNode {
-  const styles = useStyles();
-  const digits = useSettings().settings.sigDigits;
-  const off = useStudy().checks[0]?.off;
-  const { fontScale, scale } = useWindowDimensions();
-  const rowHeight = Math.round(size.tableRow * fontScale);
-  const sheet = useMemo((): Sheet => {
-    const columns = columnsOf(run).map(({ name, at }) => {
-      const heading = name.slice(0, LONGEST_HEADING);
-      return { name: heading, at, length: 1 + Math.max(paddedLength(digits), heading.length) };
-    });
-    return { columns, digits, rowHeight, off };
-  }, [run, digits, rowHeight, off]);
-  const characters = sheet.columns.reduce((sum, { length }) => sum + length, 0);
-  // Android rounds a font's size up to whole pixels, which adds up over a long row.
-  const width = (characters + 1) * (text.figure.fontSize * fontScale + 1 / scale) * MONO_WIDTH + space.l;
+  function jump(): void {
+    if (isPastHalf) list.current?.scrollToOffset({ offset: 0, animated: false });
+    else list.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <ViewLayout>
-      <ScrollView horizontal contentContainerStyle={styles.sideways}>
-        <View style={[styles.sideways, { width }]}>
-          <View testID="table-header" style={[styles.row, styles.header, { height: rowHeight }]}>
-            <Text variant="figure" tone="onBoard" numberOfLines={1}>
-              {lineOf(sheet, ({ name }) => name)}
-            </Text>
-          </View>
-          <FlatList
-            testID="table"
-            data={run.points.x}
-            extraData={sheet}
-            keyExtractor={(_, row) => `${row}`}
-            renderItem={({ index }) => <Row sheet={sheet} row={index} />}
-            getItemLayout={(_, index) => ({ length: rowHeight, offset: index * rowHeight, index })}
-            initialNumToRender={20}
-            windowSize={3}
-          />
+      <RowChooser study={study} spacing={spacing} onSpacing={onSpacing}>
+        <Button
+          testID={isPastHalf ? 'first-row' : 'last-row'}
+          iconOnly
+          icon={isPastHalf ? 'chevrons-up' : 'chevrons-down'}
+          label={t(isPastHalf ? 'table.firstRow' : 'table.lastRow')}
+          onPress={jump}
+        />
+      </RowChooser>
+      <Grid list={list} xs={table.xs} layout={layout} onHalf={setPastHalf} />
+      {keys.length > 0 && (
+        <View style={styles.keys}>
+          <Text testID="table-key" variant="note" tone="quiet">
+            {keys.join('\n')}
+          </Text>
         </View>
-      </ScrollView>
+      )}
     </ViewLayout>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  sideways: { flexGrow: 1 },
-  row: { justifyContent: 'center' },
-  odd: { backgroundColor: colors.ground },
-  off: { backgroundColor: colors.offWash },
-  header: { backgroundColor: colors.board },
-}));
+const styles = StyleSheet.create({ keys: { paddingHorizontal: space.l, paddingVertical: space.xs } });

@@ -1,0 +1,144 @@
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useGraph, usePhasePlane, type KeptView } from '@/contexts/plot';
+import { useTranslate } from '@/contexts/settings';
+import { themedStyles } from '@/contexts/theme';
+import { formatSpan } from '@/lib/format';
+import type { Mark, Scene, Style } from '@/lib/plot/scenes/scene';
+import type { Study } from '@/lib/plot/scenes/study';
+import { valueAt } from '@/lib/plot/view/viewport';
+import { captionOf, runLabel } from '@/lib/report/caption';
+import { describeRun, SEPARATOR } from '@/lib/report/describe';
+import { runLook } from '@/lib/plot/scenes/run-looks';
+import { plot, size, space } from '@/lib/theme';
+import { KeyLine } from '../../plot/key-line';
+import { Plot } from '../../plot/plot';
+import { Text } from '../../ui/text';
+
+export type OnDrawn = (figure: View) => void;
+
+interface Props {
+  title: string;
+  onDrawn: OnDrawn;
+}
+
+/** The plot lays itself out and then draws, and the UI thread places its labels a frame or two later. */
+const SETTLE_MS = 250;
+const NO_MARKS: Mark[] = [];
+const ignore = (): void => {};
+
+function Key({ label, style }: { label: string; style: Style }): ReactNode {
+  return (
+    <View style={useStyles().key}>
+      <KeyLine look={style} />
+      <Text variant="note">{label}</Text>
+    </View>
+  );
+}
+
+/** A plot as the user has moved it, with its problem above and its legend below. It stands off the screen, to be captured. */
+function Figure({
+  title,
+  onDrawn,
+  study,
+  scene,
+  keptView,
+  children,
+}: PropsWithChildren<Props & { study: Study; scene: Scene; keptView: KeptView }>): ReactNode {
+  const styles = useStyles();
+  const t = useTranslate();
+  const page = useRef<View>(null);
+  const [isLaidOut, setLaidOut] = useState(false);
+  useEffect(() => {
+    if (!isLaidOut) return;
+    const timer = setTimeout(() => page.current && onDrawn(page.current), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [isLaidOut, onDrawn]);
+  const { model, runs, checks } = study;
+  const { status } = describeRun(runs[0], checks[0], t);
+  const inInk: Style = { paint: 'ink', width: plot.curve };
+
+  return (
+    <View
+      ref={page}
+      testID="figure"
+      aria-hidden
+      collapsable={false}
+      onLayout={() => setLaidOut(true)}
+      style={styles.page}
+    >
+      <View style={styles.words}>
+        {title !== '' && <Text variant="heading">{title}</Text>}
+        {captionOf(study).map((line) => (
+          <Text key={line} variant="figure" numberOfLines={3}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      <View style={styles.plot}>
+        <Plot
+          ref={null}
+          scene={scene}
+          overlay={NO_MARKS}
+          movedView={keptView.get}
+          onMove={ignore}
+          onTap={ignore}
+          onHandleDrag={ignore}
+        />
+      </View>
+      <View style={[styles.words, styles.legend]}>
+        {children}
+        {runs.length > 1 &&
+          runs.map((run, k) => (
+            <Key key={k} label={runLabel(run, t)} style={runLook(inInk, k, model.variables.length)} />
+          ))}
+      </View>
+      <Text variant="note" tone="quiet" style={styles.words}>
+        {runLabel(runs[0], t) + SEPARATOR + status}
+      </Text>
+    </View>
+  );
+}
+
+export function GraphFigure(props: Props): ReactNode {
+  const { study, scene, keptView, choices } = useGraph();
+  if (!scene) return null;
+  const { keys, ownAxes } = scene;
+  const labelOf = (name: string, i: number): string =>
+    ownAxes ? `${name}: ${formatSpan(valueAt(ownAxes[i], 0), valueAt(ownAxes[i], 1))}` : name;
+  return (
+    <Figure {...props} study={study} scene={scene} keptView={keptView}>
+      {study.model.variables.map(
+        (name, i) =>
+          !choices.hidden.includes(i) && (
+            <Key key={name} label={labelOf(name, i)} style={{ paint: i, width: plot.curve }} />
+          ),
+      )}
+      {keys.map((key) => (
+        <Key key={key.label} {...key} />
+      ))}
+    </Figure>
+  );
+}
+
+export function PhaseFigure(props: Props): ReactNode {
+  const { study, scene, keptView } = usePhasePlane();
+  return scene && <Figure {...props} study={study} scene={scene} keptView={keptView} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: {
+    position: 'absolute',
+    top: 0,
+    right: '100%',
+    width: size.figure.width,
+    gap: space.xs,
+    paddingVertical: space.l,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  words: { paddingHorizontal: space.l },
+  plot: { height: size.figure.plotHeight },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+}));

@@ -1,0 +1,115 @@
+import { expect } from '@playwright/test';
+import { COLORS } from '../lib/theme';
+import { OSCILLATOR, test } from './app';
+
+test.beforeEach(({ app }) => app.open());
+
+/** Shares the picture, and tells what the captured view said and where each colour lies in the file. */
+async function pictureOf(app, colors) {
+  const { page } = app;
+  await app.tap('share');
+  const download = page.waitForEvent('download');
+  const shown = page.waitForFunction(() => {
+    const figure = document.querySelector('[data-testid=figure]');
+    if (!figure?.querySelector('[data-testid=tick-x]')) return null;
+    const origin = figure.getBoundingClientRect();
+    const texts = [...figure.querySelectorAll('[dir=auto]')].filter((text) =>
+      text.checkVisibility({ opacityProperty: true }),
+    );
+    return texts.map((text) => {
+      const { x, y, width, height } = text.getBoundingClientRect();
+      return {
+        words: text.textContent.replaceAll('\u00a0', ' '),
+        box: [x - origin.x, y - origin.y, width, height],
+      };
+    });
+  });
+  await app.tap('share-picture');
+  const texts = await (await shown).jsonValue();
+  const file = await download;
+  const bytes = [...Buffer.concat(await (await file.createReadStream()).toArray())];
+  const seen = await page.evaluate(
+    async ([png, wanted, boxes]) => {
+      const image = await createImageBitmap(new Blob([Uint8Array.from(png)]));
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      const pixelsIn = (...box) => new Uint32Array(context.getImageData(...box).data.buffer);
+      const all = pixelsIn(0, 0, image.width, image.height);
+      const packed = (hex) => Number(`0xff${hex.slice(1).match(/../g).reverse().join('')}`);
+      return {
+        width: image.width,
+        counts: wanted.map(packed).map((color) => all.filter((pixel) => pixel === color).length),
+        inked: boxes.map((box) => new Set(pixelsIn(...box.map((side) => side * devicePixelRatio))).size > 2),
+      };
+    },
+    [bytes, colors, texts.map(({ box }) => box)],
+  );
+  const words = texts.filter((_, k) => seen.inked[k]).map((text) => text.words);
+  return { name: file.suggestedFilename(), words, ...seen };
+}
+
+test('Share offers three choices, the CSV first, and closes without one', async ({ app, page }) => {
+  await app.solve({ equations: "y' = y" });
+  await app.tap('share');
+  await expect(page.getByRole('dialog').getByRole('button').filter({ hasText: /\w/ })).toContainText([
+    'Export CSV',
+    'Share the plot as a picture',
+    'Share the problem as text',
+  ]);
+  await app.tap('share-cancel');
+  await expect(app.id('export-csv')).toHaveCount(0);
+});
+
+test('the picture has the curves that are shown, with axes, legend and equations', async ({ app }) => {
+  const { series } = COLORS.light;
+  await app.solve({ ...OSCILLATOR, exact: 'cos(x)\n-sin(x)' });
+  const both = await pictureOf(app, series.slice(0, 2));
+  expect([both.name, both.width]).toEqual(['solution_rk4.png', 1280]);
+  expect(both.words).toEqual(
+    expect.arrayContaining([
+      "y1' = y2",
+      "y2' = -y1",
+      'y1(0) = 1, y2(0) = 0',
+      'y1',
+      'y2',
+      'exact',
+      'x',
+      '10',
+      '-1.0',
+    ]),
+  );
+  for (const count of both.counts) expect(count).toBeGreaterThan(3000);
+
+  await app.tap('legend-1', 'view-table');
+  const one = await pictureOf(app, series.slice(0, 2));
+  expect(one.words).not.toContain('y2');
+  expect([one.counts[0] > 1000, one.counts[1]]).toEqual([true, 0]);
+
+  await app.tap('view-phase');
+  expect((await pictureOf(app, [])).words).toEqual(expect.arrayContaining(['y1', 'y2', 'start']));
+});
+
+test('the shared text restores the problem when it is pasted', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const fields = {
+    equations: "y'' = -k y  # spring\nk = 4",
+    'y0-0': '0',
+    'y0-1': '2',
+    x0: 'pi',
+    'x-end': '2pi',
+    h: '0.05',
+    exact: 'sin(2x)',
+  };
+  await app.solve({ ...fields, method: 'heun' });
+  const before = await app.exportCsv();
+  await app.tap('share', 'share-text');
+  await expect(app.id('toast')).toContainText('Copied');
+
+  await app.tap('back', 'new', 'dialog-choice-0');
+  await expect(app.id('equations')).toHaveValue('');
+  await app.id('equations').focus();
+  await page.keyboard.press('Control+V');
+  for (const [testId, value] of Object.entries(fields)) await expect(app.id(testId)).toHaveValue(value);
+  await app.solve();
+  expect(await app.exportCsv()).toEqual(before);
+});

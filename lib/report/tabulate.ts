@@ -1,0 +1,66 @@
+import { isInterpolated, isOffAt, onSolution, quantitiesAt } from '../analysis/reading';
+import type { Run } from '../analysis/run';
+import { slopesOf } from '../codegen/slopes';
+import type { Study } from '../plot/scenes/study';
+import { smallestStep } from '../solver/grid';
+import { columnsOf, type Column } from './columns';
+import { hasFixedStep, lastX, rowsOf, type Rows, type Spacing } from './rows';
+
+export interface Row {
+  /** One for each column. One that is not finite is an empty cell. */
+  values: number[];
+  /** What is to be said of each run's values. */
+  runs: { isInterpolated: boolean; isOff: boolean }[];
+}
+
+/** What the table shows and the CSV holds. Rows are worked out when they are asked for. */
+export interface Tabulation {
+  study: Study;
+  xs: Float64Array;
+  columns: Column[];
+  /** For each run: some row may be interpolated. */
+  interpolates: boolean[];
+  rowAt: (row: number) => Row;
+}
+
+const NO_VARIABLES = new Float64Array(0);
+const PAST_THE_STOP = { quantities: [], isInterpolated: false, isOff: false };
+
+function mayInterpolate(run: Run, { xs, stride }: Rows): boolean {
+  if (!hasFixedStep(run) || xs === run.points.x) return false;
+  const steps = (stride ?? NaN) / run.spec.h;
+  return !(Math.abs(steps - Math.round(steps)) <= 2 * Number.EPSILON * steps);
+}
+
+function isPastStop(run: Run, x: number): boolean {
+  const { x0, xEnd } = run.spec;
+  return Math.sign(xEnd - x0) * (x - lastX(run)) > (hasFixedStep(run) ? smallestStep(x0, x) / 2 : 0);
+}
+
+export function tabulate(study: Study, spacing: Spacing): Tabulation {
+  const { runs, checks } = study;
+  const rows = rowsOf(study, spacing);
+  const { xs } = rows;
+  const columns = columnsOf(study);
+  const [{ exactTrees, spec }] = runs;
+  const evaluateExact = exactTrees && slopesOf(exactTrees, spec.parameters);
+  const exact = new Float64Array(spec.y0.length);
+
+  function rowAt(row: number): Row {
+    evaluateExact?.(xs[row], NO_VARIABLES, exact);
+    const readings = runs.map((run, k) => {
+      if (isPastStop(run, xs[row])) return PAST_THE_STOP;
+      const x = onSolution(run, xs[row]);
+      const isOff = isOffAt(run, checks[k]?.off ?? null, x);
+      return { quantities: quantitiesAt(run, x), isInterpolated: isInterpolated(run, x), isOff };
+    });
+    const values = columns.map(({ run, index, isError }) => {
+      if (run === null) return exact[index];
+      const value = readings[run].quantities[index] ?? NaN;
+      return isError ? Math.abs(value - exact[index]) : value;
+    });
+    return { values, runs: readings };
+  }
+
+  return { study, xs, columns, interpolates: runs.map((run) => mayInterpolate(run, rows)), rowAt };
+}
