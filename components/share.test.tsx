@@ -45,11 +45,7 @@ test('closing the menu drops a CSV that is half written', async () => {
   await press('share');
   const paused = [];
   pause = () => new Promise((resume) => paused.push(resume));
-  // Each slice seems to use up its time at once.
-  let now = Date.now();
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));
   await press('export-csv');
-  clock.mockRestore();
   await press('share-cancel');
   pause = async () => {};
   expect(paused).not.toHaveLength(0);

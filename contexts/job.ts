@@ -7,13 +7,14 @@ export function startJob<Result>(
   job: Job<Result>,
   yieldToUi: () => Promise<void>,
   onDone: (result: Result) => void,
+  onFault?: (fault: unknown) => void,
 ): () => void {
   let isWanted = true;
   // A job that is no longer wanted is never resumed.
   const pause = (): Promise<void> => yieldToUi().then(() => (isWanted ? undefined : new Promise(() => {})));
   pause()
     .then(() => runSliced(job, pause))
-    .then((result) => isWanted && onDone(result));
+    .then((result) => isWanted && onDone(result), onFault);
   return () => {
     isWanted = false;
   };

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { startJob } from '@/contexts/job';
 import type { Result } from '@/contexts/run';
 import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { useStudy } from '@/contexts/study';
 import { themedStyles, useColors } from '@/contexts/theme';
 import { useShowToast } from '@/contexts/toasts';
-import { runSliced } from '@/lib/job';
 import { sharedText } from '@/lib/problem/shared-text';
 import { writingCsv } from '@/lib/report/csv';
 import { fileName } from '@/lib/report/file-name';
@@ -54,11 +54,9 @@ export function ShareMenu({
   const [figure, setFigure] = useState<{ onDrawn: OnDrawn } | null>(null);
   // Android rejects a second share while one is open, and a second tap can come before the next render.
   const isStarted = useRef(false);
-  const isClosed = useRef(false);
-  useEffect(() => () => void (isClosed.current = isStarted.current), []);
   // Closing the menu drops a file that is half written, or the next export would write into the same one.
-  const pause = (): Promise<void> =>
-    yieldToUi().then(() => (isClosed.current ? new Promise(() => {}) : undefined));
+  const dropCsv = useRef<() => void>(null);
+  useEffect(() => () => dropCsv.current?.(), []);
   const { method } = study.runs[0].spec;
   const nameAs = (type: 'csv' | 'png'): string => fileName(title, t('results.fileTitle'), method, type);
 
@@ -66,7 +64,8 @@ export function ShareMenu({
     if (choice === 'export-csv') {
       const file = createCsvFile(nameAs('csv'));
       const table = tabulate(study, spacing ?? firstSpacing(study));
-      await runSliced(writingCsv(table, settings.csvStyle, file.write), pause);
+      const writing = writingCsv(table, settings.csvStyle, file.write);
+      await new Promise<void>((done, fail) => (dropCsv.current = startJob(writing, yieldToUi, done, fail)));
       await file.share();
     } else if (choice === 'share-picture') {
       const drawn = await new Promise<View>((onDrawn) => setFigure({ onDrawn }));
