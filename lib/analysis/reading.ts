@@ -11,9 +11,8 @@ export function quantitiesOf({ variables, formulas }: Model): string[] {
   return [...variables, ...formulas.map(({ name }) => name)];
 }
 
-export function quantitiesAt({ model, spec: { parameters }, at }: Solution, x: number): number[] {
-  const y = at(x);
-  return [...y, ...model.formulas.map(({ tree }) => evaluate(tree, { x, y, parameters }))];
+export function quantitiesAt({ model, spec: { parameters }, at }: Solution, x: number, y = at(x)): number[] {
+  return y.concat(model.formulas.map(({ tree }) => evaluate(tree, { x, y, parameters })));
 }
 
 /** The nearest x that the solution covers. One that is a point's but for rounding becomes that point's. */

@@ -29,7 +29,7 @@ export function* writingCsv(table: Tabulation, style: CsvStyle, write: (text: st
     run === null || runs.length === 1 ? name : `${name} (${tagOf(runs[run])})`;
 
   function line(row: number): string {
-    const { values, runs: readings } = rowAt(row);
+    const { values, readings } = rowAt(row);
     const cells = values.map((value) => (Number.isFinite(value) ? value : ''));
     for (const run of marked) cells.push(Number(readings[run].isInterpolated));
     return xs[row] + delimiter + cells.join(delimiter) + LINE_END;

@@ -119,7 +119,7 @@ describe('values', () => {
     for (let row = 0; row < xs.length - 1; row++)
       expect(rowAt(row)).toMatchObject({
         values: [run.points.y[0][row * steps]],
-        runs: [{ isInterpolated: false }],
+        readings: [{ isInterpolated: false }],
       });
   });
 
@@ -156,11 +156,11 @@ describe('several runs', () => {
 test('the rows that are off are those after the last good point, up to the next good one', () => {
   const run = fixed("y' = -50(y - 1)", 'implicitEuler', '0.1', { y0Exprs: ['0'] });
   const { xs, rowAt } = tabulate({ ...studyOf(run), checks: [check(run)] }, 0.05);
-  expect(Array.from(xs).filter((_, row) => rowAt(row).runs[0].isOff)).toEqual([0.05, 0.1, 0.15]);
+  expect(Array.from(xs).filter((_, row) => rowAt(row).readings[0].isOff)).toEqual([0.05, 0.1, 0.15]);
 });
 
 test('far from 0, a row that only rounding parts from a point is that point', () => {
   const run = fixed("y' = 1", 'euler', '0.1', { x0Expr: '1.7e9 + 0.1', xEndExpr: '1.7e9 + 9' });
   const { xs, rowAt } = tabulate(studyOf(run), 0.2);
-  expect(Array.from(xs).filter((_, row) => rowAt(row).runs[0].isInterpolated)).toEqual([]);
+  expect(Array.from(xs).filter((_, row) => rowAt(row).readings[0].isInterpolated)).toEqual([]);
 });

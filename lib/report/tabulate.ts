@@ -3,14 +3,22 @@ import type { Run } from '../analysis/run';
 import { slopesOf } from '../codegen/slopes';
 import type { Study } from '../plot/scenes/study';
 import { smallestStep } from '../solver/grid';
+import { valuesAt } from '../solver/trajectory';
+import type { Off } from '../solver/verdict';
 import { columnsOf, type Column } from './columns';
 import { hasFixedStep, lastX, rowsOf, type Rows, type Spacing } from './rows';
+
+/** One run in one row. */
+interface Reading {
+  quantities: number[];
+  isInterpolated: boolean;
+  isOff: boolean;
+}
 
 export interface Row {
   /** One for each column. One that is not finite is an empty cell. */
   values: number[];
-  /** What is to be said of each run's values. */
-  runs: { isInterpolated: boolean; isOff: boolean }[];
+  readings: Reading[];
 }
 
 /** What the table shows and the CSV holds. Rows are worked out when they are asked for. */
@@ -24,7 +32,7 @@ export interface Tabulation {
 }
 
 const NO_VARIABLES = new Float64Array(0);
-const PAST_THE_STOP = { quantities: [], isInterpolated: false, isOff: false };
+const PAST_THE_STOP: Reading = { quantities: [], isInterpolated: false, isOff: false };
 
 function mayInterpolate(run: Run, { xs, stride }: Rows): boolean {
   if (!hasFixedStep(run) || xs === run.points.x) return false;
@@ -37,29 +45,44 @@ function isPastStop(run: Run, x: number): boolean {
   return Math.sign(xEnd - x0) * (x - lastX(run)) > (hasFixedStep(run) ? smallestStep(x0, x) / 2 : 0);
 }
 
+function readerOf(run: Run, off: Off | null, xs: Float64Array): (row: number) => Reading {
+  // A long export of the run's own steps would spend most of its time in finding them again.
+  if (xs === run.points.x)
+    return (row) => ({
+      quantities: quantitiesAt(run, xs[row], valuesAt(run.points, row)),
+      isInterpolated: false,
+      isOff: isOffAt(run, off, xs[row]),
+    });
+  return (row) => {
+    if (isPastStop(run, xs[row])) return PAST_THE_STOP;
+    const x = onSolution(run, xs[row]);
+    return {
+      quantities: quantitiesAt(run, x),
+      isInterpolated: isInterpolated(run, x),
+      isOff: isOffAt(run, off, x),
+    };
+  };
+}
+
 export function tabulate(study: Study, spacing: Spacing): Tabulation {
   const { runs, checks } = study;
   const rows = rowsOf(study, spacing);
   const { xs } = rows;
   const columns = columnsOf(study);
+  const readers = runs.map((run, k) => readerOf(run, checks[k]?.off ?? null, xs));
   const [{ exactTrees, spec }] = runs;
   const evaluateExact = exactTrees && slopesOf(exactTrees, spec.parameters);
   const exact = new Float64Array(spec.y0.length);
 
   function rowAt(row: number): Row {
     evaluateExact?.(xs[row], NO_VARIABLES, exact);
-    const readings = runs.map((run, k) => {
-      if (isPastStop(run, xs[row])) return PAST_THE_STOP;
-      const x = onSolution(run, xs[row]);
-      const isOff = isOffAt(run, checks[k]?.off ?? null, x);
-      return { quantities: quantitiesAt(run, x), isInterpolated: isInterpolated(run, x), isOff };
-    });
+    const readings = readers.map((read) => read(row));
     const values = columns.map(({ run, index, isError }) => {
       if (run === null) return exact[index];
       const value = readings[run].quantities[index] ?? NaN;
       return isError ? Math.abs(value - exact[index]) : value;
     });
-    return { values, runs: readings };
+    return { values, readings };
   }
 
   return { study, xs, columns, interpolates: runs.map((run) => mayInterpolate(run, rows)), rowAt };

@@ -46,7 +46,7 @@ export function layoutOf(
   const xLength = Math.max(whole + rest, model.independent.length);
 
   function lineAt(row: number): ReturnType<Layout['lineAt']> {
-    const { values, runs: readings } = rowAt(row);
+    const { values, readings } = rowAt(row);
     const cells: Cells[] = [];
     columns.forEach(({ run }, k) => {
       const number = formatPadded(values[k], digits);
