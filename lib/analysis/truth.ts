@@ -1,5 +1,5 @@
 import type { Job } from '../job';
-import { roomFor } from '../solver/automatic/automatic';
+import { roomFor } from '../solver/automatic/ladder';
 import { BEND_SIZE, bendAt } from '../solver/bend';
 import type { SolveOptions } from '../solver/method';
 import { DEFAULT_METHOD } from '../solver/method-table';
@@ -27,10 +27,10 @@ export function* truthOf(run: Solution): Job<Truth> {
       return error === 0 || Math.max(errors[i], 10 * tolerance * Math.abs(value)) <= SHARPNESS * error;
     });
   const xEnd = run.status === 'cancelled' && stepsTaken > 0 ? lastX : spec.xEnd;
-  const maxPoints = roomFor(lastY.length) / 2;
+  const maxPoints = roomFor(lastY.length);
   return (yield* integrate(
     model,
-    { ...spec, method: DEFAULT_METHOD, xEnd, maxPoints: Math.floor(maxPoints) },
+    { ...spec, method: DEFAULT_METHOD, xEnd, maxPoints },
     { isEnough },
   )) as Truth;
 }
@@ -40,8 +40,7 @@ export function* sampling(
   { points, bends, stepsTaken, selfCheck }: Truth,
   xs: Float64Array,
 ): Job<Float64Array[]> {
-  const { off, endErrors } = selfCheck.verdict;
-  const knownUpTo = off && !endErrors ? off.from : points.x[stepsTaken];
+  const knownUpTo = selfCheck.verdict.off?.from ?? points.x[stepsTaken];
   const known = rowAtOrBefore(xs, knownUpTo) + 1;
   const direction = Math.sign(xs[xs.length - 1] - xs[0]);
   const columns = points.y.map(() => new Float64Array(xs.length).fill(NaN, known));

@@ -48,7 +48,7 @@ export interface SelfCheck {
   isPrecise: boolean;
   /** A bound on each variable's error outside the stretch that is off. */
   spreads: number[];
-  /** An error of a millionth in each step is enough to put a run off. */
+  /** An error in the fifth digit of each step is enough to put a run off. */
   isSensitive: boolean;
   isStiff: boolean;
   /** Where the solution first sticks to a switch, at which the other methods chatter. */

@@ -1,50 +1,13 @@
 import type { System } from '../../codegen/system';
 import type { Job } from '../../job';
-import { BEND_SIZE } from '../bend';
 import type { Outcome, SolveOptions } from '../method';
 import type { RunSpec } from '../spec';
 import type { Ending, SelfCheck, Verdict } from '../verdict';
-import { lastAgreement, preciseAgreement, type Agreement } from './agreement';
-import { Pass } from './pass';
-import { setRow } from './points';
+import { isOffAnywhere, lastAgreement, type Agreement } from './agreement';
+import { climbing } from './ladder';
+import type { Pass } from './pass';
 import { regrowthOf } from './regrowth';
-import { SHORT_HAIR, startBeside, type Start } from './start';
 import { thinned } from './thin';
-
-// Automatic solves the problem at ever tighter tolerances until two passes agree, and shows the tighter one.
-
-const EFFORTS = [
-  { tolerance: 1e-6, rough: 1e-2 },
-  { tolerance: 3e-8, rough: 3e-4 },
-  { tolerance: 1e-9, rough: 1e-7 },
-  { tolerance: 3e-11, rough: 3e-11 },
-  { tolerance: 1e-12, rough: 1e-12 },
-  { tolerance: 3e-14, rough: 3e-14 },
-];
-
-/** A pass may hold this many numbers, 24 MB, even where that is past the point limit: its result is thinned. */
-const NUMBERS_PER_PASS = 3e6;
-/** No tighter pass is begun once this many operations are spent: some seconds on a phone. */
-const MOST_WORK = 2e8;
-
-export function roomFor(size: number): number {
-  return Math.floor(NUMBERS_PER_PASS / (1 + size * (1 + BEND_SIZE)));
-}
-
-function* passAt(
-  system: System,
-  spec: RunSpec,
-  level: number,
-  start: Start | null,
-  isCancelled?: () => boolean,
-): Job<Pass> {
-  const pass = new Pass(system, { ...spec, ...start?.(level % 2 ? SHORT_HAIR : 1) }, EFFORTS[level]);
-  // Most problems need two passes, and each further one takes half of what is left of the bar.
-  for (const share of pass.run(isCancelled)) yield 1 - (1 - share / 2) / 2 ** level;
-  pass.isBeside = start !== null;
-  if (start) setRow(pass.path, 0, { x: spec.x0, y: Float64Array.from(spec.y0) });
-  return pass;
-}
 
 function endingOf({ halt, lastX }: Pass): Ending | null {
   if (!halt?.cause) return null;
@@ -81,64 +44,25 @@ function* verdictOn(pass: Pass, agreement: Agreement, isCompared: boolean): Job<
   return { off, offCause, endErrors, ending: endErrors ? endingOf(pass) : null };
 }
 
-export function* automatic(
-  system: System,
-  spec: RunSpec,
-  { isCancelled, isDraft, isEnough }: SolveOptions,
-): Job<Outcome> {
-  let start: Start | null = null;
-  let fine = yield* passAt(system, spec, 0, start, isCancelled);
-  if (fine.path.steps === 0 && fine.halt?.reason === 'divergence') {
-    start = yield* startBeside(system, spec, fine);
-    if (start) fine = yield* passAt(system, spec, 0, start, isCancelled);
-  }
-  const first = fine;
-  const isCutShort = first.halt?.reason === 'maxPoints';
-  const later = {
-    ...spec,
-    xEnd: isCutShort ? first.lastX : spec.xEnd,
-    maxPoints: Math.max(2 * first.path.steps + 100, roomFor(system.size)),
-  };
-  const isWanted = (): boolean => !isDraft && !isCancelled?.() && first.path.steps > 0;
-
-  let coarse: Pass | null = null;
-  let agreement: Agreement | null = null;
-  for (
-    let level = 1, { work } = first;
-    level < EFFORTS.length && isWanted() && (level === 1 || work < MOST_WORK);
-    level++
-  ) {
-    const next = yield* passAt(system, later, level, start, isCancelled);
-    work += next.work;
-    if (next.halt?.reason === 'maxPoints' || !isWanted()) break;
-    const found = yield* preciseAgreement(fine, next);
-    // A pass that was asked for beyond five digits may be lost in rounding, and is then no better.
-    if (agreement && !found) break;
-    [coarse, fine, agreement] = [fine, next, found];
-    if (found?.endErrors && (isEnough?.(next.path, found.endErrors, next.effort.tolerance) ?? true)) break;
-  }
-  if (isCancelled?.()) [coarse, fine, agreement] = [null, first, null];
-  agreement ??= coarse ? yield* lastAgreement(coarse, fine) : unchecked(fine);
-
+/** Solves the problem at ever tighter tolerances until two passes agree, and gives the tighter one. */
+export function* automatic(system: System, spec: RunSpec, options: SolveOptions): Job<Outcome> {
+  const { first, coarse, fine, agreement: precise } = yield* climbing(system, spec, options);
+  const isCancelled = !coarse && options.isCancelled?.();
+  const agreement = precise ?? (coarse ? yield* lastAgreement(coarse, fine) : unchecked(fine));
   const verdict = yield* verdictOn(fine, agreement, coarse !== null);
-  const drift =
-    !coarse || (agreement.isPrecise && coarse === first) ? null : yield* lastAgreement(first, fine);
+  const firstSlide = fine.phases.find(({ regime }) => regime.slides.length > 0);
   const selfCheck: SelfCheck = {
     verdict,
     isPrecise: agreement.isPrecise && !verdict.off,
     spreads: agreement.spreads,
-    isSensitive: drift !== null && drift.off !== null,
+    isSensitive: coarse !== null && !(precise && coarse === first) && (yield* isOffAnywhere(first, fine)),
     isStiff: fine.pacer.stiffSteps > fine.path.steps / 20,
-    sticksFrom: fine.path.x[fine.phases.find(({ regime }) => regime.slides.length > 0)?.row ?? -1] ?? null,
+    sticksFrom: firstSlide ? fine.path.x[firstSlide.row] : null,
   };
 
+  const end = fine.halt?.reason ?? (fine.lastX === spec.xEnd ? 'done' : 'maxPoints');
   fine.path.steps = agreement.lastRow;
   const corners = fine.phases.map(({ row }) => row);
-  const path =
-    fine.path.steps > spec.maxPoints ? yield* thinned(fine.path, spec.maxPoints, corners) : fine.path;
-  const end =
-    isCancelled?.() && fine === first && !coarse
-      ? null
-      : (fine.halt?.reason ?? (isCutShort ? 'maxPoints' : 'done'));
-  return { path, end, fault: fine.halt?.fault ?? null, selfCheck };
+  const path = fine.path.steps > spec.maxPoints ? yield* thinned(fine.path, spec.maxPoints, corners) : fine.path;
+  return { path, end: isCancelled ? null : end, fault: fine.halt?.fault ?? null, selfCheck };
 }

@@ -42,10 +42,10 @@ export interface BurstSource {
   greatestFactor: number;
 }
 
-const SAFETY = 0.9;
+const SAFETY = 0.8;
 const LEAST_FACTOR = 0.1;
 /** A value that is crossing 0 is measured against its change over this many steps. */
-const STEPS_OF_CHANGE = 3;
+const STEPS_OF_CHANGE = 4;
 
 const CHOOSE_STEP = `
   if (asked > longest) asked = longest;

@@ -11,6 +11,8 @@ import { valuesOf } from './switching';
 /** A System's Jacobian, with ∂f/∂x as a last column. */
 interface Layout {
   rows: Tree[][];
+  /** The place of each entry among the varying ones; −1 for a number. */
+  places: number[][];
   /** The entries that are not plain numbers, and the System that computes them. */
   varying: Tree[];
   system: System;
@@ -20,18 +22,22 @@ const layoutOf = perSystem(({ trees }): Layout => {
   const { byY, byX } = jacobianOf(trees);
   const rows = byY.map((row, i) => [...row, byX[i]]);
   const varying = [...new Set(rows.flat().filter(({ kind }) => kind !== 'number'))];
-  return { rows, varying, system: systemFrom(varying) };
+  const places = rows.map((row) => row.map((entry) => varying.indexOf(entry)));
+  return { rows, places, varying, system: systemFrom(varying) };
 });
 
 /** ∂f/∂y at a point, row by row. */
 export function jacobianAt(system: System, parameters: number[], point: Point): number[][] {
   const layout = layoutOf(system);
   const values = valuesOf(layout.system, parameters, point);
-  return layout.rows.map((row) =>
-    row
-      .slice(0, -1)
-      .map((entry) => (entry.kind === 'number' ? entry.value : values[layout.varying.indexOf(entry)])),
-  );
+  return layout.rows.map((row, i) => {
+    const entries: number[] = [];
+    for (let j = 0; j < system.size; j++) {
+      const entry = row[j];
+      entries.push(entry.kind === 'number' ? entry.value : values[layout.places[i][j]]);
+    }
+    return entries;
+  });
 }
 
 /** What generated code needs in order to call the Jacobian. It is compiled apart, so that its size is paid for once. */

@@ -7,14 +7,18 @@ import type { Phase } from './regime';
 import { stiffBurstOf } from './rosenbrock';
 import { fastestRate, growingOscillation } from './stability';
 
-/** In h·|λ|. Dormand–Prince is stable up to 3.3, but a fast mode already limits its accuracy well below that. */
-const STIFF_FROM = 0.8;
-const EXPLICIT_BELOW = 2;
+/**
+ * In h·|λ|, and in fifth roots of the tolerance. A mode that is being followed keeps the step below half of this, so
+ * beyond it the mode has died out and only holds the explicit method back. That method is stable up to 3.3.
+ */
+const STIFF_FROM = 16;
+/** A stiff step costs about this many explicit ones. */
+const STIFF_PRICE = 2.2;
 /** Changing method is not worth it for fewer steps than this. */
 const STEPS_WORTH_SAVING = 20;
 /** A step resolves an oscillation at h·|λ| of this times the fifth root of the tolerance. */
 const RESOLVING = 8;
-const LONGEST_STIFF_BURST = 12;
+const LONGEST_STIFF_BURST = 16;
 /** Trials that the stiff method gets to lengthen the step, and that the explicit one then gets before it is tried again. */
 const PROBATION = 8;
 
@@ -27,6 +31,8 @@ export class Pacer {
   private stiff: Burst | null = null;
   /** Trials before the method may change, and how many the explicit method gets next time. */
   private wait = 0;
+  /** The h·|λ| that the explicit method last managed. */
+  private explicitReach = 0;
   private patience = PROBATION;
   /** The stiff step's bound while an oscillation grows, and how far from x end one was last found. */
   private longestStiff = Infinity;
@@ -50,8 +56,9 @@ export class Pacer {
     const end = (this.explicit ??= explicitBurstOf(regime.system)(parameters))(path, control, trials);
     const stepsLeft = Math.abs(control.xEnd - path.x[path.steps]) / control.asked;
     this.wait -= trials;
-    if (control.stiffness > STIFF_FROM && this.wait <= 0 && stepsLeft > STEPS_WORTH_SAVING) {
+    if (control.stiffness > STIFF_FROM * control.tolerance ** 0.2 && this.wait <= 0 && stepsLeft > STEPS_WORTH_SAVING) {
       this.isStiff = true;
+      this.explicitReach = Math.min(control.stiffness, 3);
       this.wait = PROBATION;
     }
     return end;
@@ -80,7 +87,7 @@ export class Pacer {
       return 'rejected';
     }
     this.stiffSteps += path.steps - from;
-    if (this.wait <= 0 && control.asked * fastestRate(jacobian) < EXPLICIT_BELOW) {
+    if (this.wait <= 0 && control.asked * fastestRate(jacobian) < STIFF_PRICE * this.explicitReach) {
       this.isStiff = false;
       this.patience = this.wait > -2 * PROBATION ? 2 * this.patience : PROBATION;
       this.wait = this.patience;

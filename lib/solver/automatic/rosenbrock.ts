@@ -9,6 +9,12 @@ import { factorise, type Factors, type SparseMatrix } from './sparse-solve';
 
 const { gamma, a, c, d, coupling, dense } = RODAS5P;
 
+/** The method's estimate is this much more wary than Dormand–Prince's. */
+const STEP_LENIENCE = 8;
+/** Errors between the points do not add up, so they may be this much larger, up to this tolerance. A looser pass is only a check. */
+const MIDDLE_LENIENCE = 30;
+const MIDDLE_TOLERANCE = 2e-6;
+
 /** The dense output's p, q and r as a bend: start = p, end = p + q + r and quartic = −r. */
 const BEND_WEIGHTS = [
   dense[0],
@@ -101,13 +107,13 @@ const loopOf = perSystem((system) => {
   return system.compile<StiffBurst>(
     'path, control, trials, jacobian',
     burstSource(system, {
-      opening: jacobian.source,
+      opening: `var lenience = tolerance > ${MIDDLE_TOLERANCE} ? ${STEP_LENIENCE} : min(${MIDDLE_LENIENCE}, ${MIDDLE_TOLERANCE} / tolerance); ${jacobian.source}`,
       trial,
       z,
       norm: (scaled) => `
-        if ((norm = ${system.map((i) => scaled(i, k[i][c.length - 1])).join(' + ')}) <= 1) {
+        if ((norm = (${system.map((i) => scaled(i, k[i][c.length - 1])).join(' + ')}) / ${STEP_LENIENCE ** 2}) <= 1) {
           ${block.source.slice(trial.length)}
-          var middleNorm = ${system.map((i) => scaled(i, middle[i])).join(' + ')};
+          var middleNorm = (${system.map((i) => scaled(i, middle[i])).join(' + ')}) / (lenience * lenience);
           if (!(middleNorm <= norm)) norm = middleNorm;
           if (${determinantSign} < 0) norm = Infinity;
         }`,
