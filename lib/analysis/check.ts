@@ -3,7 +3,7 @@ import { rowAtOrBefore } from '../solver/trajectory';
 import { OFF_SHARE, type Off, type OffCause, type Verdict } from '../solver/verdict';
 import { errorsBetween } from './exact';
 import type { Run } from './run';
-import { stopCauseOf, type StopCause } from './stop-cause';
+import { isUnstable, stopCauseOf, type StopCause } from './stop-cause';
 import { sampling, truthOf, type Truth } from './truth';
 
 /** A run held against Automatic. */
@@ -17,6 +17,8 @@ export interface Check extends Verdict {
   /** The variables whose typed exact solution is not the true one. */
   wrongExact: number[];
   stopCause: StopCause | null;
+  /** The run is off, and its method is unstable at this h. */
+  isUnstable: boolean;
 }
 
 const ROWS_PER_CHUNK = 8192;
@@ -55,7 +57,7 @@ function* rowsAbove(errors: Float64Array[], limits: number[]): Job<[first: numbe
 function limitsOf(extents: Extent[], share: number, { selfCheck }: Truth, steps: number): number[] {
   return extents.map(([low, high], i) => {
     const rounding = Number.EPSILON * (steps + 100) * Math.max(Math.abs(low), Math.abs(high));
-    return Math.max(share * (high - low), selfCheck.spreads[i] + rounding);
+    return Math.max(share * (high - low), selfCheck.spreads[i] + 3 * (selfCheck.verdict.endErrors?.[i] ?? 0) + rounding);
   });
 }
 
@@ -80,7 +82,6 @@ function* wrongExactOf(
   extents: Extent[],
 ): Job<number[]> {
   const errors = exact ? yield* errorsBetween(exact, columns) : [];
-  // Beside a singularity the truth's last digits of x matter, so its spread is counted in.
   const limits = limitsOf(extents, EXACT_SHARE, truth, stepsTaken);
   const wrong: number[] = [];
   for (let i = 0; i < errors.length; i++) if (yield* rowsAbove([errors[i]], [limits[i]])) wrong.push(i);
@@ -137,6 +138,7 @@ export function* checking(run: Run): Job<Check> {
     truth: isOwn ? null : truth,
     errors,
     wrongExact: yield* wrongExactOf(run, truth, columns, extents),
+    isUnstable: offCause === 'wrong' && isUnstable(run, truth, off),
     stopCause: stopCauseOf(run, truth, verdict),
   };
 }

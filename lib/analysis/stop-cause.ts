@@ -3,7 +3,7 @@ import { jacobianAt } from '../solver/automatic/jacobian';
 import { eigenvaluesOf } from '../solver/eigenvalues';
 import { METHODS } from '../solver/method-table';
 import type { Solution } from '../solver/solution';
-import type { Verdict } from '../solver/verdict';
+import type { Off, Verdict } from '../solver/verdict';
 import type { Truth } from './truth';
 
 /**
@@ -49,10 +49,14 @@ function stiffnessAt({ model, spec, at }: Truth, x: number, h: number): number {
   return Math.max(...sizes);
 }
 
-function isUnstable({ spec, points, stepsTaken }: Solution, truth: Truth, from: number): boolean {
+/** Whether h is beyond the method's limit where the run went off, or at its last point. */
+export function isUnstable({ spec, points, stepsTaken }: Solution, truth: Truth, off: Off | null): boolean {
+  const { control, stableUpTo } = METHODS[spec.method];
+  if (control !== 'step' || stableUpTo === Infinity) return false;
+  const from = off?.from ?? points.x[stepsTaken];
   const step = Math.sign(spec.xEnd - spec.x0) * spec.h;
   const places = [...Array.from({ length: SAMPLES }, (_, k) => from + (k * step) / 2), points.x[stepsTaken]];
-  return places.some((x) => stiffnessAt(truth, x, spec.h) > METHODS[spec.method].stableUpTo);
+  return places.some((x) => stiffnessAt(truth, x, spec.h) > stableUpTo);
 }
 
 export function stopCauseOf(
@@ -67,7 +71,7 @@ export function stopCauseOf(
   const hasReached = (x: number): boolean =>
     travelled(stopX) >= (1 - NEAR_SHARE) * travelled(x) - (control === 'step' ? NEAR_STEPS * spec.h : 0);
 
-  const wasUnstable = control === 'step' && isUnstable(run, truth, off?.from ?? stopX);
+  const wasUnstable = isUnstable(run, truth, off);
   if (
     ending &&
     hasReached(ending.x) &&
@@ -76,9 +80,9 @@ export function stopCauseOf(
     return 'ending';
   if (control === 'none') return off ? 'lost' : stopReason === 'maxPoints' ? 'pointLimit' : 'overflow';
   if (stepsTaken === 0 && fault?.cause === 'undefined' && fault.x === spec.x0) return 'undefinedStart';
+  if (fault?.cause === 'undefined') return 'domain';
   if (wasUnstable) return 'unstable';
   if (truth.stopReason === 'divergence' && !ending && hasReached(truth.stopX as number)) return 'overflow';
-  if (fault?.cause === 'undefined') return 'domain';
 
   const { sticksFrom } = truth.selfCheck;
   if (sticksFrom !== null && hasReached(sticksFrom)) return 'chatter';

@@ -1,5 +1,4 @@
 import type { Job } from '../job';
-import { roomFor } from '../solver/automatic/ladder';
 import { BEND_SIZE, bendAt } from '../solver/bend';
 import type { SolveOptions } from '../solver/method';
 import { DEFAULT_METHOD } from '../solver/method-table';
@@ -12,6 +11,8 @@ export type Truth = Solution & { selfCheck: SelfCheck };
 
 /** The truth is refined until its errors are this share of the run's, so that the run's can be read off. */
 const SHARPNESS = 0.1;
+/** The limit on the truth's loosest pass, unless the run itself is longer. */
+const LEAST_POINTS = 20_000;
 const ROWS_PER_CHUNK = 4096;
 
 /** For a run that checked itself, the run. */
@@ -27,11 +28,11 @@ export function* truthOf(run: Solution): Job<Truth> {
       return error === 0 || Math.max(errors[i], 10 * tolerance * Math.abs(value)) <= SHARPNESS * error;
     });
   const xEnd = run.status === 'cancelled' && stepsTaken > 0 ? lastX : spec.xEnd;
-  const maxPoints = roomFor(lastY.length);
+  const maxPoints = Math.max(stepsTaken, LEAST_POINTS);
   return (yield* integrate(
     model,
     { ...spec, method: DEFAULT_METHOD, xEnd, maxPoints },
-    { isEnough },
+    { isEnough, keepsAll: true },
   )) as Truth;
 }
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { LIMITS, problemOf } from '../fixtures/problems';
 import { prepare } from '../problem/prepare';
-import { FUNCTION_NAMES, takesTwoArguments } from '../expression/builtins';
+import { randomTrees as trees } from '../fixtures/trees';
 import { applyNode, evaluate } from '../expression/evaluate';
 import { print } from '../expression/print';
 import { childrenOf } from '../expression/tree';
@@ -10,28 +10,6 @@ import { slopesOf } from './slopes';
 import { systemOf } from './system';
 
 const variables = ['u', 'v'];
-const { tree: trees } = fc.letrec((tie) => ({
-  tree: fc.oneof(
-    { depthSize: 'medium', maxDepth: 6 },
-    fc.oneof(
-      fc.constantFrom(0, 1, 2, 3, 4, 5, 0.5, 1e-7, 1e200).map((value) => ({ kind: 'number', value })),
-      fc.constantFrom({ kind: 'x' }, { kind: 'constant', name: 'pi' }),
-      fc.nat(1).map((index) => ({ kind: 'variable', index })),
-    ),
-    tie('tree').map((operand) => ({ kind: 'negate', operand })),
-    {
-      weight: 4,
-      arbitrary: fc
-        .tuple(fc.constantFrom(...'+-*/^'), tie('tree'), tie('tree'))
-        .map(([operator, left, right]) => ({ kind: 'binary', operator, left, right })),
-    },
-    fc.tuple(fc.constantFrom(...FUNCTION_NAMES), tie('tree'), tie('tree')).map(([name, ...args]) => ({
-      kind: 'call',
-      name,
-      args: args.slice(0, takesTwoArguments(name) ? 2 : 1),
-    })),
-  ),
-}));
 const values = fc.oneof(fc.constantFrom(0, -0, 1, -1), fc.double({ min: -5, max: 5, noNaN: true }));
 
 const isConstant = (tree) => !['x', 'variable'].includes(tree.kind) && childrenOf(tree).every(isConstant);
@@ -77,6 +55,8 @@ test.each([1, 2, 3, 4])('a product for the power %d is within rounding of pow', 
 test('a printed tree parses back to itself', () => {
   fc.assert(
     fc.property(trees, (tree) => {
+      // A choice is printed as a comparison with 0, which reads back as a difference.
+      fc.pre(!JSON.stringify(tree).includes('choice'));
       const text = print(tree, { independent: 'x', variables, constants: [], formulas: [] });
       const { model } = prepare(problemOf(`u' = ${text}\nv' = x`), LIMITS).prepared;
       // pow and odd roots are stored as other nodes than were typed.

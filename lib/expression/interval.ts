@@ -62,8 +62,14 @@ const quotient: Operation = (a, b, c, d) => {
 
 const power: Operation = (a, b, c, d) => {
   if (c !== d || c !== floor(c)) {
-    const least = a < 0 && b >= 0 ? 0 : a;
-    setHull(least ** c, least ** d, b ** c, b ** d);
+    // A negative base has a power only at whole exponents, and then of either sign.
+    const takesNegatives = a < 0 && floor(d) >= c;
+    if (takesNegatives) size(a, b);
+    else set(b < 0 ? NaN : max(a, 0), b);
+    setHull(low ** c, low ** d, high ** c, high ** d);
+    // 1^∞ is NaN as a double.
+    if (high !== high && a <= b && c <= d && (takesNegatives || b >= 0)) set(0, Infinity);
+    if (takesNegatives) low = -high;
     return;
   }
   if (c % 2 === 0) size(a, b);

@@ -48,6 +48,7 @@ function toHessenberg(m: number[][], size: number, from: number, depth: number):
   for (let j = from; j < size - 2; j++) {
     const below = m.slice(j + 1, Math.min(size, j + 1 + depth)).map((row) => row[j]);
     reflect(m, size, j + 1, below);
+    for (let k = 1; k < below.length; k++) m[j + 1 + k][j] = 0;
   }
 }
 

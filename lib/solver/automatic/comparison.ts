@@ -19,7 +19,7 @@ const TRIMMED = 100;
 /** A value this far below its neighbours is crossing 0. */
 const CROSSING_SHARE = 1e-4;
 /** On the way, values this far below a variable's range have only their steps' own error control. */
-const UNSEEN_SHARE = 1e-16;
+const UNSEEN_SHARE = 1e-13;
 /** The end's error is not taken for less than that of these last rows, in case it happens to be crossing 0. */
 export const RECENT_ROWS = 6;
 /** Over this share of the way, a start from beside y0 still shows. */
@@ -77,9 +77,11 @@ export class Comparison {
     const travelled = fine.lastX - xs[0];
     const gap = Math.abs(fine.lastX - coarse.lastX);
     this.gain = (TRUST * coarse.effort.tolerance) / fine.effort.tolerance;
-    this.endsAlike = gap <= SHIFT_SHARE * this.gain * Math.abs(travelled) + 100 * fine.resolution;
-    const margin = Math.max((TRIMMED * gap) / this.gain, 1e-9 * Math.abs(travelled), 100 * fine.resolution);
-    const isTrimmed = isSingular(fine) && this.endsAlike;
+    // Where doubles run out says nothing of the solution, so the earlier of two such stops serves for both.
+    const areBothSpent = [coarse, fine].every(({ halt }) => halt && !halt.cause && halt.reason !== 'maxPoints');
+    this.endsAlike = areBothSpent || gap <= SHIFT_SHARE * this.gain * Math.abs(travelled) + 100 * fine.resolution;
+    const margin = areBothSpent ? gap : Math.max((TRIMMED * gap) / this.gain, 1e-9 * Math.abs(travelled), 100 * fine.resolution);
+    const isTrimmed = areBothSpent || (isSingular(fine) && this.endsAlike);
     this.lastRow = isTrimmed ? rowAtOrBefore(xs, fine.lastX - Math.sign(travelled) * margin, steps) : steps;
     const settled = xs[0] + (fine.isBeside ? HAIR_SHARE * travelled : 0);
     this.firstRow = rowAtOrBefore(coarse.path.x, settled, coarse.path.steps) + 1;
@@ -149,7 +151,7 @@ export class Comparison {
       const doubt = Math.max(difference, this.recent[i] * size);
       const hasDigits = doubt <= END_SHARE * this.gain * Math.max(own, CROSSING_SHARE * nearby) + UNDERFLOW;
       if (!hasDigits && !this.fine.halt && !this.isNoise(i, x, doubt)) isPrecise = false;
-      const least = own * Math.max(this.fine.effort.tolerance, Number.EPSILON * Math.sqrt(this.lastRow + 1));
+      const least = size * Math.max(this.fine.effort.tolerance, Number.EPSILON * Math.sqrt(this.lastRow + 1));
       const error = Math.max(hasDigits && isConverged ? doubt / this.gain : doubt, least);
       // Rounding can be the same in both passes, as in 1 − cos(x) near 0.
       const gathered = this.fine.floors.gathered[i] / NOISE_OVERSTATED;

@@ -25,7 +25,7 @@ const MOST_WORK_BEYOND_FIVE_DIGITS = 5e6;
 /** Passes this long that still part ways are not tightened further: it would buy little, at twice the time. */
 const STEPS_FOR_CHAOS = 10_000;
 
-export function roomFor(size: number): number {
+function roomFor(size: number): number {
   return Math.floor(NUMBERS_PER_PASS / (1 + size * (1 + BEND_SIZE)));
 }
 
