@@ -28,37 +28,66 @@ test.each([
   expect([verdict.stopCause, verdict.ending?.cause, verdict.isSound]).toEqual([stopCause, ending, false]);
 });
 
-test.each(['euler', 'heun', 'midpoint', 'rk4', 'abm4'])('%s is stable just up to its listed limit', (method) => {
-  const [below, above] = [0.99, 1.01].map((share) =>
-    runOf(`y' = -${share * METHODS[method].stableUpTo}y`, { method, hExpr: '1', xEndExpr: '3000' }),
-  );
-  expect([below, above].map((run) => Math.abs(lastY(run)[0]) > 1)).toEqual([false, true]);
-  expect([below, above].map((run) => check(run).isUnstable)).toEqual([false, true]);
-});
+test.each(['euler', 'heun', 'midpoint', 'rk4', 'abm4'])(
+  '%s is stable just up to its listed limit',
+  (method) => {
+    const [below, above] = [0.99, 1.01].map((share) =>
+      runOf(`y' = -${share * METHODS[method].stableUpTo}y`, { method, hExpr: '1', xEndExpr: '3000' }),
+    );
+    expect([below, above].map((run) => Math.abs(lastY(run)[0]) > 1)).toEqual([false, true]);
+    expect([below, above].map((run) => check(run).isUnstable)).toEqual([false, true]);
+  },
+);
 
-test.each(['auto', 'rk4', 'dopri54'])('under %s, Lorenz keeps its shape after its values stop holding', (method) => {
-  const { off, offCause, endErrors } = checked(LORENZ, { method, hExpr: '0.01', xEndExpr: '60' });
-  expect([offCause, off.to, endErrors]).toEqual(['chaos', 60, null]);
-  expect(off.from).toBeGreaterThan(12);
-});
+test.each(['auto', 'rk4', 'dopri54'])(
+  'under %s, Lorenz keeps its shape after its values stop holding',
+  (method) => {
+    const { off, offCause, endErrors } = checked(LORENZ, { method, hExpr: '0.01', xEndExpr: '60' });
+    expect([offCause, off.to, endErrors]).toEqual(['chaos', 60, null]);
+    expect(off.from).toBeGreaterThan(12);
+  },
+);
 
 test('a drifting phase is not called chaos', () => {
-  expect(checked("u' = v\nv' = -u", { method: 'trapezoid', hExpr: '0.3', xEndExpr: '100' }).offCause).toBe('wrong');
+  expect(checked("u' = v\nv' = -u", { method: 'trapezoid', hExpr: '0.3', xEndExpr: '100' }).offCause).toBe(
+    'wrong',
+  );
 });
 
-test.each(['auto', 'euler'])('under %s, a wrong exact solution is blamed and a rounded one is not', (method) => {
-  const wrongExact = (second) =>
-    checked("u' = v\nv' = -u", { method, y0Exprs: ['0', '1'], exactExprs: ['sin(x)', second] }).wrongExact;
-  expect(['cos(x)', 'sin(x + 1.5708)', '-cos(x)', 'cos(1.01x)'].map(wrongExact)).toEqual([[], [], [1], [1]]);
-});
+test.each(['auto', 'euler'])(
+  'under %s, a wrong exact solution is blamed and a rounded one is not',
+  (method) => {
+    const wrongExact = (second) =>
+      checked("u' = v\nv' = -u", { method, y0Exprs: ['0', '1'], exactExprs: ['sin(x)', second] }).wrongExact;
+    expect(['cos(x)', 'sin(x + 1.5708)', '-cos(x)', 'cos(1.01x)'].map(wrongExact)).toEqual([
+      [],
+      [],
+      [1],
+      [1],
+    ]);
+  },
+);
 
-test.each(['auto', 'dopri54', 'euler'])('under %s, the exact solution of a blow-up is not blamed', (method) => {
-  expect(checked("y' = y^2", { method, xEndExpr: '2', hExpr: '0.01', exactExprs: ['1/(1 - x)'] }).wrongExact).toEqual([]);
-});
+test.each(['auto', 'dopri54', 'euler'])(
+  'under %s, the exact solution of a blow-up is not blamed',
+  (method) => {
+    expect(
+      checked("y' = y^2", { method, xEndExpr: '2', hExpr: '0.01', exactExprs: ['1/(1 - x)'] }).wrongExact,
+    ).toEqual([]);
+  },
+);
 
 test('the errors at every point are those against the closed form', () => {
-  const run = runOf("y' = y - x^2 + 1", { method: 'rk4', y0Exprs: ['0.5'], hExpr: '0.2', xEndExpr: '2', exactExprs: ['(x + 1)^2 - exp(x)/2'] });
-  check(run).errors[0].forEach((error, row) => expect(Math.abs(error - run.exactErrors[0][row])).toBeLessThanOrEqual(0.2 * error));
+  const run = runOf("y' = y - x^2 + 1", {
+    method: 'rk4',
+    y0Exprs: ['0.5'],
+    hExpr: '0.2',
+    xEndExpr: '2',
+    exactExprs: ['(x + 1)^2 - exp(x)/2'],
+  });
+  check(run).errors[0].forEach((error, row) =>
+    expect(Math.abs(error - run.exactErrors[0][row])).toBeLessThanOrEqual(0.2 * error),
+  );
 });
 
 test('a run that cannot be checked to its end says so', () => {

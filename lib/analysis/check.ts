@@ -57,7 +57,10 @@ function* rowsAbove(errors: Float64Array[], limits: number[]): Job<[first: numbe
 function limitsOf(extents: Extent[], share: number, { selfCheck }: Truth, steps: number): number[] {
   return extents.map(([low, high], i) => {
     const rounding = Number.EPSILON * (steps + 100) * Math.max(Math.abs(low), Math.abs(high));
-    return Math.max(share * (high - low), selfCheck.spreads[i] + 3 * (selfCheck.verdict.endErrors?.[i] ?? 0) + rounding);
+    return Math.max(
+      share * (high - low),
+      selfCheck.spreads[i] + 3 * (selfCheck.verdict.endErrors?.[i] ?? 0) + rounding,
+    );
   });
 }
 

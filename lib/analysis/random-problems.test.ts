@@ -17,7 +17,10 @@ function measured({ points }, truth) {
   return points.y.map((column, i) => {
     const values = rows.map((row) => row[i]);
     const range = values.reduce((a, b) => Math.max(a, b)) - values.reduce((a, b) => Math.min(a, b));
-    return { range, error: values.reduce((worst, value, n) => Math.max(worst, Math.abs(column[n] - value)), 0) };
+    return {
+      range,
+      error: values.reduce((worst, value, n) => Math.max(worst, Math.abs(column[n] - value)), 0),
+    };
   });
 }
 
@@ -25,7 +28,9 @@ function estimateFaults(run, { endErrors }, truth) {
   const wanted = truth(run.points.x[run.stepsTaken]);
   return lastY(run).flatMap((value, i) => {
     const error = Math.abs(value - wanted[i]) - 1e-11 * Math.abs(wanted[i]);
-    return endErrors && error > 10 * endErrors[i] + 1e-14 ? `y${i} is off by ${error}, not ${endErrors[i]}` : [];
+    return endErrors && error > 10 * endErrors[i] + 1e-14
+      ? `y${i} is off by ${error}, not ${endErrors[i]}`
+      : [];
   });
 }
 
@@ -43,21 +48,33 @@ function automaticFaults(problem) {
   lastY(run).forEach((value, i) => {
     // A value is excused where it crosses 0, or has come to rest on a rounded 0.
     const [wanted, before] = [xEnd, 0.99 * xEnd].map((x) => truth(x)[i]);
-    if (Math.abs(value - wanted) > 1e-5 * Math.max(Math.abs(wanted), 1e-3 * Math.abs(before), wanted === before ? 1e-8 * ranges[i].range : 0))
+    if (
+      Math.abs(value - wanted) >
+      1e-5 *
+        Math.max(Math.abs(wanted), 1e-3 * Math.abs(before), wanted === before ? 1e-8 * ranges[i].range : 0)
+    )
       faults.push(`y${i} ends at ${value}, not ${wanted}`);
   });
   for (let x = xEnd / 97; x / xEnd < 1; x += xEnd / 97) {
-    const errors = run.at(x).map((value, i) => Math.abs(value - truth(x)[i]) / (ranges[i].range + Math.abs(value)));
+    const errors = run
+      .at(x)
+      .map((value, i) => Math.abs(value - truth(x)[i]) / (ranges[i].range + Math.abs(value)));
     if (errors.some((error) => error > 1e-5)) return [...faults, `off by ${errors} at ${x}`];
   }
   return faults;
 }
 
 function verdictOf(problem, { pick, decades }) {
-  const fields = { method: pick(EIGHT), hExpr: `${Math.abs(problem.xEnd) * decades(-3.3, -1)}`, rtolExpr: `${decades(-8, -1)}` };
+  const fields = {
+    method: pick(EIGHT),
+    hExpr: `${Math.abs(problem.xEnd) * decades(-3.3, -1)}`,
+    rtolExpr: `${decades(-8, -1)}`,
+  };
   const run = runWith(problem, fields);
   const verdict = check(run);
-  const share = Math.max(...measured(run, problem.truth).map(({ range, error }) => (error === 0 ? 0 : error / range)));
+  const share = Math.max(
+    ...measured(run, problem.truth).map(({ range, error }) => (error === 0 ? 0 : error / range)),
+  );
   const faults = estimateFaults(run, verdict, problem.truth);
   if (!verdict.off && !(share < 0.0501)) faults.push(`${fields.method} passes, off by ${share}`);
   if (verdict.off && share < 0.0499) faults.push(`${fields.method} gets an alarm at ${share}`);
@@ -77,6 +94,8 @@ describe.each(Object.keys(FAMILIES))('random %s problems', (family) => {
     const verdicts = problems.map((problem, seed) => verdictOf(problem, dice(1e6 + seed)));
     expect(verdicts.map(({ faults }) => faults).flatMap(labelled)).toEqual([]);
     // Hardly a run of the eight finds the narrow pulses.
-    expect(new Set(verdicts.map(({ isSound }) => isSound)).size).toBeGreaterThanOrEqual(family === 'pulses' ? 1 : 2);
+    expect(new Set(verdicts.map(({ isSound }) => isSound)).size).toBeGreaterThanOrEqual(
+      family === 'pulses' ? 1 : 2,
+    );
   });
 });

@@ -5,7 +5,10 @@ import { Enclosure } from './interval';
 import { share } from './share';
 import { fold } from './tree';
 
-const ends = fc.oneof(fc.constantFrom(0, 1, -1), fc.integer({ min: -600, max: 600 }).map((k) => k / 97));
+const ends = fc.oneof(
+  fc.constantFrom(0, 1, -1),
+  fc.integer({ min: -600, max: 600 }).map((k) => k / 97),
+);
 const sides = fc.tuple(ends, ends, fc.constantFrom(0, 1, 0.5, 0.123, 0.9)).map(([a, b, share]) => {
   const [low, high] = [Math.min(a, b), Math.max(a, b)];
   return { low, high, inside: Math.min(high, low + share * (high - low)) };
@@ -31,7 +34,10 @@ test('an enclosure holds every value in its box', () => {
   let checked = 0;
   fc.assert(
     fc.property(randomTrees, fc.tuple(sides, sides, sides), (tree, box) => {
-      const value = valueOf(tree, box.map(({ inside }) => inside));
+      const value = valueOf(
+        tree,
+        box.map(({ inside }) => inside),
+      );
       if (Number.isNaN(value)) return;
       checked++;
       const [low, high] = rangeOf(tree, box);

@@ -28,8 +28,9 @@ function rising(f: (value: number) => number, from = -Infinity, to = Infinity): 
 }
 
 function size(a: number, b: number): void {
-  if (a >= 0) set(a, b);
-  else if (b <= 0) set(-b, -a);
+  // No −0, whose negative powers are −∞.
+  if (a >= 0) set(a + 0, b + 0);
+  else if (b <= 0) set(0 - b, -a);
   else set(a < 0 ? 0 : a, max(-a, b));
 }
 

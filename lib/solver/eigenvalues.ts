@@ -3,8 +3,10 @@ export interface Eigenvalue {
   imaginary: number;
 }
 
+type Matrix = readonly (readonly number[])[];
+
 const MAX_SWEEPS = 40;
-const BALANCING_ROUNDS = 4;
+const BALANCING_ROUNDS = 8;
 
 /** Rescales the variables so that each row is about as large as its column; their units then cost no digits. */
 function balance(m: number[][]): void {
@@ -77,9 +79,10 @@ function sweep(m: number[][], size: number, top: number, isOdd: boolean): void {
   toHessenberg(m, size, top, 3);
 }
 
-/** The eigenvalues of a small real matrix, by Francis's QR iteration. NaN for any that it cannot find. */
-export function eigenvaluesOf(matrix: readonly (readonly number[])[]): Eigenvalue[] {
-  const m = matrix.map((row) => [...row]);
+/** The eigenvalues of the rows and columns in `loop`, by Francis's QR iteration. NaN for any that it cannot find. */
+export function modesOf(matrix: Matrix, loop: readonly number[]): Eigenvalue[] {
+  if (loop.length === 1) return [{ real: matrix[loop[0]][loop[0]], imaginary: 0 }];
+  const m = loop.map((i) => loop.map((j) => matrix[i][j]));
   balance(m);
   toHessenberg(m, m.length, 0, m.length);
   const largest = Math.max(...m.flat().map(Math.abs));
@@ -100,6 +103,28 @@ export function eigenvaluesOf(matrix: readonly (readonly number[])[]): Eigenvalu
       found.push(...ofPair(m[top][top], m[top][top + 1], m[top + 1][top], m[top + 1][top + 1]));
     else found.push({ real: size - top === 1 ? m[top][top] : NaN, imaginary: 0 });
     sweeps = 0;
+  }
+  return found;
+}
+
+/** Variable i, and those among `others` that both act on it and feel it, directly or not. */
+export function loopOf(matrix: Matrix, i: number, others: readonly number[]): number[] {
+  const linked = (isLinked: (from: number, to: number) => boolean, among: readonly number[]): number[] => {
+    const found = [i];
+    for (let at = 0; at < found.length; at++) found.push(...among.filter((j) => !found.includes(j) && isLinked(j, found[at])));
+    return found;
+  };
+  const causes = linked((from, to) => matrix[to][from] !== 0, others);
+  return linked((from, to) => matrix[from][to] !== 0, causes);
+}
+
+/** The eigenvalues of a small real matrix. Each loop of variables is taken alone, so one-way couplings cost no digits. */
+export function eigenvaluesOf(matrix: Matrix): Eigenvalue[] {
+  const found: Eigenvalue[] = [];
+  for (let left = matrix.map((_, i) => i); left.length > 0; ) {
+    const loop = loopOf(matrix, left[0], left);
+    found.push(...modesOf(matrix, loop));
+    left = left.filter((i) => !loop.includes(i));
   }
   return found;
 }

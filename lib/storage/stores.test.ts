@@ -1,6 +1,7 @@
 import { memoryStorage } from '../fixtures/memory-storage';
 import { LIMITS, problemOf } from '../fixtures/problems';
 import stored from '../fixtures/stored-format-1.json';
+import storedInFormat2 from '../fixtures/stored-format-2.json';
 import { solve } from '../index';
 import { draftOf } from '../problem/draft';
 import { DraftStore } from './draft-store';
@@ -17,12 +18,15 @@ const storageWith = (values) =>
   );
 const titles = (problems) => problems.map(({ title }) => title).sort();
 
-test('format 1 opens whole, and still solves', async () => {
-  const storage = storageWith(stored);
-  expect(await new ProblemStore(storage).list()).toEqual(stored.problems);
-  expect(await new SettingsStore(storage, DEFAULTS).read()).toEqual(stored.settings);
-  expect(await new DraftStore(storage).read()).toEqual(stored.draft);
-  expect(solve(old, LIMITS).status).toBe('done');
+test.each([
+  [1, stored],
+  [2, storedInFormat2],
+])('format %d opens whole, and still solves', async (_, sample) => {
+  const storage = storageWith(sample);
+  expect(await new ProblemStore(storage).list()).toEqual(sample.problems);
+  expect(await new SettingsStore(storage, DEFAULTS).read()).toEqual(sample.settings);
+  expect(await new DraftStore(storage).read()).toEqual(sample.draft);
+  expect(solve(sample.problems[0], LIMITS).status).toBe('done');
 });
 
 test('a saved problem has exactly the fields of format 1', async () => {

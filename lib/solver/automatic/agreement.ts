@@ -21,7 +21,11 @@ export interface Agreement {
 }
 
 /** The first of the coarse pass's rows, up to `last`, that disagrees; null if none does. */
-function* firstDisagreeing(comparison: Comparison, isStrict: boolean, last = comparison.rows): Job<number | null> {
+function* firstDisagreeing(
+  comparison: Comparison,
+  isStrict: boolean,
+  last = comparison.rows,
+): Job<number | null> {
   const [coarse, fine] = [comparison.coarse.path, comparison.fine.path];
   const direction = Math.sign(fine.x[fine.steps] - fine.x[0]);
   const recent = last - RECENT_ROWS;
@@ -55,7 +59,11 @@ export function* lastAgreement(coarse: Pass, fine: Pass): Job<Agreement> {
   const comparison = new Comparison(coarse, fine, LAST_NOISE_TIMES);
   const xs = coarse.path.x;
   let good = comparison.rows;
-  for (let row; (row = yield* firstDisagreeing(comparison, false, good)) !== null; comparison.trustUpTo(xs[row])) {
+  for (
+    let row;
+    (row = yield* firstDisagreeing(comparison, false, good)) !== null;
+    comparison.trustUpTo(xs[row])
+  ) {
     good = Math.max(0, row - ROW_STRIDE);
   }
 

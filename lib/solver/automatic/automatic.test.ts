@@ -8,21 +8,29 @@ import { finish } from '../../job';
 const solved = (text, y0, interval, limits = LIMITS) => solve(automaticProblem(text, y0, interval), limits);
 const SPRING = "u' = v; v' = -u";
 
-test.each(SOLVABLE.map((row) => [row[0], row]))('%s ends with five right digits', (_, [, text, y0, interval, truth, atZero = 0]) => {
-  const run = solved(text, y0, interval);
-  const { isSound, endErrors } = check(run);
-  expect(isSound).toBe(true);
-  lastY(run).forEach((value, i) => {
-    const error = Math.abs(value - (truth[i] ?? value));
-    expect(error).toBeLessThanOrEqual(1e-5 * Math.abs(value) + atZero);
-    expect(error).toBeLessThanOrEqual(10 * endErrors[i] + atZero);
-  });
-});
+test.each(SOLVABLE.map((row) => [row[0], row]))(
+  '%s ends with five right digits',
+  (_, [, text, y0, interval, truth, atZero = 0]) => {
+    const run = solved(text, y0, interval);
+    const { isSound, endErrors } = check(run);
+    expect(isSound).toBe(true);
+    lastY(run).forEach((value, i) => {
+      const error = Math.abs(value - (truth[i] ?? value));
+      expect(error).toBeLessThanOrEqual(1e-5 * Math.abs(value) + atZero);
+      expect(error).toBeLessThanOrEqual(10 * endErrors[i] + atZero);
+    });
+  },
+);
 
 test.each(ENDING)('%s stops where the solution ends', (_, text, y0, [x0, xEnd], x, cause) => {
   const run = solved(text, y0, [x0, xEnd]);
   const { ending, off, stopCause } = check(run);
-  expect({ status: run.status, off, stopCause, cause: ending?.cause }).toEqual({ status: 'stopped', off: null, stopCause: 'ending', cause });
+  expect({ status: run.status, off, stopCause, cause: ending?.cause }).toEqual({
+    status: 'stopped',
+    off: null,
+    stopCause: 'ending',
+    cause,
+  });
   const span = Math.abs(xEnd - x0);
   expect(Math.abs(ending.x - x)).toBeLessThan(1e-6 * span + 1e-13 * Math.abs(x));
   expect(Math.abs(run.stopX - x)).toBeLessThan(1e-4 * span + 1e-13 * Math.abs(x));
@@ -35,7 +43,8 @@ test.each(TREACHEROUS)('%s is right, or is not vouched for', (_, text, y0, inter
   if (run.status === 'stopped') expect(stopCause).not.toBeNull();
   else if (endErrors === null) expect(off).not.toBeNull();
   else errors.forEach((error, i) => expect(error).toBeLessThanOrEqual(10 * endErrors[i] + 1e-12));
-  if (isSound) errors.forEach((error, i) => expect(error).toBeLessThanOrEqual(1e-5 * Math.abs(truth[i]) + 1e-12));
+  if (isSound)
+    errors.forEach((error, i) => expect(error).toBeLessThanOrEqual(1e-5 * Math.abs(truth[i]) + 1e-12));
 });
 
 test('a block at rest has a speed of exactly 0, and an empty tank a level of exactly 0', () => {

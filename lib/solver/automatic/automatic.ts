@@ -63,6 +63,9 @@ export function* automatic(system: System, spec: RunSpec, options: SolveOptions)
   const end = fine.halt?.reason ?? (fine.lastX === spec.xEnd ? 'done' : 'maxPoints');
   fine.path.steps = agreement.lastRow;
   const corners = fine.phases.map(({ row }) => row);
-  const path = fine.path.steps > spec.maxPoints && !options.keepsAll ? yield* thinned(fine.path, spec.maxPoints, corners) : fine.path;
+  const path =
+    fine.path.steps > spec.maxPoints && !options.keepsAll
+      ? yield* thinned(fine.path, spec.maxPoints, corners)
+      : fine.path;
   return { path, end: isCancelled ? null : end, fault: fine.halt?.fault ?? null, selfCheck };
 }

@@ -78,9 +78,14 @@ export class Comparison {
     const gap = Math.abs(fine.lastX - coarse.lastX);
     this.gain = (TRUST * coarse.effort.tolerance) / fine.effort.tolerance;
     // Where doubles run out says nothing of the solution, so the earlier of two such stops serves for both.
-    const areBothSpent = [coarse, fine].every(({ halt }) => halt && !halt.cause && halt.reason !== 'maxPoints');
-    this.endsAlike = areBothSpent || gap <= SHIFT_SHARE * this.gain * Math.abs(travelled) + 100 * fine.resolution;
-    const margin = areBothSpent ? gap : Math.max((TRIMMED * gap) / this.gain, 1e-9 * Math.abs(travelled), 100 * fine.resolution);
+    const areBothSpent = [coarse, fine].every(
+      ({ halt }) => halt && !halt.cause && halt.reason !== 'maxPoints',
+    );
+    this.endsAlike =
+      areBothSpent || gap <= SHIFT_SHARE * this.gain * Math.abs(travelled) + 100 * fine.resolution;
+    const margin = areBothSpent
+      ? gap
+      : Math.max((TRIMMED * gap) / this.gain, 1e-9 * Math.abs(travelled), 100 * fine.resolution);
     const isTrimmed = areBothSpent || (isSingular(fine) && this.endsAlike);
     this.lastRow = isTrimmed ? rowAtOrBefore(xs, fine.lastX - Math.sign(travelled) * margin, steps) : steps;
     const settled = xs[0] + (fine.isBeside ? HAIR_SHARE * travelled : 0);
@@ -172,4 +177,3 @@ export class Comparison {
     return noise[i] + Number.EPSILON * Math.abs(point.y[i]);
   }
 }
-

@@ -37,7 +37,8 @@ function effortAfter(first: Pass, last: Pass, level: number, room: number): Effo
   const tighter = last.effort.tolerance / TIGHTENING;
   // No sliver of a last tightening: the passes must differ enough to be compared.
   const later = tighter < 5 * TIGHTEST ? TIGHTEST : tighter;
-  const tolerance = last === first ? Math.max(Math.min(SECOND.most, Math.max(SECOND.least, second)), fitting) : later;
+  const tolerance =
+    last === first ? Math.max(Math.min(SECOND.most, Math.max(SECOND.least, second)), fitting) : later;
   return { tolerance, rough: ROUGH[level] ?? tolerance };
 }
 
@@ -51,7 +52,11 @@ export interface Ladder {
   agreement: Agreement | null;
 }
 
-export function* climbing(system: System, spec: RunSpec, { isCancelled, isDraft, isEnough }: SolveOptions): Job<Ladder> {
+export function* climbing(
+  system: System,
+  spec: RunSpec,
+  { isCancelled, isDraft, isEnough }: SolveOptions,
+): Job<Ladder> {
   let start: Start | null = null;
   function* passAt(level: number, effort: Effort, bounds: Partial<RunSpec> = {}): Job<Pass> {
     const pass = new Pass(system, { ...spec, ...bounds, ...start?.(level % 2 ? SHORT_HAIR : 1) }, effort);
@@ -85,10 +90,12 @@ export function* climbing(system: System, spec: RunSpec, { isCancelled, isDraft,
     // A pass that was asked for beyond five digits may be lost in rounding, and is then no better.
     if (ladder.agreement && !agreement) break;
     ladder = { first, coarse: ladder.fine, fine, agreement };
-    if (agreement?.endErrors && (isEnough?.(fine.path, agreement.endErrors, fine.effort.tolerance) ?? true)) break;
+    if (agreement?.endErrors && (isEnough?.(fine.path, agreement.endErrors, fine.effort.tolerance) ?? true))
+      break;
     work += fine.work;
     if (agreement && work > MOST_WORK_BEYOND_FIVE_DIGITS) break;
-    if (level > 1 && fine.path.steps > STEPS_FOR_CHAOS && (yield* isOffAnywhere(ladder.coarse as Pass, fine))) break;
+    if (level > 1 && fine.path.steps > STEPS_FOR_CHAOS && (yield* isOffAnywhere(ladder.coarse as Pass, fine)))
+      break;
     // The next pass would take about twice the steps.
     if (1.8 * fine.path.steps > bounds.maxPoints) break;
   }

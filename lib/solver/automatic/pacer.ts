@@ -56,7 +56,11 @@ export class Pacer {
     const end = (this.explicit ??= explicitBurstOf(regime.system)(parameters))(path, control, trials);
     const stepsLeft = Math.abs(control.xEnd - path.x[path.steps]) / control.asked;
     this.wait -= trials;
-    if (control.stiffness > STIFF_FROM * control.tolerance ** 0.2 && this.wait <= 0 && stepsLeft > STEPS_WORTH_SAVING) {
+    if (
+      control.stiffness > STIFF_FROM * control.tolerance ** 0.2 &&
+      this.wait <= 0 &&
+      stepsLeft > STEPS_WORTH_SAVING
+    ) {
       this.isStiff = true;
       this.explicitReach = Math.min(control.stiffness, 3);
       this.wait = PROBATION;

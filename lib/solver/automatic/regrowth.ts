@@ -1,5 +1,5 @@
 import type { Job } from '../../job';
-import { eigenvaluesOf } from '../eigenvalues';
+import { loopOf, modesOf } from '../eigenvalues';
 import { rowAtOrBefore } from '../trajectory';
 import { jacobianAt } from './jacobian';
 import type { Pass } from './pass';
@@ -21,21 +21,9 @@ function frozenFrom(column: Float64Array, last: number): number | null {
   return row > 0 && row < last ? row : null;
 }
 
-/** Those of `others` that act on variable i, directly or not, together with i. */
-function reaching(acts: (from: number, to: number) => boolean, i: number, others: number[]): number[] {
-  const found = [i];
-  for (let at = 0; at < found.length; at++)
-    found.push(...others.filter((j) => !found.includes(j) && acts(j, found[at])));
-  return found;
-}
-
 /** The fastest growth, over a signed length, in the loop of frozen variables that i belongs to. */
 function growthOf(jacobian: number[][], i: number, frozen: number[], length: number): number {
-  const causes = reaching((from, to) => jacobian[to][from] !== 0, i, frozen);
-  const loop = reaching((from, to) => jacobian[from][to] !== 0, i, causes);
-  if (loop.length === 1) return length * jacobian[i][i] || 0;
-  const modes = eigenvaluesOf(loop.map((row) => loop.map((column) => jacobian[row][column])));
-  return Math.max(...modes.map(({ real }) => length * real)) || 0;
+  return Math.max(...modesOf(jacobian, loopOf(jacobian, i, frozen)).map(({ real }) => length * real)) || 0;
 }
 
 /** The first x at which some frozen variable's true value would show again; null if none would. */

@@ -27,7 +27,9 @@ describe.each([
   [1.25, 0.25],
 ])('Rodas5P from %d to %d', (x0, xEnd) => {
   test('converges with order 5', () => {
-    const [coarse, fine] = [32, 64].map((steps) => errorAt(stepped(TEXT, exact(x0), [x0, xEnd], steps), xEnd));
+    const [coarse, fine] = [32, 64].map((steps) =>
+      errorAt(stepped(TEXT, exact(x0), [x0, xEnd], steps), xEnd),
+    );
     expect(Math.abs(Math.log2(coarse / fine) - 5)).toBeLessThan(0.2);
   });
 

@@ -39,7 +39,8 @@ function characteristic(m: Float64Array, n: number): Float64Array {
     for (let power = 0; power <= k; power++) minors[next + power + 1] = minors[k * width + power];
     for (let i = k, chain = 1; i >= 0 && chain !== 0; chain *= m[i * n + i - 1], i--) {
       const factor = chain * m[i * n + k];
-      for (let power = 0; factor !== 0 && power <= i; power++) minors[next + power] -= factor * minors[i * width + power];
+      for (let power = 0; factor !== 0 && power <= i; power++)
+        minors[next + power] -= factor * minors[i * width + power];
     }
   }
   return minors.subarray(n * width);
