@@ -58,7 +58,7 @@ test('a printed tree parses back to itself', () => {
       const text = print(tree, { independent: 'x', variables, constants: [], formulas: [] });
       const { model } = prepare(problemOf(`u' = ${text}\nv' = x`), LIMITS).prepared;
       // pow, choices and odd roots are stored as other nodes than were typed.
-      fc.pre(!/pow|if|step|\^\([-(]*\d\)?\/|\^\([-(]+\d+\)*\//.test(text));
+      fc.pre(!/pow|if|step|\^\([-(]*\d(e\+200)?\)?\//.test(text));
       expect(model.rightSides[0]).toEqual(tree);
     }),
     { seed: 4, numRuns: 1000 },

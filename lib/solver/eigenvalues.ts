@@ -111,7 +111,8 @@ export function modesOf(matrix: Matrix, loop: readonly number[]): Eigenvalue[] {
 export function loopOf(matrix: Matrix, i: number, others: readonly number[]): number[] {
   const linked = (isLinked: (from: number, to: number) => boolean, among: readonly number[]): number[] => {
     const found = [i];
-    for (let at = 0; at < found.length; at++) found.push(...among.filter((j) => !found.includes(j) && isLinked(j, found[at])));
+    for (let at = 0; at < found.length; at++)
+      found.push(...among.filter((j) => !found.includes(j) && isLinked(j, found[at])));
     return found;
   };
   const causes = linked((from, to) => matrix[to][from] !== 0, others);
@@ -121,7 +122,7 @@ export function loopOf(matrix: Matrix, i: number, others: readonly number[]): nu
 /** The eigenvalues of a small real matrix. Each loop of variables is taken alone, so one-way couplings cost no digits. */
 export function eigenvaluesOf(matrix: Matrix): Eigenvalue[] {
   const found: Eigenvalue[] = [];
-  for (let left = matrix.map((_, i) => i); left.length > 0; ) {
+  for (let left = matrix.map((_, i) => i); left.length > 0;) {
     const loop = loopOf(matrix, left[0], left);
     found.push(...modesOf(matrix, loop));
     left = left.filter((i) => !loop.includes(i));
