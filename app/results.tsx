@@ -4,14 +4,17 @@ import { Results } from '@/components/results/results';
 import { PlotProvider } from '@/contexts/plot';
 import { useLatest } from '@/contexts/run';
 import { StudyProvider } from '@/contexts/study';
+import { ToolsProvider } from '@/contexts/tools';
 
 export default function ResultsScreen(): ReactNode {
   const { result } = useLatest();
   if (!result) return <Redirect href="/" />;
   return (
-    <StudyProvider key={result.serial} run={result.run}>
+    <StudyProvider key={result.serial} run={result.run} text={result.problem}>
       <PlotProvider>
-        <Results result={result} />
+        <ToolsProvider>
+          <Results result={result} />
+        </ToolsProvider>
       </PlotProvider>
     </StudyProvider>
   );

@@ -12,6 +12,8 @@ import { useStudy } from './study';
 export interface KeptView {
   get: () => MovedView | null;
   set: (moved: MovedView | null) => void;
+  /** Calls `listener` after each change, until the function that it returns is called. */
+  listen: (listener: () => void) => () => void;
 }
 
 /** What belongs to the user in one plot. It outlives the plot's screen, and any change of the Study. */
@@ -19,14 +21,6 @@ export interface PlotState<Choices> {
   choices: Choices;
   choose: (change: (old: Choices) => Partial<Choices>) => void;
   keptView: KeptView;
-}
-
-export const TOOLS = ['read', 'view'] as const;
-export type Tool = (typeof TOOLS)[number];
-
-interface OpenTool {
-  tool: Tool | null;
-  setTool: (tool: Tool | null) => void;
 }
 
 interface Plots {
@@ -42,12 +36,22 @@ interface Cursor {
 
 const [PlotsContext, usePlots] = requiredContext<Plots>('Plots');
 const [CursorContext, useCursor] = requiredContext<Cursor>('Plots');
-const [ToolContext, useOpenTool] = requiredContext<OpenTool>('Plots');
-export { useCursor, useOpenTool };
+export { useCursor };
 
 function createKeptView(): KeptView {
   let kept: MovedView | null = null;
-  return { get: () => kept, set: (moved) => void (kept = moved) };
+  const listeners = new Set<() => void>();
+  return {
+    get: () => kept,
+    set(moved) {
+      kept = moved;
+      listeners.forEach((listener) => listener());
+    },
+    listen(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
 }
 
 function usePlotState<Choices>(first: Choices): PlotState<Choices> {
@@ -65,14 +69,10 @@ export function PlotProvider({ children }: PropsWithChildren): ReactNode {
   const phase = usePlotState(FIRST_PHASE_CHOICES);
   const [x, setX] = useState<number | null>(null);
   const plots = useMemo(() => ({ graph, phase }), [graph, phase]);
-  const [tool, setTool] = useState<Tool | null>(null);
-  const openTool = useMemo(() => ({ tool, setTool }), [tool]);
   const cursor = useMemo(() => ({ x, setX }), [x]);
   return (
     <PlotsContext value={plots}>
-      <ToolContext value={openTool}>
-        <CursorContext value={cursor}>{children}</CursorContext>
-      </ToolContext>
+      <CursorContext value={cursor}>{children}</CursorContext>
     </PlotsContext>
   );
 }
@@ -96,4 +96,13 @@ export function usePhasePlane(): Shown<PhaseChoices, PhaseScene> {
   const { choices } = phase;
   const scene = useJob(useCallback(() => phaseScene(study, choices, t), [study, choices, t]));
   return { ...phase, study, scene };
+}
+
+/** The first variable that the graph does not hide. */
+export function useFirstShownVariable(): number {
+  const { hidden } = usePlots().graph.choices;
+  return Math.max(
+    0,
+    useStudy().model.variables.findIndex((_, i) => !hidden.includes(i)),
+  );
 }

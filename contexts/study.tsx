@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type Dispatch, type PropsWithChildren, type ReactNode, type SetStateAction } from 'react';
 import { checking, type Check } from '@/lib/analysis/check';
 import { planOf, solvingPlan, type Plan, type Solved } from '@/lib/analysis/plan';
 import type { Run } from '@/lib/analysis/run';
 import type { Job } from '@/lib/job';
 import type { Study } from '@/lib/plot/scenes/study';
+import type { ProblemInput } from '@/lib/problem/input';
 import { startJob, useJob } from './job';
 import { requiredContext } from './required-context';
 import { useServices } from './services';
@@ -11,7 +12,7 @@ import { useServices } from './services';
 interface Planner {
   /** What was last asked for. The Study follows it as fast as it can be solved. */
   plan: Plan;
-  replan: (change: (old: Plan) => Plan) => void;
+  replan: Dispatch<SetStateAction<Plan>>;
   /** Keeps a run on the plots as the Study's ghost. */
   setGhost: (run: Run | null) => void;
 }
@@ -48,8 +49,12 @@ function useSolved(wanted: Plan, first: Solved): Solved {
   return solved;
 }
 
-export function StudyProvider({ run, children }: PropsWithChildren<{ run: Run }>): ReactNode {
-  const [first] = useState((): Solved => ({ plan: planOf(run), runs: [run] }));
+export function StudyProvider({
+  run,
+  text,
+  children,
+}: PropsWithChildren<{ run: Run; text: ProblemInput }>): ReactNode {
+  const [first] = useState((): Solved => ({ plan: planOf(run, text), runs: [run] }));
   const [plan, replan] = useState(first.plan);
   const [ghost, setGhost] = useState<Run | null>(null);
   const [isShown, setShown] = useState(false);

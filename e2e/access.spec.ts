@@ -42,6 +42,8 @@ for (const language of ['en', 'bg', 'de', 'fr', 'es']) {
       ['helper-cancel', 'save'],
       ['dialog-cancel', 'solve'],
       ['tool-read'],
+      ['tool-vary'],
+      ['tool-compare', 'halve-h'],
       ['tool-view'],
       ['view-phase', 'pick-vertical'],
       ['view-table'],

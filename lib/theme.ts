@@ -91,6 +91,10 @@ export const size = {
   dialogWidth: 400,
   sidePanel: 320,
   toolBar: 48,
+  /** Wide enough for a signed number with an exponent: of six digits, and of eight. */
+  valueField: 104,
+  readingField: 116,
+  knobName: 60,
   leastPanel: 100,
   /** From this height on, a screen gives its plot the larger share. */
   tallScreen: 740,

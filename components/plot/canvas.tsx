@@ -1,11 +1,12 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View as Box } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
 import { themedStyles } from '@/contexts/theme';
 import { listenToWheel } from '@/lib/platform/wheel';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { MovedView } from '@/lib/plot/view/opening';
-import { zoomedAt, type Size } from '@/lib/plot/view/viewport';
+import { zoomedAt, type Size, type View } from '@/lib/plot/view/viewport';
 import { plot } from '@/lib/theme';
 import { AxisLabels, Grid, useTicks } from './axes';
 import { Marks } from './marks/marks';
@@ -14,7 +15,7 @@ import { Picture } from './picture';
 import { CameraContext, DrawingContext } from './surface-context';
 import { useCamera } from './use-camera';
 import { useFollow } from './use-follow';
-import { useGestures, ZOOM_STEP, type PlotTouches } from './use-gestures';
+import { useGestures, ZOOM_MS, ZOOM_STEP, type PlotTouches } from './use-gestures';
 import { useGlide } from './use-glide';
 import { useRedraw } from './use-redraw';
 import { useZoom } from './use-zoom';
@@ -25,6 +26,9 @@ export interface PlotHandle {
   zoomIn: () => void;
   zoomOut: () => void;
   goHome: () => void;
+  /** The view that it shows, or is on its way to. */
+  view: () => View;
+  show: (view: View) => void;
 }
 
 export interface PlotProps extends PlotTouches {
@@ -71,6 +75,8 @@ export function Canvas({
       onMove(null);
       sendHome();
     },
+    view: () => glide.destination(),
+    show: (view) => scheduleOnUI(glide.to, view, ZOOM_MS),
   }));
 
   useEffect(() => {

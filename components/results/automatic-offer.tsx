@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useEditor } from '@/contexts/editor';
-import { useLatest } from '@/contexts/run';
 import { useTranslate } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
 import { withMethod } from '@/lib/analysis/plan';
@@ -12,14 +11,13 @@ import { ActionChip } from './action-chip';
 export function AutomaticOffer(): ReactNode {
   const t = useTranslate();
   const { runs, checks } = useStudy();
-  const { replan } = usePlanner();
-  const { input, edit } = useEditor();
-  const { result } = useLatest();
+  const { plan, replan } = usePlanner();
+  const { edit } = useEditor();
   if (!checks[0] || !automaticHelps(runs[0], checks[0])) return null;
 
   function solve(): void {
-    replan((plan) => withMethod(plan, DEFAULT_METHOD));
-    if (input.equations === result?.problem.equations) edit({ method: DEFAULT_METHOD });
+    replan(withMethod(plan, DEFAULT_METHOD));
+    edit({ method: DEFAULT_METHOD });
   }
 
   return <ActionChip testID="solve-automatic" isMain label={t('results.useAutomatic')} onPress={solve} />;

@@ -1,14 +1,21 @@
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { useCursor, useOpenTool, type KeptView } from '@/contexts/plot';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCursor, type KeptView } from '@/contexts/plot';
 import { useSettings } from '@/contexts/settings';
+import { useTools } from '@/contexts/tools';
+import { convergenceScene } from '@/lib/plot/scenes/convergence';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
+import { viewOf } from '@/lib/plot/view/opening';
 import type { PlotHandle } from '../plot/canvas';
 import { Plot } from '../plot/plot';
 import type { PlotTouch } from '../plot/use-gestures';
 import { Form } from '../ui/form';
-import { Scrubber } from './tools/scrubber';
+import { Keys } from './keys';
+import { AxisRanges } from './tools/axis-ranges';
+import { ComparePanel } from './tools/compare-panel';
+import { ReadPanel } from './tools/read-panel';
 import { ToolBar } from './tools/tool-bar';
+import { VaryPanel } from './tools/vary-panel';
 import { ViewLayout } from './view-layout';
 import { ZoomButtons } from './zoom-buttons';
 
@@ -27,10 +34,21 @@ interface Props {
   onLongPress?: PlotTouch;
 }
 
+const NO_MARKS: Mark[] = [];
+const noView = (): null => null;
+const ignore = (): void => {};
+
+/** While a slider moves, the scene keeps the axes that it had, so that the plot's camera is left alone. */
+function useSteady(scene: Scene, isDraft: boolean): Scene {
+  const [axes, setAxes] = useState(scene.axes);
+  if (!isDraft && axes !== scene.axes) setAxes(scene.axes);
+  return useMemo(() => (axes === scene.axes ? scene : { ...scene, axes }), [scene, axes]);
+}
+
 /** A scene with its cursor, notes and tools. */
 export function PlotView({
   study,
-  scene,
+  scene: latest,
   keptView,
   choices,
   viewControls,
@@ -38,12 +56,18 @@ export function PlotView({
   takeTap,
   onLongPress,
 }: Props): ReactNode {
-  const digits = useSettings().settings.sigDigits;
-  const { tool } = useOpenTool();
+  const { settings, t } = useSettings();
+  const digits = settings.sigDigits;
+  const { open: tool, showsConvergence } = useTools();
+  const scene = useSteady(latest, study.isDraft);
+  const convergence = useMemo(
+    () => (showsConvergence ? convergenceScene(study, t) : null),
+    [showsConvergence, study, t],
+  );
   const plot = useRef<PlotHandle>(null);
   const { x, setX } = useCursor();
   const overlay = useMemo(
-    () => (x !== null ? scene.cursorAt(x, digits) : card ? [card] : []),
+    () => (x !== null ? scene.cursorAt(x, digits) : card ? [card] : NO_MARKS),
     [scene, x, digits, card],
   );
   const onTap = useCallback<PlotTouch>(
@@ -56,14 +80,27 @@ export function PlotView({
   );
 
   const panels = {
-    read: <Scrubber xs={study.runs[0].points.x} />,
-    view: viewControls,
+    read: <ReadPanel />,
+    vary: (
+      <VaryPanel
+        holdView={() =>
+          keptView.set({ view: viewOf(scene.axes, keptView.get()), meaning: scene.axes.meaning })
+        }
+      />
+    ),
+    compare: <ComparePanel />,
+    view: (
+      <>
+        {viewControls}
+        <AxisRanges axes={scene.axes} keptView={keptView} plot={plot} />
+      </>
+    ),
   };
 
   return (
     <ViewLayout
-      choices={choices}
-      notes={scene.notes}
+      choices={convergence ? <Keys keys={convergence.keys} /> : choices}
+      notes={(convergence ?? scene).notes}
       panel={
         tool && (
           <Form key={tool} isDense>
@@ -73,16 +110,29 @@ export function PlotView({
       }
       toolBar={<ToolBar />}
     >
-      <Plot
-        ref={plot}
-        scene={scene}
-        overlay={overlay}
-        movedView={keptView.get}
-        onMove={keptView.set}
-        onTap={onTap}
-        onHandleDrag={onHandleDrag}
-        onLongPress={onLongPress}
-      />
+      {convergence ? (
+        <Plot
+          key="convergence"
+          ref={plot}
+          scene={convergence}
+          overlay={NO_MARKS}
+          movedView={noView}
+          onMove={ignore}
+          onTap={ignore}
+          onHandleDrag={ignore}
+        />
+      ) : (
+        <Plot
+          ref={plot}
+          scene={scene}
+          overlay={overlay}
+          movedView={keptView.get}
+          onMove={keptView.set}
+          onTap={onTap}
+          onHandleDrag={onHandleDrag}
+          onLongPress={onLongPress}
+        />
+      )}
       <ZoomButtons plot={plot} />
     </ViewLayout>
   );

@@ -62,7 +62,7 @@ export function ViewLayout({
   // A verdict comes and goes with each move of a slider. The plot keeps its size until the next one is in.
   const { checks, ghost } = useStudy();
   const [headHeight, setHeadHeight] = useState(0);
-  const isHeld = ghost !== null && checks[0] === null;
+  const isHeld = ghost !== null && checks[0] === null && headHeight > 0;
 
   const head = (
     <View

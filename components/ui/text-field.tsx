@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   onBoard?: boolean;
   /** Ordinary words, which a keyboard may correct. */
   isProse?: boolean;
+  /** Smaller type, so that a long number fits in a short box. */
+  isCompact?: boolean;
   /** Messages under the box. */
   children?: ReactNode;
 }
@@ -37,7 +39,9 @@ export function TextField({
   isInvalid,
   onBoard,
   isProse,
+  isCompact,
   children,
+  onFocus,
   onBlur,
   ...props
 }: TextFieldProps): ReactNode {
@@ -65,9 +69,10 @@ export function TextField({
           {...(!isProse && MATHS)}
           {...typing}
           {...props}
-          onFocus={() => {
+          onFocus={(event) => {
             setFocused(true);
             tellForm(field.current);
+            onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
@@ -78,6 +83,7 @@ export function TextField({
             styles.box,
             textBoxStyle,
             isProse && styles.prose,
+            isCompact && styles.compact,
             props.multiline && styles.lines,
             onBoard && [styles.board, styles.boardInsets],
             props.multiline && { paddingLeft: gutter },
@@ -111,6 +117,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
     color: colors.ink,
   },
+  compact: { fontSize: text.figure.fontSize, paddingHorizontal: space.s },
   prose: { fontFamily: text.body.fontFamily },
   lines: { ...text.equation, textAlignVertical: 'top' },
   board: {

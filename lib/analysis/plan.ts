@@ -1,6 +1,7 @@
 import { remembered, type Job } from '../job';
-import { NEW_PROBLEM } from '../problem/input';
+import { NEW_PROBLEM, type ProblemInput } from '../problem/input';
 import type { Prepared } from '../problem/prepare';
+import { NO_VALUES, withValues, type Values } from '../problem/rewrite-values';
 import { METHODS } from '../solver/method-table';
 import type { MethodId, RunSpec, StepControl } from '../solver/spec';
 import { running, type Run } from './run';
@@ -13,6 +14,10 @@ export interface Entry {
 
 /** What Results is asked to show. The first entry is the run that the header speaks of. */
 export interface Plan {
+  /** The problem as it was typed and first solved. */
+  origin: { text: ProblemInput; problem: Prepared };
+  /** What has been varied since. */
+  values: Values;
   /** Its spec holds an h and tolerances, whether or not its own method takes them. */
   problem: Prepared;
   entries: Entry[];
@@ -49,13 +54,13 @@ function stepFor({ method, h, x0, xEnd, maxPoints }: RunSpec): number {
 }
 
 /** The plan that `run` already fulfils. */
-export function planOf(run: Run): Plan {
+export function planOf(run: Run, text: ProblemInput): Plan {
   const { model, spec, exactTrees: exact } = run;
   const control = METHODS[spec.method].control === 'tolerances' ? {} : USUAL_CONTROL;
   const problem = { model, exact, spec: { ...spec, ...control, h: stepFor(spec) } };
   const entry = { method: spec.method, halvings: 0 };
   runsOf(problem).set(entry, run);
-  return { problem, entries: [entry], isDraft: false };
+  return { origin: { text, problem }, values: NO_VALUES, problem, entries: [entry], isDraft: false };
 }
 
 export function specOf({ spec }: Prepared, { method, halvings }: Entry): RunSpec {
@@ -67,6 +72,15 @@ export function specOf({ spec }: Prepared, { method, halvings }: Entry): RunSpec
 /** The same problem by one method alone. */
 export function withMethod(plan: Plan, method: MethodId): Plan {
   return { ...plan, entries: [{ method, halvings: 0 }] };
+}
+
+/** The text that would give the plan's first run. */
+export function textOf({
+  origin,
+  values,
+  entries,
+}: Pick<Plan, 'origin' | 'values' | 'entries'>): ProblemInput {
+  return { ...withValues(origin.text, values), method: entries[0].method };
 }
 
 /** Solves only what has not been solved before. */

@@ -36,3 +36,10 @@ export function isOffAt({ spec, points: { x: xs } }: Solution, off: Off | null, 
   const direction = Math.sign(spec.xEnd - spec.x0);
   return !!off && direction * (x - off.from) > 0 && direction * (xs[rowAtOrBefore(xs, x)] - off.to) <= 0;
 }
+
+/** The next computed x above `x`, or with `way` −1 below it; null if there is none. */
+export function pointBeside(xs: Float64Array, x: number, way: 1 | -1): number | null {
+  const row = rowAtOrBefore(xs, x);
+  const beyond = [xs[row - 1], xs[row], xs[row + 1]].filter((point) => way * (point - x) > 0);
+  return beyond.length > 0 ? way * Math.min(...beyond.map((point) => way * point)) : null;
+}

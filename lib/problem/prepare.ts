@@ -48,9 +48,12 @@ function readNumber(field: Field, text: string, reader: Reader): number {
   return value ?? NaN;
 }
 
-/** A constant expression that is typed outside the editor; NaN if it has a fault. */
-export function numberIn(text: string): number {
-  return readNumber('hExpr', text, new Reader(outlineOf([]), new Report()));
+/** A number that is typed outside the editor, or its first fault. It may use the constants of valid `equations`. */
+export function numberIn(text: string, equations: readonly string[] = []): number | ParseError {
+  const report = new Report();
+  const { reader } = readText(outlineOf(equations), report);
+  const value = readNumber('hExpr', text, reader);
+  return report.errors.find(({ field }) => field === 'hExpr') ?? value;
 }
 
 const DEFAULT_ATOL = Number(NEW_PROBLEM.atolExpr);

@@ -1,21 +1,24 @@
-import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCursor } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
-import { useColors } from '@/contexts/theme';
+import { pointBeside } from '@/lib/analysis/reading';
 import { rowNearestX } from '@/lib/plot/curves/nearest';
-import { size, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 import { Button } from '../../ui/button';
+import { Track } from './panel-parts';
 
-/** Moves the cursor over a run's `xs`, freely or point by point. */
+/** Moves the cursor over a run's `xs`, point by point. Right is toward greater x, as on the graph. */
 export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
   const t = useTranslate();
-  const colors = useColors();
-  const last = xs.length - 1;
   const { x, setX } = useCursor();
-  const row = x === null ? null : rowNearestX(xs, x);
-  const setRow = (next: number): void => setX(xs[next]);
+  const last = xs.length - 1;
+  /** Turns a row into its rank from the left, and back. */
+  const turned = (row: number): number => (xs[last] < xs[0] ? last - row : row);
+  const rank = x === null ? null : turned(rowNearestX(xs, x));
+  const [left, right] = ([-1, 1] as const).map((way) =>
+    x === null ? xs[turned(way < 0 ? last : 0)] : pointBeside(xs, x, way),
+  );
   return (
     <View style={styles.row}>
       <Button
@@ -24,23 +27,18 @@ export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
         iconOnly
         icon="chevron-left"
         label={t('plot.previousPoint')}
-        disabled={row === 0}
-        onPress={() => setRow(row === null ? last : row - 1)}
+        disabled={left === null}
+        onPress={() => setX(left)}
       />
-      <Slider
+      <Track
         testID="scrubber"
         accessibilityLabel={t('plot.cursor')}
-        // Counted from 1, because the slider ignores a value of 0. With a `step` it would list every row at each render.
-        minimumValue={1}
-        maximumValue={Math.max(1, last) + 1}
         disabled={last === 0}
-        value={(row ?? 0) + 1}
-        onValueChange={(value) => Math.round(value) - 1 !== (row ?? 0) && setRow(Math.round(value) - 1)}
-        tapToSeek
-        minimumTrackTintColor={colors.chosen}
-        maximumTrackTintColor={colors.rule}
-        thumbTintColor={row === null ? colors.outline : colors.chosen}
-        style={styles.slider}
+        share={(rank ?? 0) / (last || 1)}
+        isIdle={x === null}
+        onMove={(share) =>
+          Math.round(share * last) !== (rank ?? 0) && setX(xs[turned(Math.round(share * last))])
+        }
       />
       <Button
         testID="cursor-next"
@@ -48,8 +46,8 @@ export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
         iconOnly
         icon="chevron-right"
         label={t('plot.nextPoint')}
-        disabled={row === last}
-        onPress={() => setRow(row === null ? 0 : row + 1)}
+        disabled={right === null}
+        onPress={() => setX(right)}
       />
       <Button
         testID="cursor-hide"
@@ -57,7 +55,7 @@ export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
         iconOnly
         icon="x"
         label={t('plot.hideCursor')}
-        disabled={row === null}
+        disabled={x === null}
         onPress={() => setX(null)}
       />
     </View>
@@ -66,5 +64,4 @@ export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
-  slider: { flex: 1, height: size.target },
 });

@@ -1,20 +1,20 @@
 import { memo, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { TOOLS, useOpenTool, type Tool } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
+import { TOOLS, useTools, type Tool } from '@/contexts/tools';
 import { radius, size, space, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { Icon, type IconName } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
-const ICONS: Record<Tool, IconName> = { read: 'crosshair', view: 'eye' };
+const ICONS: Record<Tool, IconName> = { read: 'crosshair', vary: 'sliders', compare: 'layers', view: 'eye' };
 
 /** Opens one tool's panel at a time. A tap on the open tool closes it. */
 export const ToolBar = memo(function ToolBar(): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
-  const { tool: open, setTool } = useOpenTool();
+  const { open, change } = useTools();
   return (
     <View role="toolbar" style={styles.bar}>
       {TOOLS.map((tool) => (
@@ -24,7 +24,7 @@ export const ToolBar = memo(function ToolBar(): ReactNode {
           aria-expanded={tool === open}
           onPress={() => {
             Keyboard.dismiss();
-            setTool(tool === open ? null : tool);
+            change({ open: tool === open ? null : tool, showsConvergence: false });
           }}
           style={styles.tool}
         >

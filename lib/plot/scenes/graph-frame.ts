@@ -1,5 +1,6 @@
 import type { Truth } from '../../analysis/truth';
 import type { Job } from '../../job';
+import { extentOf, type Extent } from '../curves/extent';
 import type { Lens, Stretch } from '../curves/lens';
 import { trackingSheet } from '../curves/run-tracks';
 import type { Sheet } from '../curves/sheet';
@@ -26,8 +27,8 @@ export interface GraphFrame {
   lens: Lens;
   /** Where the first run's curves leave the first view. */
   exits: (Exit & { variable: number })[];
-  /** Each variable's range over the first view's height, if each has a scale of its own. */
-  ownAxes: Axis[] | null;
+  /** Each variable's extremes, if each has a scale of its own. */
+  ownRanges: Extent[] | null;
 }
 
 const LOG_X_MARGIN = 0.03;
@@ -83,6 +84,6 @@ export function* framing({ model, runs }: Study, subject: Subject): Job<GraphFra
       const exit = exitOf(framed[variable].track, ownAxes?.[variable] ?? y);
       return exit ? { ...exit, variable } : [];
     }),
-    ownAxes,
+    ownRanges: ownAxes && own.map(({ track }) => extentOf(track)),
   };
 }

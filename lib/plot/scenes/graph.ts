@@ -3,18 +3,26 @@ import type { Run } from '../../analysis/run';
 import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
 import { opacity, plot } from '../../theme';
+import type { Extent } from '../curves/extent';
 import { curvesThrough, type Lens } from '../curves/lens';
 import { errorSheetOf, sheetOf, type Sheet } from '../curves/sheet';
 import { plotted } from '../curves/track';
-import type { Axis } from '../view/viewport';
 import { leavesEarly } from './first-view';
 import { graphCursor } from './graph-cursor';
 import { framing, type GraphFrame } from './graph-frame';
 import { exactCurves, offBand, offMarks, stopLine } from './graph-layers';
-import { EXACT_LOOK, ghostLook, runLook, shownTruth, TRUE_LOOK, trustedSheetOf } from './run-looks';
-import type { Mark, Scene, Series, Style } from './scene';
+import {
+  EXACT_LOOK,
+  ghostLook,
+  runKeyLook,
+  runLook,
+  shownTruth,
+  TRUE_LOOK,
+  trustedSheetOf,
+} from './run-looks';
+import type { Key, Mark, Scene, Series, Style } from './scene';
 import type { Study } from './study';
-import { exitNote } from './words';
+import { exitNote, runName } from './words';
 
 export interface GraphChoices {
   /** Indices of the variables that are left out. */
@@ -38,9 +46,9 @@ export const FIRST_GRAPH_CHOICES: GraphChoices = {
 };
 
 export interface GraphScene extends Scene {
-  /** What the lines that are not the run's own stand for. */
-  keys: { label: string; style: Style }[];
-  ownAxes: Axis[] | null;
+  keys: Key[];
+  /** Each variable's extremes, if each has a scale of its own. */
+  ownRanges: Extent[] | null;
 }
 
 const MANY_VARIABLES = 4;
@@ -109,7 +117,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
     truth: off ? truth : null,
     showsExact: !errors,
   });
-  const { home, lens, exits, ownAxes } = frame;
+  const { home, lens, exits, ownRanges } = frame;
   // A run that swings far out of the frame fills it with strokes, which would hide the true solution.
   const isFaint = truth !== null && exits.some((exit) => leavesEarly(run, exit));
   const byRun: Series[][] = [];
@@ -132,7 +140,8 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   const exact = errors ? [] : exactCurves(run, shown, lens);
   const curves = byRun[0].map(({ curve }) => curve);
 
-  const marks = exitMarks(study, frame, errors, t);
+  // While a slider moves the view is held, so it is not the one that these marks speak of.
+  const marks = study.isDraft ? [] : exitMarks(study, frame, errors, t);
   if (run.stopX !== null) marks.unshift({ kind: 'stop', x: plotted(run.stopX, logX), word: t('plot.stop') });
   const offWord = t(
     check?.offCause === 'wrong' || check?.offCause === 'ended' ? 'plot.off' : 'plot.doubtful',
@@ -142,14 +151,14 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   const leavesOutX = logX && Math.min(run.spec.x0, run.points.x[run.stepsTaken]) <= 0;
   if (leavesOutX || curves.some(({ up }) => up.leavesOut)) notes.push(t('graph.notPositive'));
 
-  const yName = variables.length === 1 || ownAxes ? variables[shown[0] ?? 0] : '';
+  const yName = variables.length === 1 || ownRanges ? variables[shown[0] ?? 0] : '';
   return {
     axes: {
       home,
       names: { x: letter, y: errors ? t('plot.error') : yName },
       meaning: {
         x: logX ? 'log x' : 'x',
-        y: `${log ? 'log ' : ''}${errors ? 'errors' : 'values'}${ownAxes ? ` of ${shown[0]}` : ''}`,
+        y: `${log ? 'log ' : ''}${errors ? 'errors' : 'values'}${ownRanges ? ` of ${shown[0]}` : ''}`,
       },
       equalScales: false,
     },
@@ -165,11 +174,15 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
     description: t('graph.description', { names: shown.map((i) => variables[i]).join(', '), letter }),
     notes,
     keys: [
+      ...(runs.length > 1 ? runs : []).map(({ spec }, k) => ({
+        label: runName(spec, t),
+        style: runKeyLook(study, k),
+      })),
       ...(exact.length > 0 ? [{ label: t('plot.exact'), style: EXACT_LOOK }] : []),
       ...(truth ? [{ label: t('plot.true'), style: TRUE_LOOK }] : []),
       ...(ghost ? [{ label: t('plot.before'), style: ghostLook(variableLook(study, shown[0] ?? 0)) }] : []),
     ],
-    ownAxes,
+    ownRanges,
     ...graphCursor(
       study,
       { shown: sheets[0] ? shown : [], curves, lens, errors: errors ? sheets[0] : null },

@@ -3,6 +3,7 @@ import type { Truth } from '../../analysis/truth';
 import { opacity, plot } from '../../theme';
 import { sheetBetween, sheetOf, type Sheet } from '../curves/sheet';
 import type { Style } from './scene';
+import type { Study } from './study';
 
 export const TRUE_LOOK: Style = { paint: 'ink', width: plot.hairline };
 export const EXACT_LOOK: Style = { paint: 'ink', width: plot.exactDot, dashes: plot.exactDashes };
@@ -12,6 +13,11 @@ export const ghostLook = (look: Style): Style => ({ ...look, opacity: opacity.gh
 /** Compared runs differ in their dashes, and in colour too where that does not tell variables apart. */
 export function runLook(look: Style, run: number, variables: number): Style {
   return { ...look, dashes: plot.runDashes[run], ...(variables === 1 && { paint: run }) };
+}
+
+/** A run's line in a legend, where it stands for all its variables. */
+export function runKeyLook({ model }: Study, run: number): Style {
+  return runLook({ paint: 'ink', width: plot.curve }, run, model.variables.length);
 }
 
 /** The true solution is shown at first where the run is off. */

@@ -17,6 +17,12 @@ export interface Style {
   isFilled?: boolean;
 }
 
+/** What a kind of line stands for. */
+export interface Key {
+  label: string;
+  style: Style;
+}
+
 /** An id names the kind of thing drawn, for tests; several things may share it. */
 interface Styled {
   id: string;

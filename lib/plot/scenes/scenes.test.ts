@@ -1,8 +1,9 @@
-import { frameOf, SIZE } from '../../fixtures/plots';
+import { frameOf, pointsOf, SIZE } from '../../fixtures/plots';
 import { runOf } from '../../fixtures/problems';
 import { en } from '../../i18n/en';
 import { translator } from '../../i18n/translate';
 import { finish } from '../../job';
+import { trace } from '../curves/trace';
 import { toPixels } from '../view/viewport';
 import { FIRST_GRAPH_CHOICES, graphScene } from './graph';
 import { FIRST_PHASE_CHOICES, phaseScene, seedsWith } from './phase';
@@ -54,6 +55,28 @@ describe('the graph', () => {
   ])('to %s puts a cursor at %d on the solution at %d', (xEndExpr, x, snapped) => {
     const [, { at }] = graph(studyOf(circle({ xEndExpr }))).cursorAt(x, 8);
     expect(at).toEqual({ x: expect.closeTo(snapped, 12), y: expect.closeTo(Math.cos(snapped), 4) });
+  });
+
+  test('on a logarithmic axis draws no plunge that the rows do not have', () => {
+    const run = runOf("y' = -y", { xEndExpr: '100' });
+    const { series, axes } = graph(studyOf(run), { log: true });
+    const frame = { ...SIZE, view: axes.home };
+    const lowestRow = toPixels(frame, { x: 0, y: Math.log10(Math.min(...run.points.y[0])) }).y;
+    const drawn = pointsOf(trace([series[0].curve], frame)[0]);
+    expect(Math.max(...drawn.map(({ y }) => y))).toBeCloseTo(lowestRow, 0);
+  });
+
+  test('points to an exact curve that is wholly out of view, and has a key for it', () => {
+    const { marks, axes, keys } = graph(studyOf(runOf("y' = -y", { exactExprs: ['100 + x'] })));
+    expect(marks({ ...SIZE, view: axes.home })).toMatchObject([{ kind: 'beyond', isHigh: true }]);
+    expect(marks(frameOf([0, 10], [0, 200]))).toEqual([]);
+    expect(keys).toMatchObject([{ label: 'exact' }]);
+  });
+
+  test('tells values apart that agree in the digits of Settings', () => {
+    const run = runOf("p' = 0.01", { method: 'euler', hExpr: '1', y0Exprs: ['101325'] });
+    const { cursorAt } = graph(studyOf(run));
+    expect(new Set([...run.points.x].map((x) => cursorAt(x, 4).at(-1).values[0].text)).size).toBe(11);
   });
 
   test('marks where a blow-up leaves the frame and where it stopped', () => {

@@ -3,6 +3,8 @@ import type { Run } from '../../analysis/run';
 import { evaluate } from '../../expression/evaluate';
 import { formatNumber } from '../../format';
 import type { Translate } from '../../i18n/translate';
+import { METHODS } from '../../solver/method-table';
+import type { RunSpec } from '../../solver/spec';
 import type { Point } from '../view/viewport';
 import type { Exit } from './first-view';
 import type { Readout } from './scene';
@@ -88,6 +90,12 @@ export function readoutOf(
   );
   const spoken = [heading, ...lines, ...(remark ? [remark] : [])].join('; ');
   return { kind: 'readout', about, heading, remark, values, comparisons, spoken };
+}
+
+/** What tells a run from those that it is compared with. */
+export function runName({ method, h }: RunSpec, t: Translate): string {
+  const name = t(`method.${method}`);
+  return METHODS[method].control === 'step' ? `${name}, ${t('results.step', { h: formatNumber(h) })}` : name;
 }
 
 export function exitNote(name: string, { reaches }: Exit, t: Translate, isError = false): string {

@@ -24,15 +24,18 @@ export interface Opening {
   isHome: boolean;
 }
 
-/** The frame that a plot shows until it is next moved. */
-export function openingOf(
-  { home, meaning, equalScales }: Framing,
-  moved: MovedView | null,
-  size: Size,
-): Opening {
+/** Each axis as the user left it, if it still means the same, and otherwise at home. */
+export function viewOf({ home, meaning }: Framing, moved: MovedView | null): View {
   const [x, y] = (['x', 'y'] as const).map((axis) =>
     moved?.meaning[axis] === meaning[axis] ? moved.view[axis] : home[axis],
   );
+  return { x, y };
+}
+
+/** The frame that a plot shows until it is next moved. */
+export function openingOf(framing: Framing, moved: MovedView | null, size: Size): Opening {
+  const { home, equalScales } = framing;
+  const { x, y } = viewOf(framing, moved);
   const frame = { ...size, view: { x, y } };
   return {
     frame: equalScales ? { ...frame, view: withEqualScales(frame) } : frame,
