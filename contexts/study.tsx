@@ -1,4 +1,13 @@
-import { useCallback, useEffect, useMemo, useState, type Dispatch, type PropsWithChildren, type ReactNode, type SetStateAction } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { checking, type Check } from '@/lib/analysis/check';
 import { planOf, solvingPlan, type Plan, type Solved } from '@/lib/analysis/plan';
 import type { Run } from '@/lib/analysis/run';

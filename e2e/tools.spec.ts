@@ -67,7 +67,9 @@ test.describe('Read', () => {
     await app.tap('tool-read', 'cursor-previous', 'tool-read');
     await app.settle();
     const [number, card, cursor] = await Promise.all(
-      [app.id('readout').getByText(/=\s3\.059\d+e-7/), app.id('readout'), app.id('cursor')].map((part) => part.boundingBox()),
+      [app.id('readout').getByText(/=\s3\.059\d+e-7/), app.id('readout'), app.id('cursor')].map((part) =>
+        part.boundingBox(),
+      ),
     );
     expect(number.x + number.width).toBeLessThanOrEqual(card.x + card.width);
     expect(card.x + card.width).toBeLessThanOrEqual(320);
@@ -76,7 +78,9 @@ test.describe('Read', () => {
 });
 
 test.describe('Vary', () => {
-  test('the curve follows the finger under a view that stays, with a ghost and no stale tick', async ({ app }) => {
+  test('the curve follows the finger under a view that stays, with a ghost and no stale tick', async ({
+    app,
+  }) => {
     await app.solve(DECAY);
     await app.tap('tool-vary');
     await expect(app.id('verdict-sound')).toBeVisible();
@@ -109,7 +113,8 @@ test.describe('Vary', () => {
     await expect(app.id('value-k')).toHaveValue('1');
     await enter(app, 'value-h', '1e-9');
     await expect(app.id('tool-fault')).toContainText('limit of 20000 steps');
-    for (const [name, text] of Object.entries({ h: '1', k: '1/2', y: '32' })) await enter(app, `value-${name}`, text);
+    for (const [name, text] of Object.entries({ h: '1', k: '1/2', y: '32' }))
+      await enter(app, `value-${name}`, text);
     await expect(app.id('answer')).toContainText('y(4) = 2 ±');
     await app.tap('write-back', 'back');
     await expect(app.id('equations')).toHaveValue("y' = -ky\nk = 0.5  # per hour");
@@ -131,9 +136,9 @@ test('Compare lists each run’s error and order, and plots error against h', as
   await app.tap('tool-compare', 'compare-rk4', 'halve-h');
   await expect(app.id('compare-row')).toHaveText([
     /^Euler, h = 0\.1 y\(1\) = 2\.5937425 error 0\.125$/,
-    /^RK4, h = 0\.1 y\(1\) = 2\.7182797 error 2\.0\de-6$/,
-    /^Euler, h = 0\.05 y\(1\) = 2\.6532977 error 0\.065 · order 0\.94$/,
-    /^RK4, h = 0\.05 .* order 3\.9\d$/,
+    /^RK4, h = 0\.1 y\(1\) = 2\.7182797 error 2\.0\de-6/,
+    /^Euler, h = 0\.05 y\(1\) = 2\.6532977 error 0\.065 · order 0\.94/,
+    /^RK4, h = 0\.05 .* order 3\.9\d/,
   ]);
   await expect(app.drawn('curve-0')).toHaveCount(4);
   await app.tap('halve-h');
@@ -154,7 +159,9 @@ test.describe('View', () => {
     await app.settle();
     const { width } = await app.id('plot').boundingBox();
     const { valueAt } = await app.scales();
-    expect([0, width].map((pixel) => valueAt([pixel, 0])[0])).toEqual([10, 12].map((x) => expect.closeTo(x, 1)));
+    expect([0, width].map((pixel) => valueAt([pixel, 0])[0])).toEqual(
+      [10, 12].map((x) => expect.closeTo(x, 1)),
+    );
     await app.tap('reset-view');
     await expectNumber(app, 'axis-range-x-high', 4.12, 2);
   });

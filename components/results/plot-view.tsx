@@ -1,11 +1,12 @@
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { useCursor, type KeptView } from '@/contexts/plot';
-import { useSettings } from '@/contexts/settings';
+import type { KeptView } from '@/contexts/plot';
+import { useTranslate } from '@/contexts/settings';
 import { useTools } from '@/contexts/tools';
 import { convergenceScene } from '@/lib/plot/scenes/convergence';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import { viewOf } from '@/lib/plot/view/opening';
+import { toValues } from '@/lib/plot/view/viewport';
 import type { PlotHandle } from '../plot/canvas';
 import { Plot } from '../plot/plot';
 import type { PlotTouch } from '../plot/use-gestures';
@@ -16,6 +17,7 @@ import { ComparePanel } from './tools/compare-panel';
 import { ReadPanel } from './tools/read-panel';
 import { ToolBar } from './tools/tool-bar';
 import { VaryPanel } from './tools/vary-panel';
+import { useCursorMarks } from './use-cursor-marks';
 import { ViewLayout } from './view-layout';
 import { ZoomButtons } from './zoom-buttons';
 
@@ -56,8 +58,7 @@ export function PlotView({
   takeTap,
   onLongPress,
 }: Props): ReactNode {
-  const { settings, t } = useSettings();
-  const digits = settings.sigDigits;
+  const t = useTranslate();
   const { open: tool, showsConvergence } = useTools();
   const scene = useSteady(latest, study.isDraft);
   const convergence = useMemo(
@@ -65,18 +66,14 @@ export function PlotView({
     [showsConvergence, study, t],
   );
   const plot = useRef<PlotHandle>(null);
-  const { x, setX } = useCursor();
-  const overlay = useMemo(
-    () => (x !== null ? scene.cursorAt(x, digits) : card ? [card] : NO_MARKS),
-    [scene, x, digits, card],
-  );
+  const { overlay, place } = useCursorMarks(scene, card, tool === 'read');
   const onTap = useCallback<PlotTouch>(
-    (pixel, frame) => setX(takeTap?.(pixel, frame) ? null : scene.xTapped(pixel, frame)),
-    [scene, setX, takeTap],
+    (pixel, frame) => place(takeTap?.(pixel, frame) ? null : scene.xTapped(pixel, frame), toValues(frame, pixel)),
+    [scene, place, takeTap],
   );
   const onHandleDrag = useCallback<PlotTouch>(
-    (pixel, frame) => setX(scene.xDragged(pixel, frame)),
-    [scene, setX],
+    (pixel, frame) => place(scene.xDragged(pixel, frame), toValues(frame, pixel)),
+    [scene, place],
   );
 
   const panels = {

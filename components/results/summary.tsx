@@ -4,27 +4,30 @@ import { useTranslate } from '@/contexts/settings';
 import { useStudy } from '@/contexts/study';
 import type { Answer } from '@/lib/report/answer';
 import { describeRun, SEPARATOR } from '@/lib/report/describe';
-import { space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
+import { MONO_WIDTH, space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { useAnnouncement } from '../ui/announcement';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-/** Closed, it shows the answers that fit on one line, each whole. */
+/** Closed, it shows the answers that fit on one line, each whole. A long one is set smaller. */
 function Answers({ answers, isOpen }: { answers: Answer[]; isOpen: boolean }): ReactNode {
-  const line = text.answer.lineHeight * Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE);
-  const look = { variant: 'answer', maxFontSizeMultiplier: TIGHT_FONT_SCALE } as const;
-  const [firstHeight, setFirstHeight] = useState(line);
+  const scale = Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE);
+  const [width, setWidth] = useState(Infinity);
+  const [{ name: firstName, rest: firstRest }] = answers;
+  const fits = (variant: 'answer' | 'figure', characters: number): boolean =>
+    (characters + 1) * text[variant].fontSize * MONO_WIDTH * scale <= width;
+  const variant = fits('answer', firstName.length + firstRest.length) ? 'answer' : 'figure';
+  const lines = fits(variant, 1 + firstRest.length) ? 1 : 2;
+  const look = { variant, maxFontSizeMultiplier: TIGHT_FONT_SCALE } as const;
   return (
-    <View testID="answer" style={[styles.answers, !isOpen && { maxHeight: firstHeight }]}>
+    <View
+      testID="answer"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.answers, !isOpen && { maxHeight: lines * text.answer.lineHeight * scale }]}
+    >
       {answers.map(({ name, rest }, i) => (
-        <View
-          key={name}
-          style={styles.answer}
-          onLayout={
-            i === 0 ? ({ nativeEvent }) => setFirstHeight(nativeEvent.layout.height || line) : undefined
-          }
-        >
+        <View key={name} style={styles.answer}>
           <Text {...look} numberOfLines={1} style={styles.name}>
             {name}
           </Text>
@@ -37,14 +40,15 @@ function Answers({ answers, isOpen }: { answers: Answer[]; isOpen: boolean }): R
   );
 }
 
-/** The answer, whether it can be trusted, and how it was computed. A tap shows what does not fit. */
-export const Summary = memo(function Summary({
-  isOpen,
-  onToggle,
-}: {
+interface Props {
   isOpen: boolean;
+  /** A panel needs the room: only the answer and its verdict are shown. */
+  isBrief: boolean;
   onToggle: () => void;
-}): ReactNode {
+}
+
+/** The answer, whether it can be trusted, and how it was computed. A tap shows what does not fit. */
+export const Summary = memo(function Summary({ isOpen, isBrief, onToggle }: Props): ReactNode {
   const t = useTranslate();
   const { runs, checks } = useStudy();
   const [[run], [check]] = [runs, checks];
@@ -76,20 +80,20 @@ export const Summary = memo(function Summary({
         </View>
       </View>
       <View testID="status">
-        <Text variant="note" tone="quiet" numberOfLines={isOpen ? undefined : 1}>
+        {!(isBrief && verdict?.isSound === false) && <Text variant="note" tone="quiet" numberOfLines={isOpen ? undefined : 1}>
           <Text variant="note" tone={run.status === 'stopped' ? 'error' : 'quiet'}>
             {status}
           </Text>
           {SEPARATOR + method}
-        </Text>
+        </Text>}
         {verdict && (!verdict.isSound || isOpen) && (
-          <Text testID={verdict.isSound ? undefined : 'verdict-off'} variant="note">
+          <Text testID={verdict.isSound ? undefined : 'verdict-off'} variant="note" numberOfLines={isBrief ? 2 : undefined}>
             {verdict.words}
           </Text>
         )}
       </View>
       <View style={styles.errors}>
-        {errors.map(({ id, label, value }) => (
+        {!isBrief && errors.map(({ id, label, value }) => (
           <Text key={id} variant="note" tone="quiet">
             {label}{' '}
             <Text testID={id} variant="figure">
@@ -98,7 +102,7 @@ export const Summary = memo(function Summary({
           </Text>
         ))}
       </View>
-      {notes.map((note) => (
+      {!isBrief && notes.map((note) => (
         <Text key={note} variant="note">
           {note}
         </Text>
@@ -112,8 +116,8 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   answers: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, overflow: 'hidden' },
   answer: { flexDirection: 'row', maxWidth: '100%' },
-  name: { flexShrink: 1000, minWidth: space.m - space.hair },
-  rest: { flexShrink: 1 },
+  name: { flexShrink: 1000, minWidth: space.s, lineHeight: text.answer.lineHeight },
+  rest: { flexShrink: 1, lineHeight: text.answer.lineHeight },
   signs: { height: text.answer.lineHeight, justifyContent: 'center' },
   errors: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useReducer, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReportShown, useStudy } from '@/contexts/study';
@@ -55,7 +55,8 @@ export function ViewLayout({
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const [room, setRoom] = useState(height);
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, toggle] = useReducer((was) => !was, false);
+  const isBrief = !!panel && !isOpen && Math.min(height, room + 2 * size.bar) < size.tallScreen;
   const leastHeight = useLeastHeight(room, !!panel);
   useShownReport(isWaiting);
 
@@ -70,8 +71,8 @@ export function ViewLayout({
       onLayout={({ nativeEvent }) => setHeadHeight(nativeEvent.layout.height)}
     >
       <ScrollView persistentScrollbar style={styles.words}>
-        <Summary isOpen={isOpen} onToggle={() => setOpen(!isOpen)} />
-        {notes.map((note) => (
+        <Summary isOpen={isOpen} isBrief={isBrief} onToggle={toggle} />
+        {!isBrief && notes.map((note) => (
           <Text key={note} testID="plot-note" variant="note" tone="quiet" style={styles.note}>
             {note}
           </Text>
@@ -114,14 +115,15 @@ export function ViewLayout({
 const useStyles = themedStyles((colors) => ({
   layout: { flex: 1, backgroundColor: colors.surface },
   beside: { flexDirection: 'row' },
-  side: { width: size.sidePanel },
+  side: { width: size.sidePanel, maxWidth: '50%' },
   head: { flexShrink: 1, minHeight: size.target + space.s },
   words: { flexGrow: 0 },
   note: { paddingHorizontal: space.l },
   choices: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: space.l },
   view: { flex: 1 },
   panel: {
-    flexShrink: 1,
+    // It gives way long before the summary does.
+    flexShrink: 1000,
     minHeight: size.leastPanel,
     borderTopWidth: size.border,
     borderColor: colors.rule,

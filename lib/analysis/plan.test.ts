@@ -34,7 +34,12 @@ describe('writing values into the text', () => {
 });
 
 describe('varying', () => {
-  const problem = problemOf("y' = -ry\nr = 1/T\nT = 2", { method: 'rk4', y0Exprs: ['3T'], xEndExpr: 'T', exactExprs: ['3T exp(-rx)'] });
+  const problem = problemOf("y' = -ry\nr = 1/T\nT = 2", {
+    method: 'rk4',
+    y0Exprs: ['3T'],
+    xEndExpr: 'T',
+    exactExprs: ['3T exp(-rx)'],
+  });
 
   test('a constant moves all that is written in terms of it, and keeps the Model', () => {
     const plan = planFor(problem);
@@ -61,28 +66,44 @@ describe('varying', () => {
     expect(varied(planFor(problem), values, false)).toMatchObject({ messageKey });
   });
 
-  test.each([1, 9.81, -0.2, 0, 1e-10, 6.02e23])('the slider of %d holds it, and stops on round values', (value) => {
-    const range = rangeFor({ kind: 'constant', value }, planFor(problem));
-    expect(shareOf(range, value)).toBeGreaterThanOrEqual(0.2);
-    expect(shareOf(range, value)).toBeLessThanOrEqual(0.8);
-    const stops = Array.from({ length: 301 }, (_, k) => valueOn(range, k / 300));
-    expect(new Set(stops).size).toBeGreaterThan(100);
-    expect(stops.filter((stop) => stop !== Number(stop.toPrecision(3)))).toEqual([]);
-  });
+  test.each([1, 9.81, -0.2, 0, 1e-10, 6.02e23])(
+    'the slider of %d holds it, and stops on round values',
+    (value) => {
+      const range = rangeFor({ kind: 'constant', value }, planFor(problem));
+      expect(shareOf(range, value)).toBeGreaterThanOrEqual(0.2);
+      expect(shareOf(range, value)).toBeLessThanOrEqual(0.8);
+      const stops = Array.from({ length: 301 }, (_, k) => valueOn(range, k / 300));
+      expect(new Set(stops).size).toBeGreaterThan(100);
+      expect(stops.filter((stop) => stop !== Number(stop.toPrecision(3)))).toEqual([]);
+    },
+  );
 });
 
 describe('comparing', () => {
-  const growth = (fields) => planFor(problemOf("y' = y", { method: 'euler', hExpr: '0.05', xEndExpr: '1', ...fields }));
+  const growth = (fields) =>
+    planFor(problemOf("y' = y", { method: 'euler', hExpr: '0.05', xEndExpr: '1', ...fields }));
 
-  test.each([[['exp(x)']], [null], [['exp(2x)']]])('measures each order, with the exact solution %s', (exactExprs) => {
-    const runs = runsOf(withStepsHalved(withMethodToggled(withMethodToggled(growth({ exactExprs }), 'heun'), 'rk4')));
-    const accuracies = accuraciesOf(runs, runs.map(check));
-    expect(accuracies.map(({ order }) => order)).toEqual([null, null, null, ...[1, 2, 4].map((order) => expect.closeTo(order, 0.7))]);
-    expect(accuracies[0].error).toBeCloseTo(Math.E - 1.05 ** 20, 5);
-  });
+  test.each([[['exp(x)']], [null], [['exp(2x)']]])(
+    'measures each order, with the exact solution %s',
+    (exactExprs) => {
+      const runs = runsOf(
+        withStepsHalved(withMethodToggled(withMethodToggled(growth({ exactExprs }), 'heun'), 'rk4')),
+      );
+      const accuracies = accuraciesOf(runs, runs.map(check));
+      expect(accuracies.map(({ order }) => order)).toEqual([
+        null,
+        null,
+        null,
+        ...[1, 2, 4].map((order) => expect.closeTo(order, 0.7)),
+      ]);
+      expect(accuracies[0].error).toBeCloseTo(Math.E - 1.05 ** 20, 5);
+    },
+  );
 
   test('gives no order where the error is rounding', () => {
-    const runs = runsOf(withStepsHalved(planFor(problemOf("y' = 3x^2", { method: 'rk4', exactExprs: ['1 + x^3'] }))));
+    const runs = runsOf(
+      withStepsHalved(planFor(problemOf("y' = 3x^2", { method: 'rk4', exactExprs: ['1 + x^3'] }))),
+    );
     expect(accuraciesOf(runs, runs.map(check))[1].order).toBeNull();
   });
 

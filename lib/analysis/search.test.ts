@@ -3,7 +3,8 @@ import { finish } from '../job';
 import { pointBeside } from './reading';
 import { nextCrossing, nextExtremum } from './search';
 
-const wave = (fields = {}) => runOf("y'' = -y\nE = y^2 + y'^2\nw = 1/y", { method: 'auto', y0Exprs: ['0', '1'], ...fields });
+const wave = (fields = {}) =>
+  runOf("y'' = -y\nE = y^2 + y'^2\nw = 1/y", { method: 'auto', y0Exprs: ['0', '1'], ...fields });
 
 /** What a search finds when it is repeated from each place that it found. */
 function repeated(search, times) {
@@ -11,7 +12,8 @@ function repeated(search, times) {
   for (let from = null; found.length < times; found.push(from)) from = finish(search(from));
   return found;
 }
-const near = (values, digits) => values.map((value) => (value === null ? null : expect.closeTo(value, digits)));
+const near = (values, digits) =>
+  values.map((value) => (value === null ? null : expect.closeTo(value, digits)));
 const { PI } = Math;
 
 test.each([
@@ -20,7 +22,9 @@ test.each([
   ['rk4', 4],
 ])('%s finds each maximum and minimum of a sine between its points, then no more', (method, digits) => {
   const run = wave({ method });
-  expect(repeated((from) => nextExtremum(run, 0, 1, from), 3)).toEqual(near([PI / 2, 2.5 * PI, null], digits));
+  expect(repeated((from) => nextExtremum(run, 0, 1, from), 3)).toEqual(
+    near([PI / 2, 2.5 * PI, null], digits),
+  );
   expect(repeated((from) => nextExtremum(run, 0, -1, from), 2)).toEqual(near([1.5 * PI, null], digits));
 });
 
@@ -36,13 +40,19 @@ test('a backward run is searched backwards', () => {
 });
 
 test('a plateau and the ends of a run are no maxima', () => {
-  expect(finish(nextExtremum(runOf("y' = 1 - y", { method: 'auto', y0Exprs: ['0'], xEndExpr: '200' }), 0, 1, null))).toBeNull();
+  expect(
+    finish(
+      nextExtremum(runOf("y' = 1 - y", { method: 'auto', y0Exprs: ['0'], xEndExpr: '200' }), 0, 1, null),
+    ),
+  ).toBeNull();
   expect(finish(nextExtremum(runOf("y' = -y", { method: 'auto' }), 0, 1, null))).toBeNull();
 });
 
 test('crossings come in order, and then start over', () => {
   const run = wave({ xEndExpr: '7' });
-  expect(repeated((from) => nextCrossing(run, 0, 0.5, from), 4)).toEqual(near([PI / 6, (5 * PI) / 6, (13 * PI) / 6, PI / 6], 6));
+  expect(repeated((from) => nextCrossing(run, 0, 0.5, from), 4)).toEqual(
+    near([PI / 6, (5 * PI) / 6, (13 * PI) / 6, PI / 6], 6),
+  );
   expect(repeated((from) => nextCrossing(run, 0, 0, from), 2)).toEqual(near([0, PI], 6));
   expect(finish(nextCrossing(run, 0, 1.001, null))).toBeNull();
 });
@@ -56,8 +66,8 @@ test('a level just under a peak is found although no sample reaches it', () => {
 
 test('a formula is searched like a variable, and its pole is no crossing', () => {
   const run = wave({ method: 'euler' });
-  // Each step of Euler multiplies the energy by 1 + h².
-  expect(finish(nextCrossing(run, 2, 1.01 ** 50 + 1e-9, null))).toBeCloseTo(5, 5);
+  // Each step of Euler multiplies the energy by 1 + h², and half a step by 1 + h²/4.
+  expect(finish(nextCrossing(run, 2, 1.01 ** 50 * 1.0025, null))).toBeCloseTo(5.05, 9);
   expect(finish(nextCrossing(wave(), 3, 0, 1))).toBeNull();
 });
 

@@ -1,6 +1,6 @@
 import { formatNumber } from '../format';
 import type { ParseError } from '../problem/input';
-import { prepare } from '../problem/prepare';
+import { prepare, roundedUp } from '../problem/prepare';
 import type { Values } from '../problem/rewrite-values';
 import { METHODS } from '../solver/method-table';
 import type { RunSpec } from '../solver/spec';
@@ -78,12 +78,12 @@ export function varied(plan: Plan, values: Values, isDraft: boolean): Plan | Ref
   if (!(spec.h > 0)) return { messageKey: 'error.stepNotPositive', params: {} };
   return {
     messageKey: 'error.tooManySteps',
-    params: { limit: spec.maxPoints, cure: roundUp(finestStep(next)) },
+    params: { limit: spec.maxPoints, cure: roundedUp(finestStep(next)) },
   };
 }
 
 /** The next of 1, 2, 5, 10, 20, … */
-function roundUp(size: number): number {
+function nextRound(size: number): number {
   const exponent = Math.floor(Math.log10(size));
   const rounds = [1, 2, 5, 10].map((multiple) => Number(`${multiple}e${exponent}`));
   return Math.min(rounds.find((round) => round >= size) ?? size, Number.MAX_VALUE);
@@ -93,17 +93,17 @@ function roundUp(size: number): number {
 export function rangeFor({ kind, value }: Knob, plan: Plan, column?: Float64Array): Range {
   const { x0, xEnd } = plan.problem.spec;
   if (kind === 'step') {
-    const low = Math.min(value, roundUp(Math.max(value / STEP_REACH, finestStep(plan))));
-    return { low, high: Math.max(value, Math.min(roundUp(value * STEP_REACH), Math.abs(xEnd - x0))) };
+    const low = Math.min(value, nextRound(Math.max(value / STEP_REACH, finestStep(plan))));
+    return { low, high: Math.max(value, Math.min(nextRound(value * STEP_REACH), Math.abs(xEnd - x0))) };
   }
   const size = column?.reduce((most, each) => Math.max(most, Math.abs(each)), 0);
-  const reach = roundUp(Math.min(2 * Math.abs(value), Number.MAX_VALUE) || size || 1);
+  const reach = nextRound(Math.min(2 * Math.abs(value), Number.MAX_VALUE) || size || 1);
   return { low: value > 0 ? 0 : -reach, high: value < 0 ? 0 : reach };
 }
 
 /** A range of one sign over more than a decade is spread by its logarithm. */
 const isWide = ({ low, high }: Range): boolean =>
-  high / low > STEP_REACH || (high < 0 && low / high > STEP_REACH);
+ low > 0 ? high / low > STEP_REACH : high < 0 && low / high > STEP_REACH;
 
 /** Where a value lies on its slider, from 0 to 1. */
 export function shareOf(range: Range, value: number): number {

@@ -1,19 +1,10 @@
 import { print } from '../expression/print';
 import { formatApart, formatNumber } from '../format';
-import type { Translate } from '../i18n/translate';
-import type { Run } from '../analysis/run';
 import type { Study } from '../plot/scenes/study';
-import { hasFixedStep } from './rows';
 
 const DIGITS = 10;
 
 const equal = (name: string, value: number): string => `${name}\u00a0=\u00a0${formatNumber(value, DIGITS)}`;
-
-/** Tells a run from the others of its Study. */
-export function runLabel(run: Run, t: Translate): string {
-  const method = t(`method.${run.spec.method}`);
-  return hasFixedStep(run) ? `${method}, ${t('results.step', { h: formatNumber(run.spec.h) })}` : method;
-}
 
 /** The problem that a picture shows. It is printed from the run, whose values may have been varied since they were typed. */
 export function captionOf({ model, runs: [{ spec }] }: Study): string[] {

@@ -40,7 +40,9 @@ const useStyles = themedStyles((colors) => ({
   layer: {
     ...StyleSheet.absoluteFill,
     paddingHorizontal: space.xs,
-    paddingVertical: space.xl,
+    // Clear of the zoom buttons above, and of the axis's name below.
+    paddingTop: size.target + space.xs,
+    paddingBottom: space.xl,
     pointerEvents: 'none',
   },
   card: {

@@ -1,12 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MarkOf } from '@/lib/plot/scenes/scene';
-import { space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
+import { MONO_WIDTH, plot, space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { Text } from '../../ui/text';
+import { useDrawing } from '../surface-context';
 import { Swatch } from '../swatch';
 import { Callout } from './callout';
 
-/** A name gives way where room is short. A number never does: the comparisons go below first. */
+/** A name keeps at least this many characters. */
+const SHORT_NAME = 4;
+
+/** The last of the comparisons, as many as fit beside the values. */
+function fitting({ heading, values, comparisons }: Pick<MarkOf<'readout'>, 'heading' | 'values' | 'comparisons'>, width: number, scale: number): string[][] {
+  const widthOf = (cells: string[]): number =>
+    Math.max(...cells.map(({ length }) => length)) * text.tick.fontSize * MONO_WIDTH * scale + space.s;
+  const own = [heading, ...values.map(({ name, text: value }) => `${name.slice(0, SHORT_NAME)} = ${value}`)];
+  const room = width - space.xl - plot.swatch - widthOf(own);
+  return comparisons.filter((_, k) => comparisons.slice(k).reduce((sum, column) => sum + widthOf(column), 0) <= room);
+}
+
+/** A name gives way where room is short. A number never does: the comparisons are left out first, from the left. */
 export function Readout({
   about,
   heading,
@@ -15,8 +28,9 @@ export function Readout({
   comparisons,
   spoken,
 }: MarkOf<'readout'>): ReactNode {
+  const columns = fitting({ heading, values, comparisons }, useDrawing().frame.width, Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE));
   const figure = {
-    variant: comparisons.length > 0 ? 'tick' : 'figure',
+    variant: columns.length > 0 ? 'tick' : 'figure',
     maxFontSizeMultiplier: TIGHT_FONT_SCALE,
     style: styles.cell,
   } as const;
@@ -34,11 +48,11 @@ export function Readout({
               <Text {...figure} numberOfLines={1} style={[styles.cell, styles.name]}>
                 {name}
               </Text>
-              <Text {...figure}>{`\u00a0=\u00a0${value}`}</Text>
+              <Text {...figure}>{` = ${value}`}</Text>
             </View>
           ))}
         </View>
-        {comparisons.map((column) => (
+        {columns.map((column) => (
           <View key={column[0]}>
             {column.map((content, k) => (
               <Text key={k} {...figure} tone={k === 0 ? 'quiet' : 'ink'}>
@@ -58,8 +72,8 @@ export function Readout({
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-  names: { maxWidth: '100%' },
+  columns: { flexDirection: 'row', columnGap: space.s },
+  names: { flexShrink: 1 },
   value: { flexDirection: 'row', alignItems: 'center' },
   swatch: { paddingRight: space.xs },
   name: { flexShrink: 1 },

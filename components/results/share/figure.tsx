@@ -6,10 +6,9 @@ import { themedStyles } from '@/contexts/theme';
 import { formatSpan } from '@/lib/format';
 import type { Mark, Scene, Style } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
-import { valueAt } from '@/lib/plot/view/viewport';
-import { captionOf, runLabel } from '@/lib/report/caption';
+import { runKeys, runName } from '@/lib/plot/scenes/words';
+import { captionOf } from '@/lib/report/caption';
 import { describeRun, SEPARATOR } from '@/lib/report/describe';
-import { runLook } from '@/lib/plot/scenes/run-looks';
 import { plot, size, space } from '@/lib/theme';
 import { KeyLine } from '../../plot/key-line';
 import { Plot } from '../../plot/plot';
@@ -54,9 +53,8 @@ function Figure({
     const timer = setTimeout(() => page.current && onDrawn(page.current), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [isLaidOut, onDrawn]);
-  const { model, runs, checks } = study;
+  const { runs, checks } = study;
   const { status } = describeRun(runs[0], checks[0], t);
-  const inInk: Style = { paint: 'ink', width: plot.curve };
 
   return (
     <View
@@ -88,13 +86,9 @@ function Figure({
       </View>
       <View style={[styles.words, styles.legend]}>
         {children}
-        {runs.length > 1 &&
-          runs.map((run, k) => (
-            <Key key={k} label={runLabel(run, t)} style={runLook(inInk, k, model.variables.length)} />
-          ))}
       </View>
       <Text variant="note" tone="quiet" style={styles.words}>
-        {runLabel(runs[0], t) + SEPARATOR + status}
+        {runName(runs[0].spec, t) + SEPARATOR + status}
       </Text>
     </View>
   );
@@ -103,9 +97,9 @@ function Figure({
 export function GraphFigure(props: Props): ReactNode {
   const { study, scene, keptView, choices } = useGraph();
   if (!scene) return null;
-  const { keys, ownAxes } = scene;
+  const { keys, ownRanges } = scene;
   const labelOf = (name: string, i: number): string =>
-    ownAxes ? `${name}: ${formatSpan(valueAt(ownAxes[i], 0), valueAt(ownAxes[i], 1))}` : name;
+    ownRanges ? `${name}: ${formatSpan(ownRanges[i].low, ownRanges[i].high)}` : name;
   return (
     <Figure {...props} study={study} scene={scene} keptView={keptView}>
       {study.model.variables.map(
@@ -122,8 +116,9 @@ export function GraphFigure(props: Props): ReactNode {
 }
 
 export function PhaseFigure(props: Props): ReactNode {
+  const t = useTranslate();
   const { study, scene, keptView } = usePhasePlane();
-  return scene && <Figure {...props} study={study} scene={scene} keptView={keptView} />;
+  return scene && <Figure {...props} study={study} scene={scene} keptView={keptView}>{runKeys(study, t).map((key) => <Key key={key.label} {...key} />)}</Figure>;
 }
 
 const useStyles = themedStyles((colors) => ({

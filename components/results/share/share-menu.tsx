@@ -5,9 +5,10 @@ import { startJob } from '@/contexts/job';
 import type { Result } from '@/contexts/run';
 import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
-import { useStudy } from '@/contexts/study';
+import { usePlanner, useStudy } from '@/contexts/study';
 import { themedStyles, useColors } from '@/contexts/theme';
 import { useShowToast } from '@/contexts/toasts';
+import { textOf } from '@/lib/analysis/plan';
 import { sharedText } from '@/lib/problem/shared-text';
 import { writingCsv } from '@/lib/report/csv';
 import { fileName } from '@/lib/report/file-name';
@@ -38,7 +39,7 @@ type Choice = (typeof CHOICES)[number]['id'];
 
 /** It stays open under the system's sheet: iOS would close that sheet along with it. */
 export function ShareMenu({
-  result: { title, problem },
+  result: { title },
   view,
   spacing,
   onClose,
@@ -50,6 +51,7 @@ export function ShareMenu({
   const { createCsvFile, capturePng, sharePng, shareText, yieldToUi } = useServices();
   const showToast = useShowToast();
   const study = useStudy();
+  const { plan } = usePlanner();
   const [busy, setBusy] = useState<Choice | null>(null);
   const [figure, setFigure] = useState<{ onDrawn: OnDrawn } | null>(null);
   // Android rejects a second share while one is open, and a second tap can come before the next render.
@@ -70,7 +72,7 @@ export function ShareMenu({
     } else if (choice === 'share-picture') {
       const drawn = await new Promise<View>((onDrawn) => setFigure({ onDrawn }));
       await sharePng(nameAs('png'), await capturePng(drawn));
-    } else if ((await shareText(sharedText({ ...problem, method }, title))) === 'copied') {
+    } else if ((await shareText(sharedText(textOf(plan), title))) === 'copied') {
       showToast({ message: 'share.copied' });
     }
   }

@@ -1,6 +1,6 @@
 import { formatPadded, paddedLength } from '@/lib/format';
 import type { Translate } from '@/lib/i18n/translate';
-import { runLabel } from '@/lib/report/caption';
+import { runName } from '@/lib/plot/scenes/words';
 import type { Tabulation } from '@/lib/report/tabulate';
 import { wholeLength, xLabel, xLabelRoom } from '@/lib/report/x-labels';
 
@@ -35,7 +35,7 @@ export function layoutOf(
   const { model, runs, checks } = study;
   const headings = [
     columns.map(({ name }) => name.slice(0, LONGEST_HEADING)),
-    ...(runs.length > 1 ? [columns.map(({ run }) => (run === null ? '' : runLabel(runs[run], t)))] : []),
+    ...(runs.length > 1 ? [columns.map(({ run }) => (run === null ? '' : runName(runs[run].spec, t)))] : []),
   ];
   const lengths = columns.map(({ run }, k) => {
     const marks = run === null ? 0 : Number(interpolates[run]) + Number(!!checks[run]?.off);

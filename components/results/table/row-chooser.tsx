@@ -29,7 +29,7 @@ export function RowChooser({ study, spacing, onSpacing, children }: Props): Reac
 
   function submit(): void {
     const value = numberIn(typed);
-    const isValid = value > 0 && value >= least;
+    const isValid = typeof value === 'number' && value > 0 && value >= least;
     setRefused(!isValid);
     if (!isValid) return;
     setDelta(value);

@@ -85,10 +85,23 @@ export function ReadPanel(): ReactNode {
       <Scrubber xs={run.points.x} />
       <PanelFault message={fault?.cursor === cursor ? fault.message : null} />
       <View style={styles.cells}>
-<Cell testID="read-x" label={letter} value={reading?.x ?? ''} onNumber={goTo} onFault={say} />
-{names.map((name, i) => (<Cell key={name} testID={`read-y-${i}`} label={name} value={reading?.values[i] ?? ''}
- onNumber={(level) => search(nextCrossing(run, i, level, x), t('read.never', { name, value: formatNumber(level, settings.sigDigits) }))}
- onFault={say} onFocus={() => setTouched(i)} />))}
+        <Cell testID="read-x" label={letter} value={reading?.x ?? ''} onNumber={goTo} onFault={say} />
+        {names.map((name, i) => (
+          <Cell
+            key={name}
+            testID={`read-y-${i}`}
+            label={name}
+            value={reading?.values[i] ?? ''}
+            onNumber={(level) =>
+              search(
+                nextCrossing(run, i, level, x),
+                t('read.never', { name, value: formatNumber(level, settings.sigDigits) }),
+              )
+            }
+            onFault={say}
+            onFocus={() => setTouched(i)}
+          />
+        ))}
       </View>
       <ChipRow>
         {EXTREMA.map(({ kind, sign, icon }) => (

@@ -14,7 +14,6 @@ import { exactCurves, offBand, offMarks, stopLine } from './graph-layers';
 import {
   EXACT_LOOK,
   ghostLook,
-  runKeyLook,
   runLook,
   shownTruth,
   TRUE_LOOK,
@@ -22,7 +21,7 @@ import {
 } from './run-looks';
 import type { Key, Mark, Scene, Series, Style } from './scene';
 import type { Study } from './study';
-import { exitNote, runName } from './words';
+import { exitNote, runKeys } from './words';
 
 export interface GraphChoices {
   /** Indices of the variables that are left out. */
@@ -174,10 +173,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
     description: t('graph.description', { names: shown.map((i) => variables[i]).join(', '), letter }),
     notes,
     keys: [
-      ...(runs.length > 1 ? runs : []).map(({ spec }, k) => ({
-        label: runName(spec, t),
-        style: runKeyLook(study, k),
-      })),
+      ...runKeys(study, t),
       ...(exact.length > 0 ? [{ label: t('plot.exact'), style: EXACT_LOOK }] : []),
       ...(truth ? [{ label: t('plot.true'), style: TRUE_LOOK }] : []),
       ...(ghost ? [{ label: t('plot.before'), style: ghostLook(variableLook(study, shown[0] ?? 0)) }] : []),

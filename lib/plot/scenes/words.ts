@@ -7,7 +7,8 @@ import { METHODS } from '../../solver/method-table';
 import type { RunSpec } from '../../solver/spec';
 import type { Point } from '../view/viewport';
 import type { Exit } from './first-view';
-import type { Readout } from './scene';
+import { runKeyLook } from './run-looks';
+import type { Key, Readout } from './scene';
 import type { Study } from './study';
 
 const ERROR_DIGITS = 2;
@@ -96,6 +97,12 @@ export function readoutOf(
 export function runName({ method, h }: RunSpec, t: Translate): string {
   const name = t(`method.${method}`);
   return METHODS[method].control === 'step' ? `${name}, ${t('results.step', { h: formatNumber(h) })}` : name;
+}
+
+/** A lone run needs no key. */
+export function runKeys(study: Study, t: Translate): Key[] {
+  const { runs } = study;
+  return runs.length > 1 ? runs.map(({ spec }, k) => ({ label: runName(spec, t), style: runKeyLook(study, k) })) : [];
 }
 
 export function exitNote(name: string, { reaches }: Exit, t: Translate, isError = false): string {

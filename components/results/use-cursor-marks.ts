@@ -1,0 +1,40 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useCursor } from '@/contexts/plot';
+import { useSettings } from '@/contexts/settings';
+import type { Mark, Scene } from '@/lib/plot/scenes/scene';
+import type { Point } from '@/lib/plot/view/viewport';
+import { size } from '@/lib/theme';
+
+interface CursorMarks {
+  overlay: Mark[];
+  /** Moves the cursor to where a finger is. The readout then keeps away from that finger's spot. */
+  place: (x: number | null, finger: Point) => void;
+}
+
+/** The cursor's marks, or `card` while it is hidden. */
+export function useCursorMarks(scene: Scene, card: Mark | null | undefined, isReading: boolean): CursorMarks {
+  const { x, setX } = useCursor();
+  const digits = useSettings().settings.sigDigits;
+  const [touch, setTouch] = useState<{ x: number | null; finger: Point } | null>(null);
+  const finger = touch?.x === x ? touch.finger : null;
+  // Read's fields hold the same values, and on a short screen the readout would cover what is left of the plot.
+  const { width, height } = useWindowDimensions();
+  const hidesReadout = isReading && width < height && height < size.tallScreen;
+
+  const overlay = useMemo(() => {
+    if (x === null) return card ? [card] : [];
+    return scene.cursorAt(x, digits).flatMap((mark): Mark[] => {
+      if (mark.kind !== 'readout') return [mark];
+      return hidesReadout ? [] : [{ ...mark, about: finger ?? mark.about }];
+    });
+  }, [scene, x, digits, card, finger, hidesReadout]);
+  const place = useCallback<CursorMarks['place']>(
+    (next, at) => {
+      setX(next);
+      setTouch({ x: next, finger: at });
+    },
+    [setX],
+  );
+  return { overlay, place };
+}
