@@ -68,7 +68,8 @@ export function PlotView({
   const plot = useRef<PlotHandle>(null);
   const { overlay, place } = useCursorMarks(scene, card, tool === 'read');
   const onTap = useCallback<PlotTouch>(
-    (pixel, frame) => place(takeTap?.(pixel, frame) ? null : scene.xTapped(pixel, frame), toValues(frame, pixel)),
+    (pixel, frame) =>
+      place(takeTap?.(pixel, frame) ? null : scene.xTapped(pixel, frame), toValues(frame, pixel)),
     [scene, place, takeTap],
   );
   const onHandleDrag = useCallback<PlotTouch>(

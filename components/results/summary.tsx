@@ -80,33 +80,41 @@ export const Summary = memo(function Summary({ isOpen, isBrief, onToggle }: Prop
         </View>
       </View>
       <View testID="status">
-        {!(isBrief && verdict?.isSound === false) && <Text variant="note" tone="quiet" numberOfLines={isOpen ? undefined : 1}>
-          <Text variant="note" tone={run.status === 'stopped' ? 'error' : 'quiet'}>
-            {status}
+        {!(isBrief && verdict?.isSound === false) && (
+          <Text variant="note" tone="quiet" numberOfLines={isOpen ? undefined : 1}>
+            <Text variant="note" tone={run.status === 'stopped' ? 'error' : 'quiet'}>
+              {status}
+            </Text>
+            {SEPARATOR + method}
           </Text>
-          {SEPARATOR + method}
-        </Text>}
+        )}
         {verdict && (!verdict.isSound || isOpen) && (
-          <Text testID={verdict.isSound ? undefined : 'verdict-off'} variant="note" numberOfLines={isBrief ? 2 : undefined}>
+          <Text
+            testID={verdict.isSound ? undefined : 'verdict-off'}
+            variant="note"
+            numberOfLines={isBrief ? 2 : undefined}
+          >
             {verdict.words}
           </Text>
         )}
       </View>
       <View style={styles.errors}>
-        {!isBrief && errors.map(({ id, label, value }) => (
-          <Text key={id} variant="note" tone="quiet">
-            {label}{' '}
-            <Text testID={id} variant="figure">
-              {value}
+        {!isBrief &&
+          errors.map(({ id, label, value }) => (
+            <Text key={id} variant="note" tone="quiet">
+              {label}{' '}
+              <Text testID={id} variant="figure">
+                {value}
+              </Text>
             </Text>
+          ))}
+      </View>
+      {!isBrief &&
+        notes.map((note) => (
+          <Text key={note} variant="note">
+            {note}
           </Text>
         ))}
-      </View>
-      {!isBrief && notes.map((note) => (
-        <Text key={note} variant="note">
-          {note}
-        </Text>
-      ))}
     </Touchable>
   );
 });

@@ -72,11 +72,12 @@ export function ViewLayout({
     >
       <ScrollView persistentScrollbar style={styles.words}>
         <Summary isOpen={isOpen} isBrief={isBrief} onToggle={toggle} />
-        {!isBrief && notes.map((note) => (
-          <Text key={note} testID="plot-note" variant="note" tone="quiet" style={styles.note}>
-            {note}
-          </Text>
-        ))}
+        {!isBrief &&
+          notes.map((note) => (
+            <Text key={note} testID="plot-note" variant="note" tone="quiet" style={styles.note}>
+              {note}
+            </Text>
+          ))}
       </ScrollView>
       <View style={styles.choices}>
         <View style={styles.view}>{choices}</View>

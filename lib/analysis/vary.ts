@@ -103,7 +103,7 @@ export function rangeFor({ kind, value }: Knob, plan: Plan, column?: Float64Arra
 
 /** A range of one sign over more than a decade is spread by its logarithm. */
 const isWide = ({ low, high }: Range): boolean =>
- low > 0 ? high / low > STEP_REACH : high < 0 && low / high > STEP_REACH;
+  low > 0 ? high / low > STEP_REACH : high < 0 && low / high > STEP_REACH;
 
 /** Where a value lies on its slider, from 0 to 1. */
 export function shareOf(range: Range, value: number): number {

@@ -11,12 +11,18 @@ import { Callout } from './callout';
 const SHORT_NAME = 4;
 
 /** The last of the comparisons, as many as fit beside the values. */
-function fitting({ heading, values, comparisons }: Pick<MarkOf<'readout'>, 'heading' | 'values' | 'comparisons'>, width: number, scale: number): string[][] {
+function fitting(
+  { heading, values, comparisons }: Pick<MarkOf<'readout'>, 'heading' | 'values' | 'comparisons'>,
+  width: number,
+  scale: number,
+): string[][] {
   const widthOf = (cells: string[]): number =>
     Math.max(...cells.map(({ length }) => length)) * text.tick.fontSize * MONO_WIDTH * scale + space.s;
   const own = [heading, ...values.map(({ name, text: value }) => `${name.slice(0, SHORT_NAME)} = ${value}`)];
   const room = width - space.xl - plot.swatch - widthOf(own);
-  return comparisons.filter((_, k) => comparisons.slice(k).reduce((sum, column) => sum + widthOf(column), 0) <= room);
+  return comparisons.filter(
+    (_, k) => comparisons.slice(k).reduce((sum, column) => sum + widthOf(column), 0) <= room,
+  );
 }
 
 /** A name gives way where room is short. A number never does: the comparisons are left out first, from the left. */
@@ -28,7 +34,11 @@ export function Readout({
   comparisons,
   spoken,
 }: MarkOf<'readout'>): ReactNode {
-  const columns = fitting({ heading, values, comparisons }, useDrawing().frame.width, Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE));
+  const columns = fitting(
+    { heading, values, comparisons },
+    useDrawing().frame.width,
+    Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE),
+  );
   const figure = {
     variant: columns.length > 0 ? 'tick' : 'figure',
     maxFontSizeMultiplier: TIGHT_FONT_SCALE,

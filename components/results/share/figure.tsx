@@ -84,9 +84,7 @@ function Figure({
           onHandleDrag={ignore}
         />
       </View>
-      <View style={[styles.words, styles.legend]}>
-        {children}
-      </View>
+      <View style={[styles.words, styles.legend]}>{children}</View>
       <Text variant="note" tone="quiet" style={styles.words}>
         {runName(runs[0].spec, t) + SEPARATOR + status}
       </Text>
@@ -118,7 +116,15 @@ export function GraphFigure(props: Props): ReactNode {
 export function PhaseFigure(props: Props): ReactNode {
   const t = useTranslate();
   const { study, scene, keptView } = usePhasePlane();
-  return scene && <Figure {...props} study={study} scene={scene} keptView={keptView}>{runKeys(study, t).map((key) => <Key key={key.label} {...key} />)}</Figure>;
+  return (
+    scene && (
+      <Figure {...props} study={study} scene={scene} keptView={keptView}>
+        {runKeys(study, t).map((key) => (
+          <Key key={key.label} {...key} />
+        ))}
+      </Figure>
+    )
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -11,14 +11,7 @@ import { leavesEarly } from './first-view';
 import { graphCursor } from './graph-cursor';
 import { framing, type GraphFrame } from './graph-frame';
 import { exactCurves, offBand, offMarks, stopLine } from './graph-layers';
-import {
-  EXACT_LOOK,
-  ghostLook,
-  runLook,
-  shownTruth,
-  TRUE_LOOK,
-  trustedSheetOf,
-} from './run-looks';
+import { EXACT_LOOK, ghostLook, runLook, shownTruth, TRUE_LOOK, trustedSheetOf } from './run-looks';
 import type { Key, Mark, Scene, Series, Style } from './scene';
 import type { Study } from './study';
 import { exitNote, runKeys } from './words';

@@ -102,7 +102,9 @@ export function runName({ method, h }: RunSpec, t: Translate): string {
 /** A lone run needs no key. */
 export function runKeys(study: Study, t: Translate): Key[] {
   const { runs } = study;
-  return runs.length > 1 ? runs.map(({ spec }, k) => ({ label: runName(spec, t), style: runKeyLook(study, k) })) : [];
+  return runs.length > 1
+    ? runs.map(({ spec }, k) => ({ label: runName(spec, t), style: runKeyLook(study, k) }))
+    : [];
 }
 
 export function exitNote(name: string, { reaches }: Exit, t: Translate, isError = false): string {
