@@ -1,8 +1,10 @@
 import { useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FIRST_GRAPH_CHOICES, graphScene, type GraphChoices, type GraphScene } from '@/lib/plot/scenes/graph';
-import { FIRST_PHASE_CHOICES, phaseScene, type PhaseChoices, type PhaseScene } from '@/lib/plot/scenes/phase';
+import { phaseScene, type PhaseScene } from '@/lib/plot/scenes/phase';
+import { FIRST_PHASE_CHOICES, type PhaseChoices } from '@/lib/plot/scenes/phase-choices';
 import type { Study } from '@/lib/plot/scenes/study';
 import type { MovedView } from '@/lib/plot/view/opening';
+import type { Frame } from '@/lib/plot/view/viewport';
 import { useJob } from './job';
 import { requiredContext } from './required-context';
 import { useTranslate } from './settings';
@@ -32,6 +34,9 @@ interface Cursor {
   /** Null while it is hidden. */
   x: number | null;
   setX: (x: number | null) => void;
+  /** The place of a tapped equilibrium, by variable. It and the cursor each take the other's place. */
+  equilibrium: number[] | null;
+  setEquilibrium: (place: number[] | null) => void;
 }
 
 const [PlotsContext, usePlots] = requiredContext<Plots>('Plots');
@@ -64,12 +69,25 @@ function usePlotState<Choices>(first: Choices): PlotState<Choices> {
   return useMemo(() => ({ choices, choose, keptView }), [choices, choose, keptView]);
 }
 
+function useCursorState(): Cursor {
+  const [x, putX] = useState<number | null>(null);
+  const [equilibrium, putEquilibrium] = useState<number[] | null>(null);
+  const setX = useCallback<Cursor['setX']>((next) => {
+    putX(next);
+    putEquilibrium(null);
+  }, []);
+  const setEquilibrium = useCallback<Cursor['setEquilibrium']>((place) => {
+    putX(null);
+    putEquilibrium(place);
+  }, []);
+  return useMemo(() => ({ x, setX, equilibrium, setEquilibrium }), [x, setX, equilibrium, setEquilibrium]);
+}
+
 export function PlotProvider({ children }: PropsWithChildren): ReactNode {
   const graph = usePlotState(FIRST_GRAPH_CHOICES);
   const phase = usePlotState(FIRST_PHASE_CHOICES);
-  const [x, setX] = useState<number | null>(null);
+  const cursor = useCursorState();
   const plots = useMemo(() => ({ graph, phase }), [graph, phase]);
-  const cursor = useMemo(() => ({ x, setX }), [x]);
   return (
     <PlotsContext value={plots}>
       <CursorContext value={cursor}>{children}</CursorContext>
@@ -89,13 +107,20 @@ export function useGraph(): Shown<GraphChoices, GraphScene> {
   return { ...graph, study, scene };
 }
 
-export function usePhasePlane(): Shown<PhaseChoices, PhaseScene> {
+/** The frame that the plot last drew, for which the portrait is worked out. */
+interface Framed {
+  frame: Frame | null;
+  setFrame: (frame: Frame) => void;
+}
+
+export function usePhasePlane(): Shown<PhaseChoices, PhaseScene> & Framed {
   const t = useTranslate();
   const study = useStudy();
   const { phase } = usePlots();
   const { choices } = phase;
-  const scene = useJob(useCallback(() => phaseScene(study, choices, t), [study, choices, t]));
-  return { ...phase, study, scene };
+  const [frame, setFrame] = useState<Frame | null>(null);
+  const scene = useJob(useCallback(() => phaseScene(study, choices, t, frame), [study, choices, t, frame]));
+  return { ...phase, study, scene, frame, setFrame };
 }
 
 /** The first variable that the graph does not hide. */

@@ -33,6 +33,7 @@ const light = {
   field: '#A5B3AD',
   extraOrbit: '#0B8A6C',
   equilibrium: '#8A3FA0',
+  cycle: '#D81B60',
   series: ['#3A67DA', '#CB5607', '#049D7D', '#B185B4', '#473C01', '#370B74', '#065B60', '#850928', '#929759'],
 };
 
@@ -60,6 +61,7 @@ const dark: Colors = {
   field: '#55706A',
   extraOrbit: '#5CC9A7',
   equilibrium: '#DFA9F0',
+  cycle: '#FF7FAF',
   series: ['#7FA2F0', '#E1795F', '#1CE4AA', '#FFD1FA', '#CDC22C', '#775FCA', '#43888C', '#B64E65', '#727E05'],
 };
 
@@ -111,7 +113,7 @@ export const size = {
 /** The least share of the screen's height that a plot has. */
 export const viewShare = { tall: { alone: 0.6, withPanel: 0.4 }, short: { alone: 0.45, withPanel: 0.22 } };
 
-export const opacity = { pressed: 0.6, disabled: 0.4, faint: 0.55, ghost: 0.3 };
+export const opacity = { pressed: 0.6, disabled: 0.4, faint: 0.55, ghost: 0.3, wash: 0.12 };
 
 export const font = { regular: 'FiraSans-Regular', strong: 'FiraSans-SemiBold', mono: 'FiraMono-Regular' };
 
@@ -148,6 +150,9 @@ export const plot = {
   keyLine: 24,
   nullcline: 1.5,
   equilibriumLine: 5,
+  cycle: 6,
+  cycleDashes: '5 11',
+  pointer: 9,
   marker: 12,
   glyph: 18,
   arrow: 6,

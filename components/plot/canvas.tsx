@@ -6,7 +6,7 @@ import { themedStyles } from '@/contexts/theme';
 import { listenToWheel } from '@/lib/platform/wheel';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { MovedView } from '@/lib/plot/view/opening';
-import { zoomedAt, type Size, type View } from '@/lib/plot/view/viewport';
+import { zoomedAt, type Frame, type Size, type View } from '@/lib/plot/view/viewport';
 import { plot } from '@/lib/theme';
 import { AxisLabels, Grid, useTicks } from './axes';
 import { Marks } from './marks/marks';
@@ -40,6 +40,8 @@ export interface PlotProps extends PlotTouches {
   movedView: () => MovedView | null;
   /** Hears of every move, and null on going home. It must not change between renders. */
   onMove: (moved: MovedView | null) => void;
+  /** Hears of each frame that is drawn. */
+  onDraw?: (frame: Frame) => void;
 }
 
 export function Canvas({
@@ -48,6 +50,7 @@ export function Canvas({
   overlay,
   movedView,
   onMove,
+  onDraw,
   size,
   ...touches
 }: PlotProps & { size: Size }): ReactNode {
@@ -64,6 +67,7 @@ export function Canvas({
   useFollow(scene, handles, camera, glide, grip);
   const drawing = useRedraw(camera, onMove);
   const { frame, resting } = drawing;
+  useEffect(() => onDraw?.(frame), [frame, onDraw]);
   const ticks = useTicks(frame);
   const marks = useMemo(() => scene.marks(frame), [scene, frame]);
   const surface = useRef<Box>(null);

@@ -65,7 +65,7 @@ describe('redrawing', () => {
     await pass(200);
     expect(result.current.frame.view).toEqual(viewAt(1));
     expect(result.current.resting).toBe(result.current.frame);
-    expect(onMove).toHaveBeenLastCalledWith({ view: viewAt(1), meaning: FRAMING.meaning });
+    expect(onMove).toHaveBeenLastCalledWith({ view: viewAt(1), meaning: FRAMING.meaning, size: SIZE });
     return frames.size - 1;
   }
 

@@ -53,7 +53,7 @@ export function useRedraw(camera: Camera, onMove: (moved: MovedView) => void): D
   useEffect(() => {
     const pacer = createPacer(
       first,
-      (view) => onMove({ view, meaning: framing.meaning }),
+      (view) => onMove({ view, meaning: framing.meaning, size: camera.size }),
       (drawing) => setLater({ camera, drawing }),
     );
     following.current = { camera, pacer };

@@ -7,7 +7,7 @@ import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import { viewOf } from '@/lib/plot/view/opening';
 import { toValues } from '@/lib/plot/view/viewport';
-import type { PlotHandle } from '../plot/canvas';
+import type { PlotHandle, PlotProps } from '../plot/canvas';
 import { Plot } from '../plot/plot';
 import type { PlotTouch } from '../plot/use-gestures';
 import { Form } from '../ui/form';
@@ -34,6 +34,7 @@ interface Props {
   /** Returns whether it has taken the tap, which otherwise places the cursor. */
   takeTap?: (...touch: Parameters<PlotTouch>) => boolean;
   onLongPress?: PlotTouch;
+  onDraw?: PlotProps['onDraw'];
 }
 
 const NO_MARKS: Mark[] = [];
@@ -57,6 +58,7 @@ export function PlotView({
   card,
   takeTap,
   onLongPress,
+  onDraw,
 }: Props): ReactNode {
   const t = useTranslate();
   const { open: tool, showsConvergence } = useTools();
@@ -69,11 +71,12 @@ export function PlotView({
   const { overlay, place } = useCursorMarks(scene, card, tool === 'read');
   const onTap = useCallback<PlotTouch>(
     (pixel, frame) =>
-      place(takeTap?.(pixel, frame) ? null : scene.xTapped(pixel, frame), toValues(frame, pixel)),
+      takeTap?.(pixel, frame) || place(() => scene.xTapped(pixel, frame), toValues(frame, pixel)),
     [scene, place, takeTap],
   );
   const onHandleDrag = useCallback<PlotTouch>(
-    (pixel, frame) => place(scene.xDragged(pixel, frame), toValues(frame, pixel)),
+    (pixel, frame) =>
+      place((from) => (from === null ? null : scene.xDragged(pixel, frame, from)), toValues(frame, pixel)),
     [scene, place],
   );
 
@@ -129,6 +132,7 @@ export function PlotView({
           onTap={onTap}
           onHandleDrag={onHandleDrag}
           onLongPress={onLongPress}
+          onDraw={onDraw}
         />
       )}
       <ZoomButtons plot={plot} />

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useCursor } from '@/contexts/plot';
 import { useSettings } from '@/contexts/settings';
@@ -9,7 +9,7 @@ import { size } from '@/lib/theme';
 interface CursorMarks {
   overlay: Mark[];
   /** Moves the cursor to where a finger is. The readout then keeps away from that finger's spot. */
-  place: (x: number | null, finger: Point) => void;
+  place: (xFrom: (old: number | null) => number | null, finger: Point) => void;
 }
 
 /** The cursor's marks, or `card` while it is hidden. */
@@ -29,8 +29,12 @@ export function useCursorMarks(scene: Scene, card: Mark | null | undefined, isRe
       return hidesReadout ? [] : [{ ...mark, about: finger ?? mark.about }];
     });
   }, [scene, x, digits, card, finger, hidesReadout]);
+  // A drag reports faster than renders follow, and a new callback would rebuild its gesture.
+  const latest = useRef(x);
+  useEffect(() => void (latest.current = x), [x]);
   const place = useCallback<CursorMarks['place']>(
-    (next, at) => {
+    (xFrom, at) => {
+      const next = (latest.current = xFrom(latest.current));
       setX(next);
       setTouch({ x: next, finger: at });
     },

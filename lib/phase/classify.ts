@@ -1,9 +1,11 @@
-import { formatNumber } from '../format';
-import type { Point } from '../plot/view/viewport';
-import type { Linearisation } from './flow';
+import { eigenvaluesOf, type Eigenvalue } from '../solver/eigenvalues';
+import type { Root } from './root';
+import { PARALLEL } from './rows';
+import { hairsAt, type Surface } from './surface';
 
 export type Kind =
   | 'saddle'
+  | 'saddleFocus'
   | 'stableNode'
   | 'unstableNode'
   | 'stableSpiral'
@@ -12,68 +14,128 @@ export type Kind =
   | 'degenerate'
   | 'line';
 
-export interface Eigenvalue {
-  real: number;
-  imaginary: number;
-}
-
-export interface Linear {
+export interface Equilibrium {
+  at: number[];
   kind: Kind;
-  eigenvalues: [Eigenvalue, Eigenvalue];
+  /** Null where there is no linearisation: on a kink, a jump or an infinite slope. */
+  linear: { jacobian: Matrix; eigenvalues: Eigenvalue[] } | null;
 }
 
-const ROUNDING = 1e-13;
+type Matrix = number[][];
 
-/**
- * The kind of the equilibrium at `root`, whose position is known to within `doubt`.
- * A trace, determinant or discriminant that changes by more than its size within that doubt counts as 0.
- */
-export function classify(linearise: Linearisation, root: Point, doubt: Point): Linear {
-  const jacobianAt = (u: number, v: number): number[] => {
-    const { f, g } = linearise(u, v);
-    return [f.byU, f.byV, g.byU, g.byV];
-  };
-  // Rates are measured in the largest, so that their products neither overflow nor vanish.
-  const unit = Math.max(...jacobianAt(root.x, root.y).map(Math.abs)) || 1;
-  const invariantsAt = (u: number, v: number): { values: number[]; sizes: number[] } => {
-    const [a, b, c, d] = jacobianAt(u, v).map((rate) => rate / unit);
-    const diagonal = Math.abs(a) + Math.abs(d);
-    return {
-      values: [a + d, a * d - b * c, (a - d) ** 2 + 4 * b * c],
-      sizes: [diagonal, Math.abs(a * d) + Math.abs(b * c), diagonal ** 2 + Math.abs(b * c)],
-    };
-  };
-  const { values, sizes } = invariantsAt(root.x, root.y);
-  const nearby = [invariantsAt(root.x + doubt.x, root.y), invariantsAt(root.x, root.y + doubt.y)];
-  const [trace, determinant, discriminant] = values.map((value, k) => {
-    const change = Math.max(...nearby.map((other) => Math.abs(other.values[k] - value) || 0));
-    return Math.abs(value) <= change + ROUNDING * sizes[k] ? 0 : value;
+const ROUNDING = 1e-14;
+/** The Jacobian is also read this many doubts from the root, and `FARTHER` times as far. */
+const NEAR = 8;
+const FARTHER = 1e4;
+/** A change of a row that is smaller than this share of it is no kink. */
+const LEAST_KINK = 1e-7;
+
+/** Numbers between ½ and 1 in size that follow no pattern, so that no symmetry of the equations hides a change. */
+const uneven = (k: number): number => (k % 3 === 1 ? -1 : 1) * (0.5 + ((0.309017 * (k + 1)) % 0.5));
+
+function jacobianAt(wholes: Surface[], point: number[]): Matrix {
+  return wholes.map((whole) => {
+    const tangent = whole.at(point);
+    return point.map((_, j) => tangent[1 + j]);
   });
-
-  const spread = Math.sqrt(Math.abs(discriminant)) / 2;
-  // The smaller root comes from the product, since a difference would lose a stiff system's digits.
-  const larger = determinant === 0 ? trace : trace / 2 + (trace < 0 ? -spread : spread);
-  const scaled = (real: number, imaginary = 0): Eigenvalue => ({
-    real: real * unit,
-    imaginary: imaginary && imaginary * unit,
-  });
-  const eigenvalues: Linear['eigenvalues'] =
-    discriminant < 0 && determinant !== 0
-      ? [scaled(trace / 2, spread), scaled(trace / 2, -spread)]
-      : [scaled(larger), scaled(determinant === 0 ? 0 : determinant / larger)];
-
-  if (determinant < 0) return { kind: 'saddle', eigenvalues };
-  if (!(determinant > 0 && determinant < Infinity)) return { kind: 'degenerate', eigenvalues };
-  if (trace === 0) return { kind: 'centre', eigenvalues };
-  return { kind: `${trace < 0 ? 'stable' : 'unstable'}${discriminant < 0 ? 'Spiral' : 'Node'}`, eigenvalues };
 }
 
-const EIGENVALUE_DIGITS = 4;
+const largestOf = (values: number[]): number => Math.max(...values.map(Math.abs));
 
-export function formatEigenvalues([first, second]: Linear['eigenvalues']): string {
-  const [real, imaginary, other] = [first.real, first.imaginary, second.real].map(
-    (value) => formatNumber(value, EIGENVALUE_DIGITS) || '—',
+/** At a kink the Jacobian changes as much over a tiny distance as over a longer one. */
+function isKink(here: Matrix, near: Matrix, far: Matrix): boolean {
+  return here.some((row, i) => {
+    const [small, large] = [near, far].map((other) => largestOf(row.map((rate, j) => other[i][j] - rate)));
+    return small > large / 2 && small > LEAST_KINK * largestOf(row);
+  });
+}
+
+/** The eigenvalues. A real or imaginary part counts as 0 if it changes by half its size among the `others`. */
+function sureEigenvalues(jacobian: Matrix, others: Matrix[], rounding: number): Eigenvalue[] {
+  // Rates are measured in a power of 2 near the largest, so that their products neither overflow nor vanish.
+  const unit = 2 ** Math.round(Math.log2(largestOf(jacobian.map(largestOf)) || 1));
+  const [own, ...shaken] = [jacobian, ...others].map((matrix, k) =>
+    eigenvaluesOf(
+      matrix.map((row, i) =>
+        row.map((rate, j) => (rate / unit) * (1 + k * rounding * uneven(k + 4 * i + j))),
+      ),
+    ),
   );
-  if (first.imaginary === 0) return `${real}, ${other}`;
-  return `${first.real === 0 ? '±' : `${real} ± `}${imaginary === '1' ? '' : imaginary}i`;
+  return own
+    .map((value) => {
+      const gap = (other: Eigenvalue): number =>
+        Math.abs(other.real - value.real) + Math.abs(other.imaginary - value.imaginary);
+      const twins = shaken.map((values) => values.reduce((a, b) => (gap(b) < gap(a) ? b : a)));
+      const size = Math.abs(value.real) + Math.abs(value.imaginary);
+      const isZero = twins.some((twin) => gap(twin) >= size / 2);
+      const sure = (part: keyof Eigenvalue): number => {
+        const doubt = 2 * largestOf(twins.map((twin) => twin[part] - value[part])) + ROUNDING * size;
+        return isZero || Math.abs(value[part]) <= doubt ? 0 : value[part] * unit;
+      };
+      return { real: sure('real'), imaginary: sure('imaginary') };
+    })
+    .sort((a, b) => Math.abs(b.real) - Math.abs(a.real) || b.real - a.real || b.imaginary - a.imaginary);
+}
+
+function kindOf(eigenvalues: Eigenvalue[]): Kind {
+  const turns = eigenvalues.some(({ imaginary }) => imaginary !== 0);
+  if (eigenvalues.every(({ real, imaginary }) => real === 0 && imaginary !== 0)) return 'centre';
+  if (!eigenvalues.every(({ real }) => real > 0 || real < 0)) return 'degenerate';
+  if (eigenvalues.every(({ real }) => real < 0)) return turns ? 'stableSpiral' : 'stableNode';
+  if (eigenvalues.every(({ real }) => real > 0)) return turns ? 'unstableSpiral' : 'unstableNode';
+  return turns ? 'saddleFocus' : 'saddle';
+}
+
+/** The kind of the equilibrium at a root, from the exact Jacobian: differences could not tell a centre from a slow spiral. */
+export function classify(wholes: Surface[], { at, doubt, rates }: Root, pixel: number[]): Equilibrium {
+  const jacobian = jacobianAt(wholes, at);
+  const beside = (doubts: number): Matrix =>
+    jacobianAt(
+      wholes,
+      at.map((value, j) => value + doubts * Math.abs(uneven(j)) * doubt[j]),
+    );
+  const isFinite = (matrix: Matrix): boolean => matrix.every((row) => row.every(Number.isFinite));
+  // On the edge of the domain there is only one side.
+  const sides = [NEAR, -NEAR]
+    .map((doubts) => ({ near: beside(doubts), far: beside(FARTHER * doubts) }))
+    .filter(({ near }) => isFinite(near));
+  const hairs = hairsAt(at, pixel);
+  const isSmooth =
+    isFinite(jacobian) &&
+    sides.length > 0 &&
+    !sides.some(({ near, far }) => isKink(jacobian, near, far)) &&
+    !wholes.some((whole) => whole.jumpsAt(at, hairs));
+  if (!isSmooth) return { at, kind: 'degenerate', linear: null };
+  const eigenvalues = sureEigenvalues(
+    jacobian,
+    sides.map(({ near }) => near),
+    rates.isRegular ? ROUNDING : 16 * PARALLEL,
+  );
+  return { at, kind: kindOf(eigenvalues), linear: { jacobian, eigenvalues } };
+}
+
+export interface Eigenvector {
+  eigenvalue: number;
+  /** Its larger entry is 1. */
+  vector: number[];
+}
+
+/** In the plane, one for each real eigenvalue; none where every direction is one. */
+export function eigenvectorsOf({ linear }: Equilibrium): Eigenvector[] {
+  if (linear?.jacobian.length !== 2 || linear.eigenvalues[0].imaginary !== 0) return [];
+  const [[a, b], [c, d]] = linear.jacobian;
+  const [first, second] = linear.eigenvalues.map(({ real }) => real);
+  const isDouble = Math.abs(first - second) <= LEAST_KINK * Math.abs(first);
+  return (isDouble ? [first] : [first, second]).flatMap((eigenvalue) => {
+    const past = (rate: number): number =>
+      Math.abs(eigenvalue - rate) <= ROUNDING * Math.abs(rate) ? 0 : eigenvalue - rate;
+    // The row in which less has cancelled gives the better vector.
+    const rows = [
+      [b, past(a)],
+      [past(d), c],
+    ];
+    const vector = rows[Math.abs(past(a)) > Math.abs(past(d)) || largestOf(rows[1]) === 0 ? 0 : 1];
+    const larger = Math.abs(vector[0]) >= Math.abs(vector[1]) ? vector[0] : vector[1];
+    return larger === 0 ? [] : { eigenvalue, vector: vector.map((entry) => entry / larger + 0) };
+  });
 }

@@ -1,146 +1,178 @@
-import { createPen, type Strokes } from '../plot/curves/pen';
-import { isWithin, toPixels, type Frame, type Point } from '../plot/view/viewport';
-import { classify, type Linear } from './classify';
-import type { Linearisation } from './flow';
-import { rootNear, type Root } from './root';
-import { CELL, type Samples } from './samples';
+import type { Job } from '../job';
+import {
+  cellAround,
+  centreOf,
+  halvesOf,
+  holds,
+  pixelsApart,
+  sideOf,
+  SPECK,
+  THIN,
+  type Cell,
+  type Region,
+} from './cell';
+import { classify, type Equilibrium } from './classify';
+import { contracted, type Contraction } from './contract';
+import { lineThrough, nearestOn } from './equilibrium-line';
+import type { Segment } from './nullclines';
+import { rootFrom, roundedWithin, type Equations, type Root } from './root';
+import { UNBROKEN, type Side, type Surface } from './surface';
 
-export type Equilibrium = Point & Linear;
+// Interval arithmetic discards the cells that hold no root, and proves that others hold exactly one. What is left
+// when the cells have become tiny is a multiple root, a root on a break, or a line of roots.
 
 export interface Equilibria {
   isolated: Equilibrium[];
-  /** Points on lines of equilibria, about a cell apart. */
-  onLines: Root[];
-  /** The view holds more than can be told apart, and none are given. */
-  tooMany: boolean;
+  /** Only in the plane. */
+  lines: Segment[];
 }
 
-const MAX_ISOLATED = 60;
-const MAX_SEARCHES = 1500;
-/** In cells: how well a root's position is known, and how close two roots must be to be the same. */
-const DOUBT = 1e-6;
-const SAME = 0.05;
-const SEED_OFFSETS = [0, -0.3, 0.3, -0.6, 0.6];
+const MOST_ISOLATED = 120;
+/** In cells for each variable, since the work on a cell grows with their number. */
+const MOST_WORK = 12_000;
+const WORK_PER_CHUNK = 48;
+/** A search by Newton's method, in cells. */
+const NEWTON_WORK = 3;
+/** The longest piece in which a curved line of equilibria is drawn. */
+const LINE_PIECE = 24;
+/** A cell this small that is still undecided may hold a multiple root. Such a root stands for all twice as near. */
+const TINY = 1e-3;
+/** Rounding smears a multiple root out, over about this many times its doubt. Past `SMUDGE` it is no point. */
+const SMEAR = 8;
+const SMUDGE = 4;
 
-/** Whether a right side could reach 0 within about a cell, judging by its change to the next samples. */
-function mayVanish(values: number[], at: number, columns: number): boolean {
-  const value = values[at];
-  const across = values[at + 1] - value;
-  const down = values[at + columns] - value;
-  const reach = (across < 0 ? -across : across) + (down < 0 ? -down : down);
-  return value <= reach && -value <= reach;
-}
+const isDegenerate = ({ kind }: Equilibrium): boolean => kind === 'degenerate';
 
-/** Rounding leaves 1e-17 where 0 is meant; a coordinate is set to 0 if that is at least as good a root. */
-function tidied(linearise: Linearisation, root: Point, doubt: Point): Point {
-  const residual = ({ x, y }: Point): number => {
-    const { f, g } = linearise(x, y);
-    return Math.abs(f.value) + Math.abs(g.value);
-  };
-  const candidate = {
-    x: Math.abs(root.x) < doubt.x ? 0 : root.x,
-    y: Math.abs(root.y) < doubt.y ? 0 : root.y,
-  };
-  return residual(candidate) <= 2 * residual(root) ? candidate : { x: root.x, y: root.y };
-}
+class Search implements Equilibria {
+  readonly isolated: Equilibrium[] = [];
+  readonly lines: Segment[] = [];
+  hasFailed = false;
+  work = 0;
+  /** Cells around multiple roots. */
+  private readonly claimed: Cell[] = [];
 
-function describe(linearise: Linearisation, root: Point, cell: Point): Equilibrium {
-  const doubt = {
-    x: Math.max(DOUBT * cell.x, 1e-9 * Math.abs(root.x)),
-    y: Math.max(DOUBT * cell.y, 1e-9 * Math.abs(root.y)),
-  };
-  const at = tidied(linearise, root, doubt);
-  return { ...at, ...classify(linearise, at, doubt) };
-}
+  constructor(private readonly region: Region) {}
 
-function cellOf({ view, width, height }: Frame): Point {
-  return { x: (view.x.radius / width) * 2 * CELL, y: (view.y.radius / height) * 2 * CELL };
-}
-
-export function findEquilibria({
-  flow: { linearise },
-  frame,
-  xs,
-  ys,
-  us,
-  vs,
-  slopes: [f, g],
-}: Samples): Equilibria {
-  const cell = cellOf(frame);
-  const columns = xs.length;
-  const isolated: Equilibrium[] = [];
-  const onLines: Root[] = [];
-  const covered = new Set<number>();
-  const cellsApart = (a: Point, b: Point): number => Math.hypot((a.x - b.x) / cell.x, (a.y - b.y) / cell.y);
-
-  /** Beside a pole, Newton's reach can be less than a cell, so a failed search is tried again from nearby. */
-  function rootAround({ x, y }: Point): Root | null {
-    for (const offset of SEED_OFFSETS) {
-      const root = rootNear(linearise, { x: x + offset * cell.x, y: y + offset * cell.y }, cell);
-      if (root) return root;
+  /** Returns what is left to search of the cell. */
+  visit(equations: Equations, cell: Cell): Cell[] {
+    const { pixel } = equations;
+    this.work += pixel.length;
+    if (this.claimed.some((claim) => holds(claim, cell.lows) && holds(claim, cell.highs))) return [];
+    const found = contracted(equations, cell);
+    if (!found) return [];
+    if (found.hasExactlyOne) {
+      const root = this.rootFrom(equations, centreOf(found.cell));
+      if (root && holds(cell, root.at)) return this.add(equations, root);
     }
-    return null;
+
+    const sides = pixel.map((_, j) => sideOf(found.cell, j, pixel));
+    const longest = Math.max(...sides);
+    const { brokenBy, mayJump } = found;
+    if (brokenBy >= 0 && sides[brokenBy] > THIN) return halvesOf(cell, brokenBy);
+    // Along a jump nothing is ever discarded.
+    if (longest <= THIN || (mayJump && brokenBy >= 0 && longest <= SPECK))
+      return this.settle(equations, found);
+    if (!found.hasExactlyOne && this.isOnLine(equations, found, longest)) return [];
+    if (longest <= TINY) {
+      const root = this.rootFrom(equations, centreOf(found.cell));
+      if (root) this.add(equations, root);
+    }
+    const hasShrunk = longest < Math.max(...pixel.map((_, j) => sideOf(cell, j, pixel))) / 2;
+    return hasShrunk ? [found.cell] : halvesOf(found.cell, sides.indexOf(longest));
   }
 
-  /** A search that starts along the nullcline comes back to an isolated root, and stays put on a line. */
-  function liesOnLine(root: Root): boolean {
-    return [0.31, -0.47].every((offset) => {
-      const along = Number.isNaN(root.along.x) ? { x: 1, y: 0 } : root.along;
-      const seed = { x: root.x + offset * along.x * cell.x, y: root.y + offset * along.y * cell.y };
-      const other = rootNear(linearise, seed, cell);
-      return other !== null && cellsApart(other, seed) < Math.abs(offset) / 3;
-    });
+  private rootFrom(equations: Equations, seed: number[]): Root | null {
+    this.work += NEWTON_WORK * seed.length;
+    return rootFrom(equations, seed);
   }
 
-  for (let row = 0, searches = 0; row + 1 < ys.length; row++) {
-    for (let column = 0, at = row * columns; column + 1 < columns; column++, at++) {
-      if (!mayVanish(f, at, columns) || !mayVanish(g, at, columns) || covered.has(at)) continue;
-      if (++searches > MAX_SEARCHES || isolated.length > MAX_ISOLATED)
-        return { isolated: [], onLines: [], tooMany: true };
-      const root = rootAround({ x: us[column], y: vs[row] });
-      if (!root || isolated.some((known) => cellsApart(known, root) < SAME)) continue;
-      if (liesOnLine(root)) {
-        onLines.push(root);
-        const corner =
-          Math.floor((vs[0] - root.y) / cell.y) * columns + Math.floor((root.x - us[0]) / cell.x);
-        for (const offset of [0, 1, columns, columns + 1]) covered.add(corner + offset);
-      } else {
-        isolated.push(describe(linearise, root, cell));
-      }
+  /** The last word on a cell that is not divided again. */
+  private settle(equations: Equations, { cell, brokenBy }: Contraction): Cell[] {
+    const centre = centreOf(cell);
+    const round = centre.map((value, j) => roundedWithin(value, cell.highs[j] - cell.lows[j]));
+    const root = [round, centre, cell.lows, cell.highs].reduce<Root | null>(
+      (known, seed) => known ?? this.rootFrom(equations, seed),
+      null,
+    );
+    if (root) return this.add(equations, root);
+    const radii = centre.map((_, j) => cell.highs[j] - cell.lows[j]);
+    if (brokenBy === UNBROKEN && equations.wholes.every((whole) => whole.isDefinedAt(centre, radii)))
+      this.hasFailed = true;
+    return [];
+  }
+
+  /** Whether the cell needs no more search, because its roots are a piece of a line, or outside the domain. */
+  private isOnLine(
+    equations: Equations,
+    { cell, isLinear, isOneArc }: Contraction,
+    longest: number,
+  ): boolean {
+    let isWhole = true;
+    for (const whole of equations.wholes) {
+      if (!whole.canBreak) continue;
+      const { lows, highs } = whole.over(cell);
+      if (!(lows[0] <= highs[0])) return true;
+      isWhole &&= whole.brokenBy === UNBROKEN;
+    }
+    const isSimple = isWhole && (isLinear || (isOneArc && longest <= LINE_PIECE));
+    if (!isSimple && longest > SPECK) return false;
+    if (longest < TINY) return false;
+    this.work += NEWTON_WORK * cell.lows.length;
+    const line = lineThrough(equations, cell);
+    if (!line) return false;
+    const isArea =
+      equations.factors.every((factor) => factor.at(centreOf(cell))[0] === 0) && isLinear && !isOneArc;
+    this.hasFailed ||= isArea || cell.lows.length > 2;
+    this.lines.push(line);
+    return true;
+  }
+
+  private add({ wholes, pixel }: Equations, root: Root): Cell[] {
+    const { at, doubt } = root;
+    const smear = SMEAR * Math.max(...doubt.map((size, j) => size / pixel[j]));
+    const apart = (known: Equilibrium): number => pixelsApart(known.at, at, pixel);
+    if (!holds(this.region, at)) return [];
+    const same = this.isolated.find((known) => apart(known) <= Math.min(smear, SMUDGE) + THIN);
+    const point = same ?? classify(wholes, root, pixel);
+    if (isDegenerate(point)) {
+      const radius = Math.min(Math.max(smear, 2 * TINY), SMUDGE);
+      const radii = pixel.map((size) => radius * size);
+      if (!this.claimed.some((claim) => holds(claim, at)) || radius > 2 * TINY)
+        this.claimed.push(cellAround(at, radii));
+      const nearest = Math.min(...this.isolated.filter(isDegenerate).map(apart));
+      if (nearest <= 1) return [];
+      this.hasFailed ||= smear > 1 && nearest < 3 * SMUDGE && !same;
+    }
+    if (!same) this.isolated.push(point);
+    this.hasFailed ||= this.isolated.length > MOST_ISOLATED;
+    return [];
+  }
+}
+
+/** Each way of choosing one factor from every side. */
+function* choicesFrom(sides: Side[], chosen: Surface[] = []): Generator<Surface[]> {
+  if (chosen.length === sides.length) yield chosen;
+  else for (const factor of sides[chosen.length].factors) yield* choicesFrom(sides, [...chosen, factor]);
+}
+
+/** All equilibria in a region; null if they are too many, or cannot be told apart. */
+export function* equilibriaIn(region: Region, sides: Side[]): Job<Equilibria | null> {
+  const { pixel } = region;
+  const wholes = sides.map(({ whole }) => whole);
+  const search = new Search(region);
+  let pausedAt = 0;
+  for (const factors of choicesFrom(sides)) {
+    const equations = { factors, wholes, pixel };
+    const cells: Cell[] = [region];
+    for (let cell = cells.pop(); cell; cell = cells.pop()) {
+      cells.push(...search.visit(equations, cell));
+      if (search.hasFailed || search.work > MOST_WORK) return null;
+      if (search.work - pausedAt > WORK_PER_CHUNK) yield (pausedAt = search.work) / MOST_WORK;
     }
   }
-  return {
-    isolated: isolated.filter((point) => isWithin(frame, toPixels(frame, point), 0)),
-    onLines,
-    tooMany: false,
-  };
-}
-
-/** Lines of equilibria, as overlapping strokes along them. */
-export function equilibriumLines(roots: readonly Root[], frame: Frame): Strokes {
-  const { strokes, line } = createPen(frame);
-  for (const root of roots) {
-    const { x, y } = toPixels(frame, root);
-    line(x - root.along.x * CELL, y + root.along.y * CELL, x + root.along.x * CELL, y - root.along.y * CELL);
-  }
-  return strokes;
-}
-
-/** The equilibrium within `reach` pixels of a tap, isolated ones first. */
-export function equilibriumAt(
-  samples: Samples,
-  { isolated, onLines }: Equilibria,
-  tap: Point,
-  reach: number,
-): Equilibrium | null {
-  const { frame, flow } = samples;
-  const distance = (point: Point): number =>
-    Math.hypot(toPixels(frame, point).x - tap.x, toPixels(frame, point).y - tap.y);
-  const nearest = <Found extends Point>(points: Found[]): Found | undefined =>
-    points.filter((point) => distance(point) <= reach).sort((a, b) => distance(a) - distance(b))[0];
-  const onLine = nearest(onLines);
-  return (
-    nearest(isolated) ??
-    (onLine ? { ...describe(flow.linearise, onLine, cellOf(frame)), kind: 'line' } : null)
-  );
+  const { isolated, lines } = search;
+  // The ends and crossings of a line are found as points too.
+  const isPartOfLine = ({ at }: Equilibrium): boolean =>
+    lines.some((line) => pixelsApart(nearestOn(line, at, pixel), at, pixel) <= SPECK);
+  return { isolated: isolated.filter((point) => !(isDegenerate(point) && isPartOfLine(point))), lines };
 }

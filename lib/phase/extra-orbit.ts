@@ -1,40 +1,29 @@
-import { slopesOf } from '../codegen/slopes';
 import type { Job } from '../job';
-import { tracking } from '../plot/curves/run-tracks';
-import type { IndexedTrack } from '../plot/curves/track';
-import { DEFAULT_METHOD } from '../solver/method-table';
-import { integrate, type Solution } from '../solver/solution';
+import { cellAround } from './cell';
+import type { Dynamics } from './dynamics';
+import { follow, type Course } from './follow';
+import { halfOf, type Half } from './trail';
 
-/** An orbit through a chosen point: its forward and its backward half, each with a track for every variable. */
+/** An orbit through a chosen point: its forward and its backward half. */
 export interface ExtraOrbit {
-  halves: { direction: number; tracks: IndexedTrack[] }[];
+  halves: Half[];
 }
 
-const STEPS_EACH_WAY = 600;
-/** An orbit runs for as long as the user's own, or for this many crossings of the view at its first speed. */
-const CROSSINGS = 12;
+/** An orbit is followed for this many laps, and this many of the view's radii away. */
+const LAPS = 10;
+const REACH = 16;
+/** The steps that it may take beyond that: a stiff orbit's jump goes far out of any view of its slow parts. */
+const DETOUR = 300;
 
 /** `radii` is half the view's extent in each variable. */
-export function* orbitThrough({ model, spec }: Solution, start: number[], radii: number[]): Job<ExtraOrbit> {
-  const speeds = new Float64Array(start.length);
-  slopesOf(model.rightSides, spec.parameters)(0, Float64Array.from(start), speeds);
-  const crossing = Math.min(...radii.map((radius, i) => Math.abs((2 * radius) / speeds[i])));
-  const span = Math.max(
-    Math.abs(spec.xEnd - spec.x0),
-    crossing * CROSSINGS < Infinity ? crossing * CROSSINGS : 0,
-  );
+export function courseFrom(start: number[], radii: number[], direction: number): Course {
+  const reaches = radii.map((radius) => REACH * radius);
+  return { start, direction, sizes: radii, bounds: cellAround(start, reaches), detour: DETOUR, laps: LAPS };
+}
 
-  const halves: ExtraOrbit['halves'] = [];
-  for (const direction of [1, -1]) {
-    const half = yield* integrate(model, {
-      ...spec,
-      method: DEFAULT_METHOD,
-      x0: 0,
-      xEnd: direction * span,
-      y0: start,
-      maxPoints: STEPS_EACH_WAY,
-    });
-    halves.push({ direction, tracks: yield* tracking(half) });
-  }
+export function* orbitThrough(dynamics: Dynamics, start: number[], radii: number[]): Job<ExtraOrbit> {
+  const halves: Half[] = [];
+  for (const direction of [1, -1])
+    halves.push(yield* halfOf(yield* follow(dynamics, courseFrom(start, radii, direction))));
   return { halves };
 }

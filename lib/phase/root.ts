@@ -1,109 +1,105 @@
-import type { Point } from '../plot/view/viewport';
-import type { Linearisation, Tangent } from './flow';
+import { dot, dotOfSizes, orthogonalised, type Orthogonal } from './rows';
+import { HAIR, hairsAt, type Surface } from './surface';
 
-// Lengths here are in cells of the sampling grid, so that neither axis's scale matters.
-
-const MAX_ITERATIONS = 120;
-/** Steps may grow this often before the search is given up; a multiple root's steps shrink slowly but surely. */
+const MAX_ITERATIONS = 200;
+/** Steps may grow this often before the search ends; a multiple root's steps shrink slowly but surely. */
 const MAX_SETBACKS = 4;
-/** How far a search may wander, the step that ends it, and the distance that rounding noise may leave. */
-const FARTHEST = 4;
-const CONVERGED = 1e-10;
-const NOISE = 1e-4;
-/** The sine of the angle below which two nullclines do not cross. */
-const PARALLEL = 1e-12;
+/** How far a coordinate may be rounded: in pixels, in pixels at a multiple root, and in doubts. */
+const TIDY = 1e-9;
+const TIDY_SINGULAR = 1e-3;
+const TIDY_DOUBTS = 16;
 
-export interface Root extends Point {
-  /** A unit vector along the steeper nullcline; NaN if both right sides are flat. */
-  along: Point;
+/** One factor of each right side, to be 0 together. */
+export interface Equations {
+  factors: Surface[];
+  wholes: Surface[];
+  pixel: number[];
 }
 
-/** A nullcline as it is seen from a point: the straight line on which the right side's tangent plane is 0. */
-interface Line {
-  /** A unit vector across the line, or 0 if the right side is flat. */
-  normal: Point;
-  /** How far the point lies from the line, along the normal. */
-  distance: number;
-  /** The right side's change over one cell along the normal. */
-  steepness: number;
+export interface Root {
+  at: number[];
+  /** How far rounding may have moved each coordinate. */
+  doubt: number[];
+  /** The factors' rates there, for a pixel. */
+  rates: Orthogonal;
 }
 
-function lineOf({ value, byU, byV }: Tangent, cell: Point): Line {
-  // On a jump, as dry friction has at v = 0, the search goes on along it.
-  const x = Number.isFinite(byU) ? byU * cell.x : 0;
-  const y = Number.isFinite(byV) ? byV * cell.y : 0;
-  const steepness = Math.hypot(x, y);
-  return {
-    normal: { x: x / steepness || 0, y: y / steepness || 0 },
-    distance: value === 0 ? 0 : value / steepness,
-    steepness,
-  };
+/** The values and the rates for a pixel. On a jump, as dry friction has at v = 0, only the rates along it count. */
+export function tangentsAt(
+  surfaces: Surface[],
+  point: number[],
+  pixel: number[],
+): { values: number[]; rates: Orthogonal } {
+  const values: number[] = [];
+  const rows = surfaces.map((surface, i) => {
+    const tangent = surface.at(point);
+    values[i] = tangent[0];
+    return pixel.map((size, j) => (tangent[1 + j] * 0 === 0 ? tangent[1 + j] * size : 0));
+  });
+  return { values, rates: orthogonalised(rows) };
 }
 
-/** How far the point lies from where two lines cross. Parallel lines are met straight across, midway between them. */
-function offsetFromCrossing(f: Line, g: Line): Point {
-  const sine = f.normal.x * g.normal.y - f.normal.y * g.normal.x;
-  if (Math.abs(sine) < PARALLEL) {
-    const lines = f.steepness && g.steepness ? 2 : 1;
-    return {
-      x: (f.normal.x * f.distance + g.normal.x * g.distance) / lines,
-      y: (f.normal.y * f.distance + g.normal.y * g.distance) / lines,
-    };
-  }
-  return {
-    x: (g.normal.y * f.distance - f.normal.y * g.distance) / sine,
-    y: (f.normal.x * g.distance - g.normal.x * f.distance) / sine,
-  };
+/** The number with the fewest digits within about `reach` of a value. */
+export function roundedWithin(value: number, reach: number): number {
+  if (Math.abs(value) <= reach) return 0;
+  const digits = Math.floor(Math.log10(Math.abs(value))) - Math.floor(Math.log10(reach));
+  return digits < 16 ? Number(value.toPrecision(Math.max(1, digits))) : value;
 }
 
-/** A search can also come to rest between nullclines that never meet. */
-function liesOnBoth(f: Line, g: Line, at: Point, cell: Point): boolean {
-  const rounding = 8 * Number.EPSILON * (Math.abs(at.x / cell.x) + Math.abs(at.y / cell.y));
-  return Math.abs(f.distance) + Math.abs(g.distance) < NOISE + rounding;
+/** Rounding leaves 1e-17 where 0 is meant. The coordinates are made round where that is as good a root. */
+function tidied(factors: Surface[], root: number[], errors: number[], reaches: number[]): number[] {
+  const round = root.map((value, j) => roundedWithin(value, reaches[j]));
+  const isAsGood = (point: number[]): boolean =>
+    factors.every((factor, i) => Math.abs(factor.at(point)[0]) <= errors[i]);
+  if (isAsGood(round)) return round;
+  return root.reduce((best, _, j) => {
+    const mixed = best.map((value, k) => (k === j ? round[j] : value));
+    return isAsGood(mixed) ? mixed : best;
+  }, root);
 }
 
-function alongSteeper(f: Line, g: Line): Point {
-  const { normal, steepness } = f.steepness > g.steepness ? f : g;
-  return { x: steepness ? -normal.y : NaN, y: normal.x };
-}
-
-/**
- * Newton's method for f = g = 0 near `seed`: it takes both nullclines to be straight, and steps to where they cross.
- * It steps across parallel ones, and so also lands on a line of equilibria.
- */
-export function rootNear(linearise: Linearisation, seed: Point, cell: Point): Root | null {
+/** Newton's method, with the shortest step where the rates are singular: it also lands on a line of equilibria. */
+function converged(
+  { factors, pixel }: Equations,
+  seed: number[],
+): { at: number[]; rates: Orthogonal } | null {
+  let found = null;
   let at = seed;
-  let before = seed;
-  let lastStep = Infinity;
-  let setbacks = 0;
-  for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
-    const tangents = linearise(at.x, at.y);
-    // A step that leaves the domain, as past the edge of a sqrt, is taken back by half.
-    if (at !== seed && !Number.isFinite(tangents.f.value + tangents.g.value)) {
-      at = { x: (at.x + before.x) / 2, y: (at.y + before.y) / 2 };
+  for (let iteration = 0, setbacks = 0, lastStep = Infinity; iteration < MAX_ITERATIONS; iteration++) {
+    const { values, rates } = tangentsAt(factors, at, pixel);
+    if (!values.every(Number.isFinite)) {
+      if (!found) return null;
+      // A step that leaves the domain, as past the edge of a sqrt, is taken back by half.
+      const before: number[] = found.at;
+      at = at.map((value, j) => (value + before[j]) / 2);
       continue;
     }
-
-    const f = lineOf(tangents.f, cell);
-    const g = lineOf(tangents.g, cell);
-    const isExact = tangents.f.value === 0 && tangents.g.value === 0;
-    if (!isExact && !Number.isFinite(f.distance + g.distance + f.steepness + g.steepness)) return null;
-
-    const offset = offsetFromCrossing(f, g);
-    const next = { x: at.x - offset.x * cell.x, y: at.y - offset.y * cell.y };
-    const step = Math.hypot(offset.x, offset.y);
-    const isStuck = step >= lastStep && ++setbacks > MAX_SETBACKS;
-    if (step < CONVERGED || isStuck) {
-      const { x, y } = isStuck ? at : next;
-      return liesOnBoth(f, g, at, cell) ? { x, y, along: alongSteeper(f, g) } : null;
-    }
-
-    const staysNear =
-      Math.abs(next.x - seed.x) <= FARTHEST * cell.x && Math.abs(next.y - seed.y) <= FARTHEST * cell.y;
-    if (!staysNear) return null;
-    before = at;
-    at = next;
-    lastStep = step;
+    found = { at, rates };
+    const offsets = rates.inverse.map((row) => dot(row, values));
+    const step = Math.sqrt(dot(offsets, offsets));
+    if (!(step > HAIR / 16) || (step >= lastStep && ++setbacks > MAX_SETBACKS)) break;
+    const next = at.map((value, j) => value - offsets[j] * pixel[j]);
+    if (next.every((value, j) => value === at[j])) break;
+    [at, lastStep] = [next, step];
   }
-  return null;
+  return found;
+}
+
+/** The root that Newton's method finds from `seed`; null unless every right side is 0 there to within rounding. */
+export function rootFrom(equations: Equations, seed: number[], mayBeOnLine = false): Root | null {
+  const { factors, wholes, pixel } = equations;
+  const found = converged(equations, seed);
+  if (!found) return null;
+  const { rates } = found;
+  const errors = factors.map((factor) => factor.noiseAt(found.at) + Math.abs(factor.at(found.at)[0]));
+  const doubt = rates.inverse.map((row, j) => dotOfSizes(row, errors) * pixel[j]);
+  const tidy = rates.isRegular || mayBeOnLine ? TIDY : TIDY_SINGULAR;
+  const reaches = doubt.map((size, j) => Math.max(tidy * pixel[j], TIDY_DOUBTS * size));
+  const at = tidied(factors, found.at, errors, reaches);
+  const hairs = hairsAt(at, pixel);
+  const isRoot = factors.every(
+    (factor, i) =>
+      wholes[i].isDefinedAt(at, hairs) && (factor.at(at)[0] === 0 || factor.vanishesAt(at, hairs)),
+  );
+  return isRoot ? { at, doubt: doubt.map((size, j) => Math.max(size, hairs[j])), rates } : null;
 }

@@ -12,6 +12,7 @@ const CROSS = 'M-5 -5L5 5M-5 5L5 -5';
 /** Stable kinds are filled and unstable ones hollow; nodes are square and spirals round. */
 const SHAPES: Record<Kind, string> = {
   saddle: CROSS,
+  saddleFocus: CROSS,
   stableNode: SQUARE,
   unstableNode: SQUARE,
   stableSpiral: DISC,
@@ -21,11 +22,11 @@ const SHAPES: Record<Kind, string> = {
   line: 'M-6 0H6',
 };
 
-export function EquilibriumGlyph({ kind }: { kind: Kind }): ReactNode {
+export function EquilibriumGlyph({ kind, side = plot.glyph }: { kind: Kind; side?: number }): ReactNode {
   const colors = useColors();
   const ink = colors.equilibrium;
   return (
-    <Svg width={plot.glyph} height={plot.glyph} viewBox="-9 -9 18 18">
+    <Svg width={side} height={side} viewBox="-9 -9 18 18">
       <Path
         d={SHAPES[kind]}
         stroke={colors.surface}

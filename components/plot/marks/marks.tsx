@@ -1,17 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import type { Mark } from '@/lib/plot/scenes/scene';
-import { Text } from '../../ui/text';
-import { Callout } from './callout';
 import { CursorMark, Rule } from './cursor';
 import { EndMark } from './end-mark';
 import { EquilibriumCallout, EquilibriumMark } from './equilibrium';
 import { ExitMark } from './exit-mark';
+import { Key } from './key';
 import { HomeNote, OffWord } from './notes';
 import { Readout } from './readout';
 import { StopWord } from './stop-word';
-
-const NOWHERE = { x: NaN, y: NaN };
-const KEY_DIGITS = 10;
 
 function viewOf(mark: Mark, key: string): ReactNode {
   switch (mark.kind) {
@@ -30,25 +26,16 @@ function viewOf(mark: Mark, key: string): ReactNode {
       return <ExitMark key={key} {...mark} />;
     case 'start':
     case 'end':
-      return <EndMark key={key} {...mark} />;
+      return <EndMark key={mark.kind} {...mark} />;
     case 'equilibrium':
       // Each frame finds its own list, and a view that changed places would be seen to jump.
-      return (
-        <EquilibriumMark
-          key={`${mark.at.x.toPrecision(KEY_DIGITS)} ${mark.at.y.toPrecision(KEY_DIGITS)}`}
-          {...mark}
-        />
-      );
+      return <EquilibriumMark key={mark.id} {...mark} />;
     case 'card':
       return <EquilibriumCallout key={key} {...mark} />;
     case 'readout':
       return <Readout key={mark.kind} {...mark} />;
-    case 'notice':
-      return (
-        <Callout key={key} testID="too-many" about={NOWHERE} spoken={mark.text}>
-          <Text variant="note">{mark.text}</Text>
-        </Callout>
-      );
+    case 'key':
+      return <Key key={mark.kind} {...mark} />;
   }
 }
 

@@ -1,29 +1,40 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { usePhasePlane } from '@/contexts/plot';
-import { seedsWith } from '@/lib/plot/scenes/phase';
-import type { EquilibriumCard } from '@/lib/plot/scenes/scene';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCursor, usePhasePlane } from '@/contexts/plot';
+import { useShowToast } from '@/contexts/toasts';
+import { velocityAt } from '@/lib/phase/dynamics';
+import { seedAt, withSeed } from '@/lib/plot/scenes/phase-choices';
+import { regionOf } from '@/lib/plot/scenes/phase-plane';
 import type { Frame, Point } from '@/lib/plot/view/viewport';
 import { PlotView } from '../plot-view';
 import { Preparing } from '../preparing';
-import { AxisPickers, PhaseControls } from './phase-chips';
+import { AxisPickers } from './axis-pickers';
+import { PhaseControls } from './phase-controls';
 
 export function PhasePlane(): ReactNode {
-  const { study, scene, keptView, choices, choose } = usePhasePlane();
-  const { axes, equilibria } = choices;
+  const { study, scene, keptView, choices, choose, frame, setFrame } = usePhasePlane();
+  const { equilibrium, setEquilibrium } = useCursor();
+  const showToast = useShowToast();
+  const { axes } = choices;
+  const [run] = study.runs;
 
-  // A tapped equilibrium takes the cursor's place, and holds only for the axes it was found in.
-  const [tapped, setTapped] = useState<{ card: EquilibriumCard; axes: number[] } | null>(null);
+  const card = useMemo(() => equilibrium && scene?.cardFor(equilibrium), [scene, equilibrium]);
   const takeTap = useCallback(
-    (pixel: Point, frame: Frame) => {
-      const card = scene?.cardTapped(pixel, frame) ?? null;
-      setTapped(card && { card, axes });
-      return card !== null;
+    (pixel: Point, shown: Frame) => {
+      const tapped = scene?.equilibriumTapped(pixel, shown, equilibrium);
+      if (tapped) setEquilibrium(tapped.join() === equilibrium?.join() ? null : tapped);
+      return !!tapped;
     },
-    [scene, axes],
+    [scene, equilibrium, setEquilibrium],
   );
   const addOrbit = useCallback(
-    (pixel: Point, frame: Frame) => choose((old) => ({ seeds: seedsWith(old, pixel, frame) })),
-    [choose],
+    (pixel: Point, shown: Frame) => {
+      const seed = seedAt(axes, pixel, shown);
+      const velocity = velocityAt(run, seed.start);
+      if (!velocity.every(Number.isFinite)) showToast({ message: 'phase.undefinedHere' });
+      else if (velocity.every((speed) => speed === 0)) showToast({ message: 'phase.restsHere' });
+      else choose((old) => withSeed(old, seed));
+    },
+    [axes, run, choose, showToast],
   );
 
   if (!scene) return <Preparing />;
@@ -32,25 +43,19 @@ export function PhasePlane(): ReactNode {
       study={study}
       scene={scene}
       keptView={keptView}
-      choices={
-        <AxisPickers
-          variables={study.model.variables}
-          hasFlow={scene.hasFlow}
-          choices={choices}
-          choose={choose}
-        />
-      }
+      choices={<AxisPickers variables={study.model.variables} axes={axes} choose={choose} />}
       viewControls={
         <PhaseControls
-          equalScales={scene.axes.equalScales}
-          hasFlow={scene.hasFlow}
+          scene={scene}
           choices={choices}
           choose={choose}
+          onFill={() => choose(() => ({ fill: frame && regionOf(axes, frame, 0) }))}
         />
       }
-      card={equilibria && tapped?.axes === axes ? tapped.card : null}
+      card={card}
       takeTap={takeTap}
       onLongPress={scene.hasFlow ? addOrbit : undefined}
+      onDraw={setFrame}
     />
   );
 }

@@ -11,7 +11,7 @@ import { Track } from './panel-parts';
 /** Moves the cursor over a run's `xs`, point by point. Right is toward greater x, as on the graph. */
 export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
   const t = useTranslate();
-  const { x, setX } = useCursor();
+  const { x, setX, equilibrium } = useCursor();
   const last = xs.length - 1;
   /** Turns a row into its rank from the left, and back. */
   const turned = (row: number): number => (xs[last] < xs[0] ? last - row : row);
@@ -55,7 +55,7 @@ export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {
         iconOnly
         icon="x"
         label={t('plot.hideCursor')}
-        disabled={x === null}
+        disabled={x === null && !equilibrium}
         onPress={() => setX(null)}
       />
     </View>

@@ -68,3 +68,28 @@ export function nearestX(
   const row = nearestRow(curves, frame, target);
   return row === null ? null : xs[row];
 }
+
+/** How far an orbit may lead away from the finger, in pixels, before the cursor gives up following it. */
+const DETOUR = 12;
+
+/** The x to which a drag carries a cursor that is at `from`. It slides along the orbit, and so stays on its own lap. */
+export function draggedX(xs: Float64Array, curve: Curve, frame: Frame, target: Point, from: number): number {
+  const pixelOf = (row: number): Point => toPixels(frame, pointAt(curve, row));
+  const apart = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+  const first = rowNearestX(xs, from);
+  const start = pixelOf(first);
+  let best = { row: first, distance: apart(start, target) };
+  // Half a circle is the longest way round that the finger can mean.
+  const longest = (Math.PI / 2) * best.distance + DETOUR;
+  for (const direction of [1, -1]) {
+    let [before, nearest, way] = [start, apart(start, target), 0];
+    for (let row = first + direction; row >= 0 && row < xs.length && way <= longest; row += direction) {
+      const pixel = pixelOf(row);
+      const distance = apart(pixel, target);
+      if (!(distance <= nearest + DETOUR)) break;
+      if (distance < best.distance) best = { row, distance };
+      [way, before, nearest] = [way + apart(pixel, before), pixel, Math.min(nearest, distance)];
+    }
+  }
+  return xs[best.row];
+}

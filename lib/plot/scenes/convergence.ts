@@ -88,7 +88,9 @@ export function convergenceScene(study: Study, t: Translate): Scene & { keys: Ke
     orbits: [],
     over: [],
     marks: () =>
-      series.length === 0 && isChecked ? [{ kind: 'notice', text: t('compare.nothingToPlot') }] : [],
+      series.length === 0 && isChecked
+        ? [{ kind: 'key', entries: [{ role: 'notice', look: null, text: t('compare.nothingToPlot') }] }]
+        : [],
     description: t('compare.plot'),
     notes: [],
     keys,

@@ -1,3 +1,4 @@
+import type { Cell } from '../../phase/cell';
 import type { Solution } from '../../solver/solution';
 import { rowAtOrBefore } from '../../solver/trajectory';
 import { extentOf, union, type Extent } from '../curves/extent';
@@ -8,6 +9,8 @@ const X_MARGIN = 0.03;
 const Y_MARGIN = 0.07;
 const PHASE_MARGIN = 0.1;
 const ALIKE = 4;
+/** An amount that has died out may end this share of its peak below 0. */
+const NEGLIGIBLE = 1e-4;
 
 /** A stretch of a run is calm if doubling its length widened its range by no more than this. */
 const CALM_GROWTH = 40;
@@ -94,14 +97,30 @@ export function exitOf(track: IndexedTrack, axis: Axis): Exit | null {
   return { row, share, isHigh, reaches: floor - whole.low > whole.high - ceiling ? whole.low : whole.high };
 }
 
-/** The phase plane's first view, and whether its two ranges are alike enough to be shown at one scale. */
+/** The range of each variable that is worth framing. None is empty. */
+export function orbitCell(run: Solution, tracks: IndexedTrack[]): Cell {
+  const axes = tracks.map((track) => axisAround(framedExtent(track, run), 0));
+  return { lows: axes.map((axis) => valueAt(axis, 0)), highs: axes.map((axis) => valueAt(axis, 1)) };
+}
+
+/**
+ * The phase plane's first view of an orbit and some points beside it, and whether it is best shown at one scale.
+ * Amounts that are never negative are not: the room that one scale adds would go to values that mean nothing.
+ */
 export function firstPhaseView(
-  run: Solution,
-  across: IndexedTrack,
-  up: IndexedTrack,
+  { lows, highs }: Cell,
+  points: number[][],
+  plane: number[],
 ): { view: View; suitsEqualScales: boolean } {
-  const [x, y] = [across, up].map((track) => axisAround(framedExtent(track, run), PHASE_MARGIN));
-  return { view: { x, y }, suitsEqualScales: Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE };
+  const extents = plane.map((i) =>
+    union([{ low: lows[i], high: highs[i] }, ...points.map((at) => ({ low: at[i], high: at[i] }))]),
+  );
+  const [x, y] = extents.map((extent) => axisAround(extent, PHASE_MARGIN));
+  const areAmounts = plane.every((i) => lows[i] >= -NEGLIGIBLE * highs[i]);
+  return {
+    view: { x, y },
+    suitsEqualScales: !areAmounts && Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE,
+  };
 }
 
 /** A run and one of its tracks. */

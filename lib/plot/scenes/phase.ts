@@ -1,150 +1,125 @@
-import type { Translate } from '../../i18n/translate';
-import { remembered, type Job } from '../../job';
-import { orbitThrough, type ExtraOrbit } from '../../phase/extra-orbit';
-import { flowOf } from '../../phase/flow';
-import { portraitOf } from '../../phase/portrait';
 import { onSolution } from '../../analysis/reading';
 import type { Run } from '../../analysis/run';
-import { plot } from '../../theme';
-import { nearestX } from '../curves/nearest';
+import type { Translate } from '../../i18n/translate';
+import type { Job } from '../../job';
+import { flowOf } from '../../phase/flow';
+import { portraitOf } from '../../phase/portrait';
+import { draggedX, nearestX } from '../curves/nearest';
 import { tracking } from '../curves/run-tracks';
 import { pointAt, type Curve } from '../curves/track';
-import { toValues, type Frame, type Point } from '../view/viewport';
-import { exitOf, firstPhaseView } from './first-view';
-import { cardTapped, equilibriumLineLayer, equilibriumMarks, fieldLayer, nullclineLayers } from './flow';
+import type { Frame, Point } from '../view/viewport';
+import { exitOf, firstPhaseView, orbitCell } from './first-view';
+import { cardFor, equilibriumMarks, equilibriumTapped, type Marked } from './phase-cards';
+import type { PhaseChoices } from './phase-choices';
+import { fieldLayer } from './phase-layers';
+import { placeOn } from './phase-plane';
+import { planePortrait } from './phase-portrait';
 import { runOrbits } from './run-orbits';
-import type { EquilibriumCard, Layer, Mark, Orbit, Scene } from './scene';
+import type { EquilibriumCard, Layer, Mark, Scene } from './scene';
 import type { Study } from './study';
 import { exitNote, readoutOf } from './words';
 
-/** Where the user asked for another orbit, and half the view's extent then, each by variable. */
-export interface Seed {
-  start: number[];
-  radii: number[];
-}
-
-export interface PhaseChoices {
-  /** The horizontal and the vertical variable. */
-  axes: [number, number];
-  /** Null until the user has chosen. */
-  equalScales: boolean | null;
-  field: boolean;
-  nullclines: boolean;
-  equilibria: boolean;
-  seeds: Seed[];
-}
-
-export const FIRST_PHASE_CHOICES: PhaseChoices = {
-  axes: [0, 1],
-  equalScales: null,
-  field: true,
-  nullclines: false,
-  equilibria: true,
-  seeds: [],
-};
-
 export interface PhaseScene extends Scene {
-  /** The equations have a direction field, nullclines and equilibria, and can take more orbits. */
+  /** The equations have a direction field, nullclines and separatrices, and can take more orbits. */
   hasFlow: boolean;
-  cardTapped: (pixel: Point, frame: Frame) => EquilibriumCard | null;
+  hasEquilibria: boolean;
+  /** The place, by variable, of the equilibrium under a finger, given the one that is chosen. */
+  equilibriumTapped: (pixel: Point, frame: Frame, chosen: number[] | null) => number[] | null;
+  cardFor: (chosen: number[]) => EquilibriumCard | null;
 }
 
-/** Past this many, the oldest gives way. */
-const MOST_SEEDS = 24;
-
-/** The seeds, with one more at a pixel. */
-export function seedsWith({ axes, seeds }: PhaseChoices, pixel: Point, frame: Frame): Seed[] {
-  const inOrder = (u: number, v: number): number[] => (axes[0] === 0 ? [u, v] : [v, u]);
-  const { x, y } = toValues(frame, pixel);
-  const seed = { start: inOrder(x, y), radii: inOrder(frame.view.x.radius, frame.view.y.radius) };
-  return [...seeds, seed].slice(-MOST_SEEDS);
-}
-
-const knownOrbits = new WeakMap<Run, WeakMap<Seed, ExtraOrbit>>();
-
-function* seededOrbits(run: Run, { axes, seeds }: PhaseChoices): Job<Orbit[]> {
-  const known = knownOrbits.get(run) ?? new WeakMap<Seed, ExtraOrbit>();
-  knownOrbits.set(run, known);
-  const orbits: Orbit[] = [];
-  for (const seed of seeds) {
-    const { halves } = yield* remembered(known, seed, orbitThrough(run, seed.start, seed.radii));
-    orbits.push({
-      id: 'extra-orbit',
-      style: { paint: 'extraOrbit', width: plot.thinCurve },
-      pieces: halves.map(({ tracks, direction }) => ({
-        across: tracks[axes[0]],
-        up: tracks[axes[1]],
-        direction,
-      })),
-    });
-  }
-  return orbits;
-}
-
+/** The higher of the two is named above and the other below, so that neither covers the other. */
 function endMarks({ stepsTaken, stopX }: Run, curve: Curve, t: Translate): Mark[] {
   const isStop = stopX !== null;
+  const [start, end] = [pointAt(curve, 0), pointAt(curve, stepsTaken)];
+  const isAbove = end.y > start.y;
   return [
-    { kind: 'start', at: pointAt(curve, 0), word: t('phase.start'), isStop: false },
-    { kind: 'end', at: pointAt(curve, stepsTaken), word: t(isStop ? 'plot.stop' : 'phase.end'), isStop },
+    { kind: 'start', at: start, word: t('phase.start'), isStop: false, isAbove: !isAbove },
+    { kind: 'end', at: end, word: t(isStop ? 'plot.stop' : 'phase.end'), isStop, isAbove },
   ];
 }
 
-/** One variable against another. */
-export function* phaseScene(study: Study, choices: PhaseChoices, t: Translate): Job<PhaseScene> {
-  const { axes } = choices;
-  const { variables } = study.model;
+const knownFields = new WeakMap<Run, Layer[]>();
+
+/** One variable against another. The portrait is worked out for `frame`, which is null until the plot has one. */
+export function* phaseScene(
+  study: Study,
+  choices: PhaseChoices,
+  t: Translate,
+  frame: Frame | null = null,
+): Job<PhaseScene> {
+  const { axes: plane } = choices;
+  const { variables, independent } = study.model;
   const [run] = study.runs;
   const { x: xs } = run.points;
-  const names = { x: variables[axes[0]], y: variables[axes[1]] };
-
-  const own = yield* runOrbits(study, axes);
-  const orbits = [...(yield* seededOrbits(run, choices)), ...own.orbits];
+  const names = { x: variables[plane[0]], y: variables[plane[1]] };
+  const own = yield* runOrbits(study, plane);
   const tracks = yield* tracking(run);
-  const curve = { across: tracks[axes[0]], up: tracks[axes[1]] };
-  const { view: home, suitsEqualScales } = firstPhaseView(run, curve.across, curve.up);
+  const curve = { across: tracks[plane[0]], up: tracks[plane[1]] };
+
+  const flow = flowOf(run, plane[0]);
+  const hasFlow = typeof flow !== 'string';
+  const portrait = flow === 'needsAutonomous' ? null : portraitOf(run);
+  const extent = orbitCell(run, tracks);
+  const near = portrait && (yield* portrait.equilibriaNear(extent));
+  const { view: home, suitsEqualScales } = firstPhaseView(extent, near?.map(({ at }) => at) ?? [], plane);
   const exits = [exitOf(curve.across, home.x), exitOf(curve.up, home.y)];
 
-  const flow = flowOf(run, axes[0]);
-  const portrait = typeof flow === 'string' ? null : portraitOf(flow);
-  const withEquilibria = choices.equilibria ? portrait : null;
-  const under: Layer[] = [];
-  if (portrait && choices.field) under.push(fieldLayer(portrait));
-  if (withEquilibria) under.push(equilibriumLineLayer(withEquilibria));
-  if (portrait && choices.nullclines) under.push(...nullclineLayers(portrait, axes));
+  const fields = knownFields.get(run) ?? [];
+  knownFields.set(run, fields);
+  const field = hasFlow && choices.field ? [(fields[plane[0]] ??= fieldLayer(flow))] : [];
+  const setting = portrait && hasFlow && { portrait, choices, variables, start: run.spec.y0, home };
+  const drawn = setting && frame ? yield* planePortrait(setting, frame, t) : null;
+  const equilibria = hasFlow
+    ? drawn?.equilibria
+    : choices.equilibria && near && { isolated: near, lines: [] };
+  const marked: Marked | null =
+    portrait && equilibria
+      ? {
+          ...equilibria,
+          plane,
+          variables,
+          onLine: (point, pixel) => portrait.equilibriumOnLine(point, pixel),
+        }
+      : null;
+  const key = drawn?.key ?? [];
+  if (flow === 'needsTwo' && choices.equilibria && !near)
+    key.push({ role: 'notice', look: null, text: t('phase.notIsolated') });
 
-  const xNear = (pixel: Point, frame: Frame): number | null => nearestX(xs, [curve], frame, pixel);
   return {
     axes: {
       home,
       names,
-      meaning: { x: axes.join(), y: axes.join() },
+      meaning: { x: `variable ${plane[0]}`, y: `variable ${plane[1]}` },
       equalScales: choices.equalScales ?? suitsEqualScales,
     },
-    under,
+    under: [...field, ...(drawn?.under ?? [])],
     series: [],
-    orbits,
+    orbits: [...(drawn?.orbits ?? []), ...own.orbits],
     over: own.over,
-    marks: (frame) => [
+    marks: (shown) => [
+      { kind: 'key', entries: key },
+      ...(marked ? equilibriumMarks(marked, shown, t) : []),
       ...endMarks(run, curve, t),
-      ...(withEquilibria ? equilibriumMarks(withEquilibria, frame, names, t) : []),
     ],
     description: t('phase.description', { horizontal: names.x, vertical: names.y }),
     notes: [
-      ...exits.flatMap((exit, k) => (exit ? exitNote(variables[axes[k]], exit, t) : [])),
-      t(typeof flow === 'string' ? `phase.${flow}` : 'phase.hint', { letter: study.model.independent }),
+      ...exits.flatMap((exit, k) => (exit ? exitNote(variables[plane[k]], exit, t) : [])),
+      t(hasFlow ? 'phase.hint' : `phase.${flow}`, { letter: independent }),
     ],
     cursorAt: (wanted, digits) => {
       const x = onSolution(run, wanted);
-      const y = run.at(x);
-      const at = { x: y[axes[0]], y: y[axes[1]] };
+      const at = placeOn(plane, run.at(x));
       return [
         { kind: 'cursor', at, paint: 'chalk' },
-        readoutOf(study, { x, variables: axes, about: at, digits }, t),
+        readoutOf(study, { x, variables: plane, about: at, digits }, t),
       ];
     },
-    xTapped: xNear,
-    xDragged: xNear,
-    hasFlow: portrait !== null,
-    cardTapped: (pixel, frame) => withEquilibria && cardTapped(withEquilibria, pixel, frame, names, t),
+    xTapped: (pixel, shown) => nearestX(xs, [curve], shown, pixel),
+    xDragged: (pixel, shown, from) => draggedX(xs, curve, shown, pixel, from),
+    hasFlow,
+    hasEquilibria: portrait !== null,
+    equilibriumTapped: (pixel, shown, chosen) => marked && equilibriumTapped(marked, shown, pixel, chosen),
+    cardFor: (chosen) => marked && frame && cardFor(marked, frame, chosen, t),
   };
 }

@@ -70,6 +70,13 @@ export interface EquilibriumCard {
   spoken: string;
 }
 
+/** A line of words on the plot: what a look means, a cycle's period, or what was left out. */
+export interface KeyEntry {
+  role: 'legend' | 'cycle' | 'notice';
+  look: Style | null;
+  text: string;
+}
+
 /** What keeps its size as the view moves. Places are values, not pixels. */
 export type Mark =
   | { kind: 'cursor'; at: Point; paint: Paint }
@@ -83,9 +90,9 @@ export type Mark =
   | { kind: 'stop'; x: number; word: string }
   /** Where a curve leaves the first view, and shown only in that view. */
   | { kind: 'exit'; x: number; isHigh: boolean; paint: Paint }
-  | { kind: 'start' | 'end'; at: Point; word: string; isStop: boolean }
-  | { kind: 'equilibrium'; at: Point; shape: Kind; spoken: string }
-  | { kind: 'notice'; text: string }
+  | { kind: 'start' | 'end'; at: Point; word: string; isStop: boolean; isAbove: boolean }
+  | { kind: 'equilibrium'; id: string; at: Point; shape: Kind; side: number; spoken: string }
+  | { kind: 'key'; entries: KeyEntry[] }
   | Readout
   | EquilibriumCard;
 
@@ -110,7 +117,7 @@ export interface Scene {
 
   /** The cursor's marks. They are asked for apart, so that moving the cursor redraws no curve. */
   cursorAt: (x: number, digits: number) => Mark[];
-  /** The cursor's x for a tap, and for a drag of the cursor; null if there is nothing to point at. */
+  /** The cursor's x for a tap, and for a drag of the cursor from an x; null if there is nothing to point at. */
   xTapped: (pixel: Point, frame: Frame) => number | null;
-  xDragged: (pixel: Point, frame: Frame) => number | null;
+  xDragged: (pixel: Point, frame: Frame, from: number) => number | null;
 }

@@ -9,7 +9,8 @@ import { trace } from '../curves/trace';
 import { openingOf } from '../view/opening';
 import { isWithin, toPixels } from '../view/viewport';
 import { FIRST_GRAPH_CHOICES, graphScene } from './graph';
-import { FIRST_PHASE_CHOICES, phaseScene } from './phase';
+import { phaseScene } from './phase';
+import { FIRST_PHASE_CHOICES } from './phase-choices';
 import { studyOf } from './study';
 import { zoomOn } from './zoom';
 

@@ -1,6 +1,6 @@
 import { withEqualScales, type Frame, type Size, type View } from './viewport';
 
-/** What each axis measures. A range that the user chose holds for as long as its axis means the same. */
+/** What each axis measures. A range that the user chose holds for as long as either axis means the same. */
 export interface Meaning {
   x: string;
   y: string;
@@ -16,6 +16,8 @@ export interface Framing {
 export interface MovedView {
   view: View;
   meaning: Meaning;
+  /** The plot's size at the time. */
+  size?: Size;
 }
 
 export interface Opening {
@@ -24,18 +26,25 @@ export interface Opening {
   isHome: boolean;
 }
 
-/** Each axis as the user left it, if it still means the same, and otherwise at home. */
-export function viewOf({ home, meaning }: Framing, moved: MovedView | null): View {
-  const [x, y] = (['x', 'y'] as const).map((axis) =>
-    moved?.meaning[axis] === meaning[axis] ? moved.view[axis] : home[axis],
-  );
+const AXES = ['x', 'y'] as const;
+const SIDES = { x: 'width', y: 'height' } as const;
+
+/** Each axis as the user left it, if one still means the same, and otherwise at home. `size` is the plot's now. */
+export function viewOf({ home, meaning, equalScales }: Framing, moved: MovedView | null, size?: Size): View {
+  const [x, y] = AXES.map((axis) => {
+    const source = AXES.find((old) => moved?.meaning[old] === meaning[axis]);
+    if (!moved || !source) return home[axis];
+    // Fitting the old ranges into a new shape would zoom out at each change of size, so one scale is kept as it was.
+    const growth = equalScales && size && moved.size ? size[SIDES[axis]] / moved.size[SIDES[source]] : 1;
+    return { ...moved.view[source], radius: moved.view[source].radius * growth };
+  });
   return { x, y };
 }
 
 /** The frame that a plot shows until it is next moved. */
 export function openingOf(framing: Framing, moved: MovedView | null, size: Size): Opening {
   const { home, equalScales } = framing;
-  const { x, y } = viewOf(framing, moved);
+  const { x, y } = viewOf(framing, moved, size);
   const frame = { ...size, view: { x, y } };
   return {
     frame: equalScales ? { ...frame, view: withEqualScales(frame) } : frame,
@@ -44,7 +53,7 @@ export function openingOf(framing: Framing, moved: MovedView | null, size: Size)
 }
 
 export function isSameView(a: View, b: View): boolean {
-  return (['x', 'y'] as const).every(
+  return AXES.every(
     (axis) =>
       a[axis].centre === b[axis].centre && a[axis].radius === b[axis].radius && a[axis].log === b[axis].log,
   );

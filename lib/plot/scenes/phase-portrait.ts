@@ -1,0 +1,137 @@
+import { formatNumber } from '../../format';
+import type { Translate } from '../../i18n/translate';
+import type { Job } from '../../job';
+import type { Region } from '../../phase/cell';
+import type { Cycle } from '../../phase/cycles';
+import type { Equilibria } from '../../phase/equilibria';
+import type { Portrait, Seed } from '../../phase/portrait';
+import { opacity, plot } from '../../theme';
+import { pathOf } from '../curves/path';
+import { trace } from '../curves/trace';
+import type { Frame, View } from '../view/viewport';
+import type { PhaseChoices } from './phase-choices';
+import { equilibriumLineLayer, nullclineLayers, nullclineLook } from './phase-layers';
+import { byVariable, piecesOf, regionOf, type Plane } from './phase-plane';
+import type { KeyEntry, Layer, Orbit, Style } from './scene';
+
+const PERIOD_DIGITS = 5;
+/** Fill's first orbits are spread over the whole view, and so are enough to find its cycles. */
+const SCOUTED_FILL = 6;
+
+const ORBIT_LOOK: Style = { paint: 'extraOrbit', width: plot.thinCurve };
+/** What attracts is solid and what repels is dashed, as the marks are filled and hollow. */
+const BRANCHES = [
+  { name: 'stable', direction: -1, look: { paint: 'equilibrium', width: plot.nullcline } },
+  {
+    name: 'unstable',
+    direction: 1,
+    look: { paint: 'equilibrium', width: plot.nullcline, dashes: plot.stopDashes },
+  },
+] as const;
+const CYCLE_LOOK: Style = { paint: 'cycle', width: plot.cycle, opacity: opacity.faint };
+const CYCLE_LOOKS = {
+  stable: CYCLE_LOOK,
+  unstable: { ...CYCLE_LOOK, dashes: plot.cycleDashes },
+  closed: null,
+};
+
+/** What two equations without x add to a frame. */
+export interface PlanePortrait {
+  equilibria: Equilibria | null;
+  under: Layer[];
+  orbits: Orbit[];
+  key: KeyEntry[];
+}
+
+export interface Setting {
+  portrait: Portrait;
+  choices: PhaseChoices;
+  variables: string[];
+  /** Where the run starts, and the first view. */
+  start: number[];
+  home: View;
+}
+
+const knownRegions = new WeakMap<Frame, Region[]>();
+
+/** The same object for the same frame, so that the Portrait finds what it knows of it. */
+function canvasOf(plane: Plane, frame: Frame): Region {
+  const known = knownRegions.get(frame) ?? [];
+  knownRegions.set(frame, known);
+  return (known[plane[0]] ??= regionOf(plane, frame, plot.overscan));
+}
+
+function* cyclesOf({ portrait, choices, start, home }: Setting, fillSeeds: Seed[]): Job<Cycle[]> {
+  const radii = byVariable(choices.axes, { x: home.x.radius, y: home.y.radius });
+  const own = yield* portrait.cyclesFrom({ start, radii }, [], false);
+  const limits = own.filter(({ kind }) => kind !== 'closed');
+  let closed = own.find(({ kind }) => kind === 'closed');
+  // Among closed orbits each search is long, and only the newest one's period is told.
+  const seeds = closed ? choices.seeds.slice(-1) : [...fillSeeds, ...choices.seeds];
+  for (const seed of seeds) {
+    const isAdded = choices.seeds.includes(seed);
+    for (const cycle of yield* portrait.cyclesFrom(seed, limits, isAdded)) {
+      if (cycle.kind !== 'closed') limits.push(cycle);
+      else if (isAdded) closed = cycle;
+    }
+  }
+  return closed ? [...limits, closed] : limits;
+}
+
+export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Job<PlanePortrait> {
+  const { portrait, choices, variables, home } = setting;
+  const { axes: plane, seeds, fill } = choices;
+  const region = canvasOf(plane, frame);
+  const drawn: PlanePortrait = { equilibria: null, under: [], orbits: [], key: [] };
+  const { under, orbits, key } = drawn;
+  const leftOut: string[] = [];
+
+  if (choices.equilibria) {
+    drawn.equilibria = yield* portrait.equilibriaIn(region);
+    if (drawn.equilibria) under.push(equilibriumLineLayer(drawn.equilibria.lines, plane));
+    else leftOut.push(t('phase.equilibria'));
+  }
+
+  const nullclines = choices.nullclines ? yield* portrait.nullclinesIn(region) : [];
+  nullclines.forEach((nullcline, i) => {
+    const name = `${variables[i]}' = 0`;
+    if (!nullcline) return leftOut.push(name);
+    under.push(...nullclineLayers(nullcline, i, plane));
+    key.push({ role: 'legend', look: nullclineLook(i), text: name });
+  });
+
+  const filling = fill && (yield* portrait.fillingOf(fill));
+  if (filling) orbits.push({ id: 'fill-orbits', style: ORBIT_LOOK, pieces: piecesOf(plane, filling.halves) });
+  for (const seed of seeds) {
+    const { halves } = yield* portrait.orbitThrough(seed);
+    orbits.push({ id: 'extra-orbit', style: ORBIT_LOOK, pieces: piecesOf(plane, halves) });
+  }
+
+  if (choices.separatrices) {
+    const halves = yield* portrait.separatricesIn(region, regionOf(plane, { ...frame, view: home }, 0));
+    if (!halves) leftOut.push(t('phase.separatrices'));
+    else if (halves.length === 0) key.push({ role: 'legend', look: null, text: t('phase.noSaddle') });
+    for (const { name, direction, look } of halves?.length ? BRANCHES : []) {
+      const own = halves?.filter((half) => half.direction === direction) ?? [];
+      orbits.push({ id: 'separatrix', style: look, pieces: piecesOf(plane, own) });
+      key.push({ role: 'legend', look, text: t(`phase.${name}Branch`) });
+    }
+  }
+
+  const radii = fill?.highs.map((high, i) => (high - fill.lows[i]) / 2) ?? [];
+  const fillSeeds = filling?.starts.slice(0, SCOUTED_FILL).map((start) => ({ start, radii })) ?? [];
+  for (const { kind, period, half } of yield* cyclesOf(setting, fillSeeds)) {
+    const look = CYCLE_LOOKS[kind];
+    const pieces = piecesOf(plane, [half]);
+    if (look)
+      under.push({ id: 'limit-cycle', style: look, path: (shown) => pathOf(trace(pieces, shown)[0]) });
+    key.push({
+      role: 'cycle',
+      look,
+      text: t(`cycle.${kind}`, { period: formatNumber(period, PERIOD_DIGITS) }),
+    });
+  }
+  if (leftOut.length > 0)
+    key.push({ role: 'notice', look: null, text: t('phase.tooMany', { layers: leftOut.join(', ') }) });
+  return drawn;
+}
