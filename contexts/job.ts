@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { runSlice, runSliced, type Job } from '@/lib/job';
 import { useServices } from './services';
 
@@ -37,4 +37,30 @@ export function useJob<Result extends object>(start: () => Job<Result>): Result 
   useEffect(() => (first.done ? undefined : startJob(job, yieldToUi, setLatest)), [job, first, yieldToUi]);
 
   return latest;
+}
+
+export interface Answer<Request, Result> {
+  request: Request;
+  result: Result;
+}
+
+/**
+ * As `useJob`, for what a slider asks for. One draft's job is finished before the next draft's is begun, or slow work
+ * would show nothing until the finger rests. `wanted` and `start` must be memoised.
+ */
+export function useDraftedJob<Request extends { isDraft: boolean }, Result>(
+  wanted: Request,
+  start: (request: Request) => Job<Result>,
+): Answer<Request, Result> | null {
+  const [begun, setBegun] = useState(wanted);
+  const answer = useJob(useCallback(() => answering(begun, start), [begun, start]));
+  if (wanted !== begun && (!wanted.isDraft || !begun.isDraft || answer?.request === begun)) setBegun(wanted);
+  return answer;
+}
+
+function* answering<Request, Result>(
+  request: Request,
+  start: (request: Request) => Job<Result>,
+): Job<Answer<Request, Result>> {
+  return { request, result: yield* start(request) };
 }

@@ -1,11 +1,13 @@
 import { useCallback, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { Translate } from '@/lib/i18n/translate';
+import type { Job } from '@/lib/job';
 import { FIRST_GRAPH_CHOICES, graphScene, type GraphChoices, type GraphScene } from '@/lib/plot/scenes/graph';
 import { phaseScene, type PhaseScene } from '@/lib/plot/scenes/phase';
 import { FIRST_PHASE_CHOICES, type PhaseChoices } from '@/lib/plot/scenes/phase-choices';
 import type { Study } from '@/lib/plot/scenes/study';
 import type { MovedView } from '@/lib/plot/view/opening';
 import type { Frame } from '@/lib/plot/view/viewport';
-import { useJob } from './job';
+import { useDraftedJob, useJob } from './job';
 import { requiredContext } from './required-context';
 import { useTranslate } from './settings';
 import { useStudy } from './study';
@@ -111,6 +113,22 @@ export function useGraph(): Shown<GraphChoices, GraphScene> {
 interface Framed {
   frame: Frame | null;
   setFrame: (frame: Frame) => void;
+  /** The scene holds that frame's portrait. */
+  isComplete: boolean;
+}
+
+function phaseSceneFor({
+  study,
+  choices,
+  t,
+  frame,
+}: {
+  study: Study;
+  choices: PhaseChoices;
+  t: Translate;
+  frame: Frame | null;
+}): Job<PhaseScene> {
+  return phaseScene(study, choices, t, frame);
 }
 
 export function usePhasePlane(): Shown<PhaseChoices, PhaseScene> & Framed {
@@ -119,8 +137,13 @@ export function usePhasePlane(): Shown<PhaseChoices, PhaseScene> & Framed {
   const { phase } = usePlots();
   const { choices } = phase;
   const [frame, setFrame] = useState<Frame | null>(null);
-  const scene = useJob(useCallback(() => phaseScene(study, choices, t, frame), [study, choices, t, frame]));
-  return { ...phase, study, scene, frame, setFrame };
+  const wanted = useMemo(
+    () => ({ study, choices, t, frame, isDraft: study.isDraft }),
+    [study, choices, t, frame],
+  );
+  const answer = useDraftedJob(wanted, phaseSceneFor);
+  const isComplete = frame !== null && answer?.request === wanted;
+  return { ...phase, study, scene: answer?.result ?? null, frame, setFrame, isComplete };
 }
 
 /** The first variable that the graph does not hide. */

@@ -11,10 +11,9 @@ import {
 import { checking, type Check } from '@/lib/analysis/check';
 import { planOf, solvingPlan, type Plan, type Solved } from '@/lib/analysis/plan';
 import type { Run } from '@/lib/analysis/run';
-import type { Job } from '@/lib/job';
 import type { Study } from '@/lib/plot/scenes/study';
 import type { ProblemInput } from '@/lib/problem/input';
-import { startJob, useJob } from './job';
+import { startJob, useDraftedJob } from './job';
 import { requiredContext } from './required-context';
 import { useServices } from './services';
 
@@ -45,19 +44,6 @@ function useChecks(runs: Run[], isWanted: boolean): Map<Run, Check> {
   return checks;
 }
 
-/** A draft is finished before the next is begun, or a slow problem would show nothing until the finger rests. */
-function useSolved(wanted: Plan, first: Solved): Solved {
-  const requestFor = (plan: Plan): { plan: Plan; start: () => Job<Solved> } => ({
-    plan,
-    start: () => solvingPlan(plan),
-  });
-  const [{ plan: begun, start }, setRequest] = useState(() => requestFor(wanted));
-  const solved = useJob(start) ?? first;
-  if (wanted !== begun && (!wanted.isDraft || !begun.isDraft || solved.plan === begun))
-    setRequest(requestFor(wanted));
-  return solved;
-}
-
 export function StudyProvider({
   run,
   text,
@@ -67,7 +53,7 @@ export function StudyProvider({
   const [plan, replan] = useState(first.plan);
   const [ghost, setGhost] = useState<Run | null>(null);
   const [isShown, setShown] = useState(false);
-  const { runs, plan: solvedPlan } = useSolved(plan, first);
+  const { runs, plan: solvedPlan } = useDraftedJob(plan, solvingPlan)?.result ?? first;
   const { isDraft } = solvedPlan;
 
   // A verdict on runs that are about to be replaced would be taken for one on their successors.

@@ -173,8 +173,8 @@ describe('a plot', () => {
     expect(edges()).toBe('M 7 1');
   });
 
-  test('has a callout spoken once, and not by a live region too', async () => {
-    show().mark({ kind: 'notice', text: 'Too many' });
+  test('has a notice spoken once, and not by a live region too', async () => {
+    show().mark({ kind: 'key', entries: [{ role: 'notice', look: null, text: 'Too many' }] });
     await pass(1000);
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Too many']]);
     const { props } = screen.getByTestId('too-many');

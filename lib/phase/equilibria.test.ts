@@ -84,6 +84,7 @@ describe('equilibria', () => {
     ['1/u', '1/v'],
     ['u^2 - 2u + 1.000000001', 'v'],
     ['u/abs(u)', 'v'],
+    ['sin(u/v)', 'u^2 + v^2'],
     ['if(u > 0, 1, -1)', 'v'],
     ['exp(-40u^2)', '-v'],
     ['sqrt(-1 - u^2)', 'v'],
@@ -147,6 +148,10 @@ describe('equilibria', () => {
     ['v', '-0.01u - 0.2v', 'stableNode'],
   ])('u′ = %s, v′ = %s does have one', (f, g, kind) => {
     expect(found(f, g)).toEqual([point([0, 0], kind)]);
+  });
+
+  test('one is found where the equations reach 0 by way of infinity', () => {
+    expect(search('1/(1 + 4/u)', '-v').isolated.map(({ at }) => at)).toEqual([[0, 0]]);
   });
 
   test('two that are about to meet are told apart', () => {

@@ -17,7 +17,7 @@ export interface Nullcline {
 const MOST_CELLS = 16_000;
 /** A rate that changes the value by less than this share of its range over the cell may be rounding alone. */
 const ROUNDING = 1e-14;
-const CELLS_PER_CHUNK = 128;
+const CELLS_PER_CHUNK = 64;
 /** How far the zeros may lie from the line of the tangent plane, at worst. A chord's error is about a quarter of it. */
 const STRAIGHT = 1.2;
 /** Lines closer than this, on average, run into a wash of colour. */

@@ -107,6 +107,7 @@ export class Surface {
     return highs[0] - lows[0];
   }
 
+  /** Also where it has no limit, as u/v has none at 0. */
   jumpsAt(point: readonly number[], hairs: readonly number[]): boolean {
     const spread = (scale: number): number => {
       const radii = hairs.map((hair) => scale * hair);
@@ -115,12 +116,13 @@ export class Surface {
     };
     if (!this.canBreak) return false;
     const near = spread(1);
-    return this.mayJump && near > spread(SHRINKING) / 2;
+    return this.brokenBy !== UNBROKEN && near > spread(SHRINKING) / 2;
   }
 
   /** Whether it has values within a hair of a point, and no pole there. */
   isDefinedAt(point: readonly number[], hairs: readonly number[]): boolean {
-    if (!this.canBreak) return true;
+    // 1/(1 + k/u) has a value at u = 0, by way of infinity.
+    if (!this.canBreak || this.at(point)[0] === 0) return true;
     const { lows, highs } = this.over(cellAround(point, hairs));
     return this.brokenBy === UNBROKEN ? lows[0] <= highs[0] : highs[0] - lows[0] < Infinity;
   }

@@ -4,12 +4,13 @@ import { useGraph, usePhasePlane, type KeptView } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
 import { formatSpan } from '@/lib/format';
-import type { Mark, Scene, Style } from '@/lib/plot/scenes/scene';
+import type { Mark, Style } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import { runKeys, runName } from '@/lib/plot/scenes/words';
 import { captionOf } from '@/lib/report/caption';
 import { describeRun, SEPARATOR } from '@/lib/report/describe';
 import { plot, size, space } from '@/lib/theme';
+import type { PlotProps } from '../../plot/canvas';
 import { KeyLine } from '../../plot/key-line';
 import { Plot } from '../../plot/plot';
 import { Text } from '../../ui/text';
@@ -19,6 +20,13 @@ export type OnDrawn = (figure: View) => void;
 interface Props {
   title: string;
   onDrawn: OnDrawn;
+}
+
+interface Shown extends Pick<PlotProps, 'scene' | 'onDraw'> {
+  study: Study;
+  keptView: KeptView;
+  /** False while a part of the scene is still being worked out. */
+  isComplete?: boolean;
 }
 
 /** The plot lays itself out and then draws, and the UI thread places its labels a frame or two later. */
@@ -42,17 +50,19 @@ function Figure({
   study,
   scene,
   keptView,
+  onDraw,
+  isComplete = true,
   children,
-}: PropsWithChildren<Props & { study: Study; scene: Scene; keptView: KeptView }>): ReactNode {
+}: PropsWithChildren<Props & Shown>): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const page = useRef<View>(null);
   const [isLaidOut, setLaidOut] = useState(false);
   useEffect(() => {
-    if (!isLaidOut) return;
+    if (!isLaidOut || !isComplete) return;
     const timer = setTimeout(() => page.current && onDrawn(page.current), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [isLaidOut, onDrawn]);
+  }, [isLaidOut, isComplete, onDrawn]);
   const { runs, checks } = study;
   const { status } = describeRun(runs[0], checks[0], t);
 
@@ -82,6 +92,7 @@ function Figure({
           onMove={ignore}
           onTap={ignore}
           onHandleDrag={ignore}
+          onDraw={onDraw}
         />
       </View>
       <View style={[styles.words, styles.legend]}>{children}</View>
@@ -115,10 +126,17 @@ export function GraphFigure(props: Props): ReactNode {
 
 export function PhaseFigure(props: Props): ReactNode {
   const t = useTranslate();
-  const { study, scene, keptView } = usePhasePlane();
+  const { study, scene, keptView, setFrame, isComplete } = usePhasePlane();
   return (
     scene && (
-      <Figure {...props} study={study} scene={scene} keptView={keptView}>
+      <Figure
+        {...props}
+        study={study}
+        scene={scene}
+        keptView={keptView}
+        onDraw={setFrame}
+        isComplete={isComplete}
+      >
         {runKeys(study, t).map((key) => (
           <Key key={key.label} {...key} />
         ))}
