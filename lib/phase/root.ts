@@ -99,7 +99,7 @@ export function rootFrom(equations: Equations, seed: number[], mayBeOnLine = fal
   const hairs = hairsAt(at, pixel);
   const isRoot = factors.every(
     (factor, i) =>
-      wholes[i].isDefinedAt(at, hairs) && (factor.at(at)[0] === 0 || factor.vanishesAt(at, hairs)),
+      wholes[i].isDefinedAt(at, hairs) && (factor.vanishesAt(at, hairs) || factor.isZeroOnJump(at, hairs)),
   );
   return isRoot ? { at, doubt: doubt.map((size, j) => Math.max(size, hairs[j])), rates } : null;
 }

@@ -9,6 +9,7 @@ import { rewrite, type Tree } from '../expression/tree';
 import { cellAround, type Cell } from './cell';
 import type { Dynamics } from './dynamics';
 import { breaksOf, factorsOf, isExponential } from './factors';
+import { dotOfSizes } from './rows';
 
 /** Added to exponentials, whose underflow would look like a zero. */
 const NEVER_ZERO = number(1e-150);
@@ -125,6 +126,14 @@ export class Surface {
     if (!this.canBreak || this.at(point)[0] === 0) return true;
     const { lows, highs } = this.over(cellAround(point, hairs));
     return this.brokenBy === UNBROKEN ? lows[0] <= highs[0] : highs[0] - lows[0] < Infinity;
+  }
+
+  /** Whether a point lies on a jump, and the value that is taken on the jump itself is 0. */
+  isZeroOnJump(point: readonly number[], hairs: readonly number[]): boolean {
+    this.over(cellAround(point, hairs));
+    const tangent = this.at(point);
+    const rates = hairs.map((_, j) => (Number.isFinite(tangent[1 + j]) ? tangent[1 + j] : 0));
+    return this.mayJump && Math.abs(tangent[0]) <= dotOfSizes(rates, hairs);
   }
 
   /** Whether it is 0 within a hair of a point, as far as rounding can tell. A jump across 0 is no zero. */
