@@ -17,6 +17,7 @@ import type { Truth } from './truth';
  * - `chatter`: the solution sticks to a switch, and the method jumps to and fro across it.
  * - `longStep`: the step is too long to follow the solution.
  * - `shortStep`: the solution needs steps below h min.
+ * - `tooFast`: it changes within the last digit of x.
  * - `pointLimit`: it needs more points than the limit.
  * - `lost`: the run had left the true solution before it stopped.
  */
@@ -30,6 +31,7 @@ export type StopCause =
   | 'chatter'
   | 'longStep'
   | 'shortStep'
+  | 'tooFast'
   | 'pointLimit'
   | 'lost';
 
@@ -78,7 +80,8 @@ export function stopCauseOf(
     !(wasUnstable && travelled(off?.from ?? stopX) < travelled(ending.x) / 2)
   )
     return 'ending';
-  if (control === 'none') return off ? 'lost' : stopReason === 'maxPoints' ? 'pointLimit' : 'overflow';
+  if (control === 'none' && off) return 'lost';
+  if (control === 'none') return stopReason === 'maxPoints' ? 'pointLimit' : fault ? 'overflow' : 'tooFast';
   if (stepsTaken === 0 && fault?.cause === 'undefined' && fault.x === spec.x0) return 'undefinedStart';
   if (fault?.cause === 'undefined') return 'domain';
   if (wasUnstable) return 'unstable';

@@ -196,6 +196,8 @@ export const de: StringTable = {
   'cause.longStep': 'Der Schritt ist zu lang, um der Lösung zu folgen. Verkleinern Sie h.',
   'cause.shortStep':
     'Die Lösung braucht kürzere Schritte, als dieses Verfahren machen darf. Lösen Sie automatisch.',
+  'cause.tooFast':
+    'Die Lösung ändert sich innerhalb der letzten Stelle von {letter}. Legen Sie den Nullpunkt von {letter} näher hierher.',
   'cause.pointLimit':
     'Die Lösung braucht mehr als {limit} Schritte. Erhöhen Sie die Höchstzahl in den Einstellungen.',
   'cause.lost': 'Die Rechnung verließ die wahre Lösung schon bei {letter} = {from}. Lösen Sie automatisch.',

@@ -185,6 +185,8 @@ export const en = {
   'cause.chatter': 'A switch chatters: the method jumps to and fro across it. Use Automatic.',
   'cause.longStep': 'The step is too long to follow the solution. Try a smaller h.',
   'cause.shortStep': 'The solution needs shorter steps than this method may take. Use Automatic.',
+  'cause.tooFast':
+    'The solution changes within the last digit of {letter}. Measure {letter} from nearer this point.',
   'cause.pointLimit': 'The solution needs more than {limit} steps. Raise the limit in Settings.',
   'cause.lost': 'The run had left the true solution at {letter} = {from}. Use Automatic.',
 

@@ -191,6 +191,8 @@ export const es: StringTable = {
   'cause.chatter': 'Un conmutador oscila: el método lo cruza una y otra vez. Use Automático.',
   'cause.longStep': 'El paso es demasiado largo para seguir la solución. Reduzca h.',
   'cause.shortStep': 'La solución exige pasos más cortos que los permitidos a este método. Use Automático.',
+  'cause.tooFast':
+    'La solución cambia dentro de la última cifra de {letter}. Acerque el origen de {letter} a este punto.',
   'cause.pointLimit': 'La solución necesita más de {limit} pasos. Aumente el límite en Ajustes.',
   'cause.lost': 'El cálculo dejó la solución verdadera en {letter} = {from}. Use Automático.',
 

@@ -193,6 +193,8 @@ export const fr: StringTable = {
   'cause.longStep': 'Le pas est trop long pour suivre la solution. Réduisez h.',
   'cause.shortStep':
     'La solution exige des pas plus courts que ceux permis à cette méthode. Passez en Automatique.',
+  'cause.tooFast':
+    'La solution varie dans le dernier chiffre de {letter}. Placez l’origine de {letter} plus près de ce point.',
   'cause.pointLimit': 'La solution exige plus de {limit} pas. Augmentez la limite dans Réglages.',
   'cause.lost': 'Le calcul avait quitté la vraie solution dès {letter} = {from}. Passez en Automatique.',
 

@@ -16,8 +16,8 @@ const RANGE_SHARE = 1e-2;
 const SHIFT_SHARE = 3e-7;
 /** Points this many times a singularity's uncertainty from it are left out. */
 const TRIMMED = 100;
-/** A value this far below its neighbours is crossing 0. */
-const CROSSING_SHARE = 1e-4;
+/** A value this far below its recent size is crossing 0. */
+const CROSSING_SHARE = 3e-4;
 /** On the way, values this far below a variable's range have only their steps' own error control. */
 const UNSEEN_SHARE = 1e-13;
 /** The end's error is not taken for less than that of these last rows, in case it happens to be crossing 0. */
@@ -54,6 +54,16 @@ function distanceNear(path: Path, i: number, x: number, shift: number, value: nu
   return Math.max(low - value, value - high, 0);
 }
 
+/** Whether both passes grow alike into their singularities. One that only their errors have made does not. */
+function growAlike(coarse: Pass, fine: Pass, margin: number): boolean {
+  const i = fine.halt?.variable ?? 0;
+  const far = Math.min(100, Math.abs((fine.lastX - fine.path.x[0]) / margin) / 2);
+  const [first, second] = [coarse, fine].map(
+    ({ path, lastX }) => pointAt(path, lastX - margin).y[i] - pointAt(path, lastX - far * margin).y[i],
+  );
+  return Math.abs(first - second) <= Math.abs(second) / 2;
+}
+
 /** Two passes side by side. */
 export class Comparison {
   /** The first row of the coarse pass to compare. */
@@ -88,6 +98,8 @@ export class Comparison {
       : Math.max((TRIMMED * gap) / this.gain, 1e-9 * Math.abs(travelled), 100 * fine.resolution);
     const isTrimmed = areBothSpent || (isSingular(fine) && this.endsAlike);
     this.lastRow = isTrimmed ? rowAtOrBefore(xs, fine.lastX - Math.sign(travelled) * margin, steps) : steps;
+    if (this.endsAlike && isSingular(fine))
+      this.endsAlike = growAlike(coarse, fine, Math.sign(travelled) * margin);
     const settled = xs[0] + (fine.isBeside ? HAIR_SHARE * travelled : 0);
     this.firstRow = rowAtOrBefore(coarse.path.x, settled, coarse.path.steps) + 1;
     this.ranges = y.map((column) => rangeOf(column, this.lastRow));
@@ -113,7 +125,7 @@ export class Comparison {
     const { path: fine } = this.fine;
     const { gain } = this;
     const x = coarse.x[row];
-    const shift = SHIFT_SHARE * (isStrict ? gain : 1) * Math.abs(x - fine.x[0]);
+    const shift = SHIFT_SHARE * (isStrict ? gain : 1) * Math.abs(x - fine.x[0]) + this.fine.blur;
     const theta = (x - fine.x[step]) / (fine.x[step + 1] - fine.x[step]);
     for (let i = 0; i < coarse.y.length; i++) {
       const value = coarse.y[i][row];
@@ -148,10 +160,10 @@ export class Comparison {
     let isPrecise = this.endsAlike;
     const errors = path.y.map((column, i) => {
       const own = Math.abs(y[i]);
-      const nearby = Math.max(
-        ...column.subarray(Math.max(0, this.lastRow - RECENT_ROWS), this.lastRow + 1).map(Math.abs),
-      );
-      const size = own + Math.min(nearby, 4 * Math.abs(y[i] - column[Math.max(0, this.lastRow - 2)]));
+      // The last step may be a sliver. A step is about the fifth root of the tolerance of the time in which things change.
+      const change = Math.abs(y[i] - column[Math.max(0, this.lastRow - 2)]);
+      const nearby = Math.min(change / this.fine.effort.tolerance ** 0.2, this.ranges[i]);
+      const size = own + Math.min(4 * change, this.ranges[i]);
       const difference = Math.abs(y[i] - other[i]);
       const doubt = Math.max(difference, this.recent[i] * size);
       const hasDigits = doubt <= END_SHARE * this.gain * Math.max(own, CROSSING_SHARE * nearby) + UNDERFLOW;

@@ -16,6 +16,7 @@ export interface Halt {
   fault?: Fault | null;
 }
 
+const SOARED = 1000;
 const NEAR_OVERFLOW = 1e290;
 
 /** The singularity that the path has run into, if its values or slopes are unbounded there. */
@@ -29,7 +30,14 @@ export function singularHalt(path: Path, phase: Phase, resolution: number): Halt
   const valueSamples = (i: number): Sample[] =>
     points.map(({ y }) => [y[i], 10 * Number.EPSILON * Math.abs(y[i])]);
 
-  const steepFrom = slopeSamples(phase, points).map((samples) => unboundedFrom(samples));
+  const steepFrom = slopeSamples(phase, points).map((samples) => {
+    // Right beside a fold the path is as rough as its tolerance, so a slope that has grown vastly may show it only further out.
+    const hasSoared = Math.abs(samples[0][0]) > SOARED * Math.abs(samples[samples.length - 1][0]);
+    return samples.reduce(
+      (from, _, k) => (from < 0 && (k === 0 || hasSoared) ? unboundedFrom(samples, k) : from),
+      -1,
+    );
+  });
   const infinite = steepFrom.findIndex((from, i) => from >= 0 && unboundedFrom(valueSamples(i), from) >= 0);
   if (infinite >= 0) return { reason: 'divergence', cause: 'blowUp', variable: infinite };
   const steep = steepFrom.findIndex((from) => from >= 0);

@@ -50,6 +50,15 @@ export class Pacer {
       : this.explicitBurst(phase, trials);
   }
 
+  /** The next step will be taken whatever its error. A transient that is faster than it must then be damped. */
+  prepareHop({ regime, parameters }: Phase, size: number): void {
+    const { path } = this;
+    const jacobian = jacobianAt(regime.system, parameters, pointAtRow(path, path.steps));
+    this.control.asked = size;
+    this.isStiff = size * fastestRate(jacobian) > 1;
+    this.wait = PROBATION;
+  }
+
   private explicitBurst({ regime, parameters }: Phase, trials: number): BurstEnd {
     const { path, control } = this;
     control.stiffness = 0;

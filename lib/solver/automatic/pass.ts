@@ -1,19 +1,23 @@
 import type { System } from '../../codegen/system';
-import type { Job } from '../../job';
+import { finish, type Job } from '../../job';
+import { BEND_SIZE } from '../bend';
 import type { RunSpec } from '../spec';
-import { reserve, rowAtOrBefore, startTrajectory } from '../trajectory';
+import { reserve, rowAtOrBefore, startTrajectory, valuesAt } from '../trajectory';
 import { WORK_PER_CHUNK, workOf } from '../work';
 import type { BurstEnd, Control } from './burst';
 import { Floors, type Effort } from './floors';
 import { faultyHalt, singularHalt, type Halt } from './halt';
 import { Lookout, type Finding } from './lookout';
-import { rangesAt } from './noise';
 import { Pacer } from './pacer';
-import { cutAt, pointAtRow, pointIn, setRow, type Path, type Point } from './points';
+import { cutAt, pointAtRow, pointIn, setRow, type Path } from './points';
 import { freeRegimeOf, type Phase, type Regime } from './regime';
-import { firstSetting, project, settingAfter } from './switching';
+import { Rests } from './rests';
+import { keepsDivisors } from './singular';
+import { firstSetting, settingAfter } from './switching';
 
 const LONGEST_BURST = 48;
+const LEAST_STEPS = 8;
+const STEP_OVER_GAP = 80;
 /** Trials allowed for each point of the limit, so that a run that only rejects still ends. */
 const TRIALS_PER_POINT = 8;
 /** This many switchings within a sliver of the interval are chatter. */
@@ -21,6 +25,9 @@ const CHATTER_EVENTS = 60;
 const CHATTER_SHARE = 1e-9;
 /** Steps that may be forced across something finer than x can resolve, before the way counts as blocked. */
 const MAX_HOPS = 6;
+/** The stretch that is followed on a clock of its own, in the shortest steps that x allows, and its limit on points. */
+const ZOOM_LENGTH = 1e5;
+const ZOOM_POINTS = 10_000;
 /** Near a pole, a step covers this share of the way to it, for this many bursts after it was last seen. */
 const POLE_APPROACH = 0.3;
 const POLE_MEMORY = 12;
@@ -40,10 +47,14 @@ export class Pass {
   halt: Halt | null = null;
   /** It was started a hair away from x0 and y0. */
   isBeside = false;
+  /** The longest step within which nothing is known. */
+  blur = 0;
   /** Operations spent. */
   work = 0;
   private readonly control: Control;
   private readonly free: Regime;
+  /** From 1 to 3, and odd. Passes that shared their steps would share their errors, and a round step may fit a period. */
+  private readonly quirk: number;
   private readonly longest: number;
   private phase!: Phase;
   private lookout: Lookout | null = null;
@@ -52,31 +63,33 @@ export class Pass {
   private poleMemory = 0;
   private events = 0;
   private eventsFrom: number;
-  /** The row at which the solution came to each edge that it rests on, and how far rounding may take it past. */
-  private readonly resting = new Map<unknown, { row: number; slack: number }>();
+  private readonly rests: Rests;
 
   constructor(
     private readonly system: System,
     private readonly spec: RunSpec,
     readonly effort: Effort,
+    private readonly isZoomed = false,
   ) {
     const { x0, xEnd } = spec;
     const { tolerance } = effort;
     this.path = startTrajectory(x0, spec.y0, true) as Path;
-    // Passes must not share their steps, or they would share their errors; nor should a step fit a period.
-    this.longest = Math.abs(xEnd - x0) / (-Math.SQRT1_2 * Math.log(tolerance));
+    this.quirk = Math.log(tolerance) / Math.log(3e-5);
+    const least = 8 * Number.EPSILON * Math.max(Math.abs(x0), Math.abs(xEnd));
+    this.longest = Math.max(least, Math.abs(xEnd - x0) / (LEAST_STEPS * this.quirk));
     const floors = new Float64Array(system.size);
     this.control = {
       xEnd,
       tolerance,
       floors,
-      asked: this.longest * tolerance ** 0.2,
+      asked: Math.max(least, this.longest * tolerance ** 0.2),
       shortest: 0,
       longest: 0,
       stiffness: 0,
     };
     this.floors = new Floors(this.path, this.control, effort);
     this.pacer = new Pacer(this.path, this.control);
+    this.rests = new Rests(tolerance);
     this.free = freeRegimeOf(system);
     this.eventsFrom = x0;
     this.enter(firstSetting(this.free, spec, pointAtRow(this.path, 0)));
@@ -136,7 +149,7 @@ export class Pass {
     const isHop = control.asked < this.resolution && this.hops > 0;
     control.shortest = this.resolution;
     if (--this.poleMemory <= 0) control.longest = this.longest;
-    if (isHop) control.asked = this.resolution * 4 ** this.hops;
+    if (isHop) this.pacer.prepareHop(phase, this.quirk * this.resolution * 4 ** this.hops);
     if (this.floors.update(phase, this.pacer.isStiff) || this.poleMemory > 0 || isHop) this.burst = 1;
     if (isHop) control.floors.fill(Infinity);
 
@@ -149,53 +162,80 @@ export class Pass {
     const finding = lookout && path.steps > from ? this.look(lookout, from) : null;
     this.work += (used + 2) * stepWork;
     if (finding && !(isHop && finding.kind === 'feature')) this.meet(finding);
-    else this.conclude(end, isHop);
+    else this.conclude(end);
     return used + 1;
   }
 
   private look(lookout: Lookout, from: number): Finding | null {
     lookout.expectsPole = this.poleMemory > 0;
-    if (this.resting.size > 0) {
-      const values = lookout.probe.at(from, this.path.x[from]);
-      this.phase.regime.watches.forEach((watch, k) => {
-        const rest = this.resting.get(watch);
-        if (rest && values[k] > rest.slack) this.resting.delete(watch);
-        lookout.least[k] = -(this.resting.get(watch)?.slack ?? 0);
-      });
-    }
+    this.rests.brief(lookout, this.phase, from, this.path.x[from]);
     const before = lookout.probe.work;
     const finding = lookout.scan(from, this.path.steps);
     this.work += lookout.probe.work - before;
     return finding;
   }
 
-  private conclude(end: BurstEnd, wasHop: boolean): void {
-    const { path, control, phase, resolution } = this;
-    if (end === 'undefined') this.haltAtFault();
-    else if (end === 'arrived') return;
-    else if (control.asked >= resolution && !wasHop) {
-      if (control.asked > 1e6 * resolution) this.hops = 0;
-    } else {
-      this.halt = this.hops === 0 || this.poleMemory > 0 ? singularHalt(path, phase, resolution) : null;
-      // Only x end itself is left, where a slope may be 0/0 or infinite although the solution has a value.
-      if (
-        this.halt?.cause !== 'blowUp' &&
-        path.steps > 0 &&
-        Math.abs(control.xEnd - this.lastX) <= 100 * resolution
-      ) {
-        [path.x[path.steps], this.halt] = [control.xEnd, null];
-      } else if (!this.halt && ++this.hops > MAX_HOPS) {
-        this.haltAtFault();
-        if (this.poleMemory <= 0 && !(this.halt as Halt | null)?.fault) this.halt = BLOCKED;
-      }
-    }
+  private conclude(end: BurstEnd): void {
+    const { asked } = this.control;
+    if (end === 'undefined') this.halt = this.faultyHalt();
+    else if (end !== 'arrived' && asked < this.resolution) this.halt = this.stalled();
+    else if (asked > 1e6 * this.resolution) this.hops = 0;
   }
 
-  private haltAtFault(): void {
+  /** Steps have become as short as x can tell. Null if the run may go on, by a hop or by being at its end. */
+  private stalled(): Halt | null {
+    const { path, phase, resolution } = this;
+    const { xEnd } = this.spec;
+    const singular = this.hops === 0 || this.poleMemory > 0 ? singularHalt(path, phase, resolution) : null;
+    // At x end itself a slope may be 0/0 or infinite, although the solution has a value.
+    if (singular?.cause !== 'blowUp' && path.steps > 0 && Math.abs(xEnd - this.lastX) <= 100 * resolution) {
+      path.x[path.steps] = xEnd;
+      return null;
+    }
+    if (this.hops === 0 && this.zoomsThrough()) return null;
+    if (singular || ++this.hops <= MAX_HOPS) return singular;
+    const halt = this.faultyHalt();
+    // With no infinite slope, only a 0/0 blocks the way: u/sqrt(u² + v²) has no value at the origin.
+    return halt.fault || phase.regime.watches.some(({ kind }) => kind === 'divisor') ? halt : BLOCKED;
+  }
+
+  /**
+   * An ignition can be far briefer than the last digit of x, and looks like a blow-up. Equations without x can be
+   * followed through it on a clock of their own, which starts at 0; it then counts as one step.
+   */
+  private zoomsThrough(): boolean {
+    const { path, spec, system, lastX: x } = this;
+    if (system.usesX || this.isZoomed) return false;
+    const length =
+      Math.sign(spec.xEnd - x) *
+      Math.min(ZOOM_LENGTH * this.quirk * this.resolution, Math.abs(spec.xEnd - x));
+    const xNext = x + length;
+    const inner = new Pass(
+      system,
+      { ...spec, x0: 0, xEnd: xNext - x, y0: valuesAt(path, path.steps), maxPoints: ZOOM_POINTS },
+      this.effort,
+      true,
+    );
+    finish(inner.run());
+    this.work += inner.work;
+    const point = { x: xNext, y: pointAtRow(inner.path, inner.path.steps).y };
+    if (inner.halt || !keepsDivisors(this.phase, pointAtRow(path, path.steps), point)) return false;
+
+    this.blur = Math.max(this.blur, Math.abs(length));
+    reserve(path, 1, spec.maxPoints);
+    path.bends.forEach((bends) => bends.fill(0, path.steps * BEND_SIZE, (path.steps + 1) * BEND_SIZE));
+    setRow(path, ++path.steps, point);
+    this.control.asked = Math.abs(length);
+    this.pacer.isStiff = inner.pacer.isStiff;
+    this.enter(firstSetting(this.free, spec, point));
+    return true;
+  }
+
+  private faultyHalt(): Halt {
     const halt = faultyHalt(this.path, this.phase, this.system.trees, this.resolution);
     // What a variable does after it has underflowed says nothing of the true solution.
     const hasUnderflowed = [...this.floors.underflowed].some((i) => this.path.y[i][this.path.steps] === 0);
-    this.halt = hasUnderflowed ? { ...halt, cause: null } : halt;
+    return hasUnderflowed ? { ...halt, cause: null } : halt;
   }
 
   private meet(finding: Finding): void {
@@ -209,7 +249,7 @@ export class Pass {
     control.asked = kind === 'pole' ? POLE_APPROACH * reached : 0.9 * reached;
     if (kind === 'pole')
       [control.longest, this.poleMemory] = [Math.max(control.asked, this.resolution), POLE_MEMORY];
-    this.conclude('rejected', false);
+    this.conclude('rejected');
   }
 
   private cross({ step, x, watch }: Finding, reached: number): void {
@@ -218,21 +258,19 @@ export class Pass {
     const h = Math.abs(path.x[step + 1] - path.x[step]);
     path.steps = step;
     const isAtOnce = reached <= Math.max(this.resolution, Number.EPSILON * h);
-    if (!isAtOnce) control.asked = Math.min(h, -8 * Math.log(control.tolerance) * reached);
-    else control.asked = h;
+    // A step that spans thousands of switchings would be searched through for each of them.
+    control.asked = isAtOnce ? h : Math.min(h, STEP_OVER_GAP * this.quirk * reached);
 
     const crossed = phase.regime.watches[watch];
     const setting = phase.regime.locked.switches.length > 0 ? settingAfter(phase, this.free, point) : phase;
     const isSameSetting =
       setting?.regime === phase.regime &&
       setting.parameters.every((value, k) => Object.is(value, phase.parameters[k]));
-    const rest = crossed.kind === 'edge' && isSameSetting ? this.resting.get(crossed) : null;
-    if (rest) {
-      path.steps = rest.row;
-      while (this.phases.length > 1 && this.phases[this.phases.length - 1].row > rest.row) this.phases.pop();
-      return this.haltAtFault();
+    if (crossed.kind === 'edge' && isSameSetting) {
+      const arrival = this.rests.arrivalAt(crossed);
+      if (arrival !== undefined) return this.leaveDomainAt(arrival);
+      this.rests.settle(phase, watch, point, isAtOnce ? step : step + 1);
     }
-    if (rest === undefined) this.restAt(point, watch, isAtOnce ? step : step + 1);
 
     if (!isAtOnce) cutAt(path, step, point);
     else if (step > 0) setRow(path, step, { x: path.x[step], y: point.y });
@@ -241,14 +279,10 @@ export class Pass {
     else this.enter(setting);
   }
 
-  /** A solution that reaches an edge with slope 0, as a tank's level does, rests there. If it goes on, it has ended. */
-  private restAt(point: Point, watch: number, row: number): void {
-    const { regime, parameters } = this.phase;
-    const edge = regime.watches[watch];
-    project(point, edge.tree, 0, parameters);
-    const doubts = point.y.map((value) => 10 * this.control.tolerance * Math.abs(value));
-    const { lows, highs } = rangesAt(regime.watched as System, parameters, point, doubts);
-    this.resting.set(edge, { row, slack: highs[watch] - lows[watch] });
+  private leaveDomainAt(row: number): void {
+    this.path.steps = row;
+    while (this.phases[this.phases.length - 1].row > row) this.phases.pop();
+    this.halt = this.faultyHalt();
   }
 
   private isChattering(): boolean {

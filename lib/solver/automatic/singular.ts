@@ -1,6 +1,8 @@
 import { rangesAt } from './noise';
 import { pointIn, type Path, type Point } from './points';
 import type { Phase } from './regime';
+import { valuesOf } from './switching';
+import { isCalm } from './watches';
 
 /** A value at one distance from a point, and how far rounding may have moved it. */
 export type Sample = [value: number, noise: number];
@@ -23,7 +25,11 @@ export function unboundedFrom(samples: Sample[], first = 0): number {
   for (let k = first; k + 2 < samples.length; k++) {
     const [[near, nearNoise], [middle, middleNoise], [far]] = samples.slice(k, k + 3);
     const change = Math.abs(near - middle);
-    if (change > 4 * (nearNoise + middleNoise)) return change > 0.75 * Math.abs(middle - far) ? k : -1;
+    if (!(change > 4 * (nearNoise + middleNoise))) continue;
+    // sin(1/x) has no limit either, but it turns back.
+    const isOneWay =
+      (near - middle) * (middle - far) > 0 || Math.abs(near) > 4 * Math.max(Math.abs(middle), Math.abs(far));
+    return change > 0.75 * Math.abs(middle - far) && isOneWay ? k : -1;
   }
   return -1;
 }
@@ -57,5 +63,18 @@ export function isPoleAt(path: Path, phase: Phase, step: number, x: number): boo
       phase,
       distances.map((distance) => pointAt(x + side * distance)),
     ).some((samples) => unboundedFrom(samples) >= 0),
+  );
+}
+
+/** Whether every divisor is about the same at two points, so that no pole is near. */
+export function keepsDivisors(
+  { regime: { watched, watches }, parameters }: Phase,
+  from: Point,
+  to: Point,
+): boolean {
+  const [first, last] = [from, to].map((point) => (watched ? valuesOf(watched, parameters, point) : []));
+  return watches.every(
+    (watch, k) =>
+      watch.kind !== 'divisor' || isCalm(watch, Math.min(first[k], last[k]), Math.max(first[k], last[k]), 0),
   );
 }

@@ -23,14 +23,23 @@ const TRIAL_POINTS = 3000;
 const TRIAL_EFFORT = { tolerance: 1e-9, rough: 1e-9 };
 const SAME = 3e-6;
 
-function areClose(one: Float64Array, other: Float64Array, y0: number[], share: number): boolean {
-  return y0.every(
-    (start, i) => Math.abs(one[i] - other[i]) <= share * (Math.abs(one[i]) + Math.abs(one[i] - start)),
+/** The largest difference in any variable, as a share of its size and of how far it has moved. */
+function apart(one: Float64Array, other: Float64Array, y0: number[]): number {
+  const shares = y0.map(
+    (start, i) => Math.abs(one[i] - other[i]) / (Math.abs(one[i]) + Math.abs(one[i] - start)),
   );
+  return Math.max(...shares.map((share, i) => (one[i] === other[i] ? 0 : share)));
 }
 
-/** The values a short way on from `start`; null if it is no start. */
-function* tryOut(system: System, spec: RunSpec, start: Start): Job<Float64Array | null> {
+interface Trial {
+  start: Start;
+  /** The values a short way on, and how much they depend on the hair. */
+  y: Float64Array;
+  doubt: number;
+}
+
+/** Null if it is no start. */
+function* tryOut(system: System, spec: RunSpec, start: Start): Job<Trial | null> {
   const xEnd = spec.x0 + TRIAL_SHARE * (spec.xEnd - spec.x0);
   const passes: Pass[] = [];
   for (const share of [1, SHORT_HAIR]) {
@@ -49,7 +58,8 @@ function* tryOut(system: System, spec: RunSpec, start: Start): Job<Float64Array 
   const comesFromY0 = spec.y0.every(
     (y0, i) => Math.abs(soon[i] - y0) <= 1e-3 * (Math.abs(y0) + Math.abs(one[i])) + 1e-300,
   );
-  return comesFromY0 && areClose(one, other, spec.y0, SAME) ? one : null;
+  const doubt = apart(one, other, spec.y0);
+  return comesFromY0 && doubt <= SAME ? { start, y: one, doubt } : null;
 }
 
 /** A start for the problem that `stuck` could not begin; null if it has no solution, or more than one. */
@@ -57,6 +67,7 @@ export function* startBeside(system: System, spec: RunSpec, stuck: Pass): Job<St
   const { x0, xEnd, y0 } = spec;
   const [{ regime, parameters }] = stuck.phases;
   const slopes = valuesOf(regime.system, parameters, pointAtRow(stuck.path, 0));
+  let best: Trial | null = null;
   for (const size of HAIRS_IN_X) {
     const hair =
       Math.sign(xEnd - x0) *
@@ -69,8 +80,11 @@ export function* startBeside(system: System, spec: RunSpec, stuck: Pass): Job<St
         y0: y0.map((value, i) => value + (Number.isFinite(slopes[i]) ? (x - x0) * slopes[i] : 0)),
       };
     };
-    if (yield* tryOut(system, spec, start)) return start;
+    const trial = yield* tryOut(system, spec, start);
+    if (trial && trial.doubt < (best?.doubt ?? Infinity)) best = trial;
+    if (best && best.doubt < SAME / 100) break;
   }
+  if (best) return best.start;
   for (const size of HAIRS_IN_Y) {
     for (let moved = 0; moved < y0.length; moved++) {
       const hair = Math.max(
@@ -82,7 +96,7 @@ export function* startBeside(system: System, spec: RunSpec, stuck: Pass): Job<St
         y0: y0.map((value, i) => (i === moved ? value + share * nudge : value)),
       }));
       const [fromAbove, fromBelow] = [yield* tryOut(system, spec, above), yield* tryOut(system, spec, below)];
-      if (fromAbove && fromBelow && !areClose(fromAbove, fromBelow, y0, 100 * SAME)) return null;
+      if (fromAbove && fromBelow && apart(fromAbove.y, fromBelow.y, y0) > 100 * SAME) return null;
       if (fromAbove || fromBelow) return fromAbove ? above : below;
     }
   }
