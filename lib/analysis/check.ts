@@ -24,6 +24,8 @@ export interface Check extends Verdict {
 const ROWS_PER_CHUNK = 8192;
 /** A typed exact solution may have rounded constants; it is at fault from this share of the range. */
 const EXACT_SHARE = 1e-3;
+/** The truth's error on the way, as a share of its value. */
+const TRUTH_SHARE = 1e-6;
 /** A run keeps the shape if its extremes are within this share of the range of the true solution's. */
 const SHAPE_SHARE = 0.25;
 
@@ -57,10 +59,7 @@ function* rowsAbove(errors: Float64Array[], limits: number[]): Job<[first: numbe
 function limitsOf(extents: Extent[], share: number, { selfCheck }: Truth, steps: number): number[] {
   return extents.map(([low, high], i) => {
     const rounding = Number.EPSILON * (steps + 100) * Math.max(Math.abs(low), Math.abs(high));
-    return Math.max(
-      share * (high - low),
-      selfCheck.spreads[i] + 3 * (selfCheck.verdict.endErrors?.[i] ?? 0) + rounding,
-    );
+    return Math.max(share * (high - low), selfCheck.spreads[i] + rounding);
   });
 }
 
@@ -85,7 +84,13 @@ function* wrongExactOf(
   extents: Extent[],
 ): Job<number[]> {
   const errors = exact ? yield* errorsBetween(exact, columns) : [];
-  const limits = limitsOf(extents, EXACT_SHARE, truth, stepsTaken);
+  // Beside a blow-up the truth itself has only two digits.
+  const limits = limitsOf(
+    extents,
+    truth.selfCheck.verdict.ending ? OFF_SHARE : EXACT_SHARE,
+    truth,
+    stepsTaken,
+  );
   const wrong: number[] = [];
   for (let i = 0; i < errors.length; i++) if (yield* rowsAbove([errors[i]], [limits[i]])) wrong.push(i);
   return wrong;
@@ -112,7 +117,10 @@ function* judging(
           to: points.x[unknownFrom <= last || !wrong ? last : wrong[1]],
         };
   const unknownCause: OffCause = own.ending ? 'ended' : (own.offCause ?? 'unchecked');
-  const doubts = run.status === 'done' && own.endErrors ? own.endErrors : truth.selfCheck.spreads;
+  const onTheWay = truth.selfCheck.spreads.map(
+    (spread, i) => spread + TRUTH_SHARE * Math.abs(columns[i][last]),
+  );
+  const doubts = run.status === 'done' && own.endErrors ? own.endErrors : onTheWay;
   return {
     off,
     offCause: off && (wrong ? 'wrong' : unknownCause),

@@ -46,7 +46,7 @@ export interface SelfCheck {
   verdict: Verdict;
   /** Every variable has five right digits. */
   isPrecise: boolean;
-  /** A bound on each variable's error outside the stretch that is off. */
+  /** How far each variable may be out, beyond its fifth digit, outside the stretch that is off. It is mostly rounding noise. */
   spreads: number[];
   /** An error in the fifth digit of each step is enough to put a run off. */
   isSensitive: boolean;

@@ -1,3 +1,4 @@
+import { BEND_SIZE, bendReach } from '../bend';
 import { rowAtOrBefore } from '../trajectory';
 import { OFF_SHARE } from '../verdict';
 import { UNDERFLOW } from './floors';
@@ -48,8 +49,10 @@ function distanceNear(path: Path, i: number, x: number, shift: number, value: nu
   const rows = ends.map((end) => rowAtOrBefore(path.x, end, path.steps));
   let [low, high] = [Math.min(...values), Math.max(...values)];
   for (let row = Math.min(...rows) + 1; row <= Math.max(...rows); row++) {
-    low = Math.min(low, path.y[i][row]);
-    high = Math.max(high, path.y[i][row]);
+    // A peak lies between the rows.
+    const reach = bendReach(path.bends[i], (row - 1) * BEND_SIZE);
+    low = Math.min(low, path.y[i][row] - reach);
+    high = Math.max(high, path.y[i][row] + reach);
   }
   return Math.max(low - value, value - high, 0);
 }
@@ -147,7 +150,7 @@ export class Comparison {
         if (isShifted || distanceNear(fine, i, x, shift, value) <= allowed) continue;
         if (!this.isNoise(i, x, difference)) return false;
       }
-      if (difference > this.spreads[i]) this.spreads[i] = difference;
+      if ((difference > allowed || !isStrict) && difference > this.spreads[i]) this.spreads[i] = difference;
     }
     return true;
   }

@@ -16,7 +16,7 @@ export interface Halt {
   fault?: Fault | null;
 }
 
-const SOARED = 1000;
+const SOARED = 100;
 const NEAR_OVERFLOW = 1e290;
 
 /** The singularity that the path has run into, if its values or slopes are unbounded there. */
@@ -32,9 +32,10 @@ export function singularHalt(path: Path, phase: Phase, resolution: number): Halt
 
   const steepFrom = slopeSamples(phase, points).map((samples) => {
     // Right beside a fold the path is as rough as its tolerance, so a slope that has grown vastly may show it only further out.
-    const hasSoared = Math.abs(samples[0][0]) > SOARED * Math.abs(samples[samples.length - 1][0]);
+    const hasSoared =
+      Math.abs(samples[0][0]) > SOARED * Math.abs(samples[Math.min(5, samples.length - 1)][0]);
     return samples.reduce(
-      (from, _, k) => (from < 0 && (k === 0 || hasSoared) ? unboundedFrom(samples, k) : from),
+      (from, _, k) => (from < 0 && (k === 0 || (hasSoared && k < 3)) ? unboundedFrom(samples, k) : from),
       -1,
     );
   });

@@ -13,7 +13,7 @@ const LOOSEST = 1e-5;
 const TIGHTEST = 2e-14;
 const TIGHTENING = 30;
 /** The second tolerance is this over the number of steps, within these bounds. A stiff problem forgets its errors. */
-const SECOND = { total: 1.2e-5, least: 2e-8, most: 5e-7 };
+const SECOND = { total: 1.2e-5, least: 2e-8, most: 3e-7 };
 /** The tolerance for negligible variables in the first passes; later ones make no exception. */
 const ROUGH = [1e-2, 3e-4, 1e-7];
 

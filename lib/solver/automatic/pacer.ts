@@ -18,6 +18,7 @@ const STIFF_PRICE = 2.2;
 const STEPS_WORTH_SAVING = 20;
 /** A step resolves an oscillation at h·|λ| of this times the fifth root of the tolerance. */
 const RESOLVING = 8;
+const WARY_STEPS = 100;
 const LONGEST_STIFF_BURST = 16;
 /** Trials that the stiff method gets to lengthen the step, and that the explicit one then gets before it is tried again. */
 const PROBATION = 8;
@@ -59,17 +60,17 @@ export class Pacer {
     this.wait = PROBATION;
   }
 
-  private explicitBurst({ regime, parameters }: Phase, trials: number): BurstEnd {
+  private explicitBurst({ regime, parameters }: Phase, allowed: number): BurstEnd {
     const { path, control } = this;
+    const stiffFrom = STIFF_FROM * control.tolerance ** 0.2;
+    // Stiffness is measured only at the end of a burst, so bursts are short while it may be setting in.
+    const isWary = path.steps < WARY_STEPS && control.stiffness > stiffFrom / 3;
+    const trials = isWary ? Math.min(allowed, PROBATION) : allowed;
     control.stiffness = 0;
     const end = (this.explicit ??= explicitBurstOf(regime.system)(parameters))(path, control, trials);
     const stepsLeft = Math.abs(control.xEnd - path.x[path.steps]) / control.asked;
     this.wait -= trials;
-    if (
-      control.stiffness > STIFF_FROM * control.tolerance ** 0.2 &&
-      this.wait <= 0 &&
-      stepsLeft > STEPS_WORTH_SAVING
-    ) {
+    if (control.stiffness > stiffFrom && this.wait <= 0 && stepsLeft > STEPS_WORTH_SAVING) {
       this.isStiff = true;
       this.explicitReach = Math.min(control.stiffness, 3);
       this.wait = PROBATION;

@@ -10,7 +10,7 @@ import { factorise, type Factors, type SparseMatrix } from './sparse-solve';
 const { gamma, a, c, d, coupling, dense } = RODAS5P;
 
 /** The method's estimate is this much more wary than Dormand–Prince's. */
-const STEP_LENIENCE = 8;
+const STEP_LENIENCE = 4;
 /** Errors between the points do not add up, so they may be this much larger, up to this tolerance. A looser pass is only a check. */
 const MIDDLE_LENIENCE = 30;
 const MIDDLE_TOLERANCE = 2e-6;
