@@ -130,9 +130,9 @@ export class App {
   }
 
   /** Points spread along a drawn path, where they are on the screen. */
-  async pointsOn(testId, count = 200) {
+  async pointsOn(target, count = 200) {
     const box = await this.id('plot').boundingBox();
-    return this.drawn(testId).evaluate(
+    return (typeof target === 'string' ? this.drawn(target) : target).evaluate(
       (path, { x, y, n }) =>
         Array.from({ length: n + 1 }, (_, k) => {
           const point = path

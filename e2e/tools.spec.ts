@@ -177,6 +177,25 @@ test.describe('View', () => {
     expect(distance(first, last)).toBeGreaterThan(300);
   });
 
+  test('draws one equation’s slope field, and more solutions that follow a constant', async ({ app }) => {
+    await app.solve(DECAY);
+    await app.tap('tool-view', 'layer-field');
+    await expect(app.id('field')).toBeVisible();
+    await app.settle();
+    await app.longPress((await app.scales()).pixelOf([2, 0.5]));
+    await expect(app.drawn('extra-curve')).toHaveCount(2);
+    await app.tap('tool-vary');
+    await enter(app, 'value-k', '0.25');
+    await app.settle();
+    const { pixelOf, valueAt } = await app.scales();
+    for (const point of await app.pointsOn(app.drawn('extra-curve').last(), 10)) {
+      const [x] = valueAt(point);
+      expect(distance(point, pixelOf([x, 0.5 * Math.exp((2 - x) / 4)]))).toBeLessThan(2);
+    }
+    await app.tap('tool-view', 'clear-orbits');
+    await expect(app.drawn('extra-curve')).toHaveCount(0);
+  });
+
   test('gives a tiny variable a scale of its own', async ({ app }) => {
     await app.solve({ equations: "q' = i\ni' = -1e12q", 'y0-0': '1e-6', 'y0-1': '0', 'x-end': '1e-5' });
     await app.tap('tool-view', 'own-scales');

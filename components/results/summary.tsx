@@ -18,7 +18,7 @@ function Answers({ answers, isOpen }: { answers: Answer[]; isOpen: boolean }): R
   const fits = (variant: 'answer' | 'figure', characters: number): boolean =>
     (characters + 1) * text[variant].fontSize * MONO_WIDTH * scale <= width;
   const variant = fits('answer', firstName.length + firstRest.length) ? 'answer' : 'figure';
-  const lines = fits(variant, 1 + firstRest.length) ? 1 : 2;
+  const lines = fits(variant, firstRest.length) ? 1 : 2;
   const look = { variant, maxFontSizeMultiplier: TIGHT_FONT_SCALE } as const;
   return (
     <View

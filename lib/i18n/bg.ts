@@ -250,6 +250,10 @@ export const bg: StringTable = {
   'graph.logX': 'Лог. {letter}',
   'graph.truth': 'Истинско решение',
   'graph.ownScales': 'Отделни мащаби',
+  'graph.field': 'Поле на наклоните',
+  'graph.hint': 'Задръжте върху графиката за друго решение.',
+  'graph.clear': 'Изчисти решенията',
+  'graph.noSolution': 'През натиснатата точка не минава решение.',
 
   'phase.description': 'Фазова равнина на {vertical} спрямо {horizontal}',
   'phase.horizontal': 'Хоризонтална ос: {name}',

@@ -257,6 +257,10 @@ export const de: StringTable = {
   'graph.logX': 'Log {letter}',
   'graph.truth': 'Wahre Lösung',
   'graph.ownScales': 'Eigene Skalen',
+  'graph.field': 'Richtungsfeld',
+  'graph.hint': 'Halten Sie das Diagramm gedrückt für eine weitere Lösung.',
+  'graph.clear': 'Lösungen löschen',
+  'graph.noSolution': 'Durch den gedrückten Punkt geht keine Lösung.',
 
   'phase.description': 'Phasenebene mit {vertical} über {horizontal}',
   'phase.horizontal': 'Waagerechte Achse: {name}',

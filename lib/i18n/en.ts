@@ -245,6 +245,10 @@ export const en = {
   'graph.logX': 'Log {letter}',
   'graph.truth': 'True solution',
   'graph.ownScales': 'Own scales',
+  'graph.field': 'Slope field',
+  'graph.hint': 'Long-press the plot for another solution.',
+  'graph.clear': 'Clear solutions',
+  'graph.noSolution': 'No solution passes through the point that you pressed.',
 
   'phase.description': 'Phase plane of {vertical} against {horizontal}',
   'phase.horizontal': 'Horizontal axis: {name}',

@@ -251,6 +251,10 @@ export const es: StringTable = {
   'graph.logX': 'Log {letter}',
   'graph.truth': 'Solución verdadera',
   'graph.ownScales': 'Escalas propias',
+  'graph.field': 'Campo de pendientes',
+  'graph.hint': 'Mantenga pulsada la gráfica para otra solución.',
+  'graph.clear': 'Borrar soluciones',
+  'graph.noSolution': 'Ninguna solución pasa por el punto pulsado.',
 
   'phase.description': 'Plano de fases de {vertical} frente a {horizontal}',
   'phase.horizontal': 'Eje horizontal: {name}',

@@ -253,6 +253,10 @@ export const fr: StringTable = {
   'graph.logX': 'Log {letter}',
   'graph.truth': 'Vraie solution',
   'graph.ownScales': 'Échelles séparées',
+  'graph.field': 'Champ de pentes',
+  'graph.hint': 'Appui long sur le graphe pour une autre solution.',
+  'graph.clear': 'Effacer les solutions',
+  'graph.noSolution': 'Aucune solution ne passe par le point touché.',
 
   'phase.description': 'Plan de phase de {vertical} en fonction de {horizontal}',
   'phase.horizontal': 'Axe horizontal : {name}',

@@ -5,14 +5,17 @@ import { hasErrors, type GraphChoices } from '@/lib/plot/scenes/graph';
 import { shownTruth } from '@/lib/plot/scenes/run-looks';
 import type { Study } from '@/lib/plot/scenes/study';
 import { Chip } from '../../ui/chip';
+import { Text } from '../../ui/text';
+import { ActionChip } from '../action-chip';
 import { ChipRow } from '../chip-row';
 
 interface Props extends Pick<PlotState<GraphChoices>, 'choices' | 'choose'> {
   study: Study;
+  hasSlopes: boolean;
 }
 
 /** The graph's part of the View panel. It offers only what this Study can show. */
-export function GraphControls({ study, choices, choose }: Props): ReactNode {
+export function GraphControls({ study, hasSlopes, choices, choose }: Props): ReactNode {
   const t = useTranslate();
   const { model, runs, checks } = study;
   const chip = (
@@ -38,6 +41,9 @@ export function GraphControls({ study, choices, choose }: Props): ReactNode {
       {hasTruth &&
         chip('show-truth', t('graph.truth'), 'truth', choices.truth ?? shownTruth(checks[0], null) !== null)}
       {model.variables.length > 1 && !choices.log && chip('own-scales', t('graph.ownScales'), 'ownScales')}
+{hasSlopes && chip('layer-field', t('graph.field'), 'field')}
+{hasSlopes && choices.starts.length > 0 && <ActionChip testID="clear-orbits" icon="trash-2" label={t('graph.clear')} onPress={() => choose(() => ({ starts: [] }))} />}
+{hasSlopes && choices.starts.length === 0 && <Text variant="note" tone="quiet">{t('graph.hint')}</Text>}
     </ChipRow>
   );
 }

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useGraph } from '@/contexts/plot';
+import { startsWith } from '@/lib/plot/scenes/slope-field';
+import type { PlotTouch } from '../../plot/use-gestures';
 import { PlotView } from '../plot-view';
 import { Preparing } from '../preparing';
 import { GraphControls } from './graph-controls';
@@ -7,6 +9,7 @@ import { Legend } from './legend';
 
 export function Graph(): ReactNode {
   const { study, scene, keptView, choices, choose } = useGraph();
+  const addSolution = useCallback<PlotTouch>((pixel, frame) => choose(({ starts }) => ({ starts: startsWith(starts, pixel, frame) })), [choose]);
   if (!scene) return <Preparing />;
   return (
     <PlotView
@@ -14,7 +17,7 @@ export function Graph(): ReactNode {
       scene={scene}
       keptView={keptView}
       choices={<Legend variables={study.model.variables} scene={scene} choices={choices} choose={choose} />}
-      viewControls={<GraphControls study={study} choices={choices} choose={choose} />}
-    />
+      viewControls={<GraphControls study={study} hasSlopes={scene.hasSlopes} choices={choices} choose={choose} />}
+ onLongPress={scene.hasSlopes ? addSolution : undefined}   />
   );
 }

@@ -3,7 +3,7 @@ import type { Tree } from '../../expression/tree';
 import { plot } from '../../theme';
 import { createPen, type Strokes } from './pen';
 import { plotted } from './track';
-import { clamp, fractionOf, valueAt, type Frame } from '../view/viewport';
+import { clamp, fractionOf, unplotted, valueAt, type Frame } from '../view/viewport';
 
 export type ExactFunction = (x: number) => number;
 
@@ -40,8 +40,7 @@ export function exactStrokes(exact: ExactFunction, [x0, xEnd]: [number, number],
 
   function heightAt(pixel: number): number {
     // Rounding must not carry an end of the interval out of the expression's domain.
-    const place = valueAt(view.x, pixel / width);
-    const x = view.x.log ? 10 ** place : place;
+    const x = unplotted(view.x, valueAt(view.x, pixel / width));
     const value = exact(clamp(x, lowest, highest));
     return value * 0 === 0 ? (1 - fractionOf(view.y, plotted(value, view.y.log))) * height : NaN;
   }

@@ -11,7 +11,7 @@ import { fitAxis, toPixels, valueAt, type Point } from '../view/viewport';
 import type { Key, Layer, Scene, Series } from './scene';
 import type { Study } from './study';
 
-const MARGIN = 0.1;
+const MARGIN = 0.18;
 /** The first view reaches this many halvings below the finest h, where the next runs will land. */
 const HALVINGS_AHEAD = 1;
 const HALVING = Math.log10(2);

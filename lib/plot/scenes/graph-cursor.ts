@@ -7,7 +7,7 @@ import { placeOf, type Lens } from '../curves/lens';
 import { nearestRow, rowNearestX } from '../curves/nearest';
 import type { Sheet } from '../curves/sheet';
 import { plotted, pointAt, type Curve } from '../curves/track';
-import { toPixels, toValues, type Frame, type Point } from '../view/viewport';
+import { toPixels, toValues, unplotted, type Frame, type Point } from '../view/viewport';
 import type { Mark, Scene } from './scene';
 import type { Study } from './study';
 import { readoutOf } from './words';
@@ -28,7 +28,7 @@ const SNAP = plot.marker;
 function roundXAt(frame: Frame, pixel: number): number {
   const [x, next] = [pixel, pixel + 1]
     .map((along) => toValues(frame, { x: along, y: 0 }).x)
-    .map((place) => (frame.view.x.log ? 10 ** place : place));
+    .map((place) => unplotted(frame.view.x, place));
   const exponent = Math.round(Math.log10(next - x));
   const rounded = Number(`${Math.round(x / 10 ** exponent)}e${exponent}`);
   return Number.isFinite(rounded) ? rounded : x;

@@ -6,7 +6,7 @@ import { stretched, type Lens } from '../curves/lens';
 import { pathOf } from '../curves/path';
 import { createPen } from '../curves/pen';
 import { plotted } from '../curves/track';
-import { clamp, fractionOf, valueAt, type Frame } from '../view/viewport';
+import { clamp, fractionOf, unplotted, valueAt, type Frame } from '../view/viewport';
 import { EXACT_LOOK } from './run-looks';
 import type { Layer, Mark } from './scene';
 
@@ -57,7 +57,7 @@ function beyondMarks(solution: ExactFunction, ends: [number, number], frame: Fra
   const heights = Array.from({ length: from === to ? 0 : BEYOND_SAMPLES + 1 }, (_, k) =>
     placeAt(k / BEYOND_SAMPLES),
   )
-    .map((place) => fractionOf(view.y, plotted(solution(view.x.log ? 10 ** place : place), view.y.log)))
+    .map((place) => fractionOf(view.y, plotted(solution(unplotted(view.x, place)), view.y.log)))
     .filter((height) => !Number.isNaN(height));
   const isHigh = heights[0] > 1;
   const isBeyond = heights.length > 0 && heights.every((height) => (isHigh ? height > 1 : height < 0));

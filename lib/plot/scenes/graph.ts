@@ -13,6 +13,7 @@ import { framing, type GraphFrame } from './graph-frame';
 import { exactCurves, offBand, offMarks, stopLine } from './graph-layers';
 import { EXACT_LOOK, ghostLook, runLook, shownTruth, TRUE_LOOK, trustedSheetOf } from './run-looks';
 import type { Key, Mark, Scene, Series, Style } from './scene';
+import { slopeField, solutionsThrough, type Start } from './slope-field';
 import type { Study } from './study';
 import { exitNote, runKeys } from './words';
 
@@ -26,6 +27,9 @@ export interface GraphChoices {
   /** Null until the user has chosen. */
   truth: boolean | null;
   ownScales: boolean;
+  /** These two are for one equation of first order. */
+  field: boolean;
+  starts: Start[];
 }
 
 export const FIRST_GRAPH_CHOICES: GraphChoices = {
@@ -35,10 +39,14 @@ export const FIRST_GRAPH_CHOICES: GraphChoices = {
   errors: false,
   truth: null,
   ownScales: false,
+  field: false,
+  starts: [],
 };
 
 export interface GraphScene extends Scene {
   keys: Key[];
+  /** It can show a slope field, and take more solutions. */
+  hasSlopes: boolean;
   /** Each variable's extremes, if each has a scale of its own. */
   ownRanges: Extent[] | null;
 }
@@ -129,6 +137,8 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   const truths = truth
     ? yield* seriesOf('true-curve', trustedSheetOf(truth), lens, shown, () => TRUE_LOOK)
     : [];
+  const hasSlopes = variables.length === 1 && !errors;
+  const added = hasSlopes ? yield* solutionsThrough(study, choices.starts, lens) : [];
   const exact = errors ? [] : exactCurves(run, shown, lens);
   const curves = byRun[0].map(({ curve }) => curve);
 
@@ -140,6 +150,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   );
 
   const notes = shown.length === 0 ? [t('graph.allHidden')] : [];
+  if (added.at(-1)?.length === 0) notes.push(t('graph.noSolution'));
   const leavesOutX = logX && Math.min(run.spec.x0, run.points.x[run.stepsTaken]) <= 0;
   if (leavesOutX || curves.some(({ up }) => up.leavesOut)) notes.push(t('graph.notPositive'));
 
@@ -154,8 +165,8 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
       },
       equalScales: false,
     },
-    under: [...(off ? [offBand(off)] : []), ...(run.stopX === null ? [] : [stopLine(run.stopX)])],
-    series: [...ghosts, ...byRun.flat(), ...truths],
+    under: [...(off ? [offBand(off)] : []), ...(hasSlopes && choices.field ? [slopeField(run)] : []), ...(run.stopX === null ? [] : [stopLine(run.stopX)])],
+    series: [...added.flat(), ...ghosts, ...byRun.flat(), ...truths],
     orbits: [],
     over: exact.map(({ layer }) => layer),
     marks: (seen) => [
@@ -172,6 +183,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
       ...(ghost ? [{ label: t('plot.before'), style: ghostLook(variableLook(study, shown[0] ?? 0)) }] : []),
     ],
     ownRanges,
+    hasSlopes,
     ...graphCursor(
       study,
       { shown: sheets[0] ? shown : [], curves, lens, errors: errors ? sheets[0] : null },

@@ -52,6 +52,11 @@ export function valueAt({ centre, radius }: Axis, fraction: number): number {
   return finite(2 * (centre / 2 + (fraction - 1 / 2) * radius));
 }
 
+/** The number that a place on an axis stands for. */
+export function unplotted({ log }: Axis, place: number): number {
+  return log ? 10 ** place : place;
+}
+
 export function toPixels({ view, width, height }: Frame, { x, y }: Point): Point {
   return { x: fractionOf(view.x, x) * width, y: (1 - fractionOf(view.y, y)) * height };
 }
