@@ -95,29 +95,36 @@ for (const count of [100, 1000]) {
 
 /** Prints how many frames were on time while `act` ran. */
 async function framesDuring(page, name, act) {
-    await page.evaluate(() => {
-      window.watch.longest = 0;
-      window.frameTimes = [];
-      const note = (time) => window.frameTimes.push(time) && requestAnimationFrame(note);
-      requestAnimationFrame(note);
-    });
-await act();
-    const [times, stall] = await page.evaluate(() => [window.frameTimes, window.watch.longest]);
-    const gaps = times
-      .slice(1)
-      .map((time, k) => time - times[k])
-      .sort((a, b) => a - b);
-    // Frame times come in whole refreshes, jittering by a tenth of a millisecond.
-    const onTime = (100 * gaps.filter((gap) => gap < 17).length) / gaps.length;
-    const p95 = gaps[Math.floor(0.95 * gaps.length)];
-    console.log(
-      `| ${name} | ${gaps.length} frames, ${onTime.toFixed(1)}% on time, p95 ${p95.toFixed(1)} ms | longest stall ${stall.toFixed(0)} ms |`,
-    );
+  await page.evaluate(() => {
+    window.watch.longest = 0;
+    window.frameTimes = [];
+    const note = (time) => window.frameTimes.push(time) && requestAnimationFrame(note);
+    requestAnimationFrame(note);
+  });
+  await act();
+  const [times, stall] = await page.evaluate(() => [window.frameTimes, window.watch.longest]);
+  const gaps = times
+    .slice(1)
+    .map((time, k) => time - times[k])
+    .sort((a, b) => a - b);
+  // Frame times come in whole refreshes, jittering by a tenth of a millisecond.
+  const onTime = (100 * gaps.filter((gap) => gap < 17).length) / gaps.length;
+  const p95 = gaps[Math.floor(0.95 * gaps.length)];
+  console.log(
+    `| ${name} | ${gaps.length} frames, ${onTime.toFixed(1)}% on time, p95 ${p95.toFixed(1)} ms | longest stall ${stall.toFixed(0)} ms |`,
+  );
 }
 
 const GESTURE_CASES = {
   'graph, 20,000 × 9': [waves(20000), []],
-  'six runs of 20,000 points': [{ equations: LORENZ, method: 'rk4', h: '5e-4' }, ['tool-compare', ...['euler', 'heun', 'midpoint', 'abm4', 'trapezoid'].map((method) => `compare-${method}`), 'tool-compare']],
+  'six runs of 20,000 points': [
+    { equations: LORENZ, method: 'rk4', h: '5e-4' },
+    [
+      'tool-compare',
+      ...['euler', 'heun', 'midpoint', 'abm4', 'trapezoid'].map((method) => `compare-${method}`),
+      'tool-compare',
+    ],
+  ],
   'Lorenz orbit, 20,000 points': [
     { equations: LORENZ, method: 'rk4', 'x-end': '100', h: '0.005' },
     ['view-phase'],
@@ -135,9 +142,9 @@ for (const [name, [fields, taps]] of Object.entries(GESTURE_CASES)) {
     await app.tap(...taps);
     await app.settle();
     const before = await app.scales();
-await framesDuring(page, name, async () => {
-    // prettier-ignore
-    for (const [from, to] of [
+    await framesDuring(page, name, async () => {
+      // prettier-ignore
+      for (const [from, to] of [
       [[[120, 240], [190, 170]], [[50, 310], [260, 100]]],
       [[[260, 300]], [[40, 100]]],
     ]) {
@@ -145,7 +152,7 @@ await framesDuring(page, name, async () => {
       await app.slide(from, to, 100);
       await app.touch('touchEnd');
     }
-});
+    });
     expect((await app.scales()).perUnit[0] / before.perUnit[0]).toBeCloseTo(3, 1);
   });
 }

@@ -41,9 +41,20 @@ export function GraphControls({ study, hasSlopes, choices, choose }: Props): Rea
       {hasTruth &&
         chip('show-truth', t('graph.truth'), 'truth', choices.truth ?? shownTruth(checks[0], null) !== null)}
       {model.variables.length > 1 && !choices.log && chip('own-scales', t('graph.ownScales'), 'ownScales')}
-{hasSlopes && chip('layer-field', t('graph.field'), 'field')}
-{hasSlopes && choices.starts.length > 0 && <ActionChip testID="clear-orbits" icon="trash-2" label={t('graph.clear')} onPress={() => choose(() => ({ starts: [] }))} />}
-{hasSlopes && choices.starts.length === 0 && <Text variant="note" tone="quiet">{t('graph.hint')}</Text>}
+      {hasSlopes && chip('layer-field', t('graph.field'), 'field')}
+      {hasSlopes && choices.starts.length > 0 && (
+        <ActionChip
+          testID="clear-orbits"
+          icon="trash-2"
+          label={t('graph.clear')}
+          onPress={() => choose(() => ({ starts: [] }))}
+        />
+      )}
+      {hasSlopes && choices.starts.length === 0 && (
+        <Text variant="note" tone="quiet">
+          {t('graph.hint')}
+        </Text>
+      )}
     </ChipRow>
   );
 }

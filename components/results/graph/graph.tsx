@@ -9,7 +9,10 @@ import { Legend } from './legend';
 
 export function Graph(): ReactNode {
   const { study, scene, keptView, choices, choose } = useGraph();
-  const addSolution = useCallback<PlotTouch>((pixel, frame) => choose(({ starts }) => ({ starts: startsWith(starts, pixel, frame) })), [choose]);
+  const addSolution = useCallback<PlotTouch>(
+    (pixel, frame) => choose(({ starts }) => ({ starts: startsWith(starts, pixel, frame) })),
+    [choose],
+  );
   if (!scene) return <Preparing />;
   return (
     <PlotView
@@ -17,7 +20,10 @@ export function Graph(): ReactNode {
       scene={scene}
       keptView={keptView}
       choices={<Legend variables={study.model.variables} scene={scene} choices={choices} choose={choose} />}
-      viewControls={<GraphControls study={study} hasSlopes={scene.hasSlopes} choices={choices} choose={choose} />}
- onLongPress={scene.hasSlopes ? addSolution : undefined}   />
+      viewControls={
+        <GraphControls study={study} hasSlopes={scene.hasSlopes} choices={choices} choose={choose} />
+      }
+      onLongPress={scene.hasSlopes ? addSolution : undefined}
+    />
   );
 }

@@ -165,7 +165,11 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
       },
       equalScales: false,
     },
-    under: [...(off ? [offBand(off)] : []), ...(hasSlopes && choices.field ? [slopeField(run)] : []), ...(run.stopX === null ? [] : [stopLine(run.stopX)])],
+    under: [
+      ...(off ? [offBand(off)] : []),
+      ...(hasSlopes && choices.field ? [slopeField(run)] : []),
+      ...(run.stopX === null ? [] : [stopLine(run.stopX)]),
+    ],
     series: [...added.flat(), ...ghosts, ...byRun.flat(), ...truths],
     orbits: [],
     over: exact.map(({ layer }) => layer),

@@ -74,18 +74,25 @@ describe('the graph', () => {
     expect(keys).toMatchObject([{ label: 'exact' }]);
   });
 
-  test.each([false, true])('draws a slope field whose arrows lie along the solutions, with log y %s', (log) => {
-    // y = x + c and y = c·10^x rise by as much as they run, on a linear and on a logarithmic axis.
-    const { under } = graph(studyOf(runOf(log ? "y' = ln(10)y" : "y' = 1")), { field: true, log });
-    const path = under[0].path(frameOf([0, SIZE.width / 100], [0, SIZE.height / 100], log));
-    const angles = [...path.matchAll(/M[^m]*m[^l]*l (\S+) (\S+?)m/g)].map(([, dx, dy]) => Math.atan2(-dy, dx));
-    expect(angles.length).toBeGreaterThan(100);
-    expect(Math.max(...angles.map((angle) => Math.abs(angle - Math.PI / 4)))).toBeLessThan(0.03);
-  });
+  test.each([false, true])(
+    'draws a slope field whose arrows lie along the solutions, with log y %s',
+    (log) => {
+      // y = x + c and y = c·10^x rise by as much as they run, on a linear and on a logarithmic axis.
+      const { under } = graph(studyOf(runOf(log ? "y' = ln(10)y" : "y' = 1")), { field: true, log });
+      const path = under[0].path(frameOf([0, SIZE.width / 100], [0, SIZE.height / 100], log));
+      const angles = [...path.matchAll(/M[^m]*m[^l]*l (\S+) (\S+?)m/g)].map(([, dx, dy]) =>
+        Math.atan2(-dy, dx),
+      );
+      expect(angles.length).toBeGreaterThan(100);
+      expect(Math.max(...angles.map((angle) => Math.abs(angle - Math.PI / 4)))).toBeLessThan(0.03);
+    },
+  );
 
   test('says so when no solution passes through a pressed point', () => {
     const starts = [{ x: 1, y: -1, ends: [-5, 5] }];
-    expect(graph(studyOf(runOf("y' = sqrt(y)")), { starts }).notes).toEqual([expect.stringContaining('No solution')]);
+    expect(graph(studyOf(runOf("y' = sqrt(y)")), { starts }).notes).toEqual([
+      expect.stringContaining('No solution'),
+    ]);
   });
 
   test('tells values apart that agree in the digits of Settings', () => {
