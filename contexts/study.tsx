@@ -9,10 +9,11 @@ import {
   type SetStateAction,
 } from 'react';
 import { checking, type Check } from '@/lib/analysis/check';
-import { planOf, solvingPlan, type Plan, type Solved } from '@/lib/analysis/plan';
+import { planOf, solvingPlan, textOf, type Plan, type Solved } from '@/lib/analysis/plan';
 import type { Run } from '@/lib/analysis/run';
 import type { Study } from '@/lib/plot/scenes/study';
 import type { ProblemInput } from '@/lib/problem/input';
+import { useHandler } from './handler';
 import { startJob, useDraftedJob } from './job';
 import { requiredContext } from './required-context';
 import { useServices } from './services';
@@ -29,7 +30,9 @@ const [StudyContext, useStudy] = requiredContext<Study>('Study');
 const [PlannerContext, usePlanner] = requiredContext<Planner>('Study');
 /** A view calls this once it has drawn. No check starts before. */
 const [ShownContext, useReportShown] = requiredContext<() => void>('Study');
-export { usePlanner, useReportShown, useStudy };
+/** Gives the equations with their present constants. It does not change when they do, so it costs a slider nothing. */
+const [EquationsContext, useEquations] = requiredContext<() => string[]>('Study');
+export { useEquations, usePlanner, useReportShown, useStudy };
 
 /** Checks the runs one after another. */
 function useChecks(runs: Run[], isWanted: boolean): Map<Run, Check> {
@@ -71,11 +74,14 @@ export function StudyProvider({
     [runs, isCurrent, checks, ghost, isDraft],
   );
   const planner = useMemo(() => ({ plan, replan, setGhost }), [plan]);
+  const equations = useHandler(() => textOf(plan).equations);
   const reportShown = useCallback(() => setShown(true), []);
   return (
     <StudyContext value={study}>
       <PlannerContext value={planner}>
-        <ShownContext value={reportShown}>{children}</ShownContext>
+        <ShownContext value={reportShown}>
+          <EquationsContext value={equations}>{children}</EquationsContext>
+        </ShownContext>
       </PlannerContext>
     </StudyContext>
   );

@@ -44,7 +44,7 @@ export function useTicks(frame: Frame): AxisTicks {
   }, [frame, width, height]);
 }
 
-export function Grid({ frame, ticks }: { frame: Frame; ticks: AxisTicks }): ReactNode {
+export const Grid = memo(function Grid({ frame, ticks }: { frame: Frame; ticks: AxisTicks }): ReactNode {
   const linesAt = (xs: number[], ys: number[]): Strokes => [
     ...xs
       .map((x) => toPixels(frame, { x, y: 0 }).x)
@@ -65,7 +65,7 @@ export function Grid({ frame, ticks }: { frame: Frame; ticks: AxisTicks }): Reac
       />
     </>
   );
-}
+});
 
 const TickLabel = memo(function TickLabel({
   axis,
@@ -104,7 +104,7 @@ const TickLabel = memo(function TickLabel({
 });
 
 /** Tick labels, and in two corners each axis's name with the factor and offset of its labels. */
-export function AxisLabels({
+export const AxisLabels = memo(function AxisLabels({
   ticks,
   names,
 }: {
@@ -134,7 +134,7 @@ export function AxisLabels({
       </View>
     );
   });
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useHandler } from '@/contexts/handler';
 import type { KeptView } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { useTools } from '@/contexts/tools';
@@ -17,7 +18,7 @@ import { ComparePanel } from './tools/compare-panel';
 import { ReadPanel } from './tools/read-panel';
 import { ToolBar } from './tools/tool-bar';
 import { VaryPanel } from './tools/vary-panel';
-import { useCursorMarks } from './use-cursor-marks';
+import { NO_MARKS, useCursorMarks } from './use-cursor-marks';
 import { ViewLayout } from './view-layout';
 import { ZoomButtons } from './zoom-buttons';
 
@@ -37,7 +38,6 @@ interface Props {
   onDraw?: PlotProps['onDraw'];
 }
 
-const NO_MARKS: Mark[] = [];
 const noView = (): null => null;
 const ignore = (): void => {};
 
@@ -69,16 +69,15 @@ export function PlotView({
   );
   const plot = useRef<PlotHandle>(null);
   const { overlay, place } = useCursorMarks(scene, card, tool === 'read');
-  const onTap = useCallback<PlotTouch>(
+  // A slider makes a new scene for each frame, and new handlers would rebuild the plot's gestures as often.
+  const onTap = useHandler<Parameters<PlotTouch>>(
     (pixel, frame) =>
       takeTap?.(pixel, frame) || place(() => scene.xTapped(pixel, frame), toValues(frame, pixel)),
-    [scene, place, takeTap],
   );
-  const onHandleDrag = useCallback<PlotTouch>(
-    (pixel, frame) =>
-      place((from) => (from === null ? null : scene.xDragged(pixel, frame, from)), toValues(frame, pixel)),
-    [scene, place],
+  const onHandleDrag = useHandler<Parameters<PlotTouch>>((pixel, frame) =>
+    place((from) => (from === null ? null : scene.xDragged(pixel, frame, from)), toValues(frame, pixel)),
   );
+  const onPress = useHandler<Parameters<PlotTouch>>((pixel, frame) => onLongPress?.(pixel, frame));
 
   const panels = {
     read: <ReadPanel />,
@@ -131,7 +130,7 @@ export function PlotView({
           onMove={keptView.set}
           onTap={onTap}
           onHandleDrag={onHandleDrag}
-          onLongPress={onLongPress}
+          onLongPress={onPress}
           onDraw={onDraw}
         />
       )}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import type { Result } from '@/contexts/run';
-import { useStudy } from '@/contexts/study';
 import type { Spacing } from '@/lib/report/rows';
 import { Screen } from '../ui/screen';
 import { Graph } from './graph/graph';
@@ -11,10 +10,9 @@ import { TitleBar } from './title-bar';
 import { ViewSwitch, type ResultView } from './view-switch';
 
 export function Results({ result }: { result: Result }): ReactNode {
-  const [run] = useStudy().runs;
   const [view, setView] = useState<ResultView>('graph');
   const [spacing, setSpacing] = useState<Spacing | null>(null);
-  const isSystem = run.points.y.length > 1;
+  const isSystem = result.run.points.y.length > 1;
   return (
     <Screen
       bar={

@@ -6,6 +6,8 @@ import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { Point } from '@/lib/plot/view/viewport';
 import { size } from '@/lib/theme';
 
+export const NO_MARKS: Mark[] = [];
+
 interface CursorMarks {
   overlay: Mark[];
   /** Moves the cursor to where a finger is. The readout then keeps away from that finger's spot. */
@@ -23,7 +25,7 @@ export function useCursorMarks(scene: Scene, card: Mark | null | undefined, isRe
   const hidesReadout = isReading && width < height && height < size.tallScreen;
 
   const overlay = useMemo(() => {
-    if (x === null) return card ? [card] : [];
+    if (x === null) return card ? [card] : NO_MARKS;
     return scene.cursorAt(x, digits).flatMap((mark): Mark[] => {
       if (mark.kind !== 'readout') return [mark];
       return hidesReadout ? [] : [{ ...mark, about: finger ?? mark.about }];

@@ -19,7 +19,7 @@ export function Graph(): ReactNode {
       study={study}
       scene={scene}
       keptView={keptView}
-      choices={<Legend variables={study.model.variables} scene={scene} choices={choices} choose={choose} />}
+      choices={<Legend labels={scene.labels} keys={scene.keys} choices={choices} choose={choose} />}
       viewControls={
         <GraphControls study={study} hasSlopes={scene.hasSlopes} choices={choices} choose={choose} />
       }

@@ -1,30 +1,30 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { PlotState } from '@/contexts/plot';
-import { formatSpan } from '@/lib/format';
 import type { GraphChoices, GraphScene } from '@/lib/plot/scenes/graph';
 import { Swatch } from '../../plot/swatch';
 import { Chip } from '../../ui/chip';
 import { Keys } from '../keys';
 
-interface Props extends Pick<PlotState<GraphChoices>, 'choices' | 'choose'> {
-  variables: string[];
-  scene: GraphScene;
-}
+type Props = Pick<GraphScene, 'labels' | 'keys'> & Pick<PlotState<GraphChoices>, 'choices' | 'choose'>;
+
+/** Each frame of a slider brings a new scene, and nearly always the same legend. */
+const isSame = (a: Props, b: Props): boolean =>
+  a.choices === b.choices && JSON.stringify([a.labels, a.keys]) === JSON.stringify([b.labels, b.keys]);
 
 /** A switch for each variable, and a key to the other lines. */
-export function Legend({ variables, scene: { keys, ownRanges }, choices, choose }: Props): ReactNode {
+export const Legend = memo(function Legend({ labels, keys, choices, choose }: Props): ReactNode {
   const toggle = (variable: number): void =>
     choose(({ hidden }) => ({
       hidden: hidden.includes(variable) ? hidden.filter((i) => i !== variable) : [...hidden, variable],
     }));
   return (
     <Keys keys={keys}>
-      {variables.map((name, i) => (
+      {labels.map((label, i) => (
         <Chip
-          key={name}
+          key={i}
           testID={`legend-${i}`}
           role="switch"
-          label={ownRanges ? `${name}: ${formatSpan(ownRanges[i].low, ownRanges[i].high)}` : name}
+          label={label}
           isOn={!choices.hidden.includes(i)}
           onPress={() => toggle(i)}
         >
@@ -33,4 +33,4 @@ export function Legend({ variables, scene: { keys, ownRanges }, choices, choose 
       ))}
     </Keys>
   );
-}
+}, isSame);

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useGraph, usePhasePlane, type KeptView } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
-import { formatSpan } from '@/lib/format';
 import type { Mark, Style } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import { runKeys, runName } from '@/lib/plot/scenes/words';
@@ -106,15 +105,13 @@ function Figure({
 export function GraphFigure(props: Props): ReactNode {
   const { study, scene, keptView, choices } = useGraph();
   if (!scene) return null;
-  const { keys, ownRanges } = scene;
-  const labelOf = (name: string, i: number): string =>
-    ownRanges ? `${name}: ${formatSpan(ownRanges[i].low, ownRanges[i].high)}` : name;
+  const { keys, labels } = scene;
   return (
     <Figure {...props} study={study} scene={scene} keptView={keptView}>
-      {study.model.variables.map(
+      {labels.map(
         (name, i) =>
           !choices.hidden.includes(i) && (
-            <Key key={name} label={labelOf(name, i)} style={{ paint: i, width: plot.curve }} />
+            <Key key={name} label={name} style={{ paint: i, width: plot.curve }} />
           ),
       )}
       {keys.map((key) => (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslate } from '@/contexts/settings';
 import { shareOf, valueOn, type Knob, type Range } from '@/lib/analysis/vary';
@@ -8,27 +8,32 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { NumberBox } from './number-box';
-import { PanelRow, Track } from './panel-parts';
+import { PanelFault, PanelRow, Track } from './panel-parts';
 import { RangeRow } from './range-row';
 
-interface Props {
-  knob: Knob;
-  range: Range;
-  onValue: (value: number, isMoving: boolean) => void;
-  onRange: (range: Range) => void;
-  onFault: (message: string) => void;
+/** Plain values and handlers that do not change, so that a drag renders only the row that moves. */
+interface Props extends Knob, Range {
+  fault: string | null;
+  onValue: (knob: Knob, value: number, isMoving: boolean) => void;
+  onRange: (knob: Knob, range: Range) => void;
+  onFault: (knob: Knob, message: string) => void;
 }
 
 const DIGITS = 6;
 
 /** A value's slider and field. A tap on its name shows the slider's range. */
-export function KnobRow({
-  knob: { name, label, value },
-  range,
+export const KnobRow = memo(function KnobRow({
+  low,
+  high,
+  fault,
   onValue,
   onRange,
   onFault,
+  ...knob
 }: Props): ReactNode {
+  const { name, label, value } = knob;
+  const range = { low, high };
+  const say = (message: string): void => onFault(knob, message);
   const t = useTranslate();
   const [showsRange, setShowsRange] = useState(false);
   // While a finger holds the thumb, telling the slider its rounded value would pull the thumb from under it.
@@ -55,27 +60,34 @@ export function KnobRow({
           accessibilityLabel={label}
           share={share}
           onGrab={() => setHeldShare(share)}
-          onMove={(moved) => onValue(valueOn(range, moved), heldShare !== null)}
+          onMove={(moved) => onValue(knob, valueOn(range, moved), heldShare !== null)}
           onRelease={(moved) => {
             setHeldShare(null);
-            onValue(moved === null ? value : valueOn(range, moved), false);
+            onValue(knob, moved === null ? value : valueOn(range, moved), false);
           }}
         />
         <NumberBox
           testID={`value-${name}`}
           label={label}
-          value={formatNumber(value, Math.max(DIGITS, digitsAcross(range.low, range.high) + 1))}
-          onNumber={(typed) => onValue(typed, false)}
-          onFault={onFault}
+          value={formatNumber(value, Math.max(DIGITS, digitsAcross(low, high) + 1))}
+          onNumber={(typed) => onValue(knob, typed, false)}
+          onFault={say}
           style={styles.value}
         />
       </PanelRow>
       {showsRange && (
-        <RangeRow id={`range-${name}`} name={label} range={range} onRange={onRange} onFault={onFault} />
+        <RangeRow
+          id={`range-${name}`}
+          name={label}
+          range={range}
+          onRange={(next) => onRange(knob, next)}
+          onFault={say}
+        />
       )}
+      <PanelFault message={fault} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: {

@@ -1,8 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslate } from '@/contexts/settings';
-import { usePlanner } from '@/contexts/study';
-import { textOf } from '@/lib/analysis/plan';
+import { useEquations } from '@/contexts/study';
 import { numberIn } from '@/lib/problem/prepare';
 import { TextField } from '../../ui/text-field';
 
@@ -21,14 +20,14 @@ interface Props {
 /** A field that acts on Enter, or on being left with new text. It takes expressions, as the editor's fields do. */
 export function NumberBox({ testID, label, value, onNumber, onFault, onFocus, style }: Props): ReactNode {
   const t = useTranslate();
-  const { plan } = usePlanner();
+  const equations = useEquations();
   const [typed, setTyped] = useState<string | null>(null);
   // Enter is followed by a blur, which must not act again.
   const isNew = useRef(false);
 
   function act(): void {
     isNew.current = false;
-    const number = numberIn(typed ?? value, textOf(plan).equations);
+    const number = numberIn(typed ?? value, equations());
     if (typeof number !== 'number') return onFault(t(number.messageKey, number.params));
     setTyped(null);
     onNumber(number);

@@ -1,42 +1,54 @@
-import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useEditor } from '@/contexts/editor';
+import { useHandler } from '@/contexts/handler';
 import { useTranslate } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
 import { useShowToast } from '@/contexts/toasts';
 import { useTools } from '@/contexts/tools';
 import { knobsOf, rangeFor, valuesWith, varied, type Knob, type Range } from '@/lib/analysis/vary';
-import { NO_VALUES, withValues, type Values } from '@/lib/problem/rewrite-values';
+import { NO_VALUES, withValues } from '@/lib/problem/rewrite-values';
 import { ActionChip } from '../action-chip';
 import { ChipRow } from '../chip-row';
 import { KnobRow } from './knob-row';
-import { PanelFault } from './panel-parts';
 
 const keyOf = ({ kind, name }: Knob): string => `${kind} ${name}`;
 
-/** The only part that listens to the editor. */
-function WriteBack({ values }: { values: Values }): ReactNode {
+const Actions = memo(function Actions({
+  isVaried,
+  onWrite,
+  onReset,
+}: {
+  isVaried: boolean;
+  onWrite: () => void;
+  onReset: () => void;
+}): ReactNode {
   const t = useTranslate();
-  const { input, edit } = useEditor();
-  const showToast = useShowToast();
-  function write(): void {
-    edit(withValues(input, values));
-    showToast({ message: 'vary.written' });
-  }
   return (
-    <ActionChip
-      testID="write-back"
-      icon="edit-2"
-      label={t('vary.writeBack')}
-      disabled={values === NO_VALUES}
-      onPress={write}
-    />
+    <ChipRow>
+      <ActionChip
+        testID="write-back"
+        icon="edit-2"
+        label={t('vary.writeBack')}
+        disabled={!isVaried}
+        onPress={onWrite}
+      />
+      <ActionChip
+        testID="reset-values"
+        icon="rotate-ccw"
+        label={t('vary.reset')}
+        disabled={!isVaried}
+        onPress={onReset}
+      />
+    </ChipRow>
   );
-}
+});
 
 /** `holdView` keeps the plot's view where it is, whatever the new curves need. */
 export function VaryPanel({ holdView }: { holdView: () => void }): ReactNode {
   const t = useTranslate();
   const { runs } = useStudy();
+  const { input, edit } = useEditor();
+  const showToast = useShowToast();
   const { plan, replan, setGhost } = usePlanner();
   const { ranges, change } = useTools();
   const [fault, setFault] = useState<{ key: string; message: string } | null>(null);
@@ -74,43 +86,35 @@ export function VaryPanel({ holdView }: { holdView: () => void }): ReactNode {
     replan(next);
   }
 
-  function reset(): void {
+  const onValue = useHandler<[Knob, number, boolean]>(vary);
+  const onRange = useHandler((knob: Knob, range: Range) => {
+    setFault(null);
+    setRange(knob, range);
+    vary(knob, Math.min(range.high, Math.max(range.low, knob.value)), false, range);
+  });
+  const onFault = useHandler((knob: Knob, message: string) => setFault({ key: keyOf(knob), message }));
+  const onWrite = useHandler(() => {
+    edit(withValues(input, plan.values));
+    showToast({ message: 'vary.written' });
+  });
+  const onReset = useHandler(() => {
     setFault(null);
     setGhost(null);
     replan({ ...plan, values: NO_VALUES, problem: plan.origin.problem });
-  }
+  });
 
   return (
     <>
-      {knobsOf(plan).map((knob) => {
-        const key = keyOf(knob);
-        return (
-          <Fragment key={key}>
-            <KnobRow
-              knob={knob}
-              range={rangeOf(knob)}
-              onValue={(value, isMoving) => vary(knob, value, isMoving)}
-              onRange={(range) => {
-                setFault(null);
-                setRange(knob, range);
-                vary(knob, Math.min(range.high, Math.max(range.low, knob.value)), false, range);
-              }}
-              onFault={(message) => setFault({ key, message })}
-            />
-            <PanelFault message={fault?.key === key ? fault.message : null} />
-          </Fragment>
-        );
-      })}
-      <ChipRow>
-        <WriteBack values={plan.values} />
-        <ActionChip
-          testID="reset-values"
-          icon="rotate-ccw"
-          label={t('vary.reset')}
-          disabled={plan.values === NO_VALUES}
-          onPress={reset}
+      {knobsOf(plan).map((knob) => (
+        <KnobRow
+          key={keyOf(knob)}
+          {...knob}
+          {...rangeOf(knob)}
+          {...{ onValue, onRange, onFault }}
+          fault={fault?.key === keyOf(knob) ? fault.message : null}
         />
-      </ChipRow>
+      ))}
+      <Actions isVaried={plan.values !== NO_VALUES} onWrite={onWrite} onReset={onReset} />
     </>
   );
 }

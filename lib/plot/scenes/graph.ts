@@ -1,9 +1,9 @@
 import type { Check } from '../../analysis/check';
 import type { Run } from '../../analysis/run';
+import { formatSpan } from '../../format';
 import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
 import { opacity, plot } from '../../theme';
-import type { Extent } from '../curves/extent';
 import { curvesThrough, type Lens } from '../curves/lens';
 import { errorSheetOf, sheetOf, type Sheet } from '../curves/sheet';
 import { plotted } from '../curves/track';
@@ -14,6 +14,7 @@ import { exactCurves, offBand, offMarks, stopLine } from './graph-layers';
 import { EXACT_LOOK, ghostLook, runLook, shownTruth, TRUE_LOOK, trustedSheetOf } from './run-looks';
 import type { Key, Mark, Scene, Series, Style } from './scene';
 import { slopeField, solutionsThrough, type Start } from './slope-field';
+import { stillLayer } from './still-layer';
 import type { Study } from './study';
 import { exitNote, runKeys } from './words';
 
@@ -47,8 +48,8 @@ export interface GraphScene extends Scene {
   keys: Key[];
   /** It can show a slope field, and take more solutions. */
   hasSlopes: boolean;
-  /** Each variable's extremes, if each has a scale of its own. */
-  ownRanges: Extent[] | null;
+  /** Each variable's name, with its extremes if it has a scale of its own. */
+  labels: string[];
 }
 
 const MANY_VARIABLES = 4;
@@ -169,8 +170,9 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
       ...(off ? [offBand(off)] : []),
       ...(hasSlopes && choices.field ? [slopeField(run)] : []),
       ...(run.stopX === null ? [] : [stopLine(run.stopX)]),
+      ...ghosts.map(({ id, curve, style }) => stillLayer(id, curve, style)),
     ],
-    series: [...added.flat(), ...ghosts, ...byRun.flat(), ...truths],
+    series: [...added.flat(), ...byRun.flat(), ...truths],
     orbits: [],
     over: exact.map(({ layer }) => layer),
     marks: (seen) => [
@@ -186,7 +188,9 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
       ...(truth ? [{ label: t('plot.true'), style: TRUE_LOOK }] : []),
       ...(ghost ? [{ label: t('plot.before'), style: ghostLook(variableLook(study, shown[0] ?? 0)) }] : []),
     ],
-    ownRanges,
+    labels: variables.map((name, i) =>
+      ownRanges ? `${name}: ${formatSpan(ownRanges[i].low, ownRanges[i].high)}` : name,
+    ),
     hasSlopes,
     ...graphCursor(
       study,

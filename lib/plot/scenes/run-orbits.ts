@@ -1,12 +1,11 @@
 import type { Job } from '../../job';
 import { plot } from '../../theme';
-import { pathOf } from '../curves/path';
 import { trackingSheet } from '../curves/run-tracks';
 import { sheetBetween, sheetOf, type Sheet } from '../curves/sheet';
-import { trace } from '../curves/trace';
 import type { Curve } from '../curves/track';
 import { ghostLook, runLook, shownTruth, TRUE_LOOK, trustedSheetOf } from './run-looks';
 import type { Layer, Orbit, Style } from './scene';
+import { stillLayer } from './still-layer';
 import type { Study } from './study';
 
 /** What a Study puts on the phase plane: its runs, and over them the stretch that is off, the truth and the ghost. */
@@ -20,8 +19,7 @@ export function* runOrbits(study: Study, axes: number[]): Job<{ orbits: Orbit[];
     return { across: tracks[axes[0]], up: tracks[axes[1]] };
   }
   function* layerOf(id: string, sheet: Sheet, style: Style): Job<Layer> {
-    const curve = yield* curveOf(sheet);
-    return { id, style, path: (frame) => pathOf(trace([curve], frame)[0]) };
+    return stillLayer(id, yield* curveOf(sheet), style);
   }
 
   const orbits: Orbit[] = [];
