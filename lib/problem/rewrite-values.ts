@@ -1,7 +1,7 @@
 import { derivativeName, type Token } from '../expression/tokens';
 import type { ProblemInput } from './input';
 import { headOf } from './kinds';
-import { outlineOf } from './outline';
+import { outlineOf, type Outline } from './outline';
 import { partsOf, type Statement } from './statements';
 
 /** Numbers to stand in place of what was typed. */
@@ -33,9 +33,14 @@ function withStatementValue(line: string, { tokens }: Statement, named: Values['
   return line.slice(0, tokens[0].index) + parted.join(', ') + line.slice(to);
 }
 
+/** A slider rewrites the same text in every frame. */
+const outlines = new WeakMap<string[], Outline>();
+
 /** The problem with these values written into it. All other text stays as it was typed. */
 export function withValues(problem: ProblemInput, { named, h }: Values): ProblemInput {
-  const { definitions, conditions, variables } = outlineOf(problem.equations);
+  const outline = outlines.get(problem.equations) ?? outlineOf(problem.equations);
+  outlines.set(problem.equations, outline);
+  const { definitions, conditions, variables } = outline;
   const statements = new Set([...definitions, ...conditions].map(({ statement }) => statement));
   const equations = [...problem.equations];
   // From the right, so that the places of those that are left still hold.

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useFirstShownVariable } from '@/contexts/plot';
 import { useSettings } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
+import { useColors } from '@/contexts/theme';
 import { useTools } from '@/contexts/tools';
 import { MOST_RUNS, withMethodToggled, withStepsHalved } from '@/lib/analysis/compare';
 import { runKeyLook } from '@/lib/plot/scenes/run-looks';
@@ -54,6 +55,8 @@ export function ComparePanel(): ReactNode {
   const { t } = useSettings();
   const { plan, replan } = usePlanner();
   const { showsConvergence, change } = useTools();
+  const colors = useColors();
+  const isSolving = useStudy().runs.length < plan.entries.length;
   const halved = withStepsHalved(plan);
   const hasStep = plan.entries.some(({ method }) => METHODS[method].control === 'step');
   return (
@@ -93,6 +96,7 @@ export function ComparePanel(): ReactNode {
         />
       </ChipRow>
       <Runs />
+      {isSolving && <ActivityIndicator aria-label={t('plot.preparing')} color={colors.quiet} />}
       {!halved && (
         <Text variant="note" tone="quiet" style={styles.note}>
           {plan.entries.length === MOST_RUNS

@@ -55,13 +55,14 @@ function stretchOnto(target: Axis, own: Axis): Stretch {
 
 export function* framing({ model, runs }: Study, subject: Subject): Job<GraphFrame> {
   const { sheets, truth, shown, showsExact, log, logX, ownScales } = subject;
-  const [run] = runs;
   const byRun: Tracked[][] = [];
   for (const [k, sheet] of sheets.entries())
     byRun.push(sheet ? (yield* trackingSheet(sheet, log)).map((track) => ({ run: runs[k], track })) : []);
   const trueTracks = truth && (yield* trackingSheet(trustedSheetOf(truth), log));
 
-  const [own, ...rivals] = byRun;
+  // Automatic has no errors to plot, and the first run that has is framed in its place.
+  const [own = [], ...rivals] = byRun.filter((tracks) => tracks.length > 0);
+  const run = own[0]?.run ?? runs[0];
   const framed = own.map(({ track }, i): Framed => ({
     track,
     exact: showsExact ? run.exact?.[i] : undefined,
@@ -80,7 +81,7 @@ export function* framing({ model, runs }: Study, subject: Subject): Job<GraphFra
   return {
     home,
     lens: { log, logX, stretches: ownAxes?.map((axis) => stretchOnto(home.y, axis)) ?? null },
-    exits: drawn.flatMap((variable) => {
+    exits: (run === runs[0] ? drawn : []).flatMap((variable) => {
       const exit = exitOf(framed[variable].track, ownAxes?.[variable] ?? y);
       return exit ? { ...exit, variable } : [];
     }),

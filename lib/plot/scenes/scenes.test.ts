@@ -2,6 +2,7 @@ import { frameOf, pointsOf, SIZE } from '../../fixtures/plots';
 import { runOf } from '../../fixtures/problems';
 import { en } from '../../i18n/en';
 import { translator } from '../../i18n/translate';
+import { check } from '../../index';
 import { finish } from '../../job';
 import { trace } from '../curves/trace';
 import { toPixels } from '../view/viewport';
@@ -93,6 +94,13 @@ describe('the graph', () => {
     expect(graph(studyOf(runOf("y' = sqrt(y)")), { starts }).notes).toEqual([
       expect.stringContaining('No solution'),
     ]);
+  });
+
+  test('frames the errors of a method that is compared with Automatic', () => {
+    const runs = ['auto', 'euler'].map((method) => runOf("y' = y", { method, xEndExpr: '1' }));
+    const { series, axes } = graph({ ...studyOf(runs[0]), runs, checks: runs.map(check) }, { errors: true });
+    expect(series).toHaveLength(1);
+    expect(axes.home.y.centre).toBeCloseTo((Math.E - 1.1 ** 10) / 2, 4);
   });
 
   test('tells values apart that agree in the digits of Settings', () => {
