@@ -65,7 +65,7 @@ export function* framing({ model, runs }: Study, subject: Subject): Job<GraphFra
   const run = own[0]?.run ?? runs[0];
   const framed = own.map(({ track }, i): Framed => ({
     track,
-    exact: showsExact ? run.exact?.[i] : undefined,
+    exact: showsExact ? runs[0].exact?.[i] : undefined,
     truth: truth && trueTracks ? { run: truth, track: trueTracks[i] } : undefined,
     rivals: rivals.flatMap((tracks) => tracks[i] ?? []),
   }));
