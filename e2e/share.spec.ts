@@ -113,3 +113,26 @@ test('the shared text restores the problem when it is pasted', async ({ app, pag
   await app.solve();
   expect(await app.exportCsv()).toEqual(before);
 });
+
+test('what is shared has the values that were varied, and the plot of errors if that is open', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.solve({ equations: "y' = k y\nk = 1", 'x-end': '1', method: 'heun', h: '0.1' });
+  await app.tap('tool-vary');
+  await app.id('value-k').fill('1.5');
+  await app.id('value-k').press('Enter');
+  await app.tap('share', 'share-text');
+  await expect(app.id('toast')).toContainText('Copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^y' = k y\nk = 1\.5\n/);
+
+  await app.tap('tool-compare', 'halve-h', 'show-convergence');
+  await app.drawn('convergence').waitFor();
+  const { words, counts } = await pictureOf(app, [COLORS.light.series[0]]);
+  expect(words).toEqual(
+    expect.arrayContaining(['k = 1.5', 'h', 'error', expect.stringMatching(/^Heun.*2$/)]),
+  );
+  expect(counts[0]).toBeGreaterThan(500);
+});

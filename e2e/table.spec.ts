@@ -89,3 +89,15 @@ test('x stays in view, hidden columns are counted, and one tap reaches the last 
   await app.tap('first-row');
   await expect(rowAt(app, '0').getByTestId('table-x')).toBeInViewport({ ratio: 1 });
 });
+
+test('compared runs stand side by side in the table and the CSV', async ({ app }) => {
+  await app.solve({ equations: "y' = y", 'x-end': '1', method: 'euler', h: '0.5' });
+  await app.tap('tool-compare', 'halve-h', 'view-table');
+  await expect(app.id('table-header')).toHaveText(/Euler.*0\.5.*Euler.*0\.25/);
+  await expect(rowAt(app, '1')).toHaveText(/2\.2500000.*2\.4414063$/);
+  const { lines } = await app.exportCsv();
+  expect([lines[0], lines.at(-1)]).toEqual([
+    'x,y (euler h=0.5),y (euler h=0.25)',
+    `1,${1.5 ** 2},${1.25 ** 4}`,
+  ]);
+});

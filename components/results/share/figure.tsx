@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useGraph, usePhasePlane, type KeptView } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
+import { useStudy } from '@/contexts/study';
 import { themedStyles } from '@/contexts/theme';
+import { convergenceScene } from '@/lib/plot/scenes/convergence';
 import type { Mark, Style } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import { runKeys, runName } from '@/lib/plot/scenes/words';
@@ -23,7 +25,7 @@ interface Props {
 
 interface Shown extends Pick<PlotProps, 'scene' | 'onDraw'> {
   study: Study;
-  keptView: KeptView;
+  movedView: KeptView['get'];
   /** False while a part of the scene is still being worked out. */
   isComplete?: boolean;
 }
@@ -48,7 +50,7 @@ function Figure({
   onDrawn,
   study,
   scene,
-  keptView,
+  movedView,
   onDraw,
   isComplete = true,
   children,
@@ -87,7 +89,7 @@ function Figure({
           ref={null}
           scene={scene}
           overlay={NO_MARKS}
-          movedView={keptView.get}
+          movedView={movedView}
           onMove={ignore}
           onTap={ignore}
           onHandleDrag={ignore}
@@ -107,7 +109,7 @@ export function GraphFigure(props: Props): ReactNode {
   if (!scene) return null;
   const { keys, labels } = scene;
   return (
-    <Figure {...props} study={study} scene={scene} keptView={keptView}>
+    <Figure {...props} study={study} scene={scene} movedView={keptView.get}>
       {labels.map(
         (name, i) =>
           !choices.hidden.includes(i) && (
@@ -130,7 +132,7 @@ export function PhaseFigure(props: Props): ReactNode {
         {...props}
         study={study}
         scene={scene}
-        keptView={keptView}
+        movedView={keptView.get}
         onDraw={setFrame}
         isComplete={isComplete}
       >
@@ -139,6 +141,19 @@ export function PhaseFigure(props: Props): ReactNode {
         ))}
       </Figure>
     )
+  );
+}
+
+export function ConvergenceFigure(props: Props): ReactNode {
+  const t = useTranslate();
+  const study = useStudy();
+  const scene = useMemo(() => convergenceScene(study, t), [study, t]);
+  return (
+    <Figure {...props} study={study} scene={scene} movedView={() => null}>
+      {scene.keys.map((key) => (
+        <Key key={key.label} {...key} />
+      ))}
+    </Figure>
   );
 }
 

@@ -8,6 +8,7 @@ import { useSettings } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
 import { themedStyles, useColors } from '@/contexts/theme';
 import { useShowToast } from '@/contexts/toasts';
+import { useTools } from '@/contexts/tools';
 import { textOf } from '@/lib/analysis/plan';
 import { sharedText } from '@/lib/problem/shared-text';
 import { writingCsv } from '@/lib/report/csv';
@@ -20,7 +21,7 @@ import { TapShield } from '../../ui/tap-shield';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import type { ResultView } from '../view-switch';
-import { GraphFigure, PhaseFigure, type OnDrawn } from './figure';
+import { ConvergenceFigure, GraphFigure, PhaseFigure, type OnDrawn } from './figure';
 
 export interface Shareable {
   result: Result;
@@ -52,6 +53,7 @@ export function ShareMenu({
   const showToast = useShowToast();
   const study = useStudy();
   const { plan } = usePlanner();
+  const { showsConvergence } = useTools();
   const [busy, setBusy] = useState<Choice | null>(null);
   const [figure, setFigure] = useState<{ onDrawn: OnDrawn } | null>(null);
   // Android rejects a second share while one is open, and a second tap can come before the next render.
@@ -87,7 +89,7 @@ export function ShareMenu({
     onClose();
   }
 
-  const Figure = view === 'phase' ? PhaseFigure : GraphFigure;
+  const Figure = showsConvergence ? ConvergenceFigure : view === 'phase' ? PhaseFigure : GraphFigure;
   return (
     <Modal
       transparent
