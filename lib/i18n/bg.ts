@@ -123,8 +123,8 @@ export const bg: StringTable = {
   'table.lastRow': 'Към последния ред',
   'table.firstRow': 'Към първия ред',
   'table.moreColumns': 'Още колони: {count}',
-  'table.interpolated': '{mark} интерполирано между точките на метода',
-  'table.off': '{mark} далеч от истинското решение или непотвърдено от проверката',
+  'table.interpolated': '{mark} интерполирано',
+  'table.off': '{mark} грешно или непотвърдено',
 
   'results.ready': 'Резултатите са готови.',
   'results.show': 'Преглед',

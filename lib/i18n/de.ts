@@ -128,8 +128,8 @@ export const de: StringTable = {
   'table.lastRow': 'Zur letzten Zeile',
   'table.firstRow': 'Zur ersten Zeile',
   'table.moreColumns': 'Weitere Spalten: {count}',
-  'table.interpolated': '{mark} zwischen den Punkten des Verfahrens interpoliert',
-  'table.off': '{mark} abseits der wahren Lösung oder von der Prüfung nicht bestätigt',
+  'table.interpolated': '{mark} interpoliert',
+  'table.off': '{mark} falsch oder unbestätigt',
 
   'results.ready': 'Die Ergebnisse liegen vor.',
   'results.show': 'Anzeigen',

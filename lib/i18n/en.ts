@@ -120,8 +120,8 @@ export const en = {
   'table.lastRow': 'Go to the last row',
   'table.firstRow': 'Go to the first row',
   'table.moreColumns': 'More columns: {count}',
-  'table.interpolated': '{mark} interpolated between the method’s points',
-  'table.off': '{mark} off the true solution, or not confirmed by the check',
+  'table.interpolated': '{mark} interpolated',
+  'table.off': '{mark} off or unconfirmed',
 
   'results.ready': 'The results are ready.',
   'results.show': 'Show',

@@ -124,8 +124,8 @@ export const es: StringTable = {
   'table.lastRow': 'Ir a la última fila',
   'table.firstRow': 'Ir a la primera fila',
   'table.moreColumns': 'Más columnas: {count}',
-  'table.interpolated': '{mark} interpolado entre los puntos del método',
-  'table.off': '{mark} lejos de la solución verdadera, o sin confirmar por la comprobación',
+  'table.interpolated': '{mark} interpolado',
+  'table.off': '{mark} erróneo o sin confirmar',
 
   'results.ready': 'Los resultados están listos.',
   'results.show': 'Ver',

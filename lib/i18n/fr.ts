@@ -126,8 +126,8 @@ export const fr: StringTable = {
   'table.lastRow': 'Aller à la dernière ligne',
   'table.firstRow': 'Aller à la première ligne',
   'table.moreColumns': 'Autres colonnes\u00a0: {count}',
-  'table.interpolated': '{mark} interpolé entre les points de la méthode',
-  'table.off': '{mark} loin de la vraie solution, ou non confirmé par la vérification',
+  'table.interpolated': '{mark} interpolé',
+  'table.off': '{mark} faux ou non confirmé',
 
   'results.ready': 'Les résultats sont prêts.',
   'results.show': 'Afficher',

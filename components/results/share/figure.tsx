@@ -108,13 +108,14 @@ export function GraphFigure(props: Props): ReactNode {
   const { study, scene, keptView, choices } = useGraph();
   if (!scene) return null;
   const { keys, labels } = scene;
+  // Colours then tell runs apart, and the axis names the variable.
+  const isKeyedByRun = study.runs.length > 1 && labels.length === 1;
   return (
     <Figure {...props} study={study} scene={scene} movedView={keptView.get}>
       {labels.map(
         (name, i) =>
-          !choices.hidden.includes(i) && (
-            <Key key={name} label={name} style={{ paint: i, width: plot.curve }} />
-          ),
+          !choices.hidden.includes(i) &&
+          !isKeyedByRun && <Key key={name} label={name} style={{ paint: i, width: plot.curve }} />,
       )}
       {keys.map((key) => (
         <Key key={key.label} {...key} />

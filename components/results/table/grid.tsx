@@ -66,7 +66,7 @@ const Row = memo(function Row({
   );
 });
 
-interface Props {
+interface Props extends PropsWithChildren {
   list: Ref<FlatList<number>>;
   xs: Float64Array;
   layout: Layout;
@@ -74,7 +74,8 @@ interface Props {
   onHalf: (isPastHalf: boolean) => void;
 }
 
-export function Grid({ list, xs, layout, onHalf }: Props): ReactNode {
+/** The children stand below it, beside the count of the columns that are still to come. */
+export function Grid({ list, xs, layout, onHalf, children }: Props): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const { fontScale, scale } = useWindowDimensions();
@@ -111,7 +112,7 @@ export function Grid({ list, xs, layout, onHalf }: Props): ReactNode {
         contentContainerStyle={styles.wide}
       >
         <View style={[styles.wide, { width: xWidth + layout.ends[ends.length - 1] * widest + space.s }]}>
-          <View testID="table-header" style={[styles.row, styles.header, styles.board]}>
+          <View testID="table-header" style={[styles.row, styles.tall, styles.board]}>
             <XCell scroll={scroll} xWidth={xWidth} ground={styles.board}>
               <Text variant="figure" tone="onBoard">
                 {layout.xHeading}
@@ -145,17 +146,21 @@ export function Grid({ list, xs, layout, onHalf }: Props): ReactNode {
           />
         </View>
       </Animated.ScrollView>
-      {hidden > 0 && (
-        <Touchable
-          testID="more-columns"
-          aria-label={t('table.moreColumns', { count: hidden })}
-          onPress={showMore}
-          style={styles.more}
-        >
-          <Text variant="label" tone="onBoard">{`+${hidden}`}</Text>
-          <Icon name="chevron-right" tone="onBoard" scale="smallIcon" />
-        </Touchable>
-      )}
+      <View style={[styles.foot, ends[ends.length - 1] > room && styles.tall]}>
+        <View style={styles.area}>{children}</View>
+        {hidden > 0 && (
+          <Touchable
+            testID="more-columns"
+            aria-label={t('table.moreColumns', { count: hidden })}
+            onPress={showMore}
+            style={styles.more}
+          >
+            <Icon name="columns" scale="smallIcon" />
+            <Text variant="label">{`+${hidden}`}</Text>
+            <Icon name="chevron-right" scale="smallIcon" />
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -164,7 +169,7 @@ const useStyles = themedStyles((colors) => ({
   area: { flex: 1 },
   wide: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  header: { minHeight: size.target },
+  tall: { minHeight: size.target },
   board: { backgroundColor: colors.board },
   even: { backgroundColor: colors.surface },
   odd: { backgroundColor: colors.ground },
@@ -178,13 +183,6 @@ const useStyles = themedStyles((colors) => ({
     borderRightWidth: size.border,
     borderColor: colors.outline,
   },
-  more: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.s,
-    backgroundColor: colors.boardRaised,
-  },
+  foot: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.s },
+  more: { flexDirection: 'row', alignItems: 'center', gap: space.hair, paddingLeft: space.s },
 }));

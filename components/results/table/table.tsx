@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import { useSettings } from '@/contexts/settings';
 import { useStudy } from '@/contexts/study';
 import { firstSpacing, type Spacing } from '@/lib/report/rows';
@@ -47,16 +47,15 @@ export function Table({ spacing: chosen, onSpacing }: Props): ReactNode {
           onPress={jump}
         />
       </RowChooser>
-      <Grid list={list} xs={table.xs} layout={layout} onHalf={setPastHalf} />
-      {keys.length > 0 && (
-        <View style={styles.keys}>
-          <Text testID="table-key" variant="note" tone="quiet">
+      <Grid list={list} xs={table.xs} layout={layout} onHalf={setPastHalf}>
+        {keys.length > 0 && (
+          <Text testID="table-key" variant="note" tone="quiet" style={styles.keys}>
             {keys.join('\n')}
           </Text>
-        </View>
-      )}
+        )}
+      </Grid>
     </ViewLayout>
   );
 }
 
-const styles = StyleSheet.create({ keys: { paddingHorizontal: space.l, paddingVertical: space.xs } });
+const styles = StyleSheet.create({ keys: { paddingVertical: space.xs } });

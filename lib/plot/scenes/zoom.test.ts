@@ -1,4 +1,5 @@
-import { distanceTo, frameOf, SIZE } from '../../fixtures/plots';
+import { check } from '../../analysis/check';
+import { distanceTo, frameOf, graphOf, SIZE } from '../../fixtures/plots';
 import { LIMITS, runOf } from '../../fixtures/problems';
 import { en } from '../../i18n/en';
 import { translator } from '../../i18n/translate';
@@ -43,6 +44,14 @@ test.each(EXAMPLES)('twenty presses of + never lose the curve of $id', (example)
 });
 
 const growth = graph(runOf("y' = y", { xEndExpr: '3' }));
+
+test('+ keeps to the run’s curve, though the true solution passes nearer the centre', () => {
+  const run = runOf("y' = y", { xEndExpr: '3', method: 'euler', hExpr: '0.25' });
+  const scene = finish(graphScene(studyOf(run, check(run)), FIRST_GRAPH_CHOICES, translator(en)));
+  expect(scene.series.map(({ id }) => id)).toContain('true-curve-0');
+  for (const { frame, focus } of pressed(scene, [2, 2, 2, 2]))
+    expect(distanceTo(trace(graphOf(run), frame).flat(), focus)).toBeLessThan(1);
+});
 
 test('− undoes +', () => {
   const { frame } = pressed(growth, [2, 2, 0.5, 0.5])[3];

@@ -40,6 +40,15 @@ function nearestOn(strokes: Strokes, target: Point): Point | null {
   return best;
 }
 
+/** Series without dots, such as the true solution and a ghost, only stand beside the user's own. */
+function curvesOf({ series, orbits }: Scene): Curve[] {
+  const own = series.filter(({ dotsId }) => dotsId);
+  return [
+    ...(own.length > 0 ? own : series).map(({ curve }) => curve),
+    ...orbits.flatMap(({ pieces }) => pieces),
+  ];
+}
+
 /** Each curve's computed point that is nearest to a pixel. */
 function pointsNear(curves: Curve[], frame: Frame, pixel: Point): Point[] {
   return curves.flatMap((curve) => {
@@ -59,7 +68,7 @@ export function zoomOn(scene: Scene, cursors: Point[], frame: Frame, aim: Point,
     .sort((a, b) => distance(a, aim) - distance(b, aim));
   if (cursor) return { view: zoomedAt(frame, cursor, factor), focus: cursor };
 
-  const curves = [...scene.series.map(({ curve }) => curve), ...scene.orbits.flatMap(({ pieces }) => pieces)];
+  const curves = curvesOf(scene);
   const onCurve = nearestOn(trace(curves, frame).flat(), aim);
   const showsField = scene.orbits.length > 0 && scene.under.length > 0;
   if (onCurve && (!showsField || isWithin(frame, onCurve, 0))) {
