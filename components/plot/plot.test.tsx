@@ -173,11 +173,25 @@ describe('a plot', () => {
     expect(edges()).toBe('M 7 1');
   });
 
-  test('has a notice spoken once, and not by a live region too', async () => {
-    show().mark({ kind: 'key', entries: [{ role: 'notice', look: null, text: 'Too many' }] });
+  test.each([
+    ['too-many', { kind: 'key', entries: [{ role: 'notice', look: null, text: 'Words' }] }],
+    [
+      'readout',
+      {
+        kind: 'readout',
+        about: { x: 1, y: 0 },
+        heading: 'x = 1',
+        values: [],
+        comparisons: [],
+        spoken: 'Words',
+      },
+    ],
+  ])('has its %s spoken once, and not by a live region too', async (testId, mark) => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    show().mark(mark);
     await pass(1000);
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Too many']]);
-    const { props } = screen.getByTestId('too-many');
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Words']]);
+    const { props } = screen.getByTestId(testId);
     expect(props['aria-live'] ?? props.accessibilityLiveRegion).toBeUndefined();
   });
 
