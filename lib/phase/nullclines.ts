@@ -19,7 +19,7 @@ const MOST_CELLS = 16_000;
 const ROUNDING = 1e-14;
 const CELLS_PER_CHUNK = 64;
 /** How far the zeros may lie from the line of the tangent plane, at worst. A chord's error is about a quarter of it. */
-const STRAIGHT = 1.2;
+const STRAIGHT = 0.9;
 /** Lines closer than this, on average, run into a wash of colour. */
 const LEAST_SPACING = 5;
 /** The length of the pieces in which a line that lies on a break is drawn. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '@/contexts/theme';
 import type { Kind } from '@/lib/phase/classify';
@@ -22,7 +22,13 @@ const SHAPES: Record<Kind, string> = {
   line: 'M-6 0H6',
 };
 
-export function EquilibriumGlyph({ kind, side = plot.glyph }: { kind: Kind; side?: number }): ReactNode {
+export const EquilibriumGlyph = memo(function EquilibriumGlyph({
+  kind,
+  side = plot.glyph,
+}: {
+  kind: Kind;
+  side?: number;
+}): ReactNode {
   const colors = useColors();
   const ink = colors.equilibrium;
   return (
@@ -43,4 +49,4 @@ export function EquilibriumGlyph({ kind, side = plot.glyph }: { kind: Kind; side
       {kind === 'centre' && <Circle r={plot.nullcline} fill={ink} />}
     </Svg>
   );
-}
+});
