@@ -131,7 +131,7 @@ const GESTURE_CASES = {
   ],
   'pendulum with every layer': [
     { equations: "u' = v\nv' = -sin(u)" },
-    ['view-phase', 'tool-view', 'layer-nullclines', 'tool-view'],
+    ['view-phase', 'tool-view', 'layer-nullclines', 'layer-separatrices', 'fill', 'tool-view'],
   ],
 };
 
@@ -157,6 +157,20 @@ for (const [name, [fields, taps]] of Object.entries(GESTURE_CASES)) {
   });
 }
 
+/** Times a drag of the first slider. */
+async function slideDuring(app, page, name) {
+  await app.id(/^verdict-/).waitFor();
+  await app.settle();
+  const slider = app.id(/^slider-/).first();
+  const { width } = await slider.boundingBox();
+  const [start, left, right] = [0.5, 0.2, 0.8].map((share) => [[share * width, 22]]);
+  await app.press(start, slider);
+  await framesDuring(page, name, async () => {
+    await app.slide(start, left, 50);
+    await app.slide(left, right, 100);
+  });
+}
+
 for (let example = 0; example < 13; example++) {
   test(`slider: example ${example + 1}`, async ({ app, page }) => {
     await app.open();
@@ -164,17 +178,24 @@ for (let example = 0; example < 13; example++) {
     await app.id('example-row').nth(example).tap();
     await app.solve();
     await app.tap('tool-vary');
-    await app.id(/^verdict-/).waitFor();
-    await app.settle();
-    const slider = app.id(/^slider-/).first();
-    const { width } = await slider.boundingBox();
-    const [start, left, right] = [0.5, 0.2, 0.8].map((share) => [[share * width, 22]]);
-    await app.press(start, slider);
-    await framesDuring(page, await app.id('results-title').textContent(), async () => {
-      await app.slide(start, left, 50);
-      await app.slide(left, right, 100);
-    });
+    await slideDuring(app, page, await app.id('results-title').textContent());
     await expect(app.drawn('ghost-curve-0')).toBeAttached();
+  });
+}
+
+const PORTRAITS = {
+  'Van der Pol': "u' = v\nv' = m*(1 - u^2)v - u\nm = 1",
+  'Lotka–Volterra': "u' = m*u - 0.5u v\nv' = 0.25u v - 0.75v\nm = 1",
+  'damped pendulum': "u' = v\nv' = -sin(u) - m*v\nm = 0.2\nu(0) = -9\nv(0) = 3",
+};
+
+for (const [name, equations] of Object.entries(PORTRAITS)) {
+  test(`slider: every layer of ${name}`, async ({ app, page }) => {
+    await app.open();
+    await app.solve({ equations });
+    await app.tap('view-phase', 'tool-view', 'layer-nullclines', 'layer-separatrices', 'tool-vary');
+    await slideDuring(app, page, `${name} with every layer`);
+    await expect(app.drawn('ghost-orbit')).toBeAttached();
   });
 }
 

@@ -174,7 +174,7 @@ describe('a plot', () => {
   });
 
   test.each([
-    ['too-many', { kind: 'key', entries: [{ role: 'notice', look: null, text: 'Words' }] }],
+    ['too-many', { kind: 'captions', entries: [{ role: 'notice', look: null, text: 'Words' }] }],
     [
       'readout',
       {

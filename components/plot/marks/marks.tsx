@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import type { Mark } from '@/lib/plot/scenes/scene';
+import { Captions } from './captions';
 import { CursorMark, Rule } from './cursor';
 import { EndMark } from './end-mark';
 import { EquilibriumCallout, EquilibriumMark } from './equilibrium';
 import { ExitMark } from './exit-mark';
-import { Key } from './key';
 import { HomeNote, OffWord } from './notes';
 import { Readout } from './readout';
 import { StopWord } from './stop-word';
@@ -34,8 +34,8 @@ function viewOf(mark: Mark, key: string): ReactNode {
       return <EquilibriumCallout key={key} {...mark} />;
     case 'readout':
       return <Readout key={mark.kind} {...mark} />;
-    case 'key':
-      return <Key key={mark.kind} {...mark} />;
+    case 'captions':
+      return <Captions key={mark.kind} {...mark} />;
   }
 }
 

@@ -9,10 +9,12 @@ import { Icon } from '../../ui/icon';
 
 interface Props extends Pick<PlotState<PhaseChoices>, 'choose'>, Pick<PhaseChoices, 'axes'> {
   variables: readonly string[];
+  /** Stands beside the pickers while both are closed. */
+  children: ReactNode;
 }
 
 /** An open picker's variables take the other picker's place, so that the plot keeps its size and its view. */
-export function AxisPickers({ variables, axes, choose }: Props): ReactNode {
+export function AxisPickers({ variables, axes, choose, children }: Props): ReactNode {
   const t = useTranslate();
   const [openAxis, setOpenAxis] = useState<number | null>(null);
 
@@ -41,7 +43,9 @@ export function AxisPickers({ variables, axes, choose }: Props): ReactNode {
           </Chip>
         </View>
       ))}
-      {openAxis !== null && (
+      {openAxis === null ? (
+        children
+      ) : (
         <ScrollView
           horizontal
           persistentScrollbar

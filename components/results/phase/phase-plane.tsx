@@ -8,6 +8,7 @@ import type { Frame, Point } from '@/lib/plot/view/viewport';
 import { PlotView } from '../plot-view';
 import { Preparing } from '../preparing';
 import { AxisPickers } from './axis-pickers';
+import { PairedKeys } from './paired-keys';
 import { PhaseControls } from './phase-controls';
 
 export function PhasePlane(): ReactNode {
@@ -43,7 +44,11 @@ export function PhasePlane(): ReactNode {
       study={study}
       scene={scene}
       keptView={keptView}
-      choices={<AxisPickers variables={study.model.variables} axes={axes} choose={choose} />}
+      choices={
+        <AxisPickers variables={study.model.variables} axes={axes} choose={choose}>
+          <PairedKeys keys={scene.keys} />
+        </AxisPickers>
+      }
       viewControls={
         <PhaseControls
           scene={scene}

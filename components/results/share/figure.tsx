@@ -7,7 +7,7 @@ import { themedStyles } from '@/contexts/theme';
 import { convergenceScene } from '@/lib/plot/scenes/convergence';
 import type { Mark, Style } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
-import { runKeys, runName } from '@/lib/plot/scenes/words';
+import { runName } from '@/lib/plot/scenes/words';
 import { captionOf } from '@/lib/report/caption';
 import { describeRun, SEPARATOR } from '@/lib/report/describe';
 import { plot, size, space } from '@/lib/theme';
@@ -125,7 +125,6 @@ export function GraphFigure(props: Props): ReactNode {
 }
 
 export function PhaseFigure(props: Props): ReactNode {
-  const t = useTranslate();
   const { study, scene, keptView, setFrame, isComplete } = usePhasePlane();
   return (
     scene && (
@@ -137,7 +136,7 @@ export function PhaseFigure(props: Props): ReactNode {
         onDraw={setFrame}
         isComplete={isComplete}
       >
-        {runKeys(study, t).map((key) => (
+        {scene.keys.map((key) => (
           <Key key={key.label} {...key} />
         ))}
       </Figure>

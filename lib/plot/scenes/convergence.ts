@@ -89,7 +89,7 @@ export function convergenceScene(study: Study, t: Translate): Scene & { keys: Ke
     over: [],
     marks: () =>
       series.length === 0 && isChecked
-        ? [{ kind: 'key', entries: [{ role: 'notice', look: null, text: t('compare.nothingToPlot') }] }]
+        ? [{ kind: 'captions', entries: [{ role: 'notice', look: null, text: t('compare.nothingToPlot') }] }]
         : [],
     description: t('compare.plot'),
     notes: [],

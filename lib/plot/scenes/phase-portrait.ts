@@ -12,7 +12,7 @@ import type { Frame, View } from '../view/viewport';
 import type { PhaseChoices } from './phase-choices';
 import { equilibriumLineLayer, nullclineLayers, nullclineLook } from './phase-layers';
 import { byVariable, piecesOf, regionOf, type Plane } from './phase-plane';
-import type { KeyEntry, Layer, Orbit, Style } from './scene';
+import type { Caption, Key, Layer, Orbit, Style } from './scene';
 
 const PERIOD_DIGITS = 5;
 /** Fill's first orbits are spread over the whole view, and so are enough to find its cycles. */
@@ -40,7 +40,8 @@ export interface PlanePortrait {
   equilibria: Equilibria | null;
   under: Layer[];
   orbits: Orbit[];
-  key: KeyEntry[];
+  keys: Key[];
+  captions: Caption[];
 }
 
 export interface Setting {
@@ -82,8 +83,8 @@ export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Jo
   const { portrait, choices, variables, home } = setting;
   const { axes: plane, seeds, fill } = choices;
   const region = canvasOf(plane, frame);
-  const drawn: PlanePortrait = { equilibria: null, under: [], orbits: [], key: [] };
-  const { under, orbits, key } = drawn;
+  const drawn: PlanePortrait = { equilibria: null, under: [], orbits: [], keys: [], captions: [] };
+  const { under, orbits, keys, captions } = drawn;
   const leftOut: string[] = [];
 
   if (choices.equilibria) {
@@ -97,7 +98,7 @@ export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Jo
     const name = `${variables[i]}' = 0`;
     if (!nullcline) return leftOut.push(name);
     under.push(...nullclineLayers(nullcline, i, plane));
-    key.push({ role: 'legend', look: nullclineLook(i), text: name });
+    keys.push({ label: name, style: nullclineLook(i) });
   });
 
   const filling = fill && (yield* portrait.fillingOf(fill));
@@ -110,11 +111,11 @@ export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Jo
   if (choices.separatrices) {
     const halves = yield* portrait.separatricesIn(region, regionOf(plane, { ...frame, view: home }, 0));
     if (!halves) leftOut.push(t('phase.separatrices'));
-    else if (halves.length === 0) key.push({ role: 'legend', look: null, text: t('phase.noSaddle') });
+    else if (halves.length === 0) captions.push({ role: 'remark', look: null, text: t('phase.noSaddle') });
     for (const { name, direction, look } of halves?.length ? BRANCHES : []) {
       const own = halves?.filter((half) => half.direction === direction) ?? [];
       orbits.push({ id: 'separatrix', style: look, pieces: piecesOf(plane, own) });
-      key.push({ role: 'legend', look, text: t(`phase.${name}Branch`) });
+      keys.push({ label: t(`phase.${name}Branch`), style: look });
     }
   }
 
@@ -125,13 +126,13 @@ export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Jo
     const pieces = piecesOf(plane, [half]);
     if (look)
       under.push({ id: 'limit-cycle', style: look, path: (shown) => pathOf(trace(pieces, shown)[0]) });
-    key.push({
+    captions.push({
       role: 'cycle',
       look,
       text: t(`cycle.${kind}`, { period: formatNumber(period, PERIOD_DIGITS) }),
     });
   }
   if (leftOut.length > 0)
-    key.push({ role: 'notice', look: null, text: t('phase.tooMany', { layers: leftOut.join(', ') }) });
+    captions.push({ role: 'notice', look: null, text: t('phase.tooMany', { layers: leftOut.join(', ') }) });
   return drawn;
 }

@@ -17,8 +17,8 @@ const sceneOf = (run, choices = {}, frame = SQUARE) =>
 const homeOf = (run, choices) => openingOf(sceneOf(run, choices, null).axes, null, SIZE).frame;
 const from = (text, y0, fields = {}) => runOf(text, { y0Exprs: y0.map(String), ...fields });
 const marksOf = (scene, frame, kind) => scene.marks(frame).filter((mark) => mark.kind === kind);
-const keyOf = (scene, role) =>
-  marksOf(scene, SQUARE, 'key')[0]
+const captionsOf = (scene, role) =>
+  marksOf(scene, SQUARE, 'captions')[0]
     .entries.filter((entry) => entry.role === role)
     .map(({ text }) => text);
 const ids = (things) => things.map(({ id }) => id);
@@ -46,7 +46,7 @@ test('the pendulum has a mark at every multiple of π, or the note, at every ste
   for (let taps = 0; taps <= 12; taps++) {
     const scene = sceneOf(pendulum, { nullclines: true }, frame);
     const marks = marksOf(scene, frame, 'equilibrium');
-    const [notice] = keyOf(scene, 'notice');
+    const [notice] = captionsOf(scene, 'notice');
     if (taps <= 4 || taps >= 7)
       expect(notice?.includes("Equilibria, v' = 0")).toBe(taps <= 4 ? undefined : true);
     expect(marks).toHaveLength(
@@ -130,13 +130,13 @@ describe('a card', () => {
 
 test('the key names the nullclines and the branches', () => {
   const scene = sceneOf(pendulum, { nullclines: true, separatrices: true }, frameOf([-4, 4], [-3, 3]));
-  expect(keyOf(scene, 'legend')).toEqual(["u' = 0", "v' = 0", 'stable', 'unstable']);
+  expect(scene.keys.map(({ label }) => label)).toEqual(["u' = 0", "v' = 0", 'stable', 'unstable']);
   expect(ids(scene.orbits)).toEqual(['separatrix', 'separatrix', 'orbit']);
 });
 
 test('a closed orbit gets its period, and is no limit cycle', () => {
   const scene = sceneOf(pendulum);
-  expect(keyOf(scene, 'cycle')).toEqual(['Closed orbit, period 16.156']);
+  expect(captionsOf(scene, 'cycle')).toEqual(['Closed orbit, period 16.156']);
   expect(ids(scene.under)).not.toContain('limit-cycle');
 });
 
@@ -144,7 +144,7 @@ test('a limit cycle is told once, however many orbits settle on it and however r
   const run = from("u' = v\nv' = (1 - u^2)v - u", [0.1, 0], { method: 'euler', hExpr: '0.2' });
   const seeds = [100, 200].map((x) => seedAt([0, 1], { x, y: 50 }, SQUARE));
   const scene = sceneOf(run, { seeds, fill: regionOf([0, 1], SQUARE, 0) });
-  expect(keyOf(scene, 'cycle')).toEqual(['Stable limit cycle, period 6.6633']);
+  expect(captionsOf(scene, 'cycle')).toEqual(['Stable limit cycle, period 6.6633']);
   expect(ids(scene.under).filter((id) => id === 'limit-cycle')).toHaveLength(1);
 });
 

@@ -15,11 +15,12 @@ import { fieldLayer } from './phase-layers';
 import { placeOn } from './phase-plane';
 import { planePortrait } from './phase-portrait';
 import { runOrbits } from './run-orbits';
-import type { EquilibriumCard, Layer, Mark, Scene } from './scene';
+import type { EquilibriumCard, Key, Layer, Mark, Scene } from './scene';
 import type { Study } from './study';
-import { exitNote, readoutOf } from './words';
+import { exitNote, readoutOf, runKeys } from './words';
 
 export interface PhaseScene extends Scene {
+  keys: Key[];
   /** The equations have a direction field, nullclines and separatrices, and can take more orbits. */
   hasFlow: boolean;
   hasEquilibria: boolean;
@@ -82,9 +83,9 @@ export function* phaseScene(
           onLine: (point, pixel) => portrait.equilibriumOnLine(point, pixel),
         }
       : null;
-  const key = drawn?.key ?? [];
+  const captions = drawn?.captions ?? [];
   if (flow === 'needsTwo' && choices.equilibria && !near)
-    key.push({ role: 'notice', look: null, text: t('phase.notIsolated') });
+    captions.push({ role: 'notice', look: null, text: t('phase.notIsolated') });
 
   return {
     axes: {
@@ -98,9 +99,9 @@ export function* phaseScene(
     orbits: [...(drawn?.orbits ?? []), ...own.orbits],
     over: own.over,
     marks: (shown) => [
-      { kind: 'key', entries: key },
       ...(marked ? equilibriumMarks(marked, shown, t) : []),
       ...endMarks(run, curve, t),
+      { kind: 'captions', entries: captions },
     ],
     description: t('phase.description', { horizontal: names.x, vertical: names.y }),
     notes: [
@@ -117,6 +118,7 @@ export function* phaseScene(
     },
     xTapped: (pixel, shown) => nearestX(xs, [curve], shown, pixel),
     xDragged: (pixel, shown, from) => draggedX(xs, curve, shown, pixel, from),
+    keys: [...(drawn?.keys ?? []), ...runKeys(study, t)],
     hasFlow,
     hasEquilibria: portrait !== null,
     equilibriumTapped: (pixel, shown, chosen) => marked && equilibriumTapped(marked, shown, pixel, chosen),

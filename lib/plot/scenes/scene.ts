@@ -70,9 +70,9 @@ export interface EquilibriumCard {
   spoken: string;
 }
 
-/** A line of words on the plot: what a look means, a cycle's period, or what was left out. */
-export interface KeyEntry {
-  role: 'legend' | 'cycle' | 'notice';
+/** A line of words on the plot: a cycle's period, what was left out, or why a layer is empty. */
+export interface Caption {
+  role: 'cycle' | 'notice' | 'remark';
   look: Style | null;
   text: string;
 }
@@ -92,7 +92,7 @@ export type Mark =
   | { kind: 'exit'; x: number; isHigh: boolean; paint: Paint }
   | { kind: 'start' | 'end'; at: Point; word: string; isStop: boolean; isAbove: boolean }
   | { kind: 'equilibrium'; id: string; at: Point; shape: Kind; side: number; spoken: string }
-  | { kind: 'key'; entries: KeyEntry[] }
+  | { kind: 'captions'; entries: Caption[] }
   | Readout
   | EquilibriumCard;
 

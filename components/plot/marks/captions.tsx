@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/contexts/theme';
-import type { KeyEntry, MarkOf } from '@/lib/plot/scenes/scene';
+import type { Caption, MarkOf } from '@/lib/plot/scenes/scene';
 import { space, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { useAnnouncement } from '../../ui/announcement';
 import { Text } from '../../ui/text';
 import { KeyLine } from '../key-line';
 
-const ROWS = { notice: 'too-many', cycle: 'cycle-info', legend: 'plot-key' };
+const ROWS = { notice: 'too-many', remark: 'plot-remark', cycle: 'cycle-info' };
 
-function Row({ testID, entries }: { testID: string; entries: KeyEntry[] }): ReactNode {
+function Row({ testID, entries }: { testID: string; entries: Caption[] }): ReactNode {
   const styles = useStyles();
   return (
     <View testID={testID} accessible style={styles.row}>
@@ -29,8 +29,8 @@ function Row({ testID, entries }: { testID: string; entries: KeyEntry[] }): Reac
   );
 }
 
-/** What the lines mean and what was left out. It lies on the plot, which so keeps its size as they come and go. */
-export function Key({ entries }: MarkOf<'key'>): ReactNode {
+/** They lie on the plot, which so keeps its size as they come and go. */
+export function Captions({ entries }: MarkOf<'captions'>): ReactNode {
   const styles = useStyles();
   useAnnouncement(entries.flatMap(({ role, text }) => (role === 'notice' ? text : [])).join(' '));
   return (
