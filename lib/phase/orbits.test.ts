@@ -94,6 +94,13 @@ describe('separatrices', () => {
     expect(ends).toEqual(expect.arrayContaining(['1 3.00,0.00', '1 0.00,2.00', '-1 0.00,0.00']));
   });
 
+  test('that wind outwards are followed until they leave the view', () => {
+    const halves = branchesIn(flowRun('v', 'u - u^3 - 0.05v'), SQUARE).filter(
+      ({ direction }) => direction < 0,
+    );
+    expect(halves.map(({ tracks }) => extentOf(tracks[1]).high > 3)).toEqual([true, true]);
+  });
+
   test('are left out where the saddles are too many', () => {
     const [run, region] = [flowRun('v', '-sin(u)'), regionOf([-100, 100], [-3, 3])];
     expect(equilibriaOf(run, region).isolated).toHaveLength(63);

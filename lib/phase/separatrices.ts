@@ -6,7 +6,9 @@ import { velocityAt, type Dynamics } from './dynamics';
 import { follow } from './follow';
 import { halfOf, type Half, type Trail } from './trail';
 
-const LAPS = 4;
+/** A branch that winds outwards crosses the view again and again. One that winds inwards soon shows where it goes. */
+const LAPS = 24;
+const INWARD_LAPS = 3;
 /** A branch starts at most this share of the bounds from its saddle, where the flow is linear to within `LINEAR`. */
 const FIRST_OFFSET = 1e-3;
 const LINEAR = 1e-3;
@@ -52,6 +54,25 @@ function prefixed(trail: Trail, point: number[], time: number): Trail {
   };
 }
 
+/** Tells, point by point, whether a branch from `origin` has reached a saddle or wound far enough inwards. */
+function endOfBranch(
+  origin: number[],
+  saddles: Equilibrium[],
+  sizes: number[],
+): (point: number[]) => boolean {
+  let [farthest, last, wasLeaving, inwardLaps] = [0, 0, true, 0];
+  return (point) => {
+    const distance = pixelsApart(point, origin, sizes);
+    if (distance > farthest) [farthest, inwardLaps] = [distance, 0];
+    if (wasLeaving && distance < last) inwardLaps++;
+    wasLeaving = distance > last;
+    last = distance;
+    return (
+      inwardLaps > INWARD_LAPS || saddles.some(({ at }) => pixelsApart(point, at, sizes) < ARRIVED * farthest)
+    );
+  };
+}
+
 /** A saddle's four branches, each from the saddle on: the unstable ones forwards, and the stable ones backwards. */
 export function* branchesOf(
   dynamics: Dynamics,
@@ -66,11 +87,7 @@ export function* branchesOf(
     const offset = offsetAlong(dynamics, saddle.at, eigenvector, sizes);
     for (const side of [1, -1]) {
       const start = saddle.at.map((value, i) => value + side * offset * vector[i]);
-      let farthest = 0;
-      const isEnd = (point: number[]): boolean => {
-        farthest = Math.max(farthest, pixelsApart(point, saddle.at, sizes));
-        return saddles.some(({ at }) => pixelsApart(point, at, sizes) < ARRIVED * farthest);
-      };
+      const isEnd = endOfBranch(saddle.at, saddles, sizes);
       const trail = yield* follow(dynamics, {
         start,
         direction: Math.sign(eigenvalue),
