@@ -2,7 +2,7 @@ import type { Job } from '../job';
 import { extentOf, type Extent } from '../plot/curves/extent';
 import { holds, pixelsApart, type Cell } from './cell';
 import type { Dynamics } from './dynamics';
-import { follow, type Course, type Turn } from './follow';
+import { follow, type Course } from './follow';
 import { Section, type Lap } from './return-map';
 import { sidesOf, UNBROKEN } from './surface';
 import { extend, halfOf, pointOf, trailFrom, type Half, type Trail } from './trail';
@@ -79,7 +79,8 @@ function* fixedLap(section: Section, first: Lap, bounds: Cell): Job<Lap | null> 
     if (Math.abs(lap.shift) <= Math.max(lap.error, CONVERGED)) return lap;
     const longest = Math.max(LONGEST_MOVE, 2 * Math.abs(lap.from), Math.abs(lap.shift));
     const place = lap.from + Math.max(-longest, Math.min(longest, move));
-    if (Math.abs(section.flowAt(place)) < STALLED || !holds(bounds, section.pointAt(lap.from))) return null;
+    const hasRunAway = Math.abs(lap.from) > 1 && !holds(bounds, section.pointAt(lap.from));
+    if (hasRunAway || Math.abs(section.flowAt(place)) < STALLED) return null;
     const next = section.isCrossed(lap.from, place) ? yield* section.lapFrom(place, lap.time) : null;
     if (!next) {
       move = (place - lap.from) / 2;
@@ -145,13 +146,13 @@ export function* cycleOn(dynamics: Dynamics, course: Course, known: Cycle[] = []
   if (isDampedIn(dynamics, bounds)) return null;
   const scout = yield* follow(dynamics, { ...course, laps: SCOUTED_LAPS });
   if (!scout.turns) return null;
-  const lastTurns = scout.turns.map((turns): Turn[] => turns.slice(-3));
-  const swings = lastTurns.map(([, before, last]) => Math.abs(last.value - before.value));
-  const [{ step: first }, , { step: last }] = lastTurns[0];
-  const extents = lastTurns.map(([, a, b]) => ({
-    low: Math.min(a.value, b.value),
-    high: Math.max(a.value, b.value),
-  }));
+  const [{ step: first }, , { step: last }] = scout.turns[0].slice(-3);
+  const extents = scout.turns.map((turns, i): Extent => {
+    const peaks = turns.filter(({ step }) => step >= first).map(({ value }) => value);
+    const values = [...scout.columns[i].slice(first), ...peaks];
+    return { low: Math.min(...values), high: Math.max(...values) };
+  });
+  const swings = extents.map(sizeOf);
   const met = known.find((cycle) => cycle.kind !== 'closed' && spans(cycle, extents));
   if (met) return met;
 

@@ -123,6 +123,7 @@ describe('cycles', () => {
     ['Van der Pol reversed', ['v', '-(1 - u^2)v - u'], [1, 0], -1, 'unstable', 6.663286859],
     ['Van der Pol at μ = 0.01', ['v', '0.01(1 - u^2)v - u'], [0.1, 0], 1, 'stable', 2 * PI * (1 + 1e-4 / 16)],
     ['Van der Pol at μ = 10', ['v', '10(1 - u^2)v - u'], [1, 0], 1, 'stable', 19.07836957],
+    ['Van der Pol at μ = 100', ['v', '100(1 - u^2)v - u'], [2, 0], 1, 'stable', 162.8370711],
     ['Van der Pol at μ = 1000', ['v', '1000(1 - u^2)v - u'], [2, 0], 1, 'stable', 1614.401126],
     [
       'a clock, which is kicked along',
