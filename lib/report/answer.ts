@@ -2,6 +2,7 @@ import type { Check } from '../analysis/check';
 import type { Run } from '../analysis/run';
 import { formatApart, formatNumber, formatPadded } from '../format';
 import type { Translate } from '../i18n/translate';
+import { roundedUp } from '../problem/prepare';
 
 /** A variable at x end, as `name` and then `rest`. Only the name may be shortened. */
 export interface Answer {
@@ -20,18 +21,12 @@ export function digitsThatHold(value: number, error: number): number {
   return digits > 0 ? Math.min(digits, MOST_DIGITS) : 0;
 }
 
-/** To two digits, and never less than it is. */
-function errorText(error: number): string {
-  const nearest = Number(error.toPrecision(2));
-  return formatNumber(nearest >= error ? nearest : nearest + 10 ** (Math.floor(Math.log10(error)) - 1), 2);
-}
-
 function valueText(value: number, error: number, isOwn: boolean): string {
   const digits = digitsThatHold(value, error);
   if (digits === MOST_DIGITS) return formatNumber(value, digits);
   if (digits >= (isOwn ? 1 : ENOUGH_DIGITS)) return formatPadded(value, digits);
   const shown = formatNumber(value, isOwn ? 1 : MOST_DIGITS);
-  return `${shown} ± ${errorText(error + Math.abs(Number(shown) - value))}`;
+  return `${shown} ± ${formatNumber(roundedUp(error + Math.abs(Number(shown) - value)))}`;
 }
 
 /** No digit is given before the check, nor where it does not know the truth. */

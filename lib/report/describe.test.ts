@@ -1,8 +1,9 @@
-import { runOf } from '../fixtures/problems';
+import answers from '../fixtures/answers.json';
+import { LIMITS, runOf } from '../fixtures/problems';
 import { en } from '../i18n/en';
 import { LOCALES } from '../i18n/locales';
 import { translator } from '../i18n/translate';
-import { check } from '../index';
+import { check, solve } from '../index';
 import { digitsThatHold } from './answer';
 import { describeRun } from './describe';
 import { automaticHelps } from './verdict';
@@ -65,6 +66,15 @@ describe('the answer', () => {
     [0, 0, 6],
   ])('%d ± %d has %d digits that hold', (value, error, digits) => {
     expect(digitsThatHold(value, error)).toBe(digits);
+  });
+
+  test.each(answers.filter(({ expect }) => expect.status === 'done' && expect.yLast))('to “$name” is right in every digit shown', ({ problem, expect: { yLast } }) => {
+    const run = solve(problem, LIMITS);
+    describeRun(run, check(run), t).answers.forEach(({ rest }, i) => {
+      const [, digits, exponent = 0, error] = rest.match(/= -?([\d.]+)(?:e(-?\d+))?(?: ± (\S+))?$/);
+      const unit = 10 ** (exponent - (digits.split('.')[1] ?? '').length);
+      expect(Math.abs(parseFloat(rest.split('= ')[1]) - yLast[i])).toBeLessThanOrEqual(Number(error ?? unit));
+    });
   });
 
   test('of a cancelled run claims nothing', () => {

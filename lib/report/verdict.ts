@@ -14,6 +14,8 @@ const LONGEST_PART = 40;
 const MOST_VALUES = 3;
 const VALUE_DIGITS = 3;
 const OFF_DIGITS = 3;
+/** Automatic is offered for a gain of at least this share of the way. */
+const SLACK = 0.05;
 
 /** With enough digits that a place inside the interval does not read as either of its ends. */
 export function placeText(x: number, { x0, xEnd }: RunSpec): string {
@@ -99,10 +101,11 @@ export function verdictWords(run: Run, check: Check, t: Translate): string {
 }
 
 /** Whether Automatic's own run would be right for longer than this one, or stop where this one ran on. */
-export function automaticHelps({ spec, stopX }: Run, { isSound, truth, off, stopCause }: Check): boolean {
+export function automaticHelps({ spec, stopX }: Run, { isSound, truth, off, ending, stopCause }: Check): boolean {
   if (isSound || !truth || stopCause === 'overflow') return false;
-  if (stopCause === 'ending') return off !== null;
   const travelled = (x: number | null): number => Math.abs((x ?? spec.xEnd) - spec.x0);
+  if (ending && stopCause === 'ending')
+    return travelled(stopX) > travelled(ending.x) * (1 + SLACK) || travelled(off?.from ?? stopX) < travelled(ending.x) * (1 - SLACK);
   const ownOff = truth.selfCheck.verdict.off;
-  return !ownOff || travelled(ownOff.from) > (1 + OFF_SHARE) * travelled(off?.from ?? stopX);
+  return !ownOff || travelled(ownOff.from) > (1 + SLACK) * travelled(off?.from ?? stopX);
 }

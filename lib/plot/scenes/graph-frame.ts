@@ -38,6 +38,7 @@ const MOST_DECADES = 16;
 function logAxisOver(linear: Axis, xs: Float64Array): Axis {
   const [first, last] = [xs[0], xs[xs.length - 1]];
   const high = Math.min(Math.max(first, last), valueAt(linear, 1));
+  if (!(high > 0)) return fitAxis(0, 0, LOG_X_MARGIN, true);
   const low = xs.reduce((least, x) => (x > 0 && x < least ? x : least), high);
   const top = Math.log10(high);
   return fitAxis(

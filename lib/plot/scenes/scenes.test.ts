@@ -103,6 +103,11 @@ describe('the graph', () => {
     expect(axes.home.y.centre).toBeCloseTo((Math.E - 1.1 ** 10) / 2, 4);
   });
 
+  test('has a logarithmic x axis, and a note, even where no x is positive', () => {
+    const { axes, notes } = graph(studyOf(runOf("y' = y", { xEndExpr: '-3' })), { logX: true });
+    expect([axes.home.x, notes]).toEqual([{ centre: 0, radius: 1, log: true }, [expect.stringContaining('not positive')]]);
+  });
+
   test('tells values apart that agree in the digits of Settings', () => {
     const run = runOf("p' = 0.01", { method: 'euler', hExpr: '1', y0Exprs: ['101325'] });
     const { cursorAt } = graph(studyOf(run));
