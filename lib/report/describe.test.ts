@@ -68,14 +68,19 @@ describe('the answer', () => {
     expect(digitsThatHold(value, error)).toBe(digits);
   });
 
-  test.each(answers.filter(({ expect }) => expect.status === 'done' && expect.yLast))('to “$name” is right in every digit shown', ({ problem, expect: { yLast } }) => {
-    const run = solve(problem, LIMITS);
-    describeRun(run, check(run), t).answers.forEach(({ rest }, i) => {
-      const [, digits, exponent = 0, error] = rest.match(/= -?([\d.]+)(?:e(-?\d+))?(?: ± (\S+))?$/);
-      const unit = 10 ** (exponent - (digits.split('.')[1] ?? '').length);
-      expect(Math.abs(parseFloat(rest.split('= ')[1]) - yLast[i])).toBeLessThanOrEqual(Number(error ?? unit));
-    });
-  });
+  test.each(answers.filter(({ expect }) => expect.status === 'done' && expect.yLast))(
+    'to “$name” is right in every digit shown',
+    ({ problem, expect: { yLast } }) => {
+      const run = solve(problem, LIMITS);
+      describeRun(run, check(run), t).answers.forEach(({ rest }, i) => {
+        const [, digits, exponent = 0, error] = rest.match(/= -?([\d.]+)(?:e(-?\d+))?(?: ± (\S+))?$/);
+        const unit = 10 ** (exponent - (digits.split('.')[1] ?? '').length);
+        expect(Math.abs(parseFloat(rest.split('= ')[1]) - yLast[i])).toBeLessThanOrEqual(
+          Number(error ?? unit),
+        );
+      });
+    },
+  );
 
   test('of a cancelled run claims nothing', () => {
     const run = { ...runOf("y' = y", euler('1')), status: 'cancelled', stopX: 4 };
@@ -91,6 +96,7 @@ describe('the answer', () => {
 // prettier-ignore
 const FAULTS = [
   ['a coarse step', "y' = y", euler('0.25', '3'), /^Off by over 5% from x = [\d.]+ on\. Try a smaller h\.$/, true],
+  ['growing swings', "y' = -50y", euler('0.05', '1'), /^Off by over 5% from x = 0 on\. Euler is unstable at this h\./, true],
   ['a rough start', "y' = -50y", { method: 'trapezoid', xEndExpr: '2' }, /^Off by over 5% from x = 0 to [\d.]+\. /, true],
   ['a loose atol', "y' = (x-10)y", { xEndExpr: '20' }, /^Off by over 5% .* Tighten the tolerances\.$/, true],
   ['a pole that is stepped over', "y' = 1 + y^2", { ...euler('0.1', '2'), y0Exprs: ['0'] }, /ends at x = 1\.5708, where y blows up\. Values past it mean nothing\.$/, true],

@@ -66,7 +66,7 @@ function endingWords({ x, cause, variable, fault }: Ending, run: Run, t: Transla
   return `${what} ${t(hasPassed ? 'cure.ignorePast' : 'cure.endEarlier')}`;
 }
 
-function offWords({ from, to }: Off, cause: OffCause, run: Run, t: Translate): string {
+function offWords({ from, to }: Off, cause: OffCause, isUnstable: boolean, run: Run, t: Translate): string {
   const { model, spec } = run;
   const params = {
     letter: model.independent,
@@ -76,6 +76,7 @@ function offWords({ from, to }: Off, cause: OffCause, run: Run, t: Translate): s
   };
   if (cause !== 'wrong') return t(`off.${cause}`, params);
   const what = t(to === run.points.x[run.stepsTaken] ? 'off.wrong' : 'off.wrongBetween', params);
+  if (isUnstable) return `${what} ${t('cause.unstable', { method: t(`method.${spec.method}`) })}`;
   return `${what} ${t(METHODS[spec.method].control === 'step' ? 'cure.smallerStep' : 'cure.tighten')}`;
 }
 
@@ -97,15 +98,21 @@ export function verdictWords(run: Run, check: Check, t: Translate): string {
   const isOwnLoss = stopCause === 'lost' && run.selfCheck !== null;
   if (stopCause && stopCause !== 'ending' && !isOwnLoss) return stopWords(stopCause, run, check, t);
   if (ending) return endingWords(ending, run, t);
-  return off && offCause ? offWords(off, offCause, run, t) : t('off.imprecise');
+  return off && offCause ? offWords(off, offCause, check.isUnstable, run, t) : t('off.imprecise');
 }
 
 /** Whether Automatic's own run would be right for longer than this one, or stop where this one ran on. */
-export function automaticHelps({ spec, stopX }: Run, { isSound, truth, off, ending, stopCause }: Check): boolean {
+export function automaticHelps(
+  { spec, stopX }: Run,
+  { isSound, truth, off, ending, stopCause }: Check,
+): boolean {
   if (isSound || !truth || stopCause === 'overflow') return false;
   const travelled = (x: number | null): number => Math.abs((x ?? spec.xEnd) - spec.x0);
   if (ending && stopCause === 'ending')
-    return travelled(stopX) > travelled(ending.x) * (1 + SLACK) || travelled(off?.from ?? stopX) < travelled(ending.x) * (1 - SLACK);
+    return (
+      travelled(stopX) > travelled(ending.x) * (1 + SLACK) ||
+      travelled(off?.from ?? stopX) < travelled(ending.x) * (1 - SLACK)
+    );
   const ownOff = truth.selfCheck.verdict.off;
   return !ownOff || travelled(ownOff.from) > (1 + SLACK) * travelled(off?.from ?? stopX);
 }

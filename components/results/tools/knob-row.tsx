@@ -33,6 +33,7 @@ export const KnobRow = memo(function KnobRow({
 }: Props): ReactNode {
   const { name, label, value } = knob;
   const range = { low, high };
+  const shown = formatNumber(value, Math.max(DIGITS, digitsAcross(low, high) + 1));
   const say = (message: string): void => onFault(knob, message);
   const t = useTranslate();
   const [showsRange, setShowsRange] = useState(false);
@@ -69,8 +70,9 @@ export const KnobRow = memo(function KnobRow({
         <NumberBox
           testID={`value-${name}`}
           label={label}
-          value={formatNumber(value, Math.max(DIGITS, digitsAcross(low, high) + 1))}
-          onNumber={(typed) => onValue(knob, typed, false)}
+          value={shown}
+          // Enter on the rounded value that is shown keeps the value itself.
+          onNumber={(typed) => typed !== Number(shown) && onValue(knob, typed, false)}
           onFault={say}
           style={styles.value}
         />

@@ -7,6 +7,8 @@ import { clamp, fitAxis, valueAt, type Axis, type View } from '../view/viewport'
 
 const X_MARGIN = 0.03;
 const Y_MARGIN = 0.07;
+/** A further share of the graph's height is left at its top, where the zoom buttons sit and many curves level off. */
+const HEADROOM = 0.06;
 const PHASE_MARGIN = 0.1;
 const ALIKE = 4;
 /** An amount that has died out may end this share of its peak below 0. */
@@ -170,7 +172,8 @@ export function leavesEarly({ points: { x: xs }, stepsTaken }: Solution, exit: E
 /** The graph's first view of some variables. */
 export function firstGraphView(run: Solution, shown: Framed[], log: boolean): View {
   const { x0, xEnd } = run.spec;
-  const y = axisAround(union(shown.map((framed) => extentFor(run, framed))), Y_MARGIN, log);
+  const snug = axisAround(union(shown.map((framed) => extentFor(run, framed))), Y_MARGIN, log);
+  const y = fitAxis(valueAt(snug, 0), valueAt(snug, 1 + HEADROOM), 0, log);
   const reachOf = ({ points, stepsTaken }: Solution): number => points.x[stepsTaken];
   const others = shown.flatMap(({ truth, rivals = [] }) => (truth ? [truth, ...rivals] : rivals));
   // An unstable method leaves the frame hundreds of steps before it overflows, and those would show as a solid block.
