@@ -74,9 +74,37 @@ export function createPlotter({ across, up }: Curve, frame: Frame, tolerance: nu
     return (from < -margin && to < -margin) || (from > length + margin && to > length + margin);
   }
 
+  /** A step that cannot leave the canvas needs no halving, and takes equal pieces. Returns 0 for any other. */
+  function evenArc(step: number, strayX: number, strayY: number): number {
+    const x0 = pixelX(xs[step]);
+    const y0 = pixelY(ys[step]);
+    const x1 = pixelX(xs[step + 1]);
+    const y1 = pixelY(ys[step + 1]);
+    if (!isInside(x0, x1, strayX, right) || !isInside(y0, y1, strayY, bottom)) return 0;
+    const count = 1 + (Math.sqrt(Math.sqrt(strayX * strayX + strayY * strayY) / tolerance) | 0);
+    const points = strokeFrom(x0, y0);
+    for (let k = 1; k < count; k++) {
+      const x = pixelX(rawAt(across, step, k / count));
+      const y = pixelY(rawAt(up, step, k / count));
+      // An overflowed bend has no reach, and is drawn straight.
+      if (x * 0 * y === 0) points.push(x, y);
+    }
+    points.push(x1, y1);
+    return count;
+  }
+
+  function isInside(from: number, to: number, stray: number, far: number): boolean {
+    return from - stray >= near && to - stray >= near && from + stray <= far && to + stray <= far;
+  }
+
   function arc(step: number): number {
     const reachU = reachOf(across, step);
     const reachV = reachOf(up, step);
+    const isPlain = !log && !across.log;
+    const lines = isPlain
+      ? evenArc(step, (reachU / radiusX) * halfWidth, (reachV / radiusY) * halfHeight)
+      : 0;
+    if (lines > 0) return lines;
 
     /** The piece from θ to θ + share, between the raw points (u0, v0) and (u1, v1), halved until it is straight. */
     function piece(theta: number, share: number, u0: number, v0: number, u1: number, v1: number): number {
