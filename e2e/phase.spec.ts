@@ -214,6 +214,7 @@ test.describe('under a slider', () => {
     await app.touch('touchEnd');
 
     await enter(app, 'value-m', '0');
+    await expect(app.id('equilibrium')).toHaveCount(1);
     await expect(app.id('equilibrium')).toHaveAccessibleName(/^Degenerate equilibrium. u = 0, v = 0/);
     await expect(app.drawn('nullcline-0')).toBeAttached();
     await enter(app, 'value-m', '-0.01');
