@@ -24,6 +24,31 @@ test('a maths key replaces the selection and leaves the cursor after it, once', 
   expect(box.props.selection).toBeUndefined();
 });
 
+test('a maths key types at the cursor after the app has changed the text, which iOS does not report', async () => {
+  await renderApp();
+  const box = await find('equations');
+  const select = (at) =>
+    fireEvent(box, 'selectionChange', { nativeEvent: { selection: { start: at, end: at } } });
+  const define = (name) => act(async () => fireEvent.press(screen.getByTestId(`define-${name}`)));
+  fireEvent(box, 'focus');
+  await type('equations', "y' = k");
+  expect(box.props.selection).toBeUndefined();
+  select(5);
+  await define('k');
+  expect(box.props.selection).toMatchObject({ start: box.props.value.length });
+  await press('key-5');
+  expect(box.props.value).toBe("y' = k\nk = 15");
+
+  await type('equations', "y' = c");
+  select(5);
+  fireEvent(box, 'blur');
+  await define('c');
+  fireEvent(box, 'focus');
+  expect(box.props.selection).toBeUndefined();
+  await press('key-5');
+  expect(box.props.value).toBe("y' = c\nc = 15");
+});
+
 test('the bars give way to a keyboard that leaves little room, and Solve stays', async () => {
   await renderApp();
   await type('equations', "y' = x");

@@ -4,12 +4,13 @@ import {
   AccessibilityInfo,
   ActionSheetIOS,
   DeviceEventEmitter,
+  Dimensions,
   Modal,
   Platform,
   StyleSheet,
   TextInput,
 } from 'react-native';
-import { COLORS } from '@/lib/theme';
+import { COLORS, size } from '@/lib/theme';
 import { expectToast, find, pass, press, renderApp, type } from './fixtures/render-app';
 import { expectTitles, saveAs, withTitles } from './fixtures/saved';
 
@@ -33,6 +34,7 @@ test('a dialog shields the spot that was tapped, inside its own window and for a
   await press('new');
   const patch = within(screen.UNSAFE_getByType(Modal)).getByTestId('tap-shield');
   expect(patch).toHaveStyle({ left: 300, top: 60 });
+  expect(styleOf(patch).borderRadius).toBeGreaterThan(0);
   await pass(600);
   expect(screen.queryByTestId('tap-shield')).toBeNull();
 });
@@ -52,6 +54,37 @@ test('a toast stands above the keyboard', async () => {
     });
   });
   expect(layout.height - styleOf(area).paddingBottom).toBe(endCoordinates.screenY);
+});
+
+describe('on a phone that lies on its side', () => {
+  const upright = Dimensions.get('window');
+  const [width, height] = [800, 360];
+  beforeEach(() => Dimensions.set({ window: { ...upright, width, height } }));
+  afterEach(() => act(() => Dimensions.set({ window: upright })));
+
+  test('the maths keys clear the system’s bar when no keyboard stands under them', async () => {
+    await renderApp();
+    fireEvent(await find('equations'), 'focus');
+    expect(screen.queryByTestId('tab-saved')).toBeNull();
+    expect(ancestorsOf(await find('maths-keys')).map((view) => styleOf(view).paddingBottom)).toContain(
+      mockInsets.bottom,
+    );
+  });
+
+  test('the bar with Save gives way by what the keyboard really covers', async () => {
+    await renderApp();
+    fireEvent(await find('equations'), 'focus');
+    const least = mockInsets.top + size.leastForm + size.solveBar + size.target;
+    for (const screenY of [least, least - 1]) {
+      const reported = height - screenY - (Platform.OS === 'android' ? mockInsets.bottom : 0);
+      await act(async () => {
+        DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+          endCoordinates: { screenX: 0, screenY, width, height: reported },
+        });
+      });
+      expect(screen.queryByTestId('save') !== null).toBe(screenY === least);
+    }
+  });
 });
 
 test('a screen reader hears a field’s error once typing rests, and each toast', async () => {

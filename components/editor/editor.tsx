@@ -25,7 +25,7 @@ export function Editor(): ReactNode {
   const open = useOpenDraft();
   const solve = useSolve();
   const insert = useInsert();
-  const { isOneRow, isShort, isTiny } = useKeyboardRoom();
+  const { isOneRow, isShort, isTiny, paddingBottom } = useKeyboardRoom();
   // The helper belongs to the problem that it was opened on.
   const [helpedSerial, setHelpedSerial] = useState<number | null>(null);
   const isHelping = helpedSerial === serial;
@@ -48,7 +48,7 @@ export function Editor(): ReactNode {
         />
       }
     >
-      <View {...keepsFocus} style={styles.fill}>
+      <View {...keepsFocus} style={[styles.fill, { paddingBottom }]}>
         <View style={styles.fill}>
           <View aria-hidden={isHelping} style={styles.fill}>
             <ProblemForm key={serial} onOpenHelper={() => setHelpedSerial(serial)} />

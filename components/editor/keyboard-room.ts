@@ -13,6 +13,8 @@ export interface KeyboardRoom {
   isShort: boolean;
   /** So does the bar with Save, and Solve joins the keys. */
   isTiny: boolean;
+  /** Keeps the keys off the system's bar where neither the tabs nor a keyboard stand under them. */
+  paddingBottom: number;
 }
 
 function useKeyboardHeight(): number {
@@ -31,14 +33,22 @@ function useKeyboardHeight(): number {
 /** What must give way, while a field is in use, for the form to keep its least height. */
 export function useKeyboardRoom(): KeyboardRoom {
   const { width, height } = useWindowDimensions();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
+  // Android leaves the system's bar out of a keyboard's height, and iOS counts it in.
+  const covered = Platform.OS === 'android' ? keyboard + bottom : Math.max(keyboard, bottom);
   const isTyping = useInsert() !== null;
   const isWide = width >= size.readingWidth;
   const keys = (isWide ? 1 : KEY_ROWS) * size.target;
-  const form = height - keyboard - top - keys - size.solveBar;
+  const form = height - covered - top - keys - size.solveBar;
   // A keyboard covers the tabs.
   const bars = size.bar + (keyboard > 0 ? 0 : size.tabBar);
   const isTiny = isTyping && form < size.leastForm;
-  return { isOneRow: isWide || isTiny, isShort: isTyping && form - bars < size.roomyForm, isTiny };
+  const isShort = isTyping && form - bars < size.roomyForm;
+  return {
+    isOneRow: isWide || isTiny,
+    isShort,
+    isTiny,
+    paddingBottom: isShort && keyboard === 0 ? bottom : 0,
+  };
 }

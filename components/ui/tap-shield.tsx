@@ -42,5 +42,12 @@ export function ShieldedArea({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
-  patch: { position: 'absolute', width: 2 * size.tapSlop, height: 2 * size.tapSlop, margin: -size.tapSlop },
+  patch: {
+    position: 'absolute',
+    width: 2 * size.tapSlop,
+    height: 2 * size.tapSlop,
+    margin: -size.tapSlop,
+    // On Android, gestures pass through a view that has no background. A radius gives it an unseen one.
+    borderRadius: size.border,
+  },
 });

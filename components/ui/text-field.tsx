@@ -67,8 +67,8 @@ export function TextField({
           selectionColor={onBoard ? boardSelection : undefined}
           selectionHandleColor={onBoard ? colors.chalk : undefined}
           {...(!isProse && MATHS)}
-          {...typing}
           {...props}
+          {...typing}
           onFocus={(event) => {
             setFocused(true);
             tellForm(field.current);

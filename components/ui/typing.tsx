@@ -34,13 +34,24 @@ export function TypingArea({ children }: PropsWithChildren): ReactNode {
 export function useTypingTarget(
   isActive: boolean,
   { value = '', onChangeText }: TextInputProps,
-): Pick<TextInputProps, 'selection' | 'onSelectionChange'> {
+): Pick<TextInputProps, 'selection' | 'onSelectionChange' | 'onChangeText'> {
   const offer = use(OfferContext);
   const latest = useRef({ value, onChangeText });
   const cursor = useRef<Selection | null>(null);
-  // The cursor is the system's, except just after an insertion.
+  // The cursor is the system's, except just after the app has changed the text.
   const [placed, setPlaced] = useState<Selection & { value: string }>();
+  const [typed, setTyped] = useState<string | null>(null);
+  const textInUse = isActive ? value : null;
+  // iOS moves the cursor of a text that the app sets, and does not say where to.
+  if (textInUse !== typed) {
+    setTyped(textInUse);
+    if (isActive && typed !== null) setPlaced({ start: value.length, end: value.length, value });
+  }
   useEffect(() => {
+    if (placed) cursor.current = placed;
+  }, [placed]);
+  useEffect(() => {
+    if (!isActive && value !== latest.current.value) cursor.current = null;
     latest.current = { value, onChangeText };
   });
 
@@ -53,6 +64,7 @@ export function useTypingTarget(
       latest.current.value = before + old.slice(end);
       cursor.current = { start: before.length, end: before.length };
       setPlaced({ ...cursor.current, value: latest.current.value });
+      setTyped(latest.current.value);
       latest.current.onChangeText?.(latest.current.value);
     };
     offer(() => insert);
@@ -61,6 +73,10 @@ export function useTypingTarget(
 
   return {
     selection: placed?.value === value ? placed : undefined,
+    onChangeText(text) {
+      setTyped(text);
+      onChangeText?.(text);
+    },
     onSelectionChange({ nativeEvent }) {
       cursor.current = nativeEvent.selection;
       setPlaced(undefined);
