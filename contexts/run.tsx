@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { solving, type Run } from '@/lib/analysis/run';
 import { runSliced } from '@/lib/job';
 import type { ProblemInput } from '@/lib/problem/input';
@@ -33,7 +33,8 @@ export { useAbandonRun, useLatest, useSolver };
 
 export function RunProvider({ children }: PropsWithChildren): ReactNode {
   const { yieldToUi } = useServices();
-  const [result, setResult] = useState<Result | null>(null);
+  // No function here may mention `latest`: a button that keeps an old `start` would then keep an old run's points.
+  const [latest, setLatest] = useState<{ result: Result | null }>({ result: null });
   const [progress, setProgress] = useState<number | null>(null);
   const current = useRef<{ isCancelled: boolean } | null>(null);
 
@@ -64,12 +65,7 @@ export function RunProvider({ children }: PropsWithChildren): ReactNode {
       if (isWanted) release();
     });
     if (!isWanted || run.status === 'error') return false;
-    setResult((old) => ({
-      serial: (old?.serial ?? 0) + 1,
-      run,
-      title,
-      problem,
-    }));
+    setLatest((old) => ({ result: { serial: (old.result?.serial ?? 0) + 1, run, title, problem } }));
     return true;
   }
 
@@ -77,7 +73,6 @@ export function RunProvider({ children }: PropsWithChildren): ReactNode {
     if (current.current) current.current.isCancelled = true;
   }
 
-  const latest = useMemo(() => ({ result }), [result]);
   return (
     <SolverContext value={{ progress, start, cancel }}>
       <AbandonContext value={release}>

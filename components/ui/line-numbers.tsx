@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MONO_WIDTH, space, text } from '@/lib/theme';
 import { Icon } from './icon';
 import { Text, type Tone } from './text';
 
 const MOST_LINES = 99;
+/** For one line. The longest text would otherwise take thousands of views. */
+const MOST_WRAP_MARKS = 8;
 
 /** The room that the numbers of a text's lines take at its left. */
 export function useGutterWidth(value: string): number {
@@ -12,7 +14,7 @@ export function useGutterWidth(value: string): number {
   return 2 * space.s + (digits + 1) * MONO_WIDTH * text.figure.fontSize * useWindowDimensions().fontScale;
 }
 
-function Line({
+const Line = memo(function Line({
   number,
   line,
   gutter,
@@ -40,7 +42,7 @@ function Line({
             {number}
           </Text>
         </View>
-        {Array.from({ length: Math.round(height / rowHeight) - 1 }, (_, k) => (
+        {Array.from({ length: Math.min(Math.round(height / rowHeight) - 1, MOST_WRAP_MARKS) }, (_, k) => (
           <View key={k} testID="line-wrap" style={row}>
             <Icon name="corner-down-right" tone={tone} scale="tinyIcon" />
           </View>
@@ -48,7 +50,7 @@ function Line({
       </View>
     </View>
   );
-}
+});
 
 /** Numbers a text box's lines and marks where they wrap. A text box cannot tell that, so an unseen copy wraps too. */
 export function LineNumbers({ value, tone }: { value: string; tone: Tone }): ReactNode {

@@ -1,5 +1,6 @@
-import { evaluate } from '../expression/evaluate';
+import { slopesOf, type Slopes } from '../codegen/slopes';
 import type { Model } from '../expression/model';
+import type { Tree } from '../expression/tree';
 import { smallestStep } from '../solver/grid';
 import { METHODS } from '../solver/method-table';
 import type { Solution } from '../solver/solution';
@@ -11,8 +12,24 @@ export function quantitiesOf({ variables, formulas }: Model): string[] {
   return [...variables, ...formulas.map(({ name }) => name)];
 }
 
-export function quantitiesAt({ model, spec: { parameters }, at }: Solution, x: number, y = at(x)): number[] {
-  return y.concat(model.formulas.map(({ tree }) => evaluate(tree, { x, y, parameters })));
+const formulaTrees = new WeakMap<Model, Tree[]>();
+const formulaCode = new WeakMap<Solution, Slopes>();
+
+function formulasOf(run: Solution): Slopes {
+  const { model, spec } = run;
+  const trees = formulaTrees.get(model) ?? model.formulas.map(({ tree }) => tree);
+  const code = formulaCode.get(run) ?? slopesOf(trees, spec.parameters);
+  formulaTrees.set(model, trees);
+  formulaCode.set(run, code);
+  return code;
+}
+
+export function quantitiesAt(run: Solution, x: number, y = run.at(x)): number[] {
+  const { length } = run.model.formulas;
+  if (length === 0) return y;
+  const values = new Float64Array(length);
+  formulasOf(run)(x, Float64Array.from(y), values);
+  return [...y, ...values];
 }
 
 /** The nearest x that the solution covers. One that is a point's but for rounding becomes that point's. */

@@ -15,6 +15,8 @@ type Called = (x: number, y: number[]) => number[];
 /** In operations. Compiling larger equations once for every stage would stall the screen, so they are called instead. */
 const LARGEST_INLINED = 300;
 const SYSTEMS_KEPT = 32;
+/** In all of them together. Each costs about 600 bytes. */
+const STEPS_KEPT = 20_000;
 
 /** Trees as the loop templates use them. */
 export class System {
@@ -102,6 +104,15 @@ export class System {
 const byTrees = new WeakMap<readonly Tree[], System>();
 const byKey = new Map<string, System>();
 
+function forgetOldest(): void {
+  let steps = [...byKey.values()].reduce((sum, { shared }) => sum + shared.steps.length, 0);
+  for (const [key, { shared }] of byKey) {
+    if (byKey.size === 1 || (byKey.size <= SYSTEMS_KEPT && steps <= STEPS_KEPT)) return;
+    byKey.delete(key);
+    steps -= shared.steps.length;
+  }
+}
+
 /** The same System for equal trees, so that what was compiled for a recent problem is found again. */
 export function systemOf(trees: readonly Tree[]): System {
   let system = byTrees.get(trees);
@@ -110,7 +121,7 @@ export function systemOf(trees: readonly Tree[]): System {
   system = byKey.get(shared.key) ?? new System(shared);
   byKey.delete(shared.key);
   byKey.set(shared.key, system);
-  if (byKey.size > SYSTEMS_KEPT) byKey.delete(byKey.keys().next().value as string);
+  forgetOldest();
   byTrees.set(trees, system);
   return system;
 }

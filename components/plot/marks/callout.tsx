@@ -13,6 +13,13 @@ interface Props extends PropsWithChildren {
   spoken: string;
 }
 
+/** Clear of the zoom buttons above, and of the axis's name below. */
+const ABOVE = size.target + space.xs;
+const BELOW = space.xl;
+
+/** The height that a card has for its content, on a plot of this height. */
+export const calloutRoom = (height: number): number => height - ABOVE - BELOW - 2 * (space.xs + size.border);
+
 /** A card over the plot. Touches pass through it. */
 export function Callout({ testID, about, spoken, children }: Props): ReactNode {
   const styles = useStyles();
@@ -40,9 +47,8 @@ const useStyles = themedStyles((colors) => ({
   layer: {
     ...StyleSheet.absoluteFill,
     paddingHorizontal: space.xs,
-    // Clear of the zoom buttons above, and of the axis's name below.
-    paddingTop: size.target + space.xs,
-    paddingBottom: space.xl,
+    paddingTop: ABOVE,
+    paddingBottom: BELOW,
     pointerEvents: 'none',
   },
   card: {

@@ -5,7 +5,7 @@ import { MONO_WIDTH, plot, space, text, TIGHT_FONT_SCALE } from '@/lib/theme';
 import { Text } from '../../ui/text';
 import { useDrawing } from '../surface-context';
 import { Swatch } from '../swatch';
-import { Callout } from './callout';
+import { Callout, calloutRoom } from './callout';
 
 /** A name keeps at least this many characters. */
 const SHORT_NAME = 4;
@@ -25,20 +25,23 @@ function fitting(
   );
 }
 
-/** A name gives way where room is short. A number never does: the comparisons are left out first, from the left. */
+/**
+ * A name gives way where room is short. A number never does: the comparisons are left out first, from the left.
+ * Formulas that would run off the plot are left to Read.
+ */
 export function Readout({
   about,
   heading,
   remark,
-  values,
+  values: all,
   comparisons,
   spoken,
 }: MarkOf<'readout'>): ReactNode {
-  const columns = fitting(
-    { heading, values, comparisons },
-    useDrawing().frame.width,
-    Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE),
-  );
+  const { width, height } = useDrawing().frame;
+  const scale = Math.min(useWindowDimensions().fontScale, TIGHT_FONT_SCALE);
+  const rows = Math.floor(calloutRoom(height) / (text.figure.lineHeight * scale)) - (remark ? 2 : 1);
+  const values = all.filter(({ paint }, k) => paint !== null || k < rows);
+  const columns = fitting({ heading, values, comparisons }, width, scale);
   const figure = {
     variant: columns.length > 0 ? 'tick' : 'figure',
     maxFontSizeMultiplier: TIGHT_FONT_SCALE,
