@@ -16,10 +16,22 @@ export interface Sheet {
 
 const FLOOR_IN_ATOLS = 10;
 const DIP_SAMPLES = 8;
+/** About as many as a plot is wide in pixels. */
+const FINE_STEPS = 300;
 
 export function sheetOf({ points, bends, spec }: Solution): Sheet {
   const isEven = METHODS[spec.method].control === 'step';
   return { xs: points.x, columns: points.y, bends, isEven, floor: FLOOR_IN_ATOLS * spec.atol };
+}
+
+/** For a draft, which is gone in a frame: if no step is much wider than a pixel of the first view, all are straight. */
+export function roughSheetOf(run: Solution): Sheet {
+  const sheet = sheetOf(run);
+  const { xs } = sheet;
+  if (!sheet.bends) return sheet;
+  const span = xs[xs.length - 1] - xs[0];
+  for (let row = 1; row < xs.length; row++) if ((xs[row] - xs[row - 1]) / span > 1 / FINE_STEPS) return sheet;
+  return { ...sheet, columns: [...sheet.columns], bends: null };
 }
 
 /** Errors are known only at the points, so their steps are straight. */

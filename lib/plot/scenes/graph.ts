@@ -5,7 +5,7 @@ import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
 import { opacity, plot } from '../../theme';
 import { curvesThrough, type Lens } from '../curves/lens';
-import { errorSheetOf, sheetOf, type Sheet } from '../curves/sheet';
+import { errorSheetOf, roughSheetOf, sheetOf, type Sheet } from '../curves/sheet';
 import { plotted } from '../curves/track';
 import { leavesEarly } from './first-view';
 import { graphCursor } from './graph-cursor';
@@ -106,7 +106,9 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   const { log, logX } = choices;
   const errors = choices.errors && hasErrors(study);
   const shown = variables.flatMap((_, variable) => (choices.hidden.includes(variable) ? [] : variable));
-  const sheets = runs.map((each, k) => (errors ? errorsOf(each, checks[k]) : sheetOf(each)));
+  const sheets = runs.map((each, k) =>
+    errors ? errorsOf(each, checks[k]) : study.isDraft ? roughSheetOf(each) : sheetOf(each),
+  );
   const truth = errors ? null : shownTruth(check, choices.truth);
   const ghost = errors ? null : study.ghost;
   const off = check?.off;
@@ -128,7 +130,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
       ...(isFaint && k === 0 && { opacity: opacity.faint }),
     });
     // On a logarithmic x axis, bent steps are cut into rows that were never computed.
-    const hasDots = !(logX && sheet?.bends) && !(study.isDraft && sheet?.bends);
+    const hasDots = !(logX && sheet?.bends) && !(study.isDraft && runs[k].bends);
     const lines = sheet ? yield* seriesOf('curve', sheet, lens, shown, look) : [];
     byRun.push(lines.map((line, n) => (hasDots ? { ...line, dotsId: `dots-${shown[n]}` } : line)));
   }
