@@ -22,6 +22,7 @@ test.each([
   ["y' = 4y", { method: 'implicitEuler', hExpr: '0.25' }, 'longStep', undefined],
   ["y' = y", { method: 'rk4', xEndExpr: '800' }, 'overflow', undefined],
   ["y' = y", { method: 'auto', xEndExpr: '800' }, 'overflow', undefined],
+  ["y' = exp(x^2)", { method: 'auto', xEndExpr: '30' }, 'overflow', undefined],
   ["y' = exp(x)/(1 + exp(x))", { method: 'auto', xEndExpr: '800' }, 'overflow', undefined],
 ])('%j with %j stops for the cause %s', (text, fields, stopCause, ending) => {
   const verdict = checked(text, fields);
@@ -52,6 +53,38 @@ test('a drifting phase is not called chaos', () => {
   expect(checked("u' = v\nv' = -u", { method: 'trapezoid', hExpr: '0.3', xEndExpr: '100' }).offCause).toBe(
     'wrong',
   );
+});
+
+test.each([
+  ['predators and prey', "u' = u - u v\nv' = u v - v", ['3', '1'], '0.3', '600'],
+  [
+    'an eccentric orbit',
+    "a' = c\nb' = d\nc' = -a/(a^2 + b^2)^1.5\nd' = -b/(a^2 + b^2)^1.5",
+    ['0.4', '0', '0', '2'],
+    '0.05',
+    '100',
+  ],
+])('the drift of %s is not called chaos', (_, text, y0Exprs, hExpr, xEndExpr) => {
+  expect(checked(text, { method: 'rk4', y0Exprs, hExpr, xEndExpr }).offCause).toBe('wrong');
+});
+
+test.each(['auto', 'rk4'])('under %s, a slope that is lost to cancellation earns no tick', (method) => {
+  const fields = { method, y0Exprs: ['0'], hExpr: '0.1', xEndExpr: '1' };
+  expect(checked("y' = 9e16(1/sqrt(1 - x^2/9e16) - 1)", fields)).toMatchObject({
+    isSound: false,
+    offCause: 'cancellation',
+    endErrors: null,
+  });
+  expect(checked("y' = 1 - exp(y)", fields).isSound).toBe(true);
+});
+
+test.each([
+  ["y' = 3y^(2/3)", '0', 'x^3', []],
+  ["y' = 3y^(2/3)", '0', '2x^3', [0]],
+  ["y' = -sqrt(y)", '1', '(1 - x/2)^2', [0]],
+])('of the many solutions of %s from %s, %s is blamed only if it is none', (text, y0, exact, blamed) => {
+  const fields = { method: 'auto', y0Exprs: [y0], exactExprs: [exact] };
+  expect(checked(text, fields).wrongExact).toEqual(blamed);
 });
 
 test.each(['auto', 'euler'])(

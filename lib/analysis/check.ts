@@ -1,6 +1,7 @@
 import { finish, type Job } from '../job';
 import { rowAtOrBefore } from '../solver/trajectory';
 import { OFF_SHARE, type Off, type OffCause, type Verdict } from '../solver/verdict';
+import { isOtherBranch } from './branch';
 import { errorsBetween } from './exact';
 import type { Run } from './run';
 import { isUnstable, stopCauseOf, type StopCause } from './stop-cause';
@@ -65,7 +66,7 @@ function limitsOf(extents: Extent[], share: number, { selfCheck }: Truth, steps:
 
 /** Whether the run goes on covering the ground that the true solution does, as it does on a strange attractor. */
 function* keepsShape(run: Run, truth: Truth, from: number): Job<boolean> {
-  if (!truth.selfCheck.isSensitive || run.status !== 'done' || truth.status !== 'done') return false;
+  if (!truth.selfCheck.isChaotic || run.status !== 'done' || truth.status !== 'done') return false;
   for (let i = 0; i < run.points.y.length; i++) {
     const [low, high] = yield* extentOf(run.points.y[i], rowAtOrBefore(run.points.x, from));
     // The ground is that of the later half of the stretch on which the truth is known.
@@ -77,12 +78,8 @@ function* keepsShape(run: Run, truth: Truth, from: number): Job<boolean> {
   return run.points.y.length > 1;
 }
 
-function* wrongExactOf(
-  { exact, stepsTaken }: Run,
-  truth: Truth,
-  columns: Float64Array[],
-  extents: Extent[],
-): Job<number[]> {
+function* wrongExactOf(run: Run, truth: Truth, columns: Float64Array[], extents: Extent[]): Job<number[]> {
+  const { exact, stepsTaken } = run;
   const errors = exact ? yield* errorsBetween(exact, columns) : [];
   // Beside a blow-up the truth itself has only two digits.
   const limits = limitsOf(
@@ -92,7 +89,10 @@ function* wrongExactOf(
     stepsTaken,
   );
   const wrong: number[] = [];
-  for (let i = 0; i < errors.length; i++) if (yield* rowsAbove([errors[i]], [limits[i]])) wrong.push(i);
+  for (let i = 0; i < errors.length; i++) {
+    const rows = yield* rowsAbove([errors[i]], [limits[i]]);
+    if (rows && !isOtherBranch(run, columns, i, rows)) wrong.push(i);
+  }
   return wrong;
 }
 

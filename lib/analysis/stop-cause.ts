@@ -19,6 +19,7 @@ import type { Truth } from './truth';
  * - `shortStep`: the solution needs steps below h min.
  * - `tooFast`: it changes within the last digit of x.
  * - `pointLimit`: it needs more points than the limit.
+ * - `workLimit`: Automatic has spent the work that the point limit allows, on fewer points.
  * - `lost`: the run had left the true solution before it stopped.
  */
 export type StopCause =
@@ -33,6 +34,7 @@ export type StopCause =
   | 'shortStep'
   | 'tooFast'
   | 'pointLimit'
+  | 'workLimit'
   | 'lost';
 
 /** A run that stops within this share of its way, or these many steps, of the true solution's end has met that end. */
@@ -81,7 +83,9 @@ export function stopCauseOf(
   )
     return 'ending';
   if (control === 'none' && off) return 'lost';
-  if (control === 'none') return stopReason === 'maxPoints' ? 'pointLimit' : fault ? 'overflow' : 'tooFast';
+  if (control === 'none' && stopReason === 'maxPoints')
+    return stepsTaken < spec.maxPoints ? 'workLimit' : 'pointLimit';
+  if (control === 'none') return fault ? 'overflow' : 'tooFast';
   if (stepsTaken === 0 && fault?.cause === 'undefined' && fault.x === spec.x0) return 'undefinedStart';
   if (fault?.cause === 'undefined') return 'domain';
   if (wasUnstable) return 'unstable';

@@ -170,6 +170,8 @@ export const de: StringTable = {
   'off.chaos': 'Chaos verstärkt jeden Fehler: Die Werte gelten bis {letter} = {from}, danach nur die Form.',
   'off.magnified':
     'Die Gleichungen verstärken Rundungsfehler; Werte nach {letter} = {from} sind unsicher. Beenden Sie das Intervall davor.',
+  'off.cancellation':
+    'Terme der Gleichungen heben sich bis auf Rundungsfehler auf, daher können Werte nach {letter} = {from} abweichen. Formen Sie die Differenz um.',
   'off.unchecked':
     'Nach {letter} = {from} nicht geprüft: Das braucht zu viele Schritte. Kürzen Sie das Intervall.',
   'off.imprecise': 'Fünf Stellen sind hier nicht erreichbar. Nur die gezeigten gelten.',
@@ -200,6 +202,8 @@ export const de: StringTable = {
     'Die Lösung ändert sich innerhalb der letzten Stelle von {letter}. Legen Sie den Nullpunkt von {letter} näher hierher.',
   'cause.pointLimit':
     'Die Lösung braucht mehr als {limit} Schritte. Erhöhen Sie die Höchstzahl in den Einstellungen.',
+  'cause.workLimit':
+    'Diese Gleichungen brauchen mehr Rechenarbeit, als {limit} Punkte erlauben. Erhöhen Sie die Höchstzahl in den Einstellungen.',
   'cause.lost': 'Die Rechnung verließ die wahre Lösung schon bei {letter} = {from}. Lösen Sie automatisch.',
 
   'plot.zoomIn': 'Vergrößern',

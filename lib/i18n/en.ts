@@ -163,6 +163,8 @@ export const en = {
     'Chaos magnifies every error: the values hold up to {letter} = {from}, and after that only the shape.',
   'off.magnified':
     'The equations magnify rounding errors, so values past {letter} = {from} may be off. End the interval before it.',
+  'off.cancellation':
+    'Terms of the equations cancel down to rounding errors, so values past {letter} = {from} may be off. Rewrite the difference.',
   'off.unchecked': 'Not checked past {letter} = {from}: that needs too many steps. Shorten the interval.',
   'off.imprecise': 'Five digits are out of reach here. Only the digits shown hold.',
   'ending.blowUp': 'The true solution ends at {letter} = {x}, where {name} blows up.',
@@ -188,6 +190,8 @@ export const en = {
   'cause.tooFast':
     'The solution changes within the last digit of {letter}. Measure {letter} from nearer this point.',
   'cause.pointLimit': 'The solution needs more than {limit} steps. Raise the limit in Settings.',
+  'cause.workLimit':
+    'These equations take more work than a limit of {limit} points allows. Raise the limit in Settings.',
   'cause.lost': 'The run had left the true solution at {letter} = {from}. Use Automatic.',
 
   'plot.zoomIn': 'Zoom in',

@@ -168,6 +168,8 @@ export const es: StringTable = {
     'El caos amplifica todo error: los valores valen hasta {letter} = {from}; después, solo la forma.',
   'off.magnified':
     'Las ecuaciones amplifican el redondeo: los valores tras {letter} = {from} son inciertos. Termine el intervalo antes.',
+  'off.cancellation':
+    'Los términos de las ecuaciones se cancelan hasta el error de redondeo, así que los valores tras {letter} = {from} son inciertos. Reescriba la diferencia.',
   'off.unchecked':
     'Sin comprobar tras {letter} = {from}: harían falta demasiados pasos. Acorte el intervalo.',
   'off.imprecise': 'Aquí no se alcanzan cinco cifras. Solo valen las mostradas.',
@@ -194,6 +196,8 @@ export const es: StringTable = {
   'cause.tooFast':
     'La solución cambia dentro de la última cifra de {letter}. Acerque el origen de {letter} a este punto.',
   'cause.pointLimit': 'La solución necesita más de {limit} pasos. Aumente el límite en Ajustes.',
+  'cause.workLimit':
+    'Estas ecuaciones exigen más cálculo del que permite un límite de {limit} puntos. Aumente el límite en Ajustes.',
   'cause.lost': 'El cálculo dejó la solución verdadera en {letter} = {from}. Use Automático.',
 
   'plot.zoomIn': 'Acercar',

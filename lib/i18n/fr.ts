@@ -169,6 +169,8 @@ export const fr: StringTable = {
     'Le chaos amplifie toute erreur : les valeurs tiennent jusqu’à {letter} = {from}, ensuite seule la forme.',
   'off.magnified':
     'Les équations amplifient les arrondis : les valeurs après {letter} = {from} sont incertaines. Arrêtez l’intervalle avant.',
+  'off.cancellation':
+    'Des termes des équations se compensent aux erreurs d’arrondi près : les valeurs après {letter} = {from} peuvent être fausses. Récrivez la différence.',
   'off.unchecked':
     'Non vérifié après {letter} = {from} : il faudrait trop de pas. Raccourcissez l’intervalle.',
   'off.imprecise': 'Cinq chiffres sont ici hors d’atteinte. Seuls ceux affichés sont sûrs.',
@@ -196,6 +198,8 @@ export const fr: StringTable = {
   'cause.tooFast':
     'La solution varie dans le dernier chiffre de {letter}. Placez l’origine de {letter} plus près de ce point.',
   'cause.pointLimit': 'La solution exige plus de {limit} pas. Augmentez la limite dans Réglages.',
+  'cause.workLimit':
+    'Ces équations demandent plus de calcul que n’en permet une limite de {limit} points. Augmentez-la dans Réglages.',
   'cause.lost': 'Le calcul avait quitté la vraie solution dès {letter} = {from}. Passez en Automatique.',
 
   'plot.zoomIn': 'Zoom avant',

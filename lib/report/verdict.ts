@@ -1,6 +1,7 @@
 import type { Check } from '../analysis/check';
 import type { Run } from '../analysis/run';
 import type { StopCause } from '../analysis/stop-cause';
+import { evaluate } from '../expression/evaluate';
 import { print } from '../expression/print';
 import { fold } from '../expression/tree';
 import { formatApart, formatNumber } from '../format';
@@ -16,6 +17,7 @@ const VALUE_DIGITS = 3;
 const OFF_DIGITS = 3;
 /** Automatic is offered for a gain of at least this share of the way. */
 const SLACK = 0.05;
+const WORKED_OUT_NUMBER = /\d+\.\d{12,}/g;
 
 /** With enough digits that a place inside the interval does not read as either of its ends. */
 export function placeText(x: number, { x0, xEnd }: RunSpec): string {
@@ -32,10 +34,12 @@ function roughPlaceText(x: number, { x0, xEnd }: RunSpec): string {
 /** The part of the equations that failed, with the values that it uses: `sqrt(y) with y = -0.001`. */
 function faultText(
   { part, variable, x, y }: Fault,
-  { model, points, stepsTaken }: Run,
+  { model, spec, points, stepsTaken }: Run,
   t: Translate,
 ): string {
   if (!part) return model.variables[variable];
+  // A part without variables has been worked out, and has lost its text.
+  if (part.kind === 'number') return `${model.variables[variable]}'`;
   const values = new Set<string>();
   // A value that is barely past an edge must not read as the edge itself.
   const add = (name: string, value: number, last: number): void => {
@@ -49,9 +53,11 @@ function faultText(
     if (node.kind === 'variable')
       add(model.variables[node.index], y[node.index], points.y[node.index][stepsTaken]);
   });
-  const printed = print(part, model);
+  const printed = print(part, model).replace(WORKED_OUT_NUMBER, (digits) => formatNumber(Number(digits)));
   const quoted = printed.length > LONGEST_PART ? `${printed.slice(0, LONGEST_PART)}…` : printed;
-  if (values.size === 0) return quoted;
+  // Values that only come close to a pole are not the ones at which the part fails.
+  if (values.size === 0 || Number.isFinite(evaluate(part, { x, y, parameters: spec.parameters })))
+    return quoted;
   return t('cause.partWith', { part: quoted, values: [...values].slice(0, MOST_VALUES).join(', ') });
 }
 

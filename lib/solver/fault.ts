@@ -31,8 +31,9 @@ export function faultAt(rightSides: readonly Tree[], place: Required<Place>): Fa
     const value = applyNode(node, operands, place);
     if (Number.isFinite(value)) return { value };
     const used = node.kind === 'choice' ? [children[0], children[operands[0] > 0 ? 1 : 2]] : children;
-    // An infinity made from a zero is a pole: 1/0, ln(0) or 0^-1.
-    const cause = Number.isNaN(value) || operands.includes(0) ? 'undefined' : 'overflow';
+    // An infinity made from a zero is a pole: 1/0, ln(0) or 0^-1. It may have been worked out to a number already.
+    const cause =
+      Number.isNaN(value) || operands.includes(0) || node.kind === 'number' ? 'undefined' : 'overflow';
     return { value, origin: used.find(({ origin }) => origin)?.origin ?? { cause, part: node } };
   });
   const variable = traced.findIndex(({ origin }) => origin);

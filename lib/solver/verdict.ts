@@ -28,9 +28,10 @@ export interface Off {
  * - `ended`: there is no true solution there.
  * - `chaos`: the equations magnify every error, and the run keeps the true solution's shape.
  * - `magnified`: they magnify errors beyond what doubles can hold.
+ * - `cancellation`: their terms cancel down to rounding noise.
  * - `unchecked`: the check could not get that far.
  */
-export type OffCause = 'wrong' | 'ended' | 'chaos' | 'magnified' | 'unchecked';
+export type OffCause = 'wrong' | 'ended' | 'chaos' | 'magnified' | 'cancellation' | 'unchecked';
 
 /** What is known of a run's accuracy. */
 export interface Verdict {
@@ -48,8 +49,8 @@ export interface SelfCheck {
   isPrecise: boolean;
   /** How far each variable may be out, beyond its fifth digit, outside the stretch that is off. It is mostly rounding noise. */
   spreads: number[];
-  /** An error in the fifth digit of each step is enough to put a run off. */
-  isSensitive: boolean;
+  /** An error in the fifth digit of each step grows exponentially, and puts a run off. */
+  isChaotic: boolean;
   isStiff: boolean;
   /** Where the solution first sticks to a switch, at which the other methods chatter. */
   sticksFrom: number | null;

@@ -48,8 +48,10 @@ export function* preciseAgreement(coarse: Pass, fine: Pass, isLast = false): Job
   return isPrecise ? { isPrecise, lastRow, off: null, endErrors: errors, spreads } : null;
 }
 
-export function* isOffAnywhere(coarse: Pass, fine: Pass): Job<boolean> {
-  return (yield* firstDisagreeing(new Comparison(coarse, fine, LAST_NOISE_TIMES), false)) !== null;
+/** Where the passes first differ to the eye; null if they nowhere do. */
+export function* firstOffX(coarse: Pass, fine: Pass): Job<number | null> {
+  const row = yield* firstDisagreeing(new Comparison(coarse, fine, LAST_NOISE_TIMES), false);
+  return row === null ? null : coarse.path.x[row];
 }
 
 /** How far the finer pass can be trusted when no tighter one is to be had. */

@@ -26,11 +26,11 @@ export const RECENT_ROWS = 6;
 /** Over this share of the way, a start from beside y0 still shows. */
 const HAIR_SHARE = 1e-3;
 /** Gathered noise is a sum of worst cases. */
-const NOISE_OVERSTATED = 10;
+export const NOISE_OVERSTATED = 10;
 
 const isSingular = ({ halt }: Pass): boolean => halt?.cause === 'blowUp' || halt?.cause === 'infiniteSlope';
 
-function rangeOf(column: Float64Array, lastRow: number): number {
+export function rangeOf(column: Float64Array, lastRow: number): number {
   let [low, high] = [column[0], column[0]];
   for (let row = 1; row <= lastRow; row++) {
     const value = column[row];

@@ -26,7 +26,8 @@ export class Floors {
   readonly gathered: number[];
   private readonly noiseRates: number[];
   private lastX: number;
-  private readonly peaks: number[];
+  /** Each variable's largest size so far; at least 1 for one that starts at 0. */
+  readonly peaks: number[];
 
   constructor(
     private readonly path: Trajectory,

@@ -3,7 +3,7 @@ import type { Job } from '../../job';
 import { BEND_SIZE } from '../bend';
 import type { SolveOptions } from '../method';
 import type { RunSpec } from '../spec';
-import { isOffAnywhere, preciseAgreement, type Agreement } from './agreement';
+import { firstOffX, preciseAgreement, type Agreement } from './agreement';
 import type { Effort } from './floors';
 import { Pass } from './pass';
 import { setRow } from './points';
@@ -94,7 +94,11 @@ export function* climbing(
       break;
     work += fine.work;
     if (agreement && work > MOST_WORK_BEYOND_FIVE_DIGITS) break;
-    if (level > 1 && fine.path.steps > STEPS_FOR_CHAOS && (yield* isOffAnywhere(ladder.coarse as Pass, fine)))
+    if (
+      level > 1 &&
+      fine.path.steps > STEPS_FOR_CHAOS &&
+      (yield* firstOffX(ladder.coarse as Pass, fine)) !== null
+    )
       break;
     // The next pass would take about twice the steps.
     if (1.8 * fine.path.steps > bounds.maxPoints) break;

@@ -131,7 +131,8 @@ export function lock(rightSides: readonly Tree[]): Locked {
         // Each half plane's angle, continued across the cut.
         const side = signOf(a, first.usesY);
         const angle = minus(number(Math.PI / 2), call('atan2', b, times(side, a)));
-        return choice(call('abs', side), choice(b, node, times(side, angle)), node);
+        const onCut = choice(negative(b), minus(number(Math.PI / 2), call('atan2', b, a)), node);
+        return choice(call('abs', side), choice(b, node, times(side, angle)), onCut);
       }
     }
     const edge = first?.usesX || first?.usesY ? heldAtEdge(node) : null;

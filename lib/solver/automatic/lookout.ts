@@ -142,10 +142,21 @@ export class Lookout {
     const least = Math.min(this.least[watch], this.start[watch]);
     const width = (Number.EPSILON / 4) * Math.abs(path.x[step + 1] - path.x[step]);
     const [inside, x] = narrowed((at) => probe.at(step, at)[watch] - least, from, to, width);
-    const earlier = this.troubledAt(inside);
-    if (earlier >= 0 && earlier !== watch && isGuard(this.watches[earlier]) && inside !== from)
-      return this.firstCrossing(from, inside, earlier);
+    const earlier = inside === from ? -1 : this.soonestCrossedAt(inside);
+    if (earlier >= 0 && earlier !== watch) return this.firstCrossing(from, inside, earlier);
     return { finding: { kind: 'crossing', step, x, watch }, inside };
+  }
+
+  /** Of the guards that are crossed at x, the one that a straight line crosses first; −1 if there is none. */
+  private soonestCrossedAt(x: number): number {
+    const values = this.probe.at(this.step, x);
+    let [soonest, leastShare] = [-1, Infinity];
+    this.watches.forEach((watch, k) => {
+      if (!(values[k] < 0) || !isGuard(watch) || this.isCalmOver(k, values[k], values[k])) return;
+      const share = this.start[k] / (this.start[k] - values[k]);
+      if (share < leastShare) [soonest, leastShare] = [k, share];
+    });
+    return soonest;
   }
 
   /** About the last point at which a feature's watch is still calm. */

@@ -2,32 +2,34 @@ import type { System } from '../../codegen/system';
 import { finish, type Job } from '../../job';
 import { BEND_SIZE } from '../bend';
 import type { RunSpec } from '../spec';
-import { reserve, rowAtOrBefore, startTrajectory, valuesAt } from '../trajectory';
+import { reserve, rowAtOrBefore, startTrajectory } from '../trajectory';
 import { WORK_PER_CHUNK, workOf } from '../work';
 import type { BurstEnd, Control } from './burst';
+import { Crossings } from './crossings';
 import { Floors, type Effort } from './floors';
-import { faultyHalt, singularHalt, type Halt } from './halt';
+import { faultyHalt, isOverflowing, singularHalt, type Halt } from './halt';
 import { Lookout, type Finding } from './lookout';
 import { Pacer } from './pacer';
-import { cutAt, pointAtRow, pointIn, setRow, type Path } from './points';
+import { pointAtRow, setRow, type Path } from './points';
 import { freeRegimeOf, type Phase, type Regime } from './regime';
 import { Rests } from './rests';
 import { keepsDivisors } from './singular';
-import { firstSetting, settingAfter } from './switching';
+import { firstSetting, type Setting } from './switching';
+import { zoomed, zoomedEffort } from './zoom';
 
 const LONGEST_BURST = 48;
 const LEAST_STEPS = 8;
-const STEP_OVER_GAP = 80;
 /** Trials allowed for each point of the limit, so that a run that only rejects still ends. */
 const TRIALS_PER_POINT = 8;
-/** This many switchings within a sliver of the interval are chatter. */
-const CHATTER_EVENTS = 60;
-const CHATTER_SHARE = 1e-9;
+/** Operations allowed for each point of the limit, and whatever the limit: hundreds of switches make every step slow. */
+const WORK_PER_POINT = 4e4;
+const LEAST_WORK = 2e8;
+/** The operations that it takes to find a crossing and to choose the equations after it. */
+const CROSSING_WORK = 10_000;
 /** Steps that may be forced across something finer than x can resolve, before the way counts as blocked. */
 const MAX_HOPS = 6;
-/** The stretch that is followed on a clock of its own, in the shortest steps that x allows, and its limit on points. */
+/** The stretch that is followed on a clock of its own, in the shortest steps that x allows. */
 const ZOOM_LENGTH = 1e5;
-const ZOOM_POINTS = 10_000;
 /** Near a pole, a step covers this share of the way to it, for this many bursts after it was last seen. */
 const POLE_APPROACH = 0.3;
 const POLE_MEMORY = 12;
@@ -49,6 +51,8 @@ export class Pass {
   isBeside = false;
   /** The longest step within which nothing is known. */
   blur = 0;
+  /** The length that was left out before x end, where a slope is infinite. */
+  shortfall = 0;
   /** Operations spent. */
   work = 0;
   private readonly control: Control;
@@ -61,8 +65,7 @@ export class Pass {
   private burst = 4;
   private hops = 0;
   private poleMemory = 0;
-  private events = 0;
-  private eventsFrom: number;
+  private readonly crossings: Crossings;
   private readonly rests: Rests;
 
   constructor(
@@ -89,9 +92,9 @@ export class Pass {
     };
     this.floors = new Floors(this.path, this.control, effort);
     this.pacer = new Pacer(this.path, this.control);
-    this.rests = new Rests(tolerance);
+    this.rests = new Rests(this.path, this.floors.peaks, Math.abs(xEnd - x0), tolerance);
     this.free = freeRegimeOf(system);
-    this.eventsFrom = x0;
+    this.crossings = new Crossings(system, spec, this.path, this.control, this.rests, this.quirk);
     this.enter(firstSetting(this.free, spec, pointAtRow(this.path, 0)));
   }
 
@@ -123,8 +126,9 @@ export class Pass {
   *run(isCancelled?: () => boolean): Job<void> {
     const { path, spec } = this;
     let trialsLeft = TRIALS_PER_POINT * spec.maxPoints + 1000;
+    const mostWork = LEAST_WORK + WORK_PER_POINT * spec.maxPoints;
     for (let pausedAt = 0; !this.halt && this.lastX !== spec.xEnd;) {
-      if (path.steps >= spec.maxPoints || trialsLeft < 0) this.halt = OUT_OF_POINTS;
+      if (path.steps >= spec.maxPoints || trialsLeft < 0 || this.work > mostWork) this.halt = OUT_OF_POINTS;
       else trialsLeft -= this.advance();
       if (this.work - pausedAt < WORK_PER_CHUNK) continue;
       pausedAt = this.work;
@@ -133,7 +137,7 @@ export class Pass {
     }
   }
 
-  private enter(setting: Omit<Phase, 'row'>): void {
+  private enter(setting: Setting): void {
     this.phase = { regime: setting.regime, parameters: setting.parameters, row: this.path.steps };
     if (this.phases[this.phases.length - 1]?.row === this.phase.row) this.phases.pop();
     this.phases.push(this.phase);
@@ -168,16 +172,15 @@ export class Pass {
 
   private look(lookout: Lookout, from: number): Finding | null {
     lookout.expectsPole = this.poleMemory > 0;
-    this.rests.brief(lookout, this.phase, from, this.path.x[from]);
     const before = lookout.probe.work;
-    const finding = lookout.scan(from, this.path.steps);
+    const finding = this.rests.scan(lookout, this.phase, from);
     this.work += lookout.probe.work - before;
     return finding;
   }
 
   private conclude(end: BurstEnd): void {
     const { asked } = this.control;
-    if (end === 'undefined') this.halt = this.faultyHalt();
+    if (end === 'undefined' || (end !== 'arrived' && isOverflowing(this.path))) this.halt = this.faultyHalt();
     else if (end !== 'arrived' && asked < this.resolution) this.halt = this.stalled();
     else if (asked > 1e6 * this.resolution) this.hops = 0;
   }
@@ -189,37 +192,36 @@ export class Pass {
     const singular = this.hops === 0 || this.poleMemory > 0 ? singularHalt(path, phase, resolution) : null;
     // At x end itself a slope may be 0/0 or infinite, although the solution has a value.
     if (singular?.cause !== 'blowUp' && path.steps > 0 && Math.abs(xEnd - this.lastX) <= 100 * resolution) {
+      if (singular) this.shortfall = Math.abs(xEnd - this.lastX);
       path.x[path.steps] = xEnd;
       return null;
     }
-    if (this.hops === 0 && this.zoomsThrough()) return null;
+    const zoom = this.hops === 0 ? this.zoom() : 'blocked';
+    if (zoom === 'through') return null;
+    if (singular && zoom === 'outOfPoints') return OUT_OF_POINTS;
     if (singular || ++this.hops <= MAX_HOPS) return singular;
     const halt = this.faultyHalt();
     // With no infinite slope, only a 0/0 blocks the way: u/sqrt(u² + v²) has no value at the origin.
     return halt.fault || phase.regime.watches.some(({ kind }) => kind === 'divisor') ? halt : BLOCKED;
   }
 
-  /**
-   * An ignition can be far briefer than the last digit of x, and looks like a blow-up. Equations without x can be
-   * followed through it on a clock of their own, which starts at 0; it then counts as one step.
-   */
-  private zoomsThrough(): boolean {
-    const { path, spec, system, lastX: x } = this;
-    if (system.usesX || this.isZoomed) return false;
+  /** Tries to pass a front that is finer than x on a clock of its own; it then counts as one step. */
+  private zoom(): 'through' | 'blocked' | 'outOfPoints' {
+    const { path, spec, lastX: x } = this;
+    if (this.isZoomed) return 'blocked';
     const length =
       Math.sign(spec.xEnd - x) *
       Math.min(ZOOM_LENGTH * this.quirk * this.resolution, Math.abs(spec.xEnd - x));
     const xNext = x + length;
-    const inner = new Pass(
-      system,
-      { ...spec, x0: 0, xEnd: xNext - x, y0: valuesAt(path, path.steps), maxPoints: ZOOM_POINTS },
-      this.effort,
-      true,
-    );
+    const start = pointAtRow(path, path.steps);
+    // With x standing still, the clock would not see a pole in x.
+    if (!keepsDivisors(this.phase, start, { x: xNext, y: start.y })) return 'blocked';
+    const inner = new Pass(...zoomed(this.system, spec, start, xNext), zoomedEffort(this.effort), true);
     finish(inner.run());
     this.work += inner.work;
     const point = { x: xNext, y: pointAtRow(inner.path, inner.path.steps).y };
-    if (inner.halt || !keepsDivisors(this.phase, pointAtRow(path, path.steps), point)) return false;
+    if (!keepsDivisors(this.phase, start, point)) return 'blocked';
+    if (inner.halt) return inner.halt === OUT_OF_POINTS ? 'outOfPoints' : 'blocked';
 
     this.blur = Math.max(this.blur, Math.abs(length));
     reserve(path, 1, spec.maxPoints);
@@ -228,11 +230,13 @@ export class Pass {
     this.control.asked = Math.abs(length);
     this.pacer.isStiff = inner.pacer.isStiff;
     this.enter(firstSetting(this.free, spec, point));
-    return true;
+    return 'through';
   }
 
   private faultyHalt(): Halt {
     const halt = faultyHalt(this.path, this.phase, this.system.trees, this.resolution);
+    // The typed equations are finite, so it is the blend of two sides that has no value.
+    if (!halt.fault && this.phase.regime.slides.length > 0) return CHATTER;
     // What a variable does after it has underflowed says nothing of the true solution.
     const hasUnderflowed = [...this.floors.underflowed].some((i) => this.path.y[i][this.path.steps] === 0);
     return hasUnderflowed ? { ...halt, cause: null } : halt;
@@ -243,7 +247,7 @@ export class Pass {
     const { kind, step, x } = finding;
     const reached = Math.abs(x - path.x[step]);
     this.burst = 1;
-    if (kind === 'crossing') return this.cross(finding, reached);
+    if (kind === 'crossing') return this.cross(finding);
     path.rejected++;
     path.steps = step;
     control.asked = kind === 'pole' ? POLE_APPROACH * reached : 0.9 * reached;
@@ -252,44 +256,19 @@ export class Pass {
     this.conclude('rejected');
   }
 
-  private cross({ step, x, watch }: Finding, reached: number): void {
-    const { path, control, phase, spec } = this;
-    const point = pointIn(path, step, x);
-    const h = Math.abs(path.x[step + 1] - path.x[step]);
-    path.steps = step;
-    const isAtOnce = reached <= Math.max(this.resolution, Number.EPSILON * h);
-    // A step that spans thousands of switchings would be searched through for each of them.
-    control.asked = isAtOnce ? h : Math.min(h, STEP_OVER_GAP * this.quirk * reached);
-
-    const crossed = phase.regime.watches[watch];
-    const setting = phase.regime.locked.switches.length > 0 ? settingAfter(phase, this.free, point) : phase;
-    const isSameSetting =
-      setting?.regime === phase.regime &&
-      setting.parameters.every((value, k) => Object.is(value, phase.parameters[k]));
-    if (crossed.kind === 'edge' && isSameSetting) {
-      const arrival = this.rests.arrivalAt(crossed);
-      if (arrival !== undefined) return this.leaveDomainAt(arrival);
-      this.rests.settle(phase, watch, point, isAtOnce ? step : step + 1);
-    }
-
-    if (!isAtOnce) cutAt(path, step, point);
-    else if (step > 0) setRow(path, step, { x: path.x[step], y: point.y });
+  private cross(finding: Finding): void {
+    const { path, spec } = this;
+    const after = this.crossings.cross(finding, this.phase, this.resolution);
+    this.work += CROSSING_WORK;
+    if (after.kind === 'left') return this.leaveDomainAt(after.row);
     if (path.steps > 0 && Math.abs(spec.xEnd - this.lastX) <= this.resolution) path.x[path.steps] = spec.xEnd;
-    if (!setting || this.isChattering()) this.halt = CHATTER;
-    else this.enter(setting);
+    if (after.kind === 'on') this.enter(after.setting);
+    else this.halt = CHATTER;
   }
 
   private leaveDomainAt(row: number): void {
     this.path.steps = row;
     while (this.phases[this.phases.length - 1].row > row) this.phases.pop();
     this.halt = this.faultyHalt();
-  }
-
-  private isChattering(): boolean {
-    if (++this.events < CHATTER_EVENTS) return false;
-    const { x0 } = this.spec;
-    const progress = Math.abs(this.lastX - this.eventsFrom);
-    [this.events, this.eventsFrom] = [0, this.lastX];
-    return progress <= CHATTER_SHARE * Math.abs(this.lastX - x0);
   }
 }

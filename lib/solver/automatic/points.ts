@@ -9,6 +9,11 @@ export interface Point {
   y: Float64Array;
 }
 
+/** A point just past a guard. Each variable may be moved by its leeway, which is within its errors. */
+export interface Crossing extends Point {
+  leeway: Float64Array;
+}
+
 export function pointAtRow(path: Trajectory, row: number): Point {
   const y = new Float64Array(path.y.length);
   for (let i = 0; i < y.length; i++) y[i] = path.y[i][row];
@@ -27,6 +32,15 @@ export function pointIn(path: Path, step: number, x: number): Point {
   const y = new Float64Array(path.y.length);
   for (let i = 0; i < y.length; i++) y[i] = valueIn(path, i, step, theta);
   return { x, y };
+}
+
+/** The leeway is the share `error` of each value and its rise, and what it rises by in the share `blur` of the step. */
+export function crossingIn(path: Path, step: number, x: number, error: number, blur: number): Crossing {
+  const { y } = pointIn(path, step, x);
+  const leeway = y.map(
+    (value, i) => error * Math.abs(value) + (error + blur) * Math.abs(path.y[i][step + 1] - path.y[i][step]),
+  );
+  return { x, y, leeway };
 }
 
 export function pointAt(path: Path, x: number): Point {

@@ -5,13 +5,13 @@ import { ratesOf } from '../../expression/derivative';
 import type { Tree } from '../../expression/tree';
 import type { RunSpec } from '../spec';
 import type { Switch } from './lock';
-import type { Point } from './points';
+import type { Crossing, Point } from './points';
 import { systemFrom, type Phase, type Regime } from './regime';
 
 /** In operations. Each slide doubles the part of the equations that depends on its switch. */
 const LARGEST_WITH_SLIDES = 2000;
 
-type Setting = Omit<Phase, 'row'>;
+export type Setting = Omit<Phase, 'row'>;
 
 export function valuesOf(system: System, parameters: number[], { x, y }: Point): Float64Array {
   const out = new Float64Array(system.size);
@@ -21,16 +21,20 @@ export function valuesOf(system: System, parameters: number[], { x, y }: Point):
 
 const gradients = new WeakMap<Tree, System>();
 
-/** Moves y across the last rounding error onto tree = level, so that a block at rest has a speed of exactly 0. */
-export function project(point: Point, tree: Tree, level: number, parameters: number[]): void {
-  const { y } = point;
+/**
+ * Moves y across the last rounding error onto tree = level, so that a block at rest has a speed of exactly 0. It stays
+ * if that is too far, as it is when x·y changes sign with x.
+ */
+export function project(point: Crossing, tree: Tree, level: number, parameters: number[]): void {
+  const { y, leeway } = point;
   const partial = (j: number): Tree => ratesOf([tree], ZERO, (index) => (index === j ? ONE : ZERO))[0];
   const system = gradients.get(tree) ?? systemFrom([...Array.from(y, (_, j) => partial(j)), tree]);
   gradients.set(tree, system);
   const values = valuesOf(system, parameters, point);
   const length = Math.hypot(...values.subarray(0, y.length));
   const distance = (values[y.length] - level) / length;
-  if (Number.isFinite(distance)) y.forEach((value, j) => (y[j] = value - (distance * values[j]) / length));
+  const reach = leeway.reduce((sum, allowed, j) => sum + allowed * Math.abs(values[j] / length), 0);
+  if (Math.abs(distance) <= reach) y.forEach((value, j) => (y[j] = value - (distance * values[j]) / length));
 }
 
 /** Gives each switch that is not slid along the mode of its test. Inner switches decide outer tests, so it repeats. */
@@ -74,7 +78,7 @@ function releaseLoose(setting: Setting, free: Regime, point: Point): void {
 }
 
 /** Starts to slide along a switch that was just crossed from `oldMode`, if its new side points back. False if it cannot. */
-function stick(setting: Setting, of: Switch, oldMode: number, point: Point): boolean {
+function stick(setting: Setting, of: Switch, oldMode: number, point: Crossing): boolean {
   const { regime, parameters } = setting;
   const { switches, direction } = regime.locked;
   const mode = parameters[of.mode];
@@ -97,7 +101,7 @@ function stick(setting: Setting, of: Switch, oldMode: number, point: Point): boo
 }
 
 /** The equations that hold from `point`, which lies just past a guard and may be moved onto it. Null if too many switches stick. */
-export function settingAfter(old: Setting, free: Regime, point: Point): Setting | null {
+export function settingAfter(old: Setting, free: Regime, point: Crossing): Setting | null {
   const setting = { regime: old.regime, parameters: [...old.parameters] };
   const { switches } = free.locked;
   const before = valuesOf(old.regime.tests, old.parameters, point);

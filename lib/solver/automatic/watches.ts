@@ -54,7 +54,7 @@ export function guardsOf(of: Switch): Watch[] {
   return trees.map((tree) => ({ kind: 'switch', tree, of }));
 }
 
-function featuresOf(node: Tree): Watch[] {
+export function featuresOf(node: Tree): Watch[] {
   const [a, b] = childrenOf(node);
   const divisor = (tree: Tree): Watch => ({ kind: 'divisor', tree });
   if (node.kind === 'binary' && node.operator === '/') return [divisor(b)];

@@ -1,0 +1,75 @@
+import { OFF_SHARE, type Off } from '../verdict';
+import type { Agreement } from './agreement';
+import { NOISE_OVERSTATED, rangeOf } from './comparison';
+import { UNDERFLOW } from './floors';
+import { noiseOver } from './noise';
+import type { Pass } from './pass';
+import { pointAtRow } from './points';
+import { valuesOf } from './switching';
+
+// Passes can agree and be wrong alike: 1 − cos(x) cancels to the same noise in each, and each stops a sliver short of
+// an infinite slope at x end.
+
+const FIVE_DIGITS = 1e-5;
+/** A variable that is all noise, as the drift of a conserved quantity is, is excused below this share of the largest. */
+const EXCUSED_SHARE = 1e-10;
+/** Over a last sliver, a steep root rises by up to this many times its slope at the sliver's start. */
+const STEEP_RISE = 12;
+const SAMPLES = 64;
+
+function peakOf(column: Float64Array, lastRow: number): number {
+  let peak = 0;
+  for (let row = 0; row <= lastRow; row++)
+    if (column[row] > peak || column[row] < -peak) peak = Math.abs(column[row]);
+  return peak;
+}
+
+function withShortfall(pass: Pass, errors: number[]): number[] {
+  const { path, shortfall, lastX } = pass;
+  if (shortfall === 0) return errors;
+  const { regime, parameters } = pass.phaseAt(lastX);
+  const x = lastX - Math.sign(lastX - path.x[0]) * shortfall;
+  const slopes = valuesOf(regime.system, parameters, { ...pointAtRow(path, path.steps), x });
+  return errors.map((error, i) => error + (STEEP_RISE * shortfall * Math.abs(slopes[i]) || 0));
+}
+
+/** Whether nothing moves, for a reason that x has no part in. */
+function isHeldStill(pass: Pass, peaks: number[]): boolean {
+  const { regime } = pass.phaseAt(pass.lastX);
+  return regime.slides.length > 0 || (!regime.system.usesX && peaks.every((peak) => peak === 0));
+}
+
+/** The stretch up to the end on which noise is a visible share of how far variable i has moved; null if there is none. */
+function drownedStretch(pass: Pass, i: number): Off | null {
+  const { path } = pass;
+  const isDrowned = (row: number): boolean => {
+    const point = pointAtRow(path, row);
+    const noise = noiseOver(pass.phaseAt(point.x), point, Math.abs(point.x - path.x[0]), true)[i];
+    return noise / NOISE_OVERSTATED > OFF_SHARE * rangeOf(path.y[i], row);
+  };
+  let row = path.steps;
+  while (row > 0 && isDrowned(row)) row = Math.max(0, row - Math.ceil(path.steps / SAMPLES));
+  return row < path.steps ? { from: path.x[row], to: pass.lastX } : null;
+}
+
+/** The agreement, less what the passes' shared errors take from it, and the stretch that cancellation has drowned. */
+export function lessSharedErrors(pass: Pass, agreement: Agreement): Agreement & { drowned: Off | null } {
+  if (!agreement.endErrors || pass.halt) return { ...agreement, drowned: null };
+  const endErrors = withShortfall(pass, agreement.endErrors);
+  const peaks = pass.path.y.map((column) => peakOf(column, pass.path.steps));
+  const excused = EXCUSED_SHARE * Math.max(...peaks) + UNDERFLOW;
+  const isRough = (error: number, i: number): boolean =>
+    error > FIVE_DIGITS * peaks[i] && error > excused && !isHeldStill(pass, peaks);
+  const rough = endErrors.map(isRough);
+  return {
+    ...agreement,
+    isPrecise: agreement.isPrecise && !rough.includes(true),
+    endErrors,
+    spreads: agreement.spreads.map((spread, i) =>
+      rough[i] && agreement.isPrecise ? Math.max(spread, endErrors[i]) : spread,
+    ),
+    drowned:
+      rough.map((is, i) => (is && pass.shortfall === 0 ? drownedStretch(pass, i) : null)).find(Boolean) ??
+      null,
+  };
+}

@@ -1,0 +1,41 @@
+import { perSystem, type System } from '../../codegen/system';
+import { parameter } from '../../expression/build';
+import { rewrite } from '../../expression/tree';
+import type { RunSpec } from '../spec';
+import type { Effort } from './floors';
+import type { Point } from './points';
+import { freeRegimeOf, systemFrom } from './regime';
+
+// An ignition can be far briefer than the last digit of x, and looks like a blow-up. It is followed on a clock of its
+// own, which starts at 0, while the x in the equations stands still.
+
+const MOST_POINTS = 10_000;
+
+const ownParametersOf = (system: System): number => freeRegimeOf(system).locked.direction;
+
+/** The equations with one more parameter in the place of x. */
+const stilledOf = perSystem((system) => {
+  const x = parameter(ownParametersOf(system));
+  return system.usesX ? systemFrom(rewrite(system.trees, (node) => (node.kind === 'x' ? x : node))) : system;
+});
+
+/** The problem of the stretch from a point up to `xNext`, on its own clock. */
+export function zoomed(system: System, spec: RunSpec, { x, y }: Point, xNext: number): [System, RunSpec] {
+  const parameters = [...spec.parameters.slice(0, ownParametersOf(system)), x];
+  return [
+    stilledOf(system),
+    {
+      ...spec,
+      x0: 0,
+      xEnd: xNext - x,
+      y0: Array.from(y),
+      parameters,
+      maxPoints: MOST_POINTS,
+    },
+  ];
+}
+
+/** A fuel that burns out would use up the points on its way to underflow, if it were followed as tightly as the rest. */
+export function zoomedEffort({ tolerance, rough }: Effort): Effort {
+  return { tolerance: Math.max(tolerance, 1e-8), rough: Math.max(rough, 1e-3) };
+}
