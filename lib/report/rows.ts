@@ -68,7 +68,7 @@ export function roundSpacing(study: Study): number {
 
 /** A method's own steps are what its user came to see. Automatic's are no one's choice. */
 export function firstSpacing(study: Study): Spacing {
-  return study.runs[0].spec.method === 'auto' ? roundSpacing(study) : 'steps';
+  return METHODS[study.runs[0].spec.method].control === 'none' ? roundSpacing(study) : 'steps';
 }
 
 function rowsEvery(delta: number, run: Run): Rows {

@@ -5,6 +5,7 @@ import { formatNumber } from '../../format';
 import type { Translate } from '../../i18n/translate';
 import { METHODS } from '../../solver/method-table';
 import type { RunSpec } from '../../solver/spec';
+import { rowAtOrBefore } from '../../solver/trajectory';
 import type { Point } from '../view/viewport';
 import type { Exit } from './first-view';
 import { runKeyLook } from './run-looks';
@@ -30,12 +31,23 @@ function formatInColumn(value: number, column: Float64Array | undefined, digits:
   return formatNumber(value, Math.min(MOST_DIGITS, Math.max(digits, needed)));
 }
 
+/** Where a step crosses 0, what is left of a value this far below the step's ends is the interpolant's error. */
+const CROSSING = 1e-6;
+
+function crossesZeroAt({ points }: Run, i: number, x: number, value: number): boolean {
+  const row = rowAtOrBefore(points.x, x);
+  const [from, to] = [points.y[i]?.[row], points.y[i]?.[row + 1]];
+  return x !== points.x[row] && from * to < 0 && Math.abs(value) < CROSSING * Math.abs(to - from);
+}
+
 /** x and each quantity there, as they are shown. */
 export function readingAt(run: Run, x: number, digits: number): { x: string; values: string[] } {
   const { points } = run;
   return {
     x: formatInColumn(x, points.x, digits),
-    values: quantitiesAt(run, x).map((value, i) => formatInColumn(value, points.y[i], digits) || '—'),
+    values: quantitiesAt(run, x).map((value, i) =>
+      crossesZeroAt(run, i, x, value) ? '0' : formatInColumn(value, points.y[i], digits) || '—',
+    ),
   };
 }
 
@@ -110,6 +122,6 @@ export function runKeys(study: Study, t: Translate): Key[] {
 export function exitNote(name: string, { reaches }: Exit, t: Translate, isError = false): string {
   return t(isError ? 'graph.errorLeavesFrame' : 'graph.leavesFrame', {
     name,
-    value: formatNumber(reaches, EXIT_DIGITS),
+    value: formatNumber(Number(reaches.toPrecision(EXIT_DIGITS))),
   });
 }
