@@ -108,6 +108,7 @@ const FAULTS = [
   ['a part with pi in it', "y' = 1/(pi x)", auto, /: 1\/\(3\.14159·x\) with x = 0 is undefined\./, false],
   ['a number that is none', "y' = asin(3)", auto, /ends at x = 0: y' is undefined\./, false],
   ['cancellation', "y' = cosh(x)^2 - sinh(x)^2", { ...auto, xEndExpr: '30' }, /^Terms .* cancel .* past x = 1\d/, false],
+  ['a start on the edge', "u' = 1\nv' = asin(v)", auto, /ends at x = 0: asin\(v\) with v = 1\.0+\d+ is undefined\./, false],
   ['no solution at all', "y' = 1/x", auto, /ends at x = 0.* Start from another point\.$/, false],
   ['a step out of the domain', "y' = -y\nz' = sqrt(y)", euler('1.5'), /sqrt\(y\) with y = -[\d.e-]+ is undefined\. Use Automatic\.$/, true],
   ['an undefined start', "y' = sin(x)/x", euler('0.1'), /^sin\(x\)\/x with x = 0 is undefined, but only at the start/, true],

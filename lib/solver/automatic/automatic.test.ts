@@ -79,6 +79,12 @@ test('a run that needs more points than the limit stops, right up to there', () 
   expect(check(run)).toMatchObject({ off: null, ending: null, stopCause: 'pointLimit', isSound: false });
 });
 
+test('a run that spends its work on fewer points than the limit says so', () => {
+  const run = solved("y' = 20y*(floor(y) - 1 + y)", [1], [0, 5]);
+  expect(run.stepsTaken).toBeLessThan(LIMITS.maxPoints);
+  expect(check(run).stopCause).toBe('workLimit');
+});
+
 test.each([1, 3, 20])('a run cancelled at its pause %d keeps points, and vouches for none', (pause) => {
   const problem = automaticProblem(LORENZ, [1, 1, 1], [0, 100]);
   let pauses = 0;

@@ -17,6 +17,8 @@ const RANGE_SHARE = 1e-2;
 const SHIFT_SHARE = 3e-7;
 /** Points this many times a singularity's uncertainty from it are left out. */
 const TRIMMED = 100;
+/** In the shortest steps: this close to a blow-up that errors have made, they outweigh the solution's own change. */
+const CLOSE = 3e3;
 /** A value this far below its recent size is crossing 0. */
 const CROSSING_SHARE = 3e-4;
 /** On the way, values this far below a variable's range have only their steps' own error control. */
@@ -60,11 +62,16 @@ function distanceNear(path: Path, i: number, x: number, shift: number, value: nu
 /** Whether both passes grow alike into their singularities. One that only their errors have made does not. */
 function growAlike(coarse: Pass, fine: Pass, margin: number): boolean {
   const i = fine.halt?.variable ?? 0;
+  const riseAlike = (near: number, far: number): boolean => {
+    const [first, second] = [coarse, fine].map(
+      ({ path, lastX }) => pointAt(path, lastX - near).y[i] - pointAt(path, lastX - far).y[i],
+    );
+    return Math.abs(first - second) <= Math.abs(second) / 2;
+  };
   const far = Math.min(100, Math.abs((fine.lastX - fine.path.x[0]) / margin) / 2);
-  const [first, second] = [coarse, fine].map(
-    ({ path, lastX }) => pointAt(path, lastX - margin).y[i] - pointAt(path, lastX - far * margin).y[i],
-  );
-  return Math.abs(first - second) <= Math.abs(second) / 2;
+  const close = Math.sign(margin) * CLOSE * fine.resolution;
+  const hasRoomClose = fine.halt?.cause === 'blowUp' && 10 * Math.abs(close) < Math.abs(margin);
+  return riseAlike(margin, far * margin) && (!hasRoomClose || riseAlike(close, 10 * close));
 }
 
 /** Two passes side by side. */

@@ -196,9 +196,7 @@ export class Pass {
       path.x[path.steps] = xEnd;
       return null;
     }
-    const zoom = this.hops === 0 ? this.zoom() : 'blocked';
-    if (zoom === 'through') return null;
-    if (singular && zoom === 'outOfPoints') return OUT_OF_POINTS;
+    if (this.hops === 0 && this.zoomsThrough()) return null;
     if (singular || ++this.hops <= MAX_HOPS) return singular;
     const halt = this.faultyHalt();
     // With no infinite slope, only a 0/0 blocks the way: u/sqrt(u² + v²) has no value at the origin.
@@ -206,22 +204,21 @@ export class Pass {
   }
 
   /** Tries to pass a front that is finer than x on a clock of its own; it then counts as one step. */
-  private zoom(): 'through' | 'blocked' | 'outOfPoints' {
+  private zoomsThrough(): boolean {
     const { path, spec, lastX: x } = this;
-    if (this.isZoomed) return 'blocked';
+    if (this.isZoomed) return false;
     const length =
       Math.sign(spec.xEnd - x) *
       Math.min(ZOOM_LENGTH * this.quirk * this.resolution, Math.abs(spec.xEnd - x));
     const xNext = x + length;
     const start = pointAtRow(path, path.steps);
     // With x standing still, the clock would not see a pole in x.
-    if (!keepsDivisors(this.phase, start, { x: xNext, y: start.y })) return 'blocked';
+    if (!keepsDivisors(this.phase, start, { x: xNext, y: start.y })) return false;
     const inner = new Pass(...zoomed(this.system, spec, start, xNext), zoomedEffort(this.effort), true);
     finish(inner.run());
     this.work += inner.work;
     const point = { x: xNext, y: pointAtRow(inner.path, inner.path.steps).y };
-    if (!keepsDivisors(this.phase, start, point)) return 'blocked';
-    if (inner.halt) return inner.halt === OUT_OF_POINTS ? 'outOfPoints' : 'blocked';
+    if (inner.halt || !keepsDivisors(this.phase, start, point)) return false;
 
     this.blur = Math.max(this.blur, Math.abs(length));
     reserve(path, 1, spec.maxPoints);
@@ -230,11 +227,14 @@ export class Pass {
     this.control.asked = Math.abs(length);
     this.pacer.isStiff = inner.pacer.isStiff;
     this.enter(firstSetting(this.free, spec, point));
-    return 'through';
+    return true;
   }
 
   private faultyHalt(): Halt {
-    const halt = faultyHalt(this.path, this.phase, this.system.trees, this.resolution);
+    const { x0, xEnd } = this.spec;
+    // At x = 0 the resolution is too fine to move y.
+    const reach = Math.max(this.resolution, this.path.steps === 0 ? Number.EPSILON * Math.abs(xEnd - x0) : 0);
+    const halt = faultyHalt(this.path, this.phase, this.system.trees, reach);
     // The typed equations are finite, so it is the blend of two sides that has no value.
     if (!halt.fault && this.phase.regime.slides.length > 0) return CHATTER;
     // What a variable does after it has underflowed says nothing of the true solution.

@@ -33,10 +33,16 @@ function withShortfall(pass: Pass, errors: number[]): number[] {
   return errors.map((error, i) => error + (STEEP_RISE * shortfall * Math.abs(slopes[i]) || 0));
 }
 
-/** Whether nothing moves, for a reason that x has no part in. */
+/** Whether the solution sticks to a switch, or has come to a rest or is 0 for a reason that x has no part in. */
 function isHeldStill(pass: Pass, peaks: number[]): boolean {
   const { regime } = pass.phaseAt(pass.lastX);
-  return regime.slides.length > 0 || (!regime.system.usesX && peaks.every((peak) => peak === 0));
+  const { y, steps } = pass.path;
+  const hasSettled =
+    y.every((column) => column[steps] === column[steps - 1]) &&
+    y.some((column) => column[steps] !== column[0]);
+  return (
+    regime.slides.length > 0 || (!regime.system.usesX && (hasSettled || peaks.every((peak) => peak === 0)))
+  );
 }
 
 /** The stretch up to the end on which noise is a visible share of how far variable i has moved; null if there is none. */
