@@ -15,7 +15,7 @@ import { freeRegimeOf, type Phase, type Regime } from './regime';
 import { Rests } from './rests';
 import { keepsDivisors } from './singular';
 import { firstSetting, type Setting } from './switching';
-import { zoomed, zoomedEffort } from './zoom';
+import { canHoldX, zoomed, zoomedEffort } from './zoom';
 
 const LONGEST_BURST = 48;
 const LEAST_STEPS = 8;
@@ -212,8 +212,7 @@ export class Pass {
       Math.min(ZOOM_LENGTH * this.quirk * this.resolution, Math.abs(spec.xEnd - x));
     const xNext = x + length;
     const start = pointAtRow(path, path.steps);
-    // With x standing still, the clock would not see a pole in x.
-    if (!keepsDivisors(this.phase, start, { x: xNext, y: start.y })) return false;
+    if (!canHoldX(this.system, this.phase, start, xNext)) return false;
     const inner = new Pass(...zoomed(this.system, spec, start, xNext), zoomedEffort(this.effort), true);
     finish(inner.run());
     this.work += inner.work;

@@ -4,12 +4,15 @@ import { rewrite } from '../../expression/tree';
 import type { RunSpec } from '../spec';
 import type { Effort } from './floors';
 import type { Point } from './points';
-import { freeRegimeOf, systemFrom } from './regime';
+import { freeRegimeOf, systemFrom, type Phase } from './regime';
+import { keepsDivisors } from './singular';
+import { valuesOf } from './switching';
 
 // An ignition can be far briefer than the last digit of x, and looks like a blow-up. It is followed on a clock of its
 // own, which starts at 0, while the x in the equations stands still.
 
 const MOST_POINTS = 10_000;
+const SAME_SLOPE = 1e-6;
 
 const ownParametersOf = (system: System): number => freeRegimeOf(system).locked.direction;
 
@@ -18,6 +21,14 @@ const stilledOf = perSystem((system) => {
   const x = parameter(ownParametersOf(system));
   return system.usesX ? systemFrom(rewrite(system.trees, (node) => (node.kind === 'x' ? x : node))) : system;
 });
+
+/** Whether x makes no difference from a point up to `xNext`. If it does, the trouble lies in x, and is no front. */
+export function canHoldX(system: System, phase: Phase, start: Point, xNext: number): boolean {
+  const later = { x: xNext, y: start.y };
+  const [first, last] = [start, later].map((point) => valuesOf(system, phase.parameters, point));
+  const isSame = first.every((slope, i) => Math.abs(slope - last[i]) <= SAME_SLOPE * Math.abs(slope));
+  return !system.usesX || (isSame && keepsDivisors(phase, start, later));
+}
 
 /** The problem of the stretch from a point up to `xNext`, on its own clock. */
 export function zoomed(system: System, spec: RunSpec, { x, y }: Point, xNext: number): [System, RunSpec] {
