@@ -1,6 +1,7 @@
 import {
   call,
   choice,
+  isNumber,
   minus,
   negative,
   number,
@@ -54,7 +55,16 @@ export function guardsOf(of: Switch): Watch[] {
   return trees.map((tree) => ({ kind: 'switch', tree, of }));
 }
 
-export function featuresOf(node: Tree): Watch[] {
+export /** A square plus a constant, whose root is a corner that has been rounded off. */
+function isRoundedSquare(tree: Tree): boolean {
+  const terms = tree.kind === 'binary' && tree.operator === '+' ? childrenOf(tree) : [];
+  const baseOf = (term: Tree): Tree =>
+    term.kind === 'binary' && term.operator === '^' && isNumber(term.right, 2) ? term.left : term;
+  const isConstant = (term: Tree): boolean => ['number', 'parameter'].includes(baseOf(term).kind);
+  return terms.some(isConstant) && terms.some((term) => baseOf(term) !== term && !isConstant(term));
+}
+
+function featuresOf(node: Tree): Watch[] {
   const [a, b] = childrenOf(node);
   const divisor = (tree: Tree): Watch => ({ kind: 'divisor', tree });
   if (node.kind === 'binary' && node.operator === '/') return [divisor(b)];
@@ -105,10 +115,9 @@ export function shapeWatchesOf({ rightSides, edges }: Locked): Watch[] {
     });
   const candidates = [...usesOf(rightSides)].flatMap(([node, used]) => {
     const margin = edges.get(node);
-    const watches: Watch[] = [
-      ...featuresOf(node),
-      ...(margin ? [{ kind: 'edge', tree: margin } as const] : []),
-    ];
+    const watches = featuresOf(node);
+    if (margin) watches.push({ kind: 'edge', tree: margin });
+    if (margin && isRoundedSquare(margin)) watches.push({ kind: 'divisor', tree: margin });
     return watches.map((watch) => ({ watch, used }));
   });
   mark(candidates.map(({ watch }) => watch.tree));
