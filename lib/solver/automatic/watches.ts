@@ -55,7 +55,7 @@ export function guardsOf(of: Switch): Watch[] {
   return trees.map((tree) => ({ kind: 'switch', tree, of }));
 }
 
-export /** A square plus a constant, whose root is a corner that has been rounded off. */
+/** A square plus a constant, whose root is a corner that has been rounded off. */
 function isRoundedSquare(tree: Tree): boolean {
   const terms = tree.kind === 'binary' && tree.operator === '+' ? childrenOf(tree) : [];
   const baseOf = (term: Tree): Tree =>
@@ -64,7 +64,7 @@ function isRoundedSquare(tree: Tree): boolean {
   return terms.some(isConstant) && terms.some((term) => baseOf(term) !== term && !isConstant(term));
 }
 
-function featuresOf(node: Tree): Watch[] {
+export function featuresOf(node: Tree): Watch[] {
   const [a, b] = childrenOf(node);
   const divisor = (tree: Tree): Watch => ({ kind: 'divisor', tree });
   if (node.kind === 'binary' && node.operator === '/') return [divisor(b)];
