@@ -74,6 +74,10 @@ test.describe('Read', () => {
     expect(number.x + number.width).toBeLessThanOrEqual(card.x + card.width);
     expect(card.x + card.width).toBeLessThanOrEqual(320);
     expect(card.y + card.height).toBeLessThan(cursor.y);
+
+    await app.tap('tool-vary');
+    await expect(app.id('cursor')).toBeVisible();
+    await expect(app.id('readout')).toHaveCount(0);
   });
 });
 

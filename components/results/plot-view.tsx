@@ -68,7 +68,7 @@ export function PlotView({
     [showsConvergence, study, t],
   );
   const plot = useRef<PlotHandle>(null);
-  const { overlay, place } = useCursorMarks(scene, card, tool === 'read');
+  const { overlay, place } = useCursorMarks(scene, card, tool !== null);
   // A slider makes a new scene for each frame, and new handlers would rebuild the plot's gestures as often.
   const onTap = useHandler<Parameters<PlotTouch>>(
     (pixel, frame) =>

@@ -15,14 +15,14 @@ interface CursorMarks {
 }
 
 /** The cursor's marks, or `card` while it is hidden. */
-export function useCursorMarks(scene: Scene, card: Mark | null | undefined, isReading: boolean): CursorMarks {
+export function useCursorMarks(scene: Scene, card: Mark | null | undefined, hasPanel: boolean): CursorMarks {
   const { x, setX } = useCursor();
   const digits = useSettings().settings.sigDigits;
   const [touch, setTouch] = useState<{ x: number | null; finger: Point } | null>(null);
   const finger = touch?.x === x ? touch.finger : null;
-  // Read's fields hold the same values, and on a short screen the readout would cover what is left of the plot.
+  // On a short screen the readout would cover what a panel leaves of the plot, and lie under the zoom buttons.
   const { width, height } = useWindowDimensions();
-  const hidesReadout = isReading && width < height && height < size.tallScreen;
+  const hidesReadout = hasPanel && width < height && height < size.tallScreen;
 
   const overlay = useMemo(() => {
     if (x === null) return card ? [card] : NO_MARKS;

@@ -63,7 +63,7 @@ export function planOf(run: Run, text: ProblemInput): Plan {
   return { origin: { text, problem }, values: NO_VALUES, problem, entries: [entry], isDraft: false };
 }
 
-export function specOf({ spec }: Prepared, { method, halvings }: Entry): RunSpec {
+function specOf({ spec }: Prepared, { method, halvings }: Entry): RunSpec {
   const { control } = METHODS[method];
   const h = control === 'none' ? 0 : spec.h / 2 ** halvings;
   return { ...spec, ...(control === 'tolerances' ? {} : NO_CONTROL), method, h };

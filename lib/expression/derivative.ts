@@ -74,7 +74,7 @@ function canBeSteep(node: Tree): boolean {
  * How much `node` changes when its children change by `changes`, to first order. `weigh` is applied to each partial
  * derivative: taking its size turns the chain rule into a bound on an error.
  */
-export function chainRule(node: Tree, changes: Tree[], weigh = (partial: Tree): Tree => partial): Tree {
+function chainRule(node: Tree, changes: Tree[], weigh = (partial: Tree): Tree => partial): Tree {
   if (changes.every((change) => isNumber(change, 0))) return ZERO;
   const [a, b] = childrenOf(node);
   if (node.kind === 'choice') return choice(a, changes[1], changes[2]);

@@ -228,13 +228,6 @@ export function scan(line: string): Scan {
   return { tokens, fault };
 }
 
-/** Like `scan`, but throws the fault. */
-export function tokenize(line: string): Token[] {
-  const { tokens, fault } = scan(line);
-  if (fault) throw fault;
-  return tokens;
-}
-
 export function derivativeName(name: string, order: number): string {
   return order === 0 ? name : name + "'".repeat(order);
 }

@@ -9,7 +9,7 @@ export interface Edge {
   to: number;
 }
 
-export function pointOn({ from, axis }: Edge, value: number): number[] {
+function pointOn({ from, axis }: Edge, value: number): number[] {
   return axis === 0 ? [value, from[1]] : [from[0], value];
 }
 

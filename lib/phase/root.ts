@@ -25,7 +25,7 @@ export interface Root {
 }
 
 /** The values and the rates for a pixel. On a jump, as dry friction has at v = 0, only the rates along it count. */
-export function tangentsAt(
+function tangentsAt(
   surfaces: Surface[],
   point: number[],
   pixel: number[],

@@ -3,7 +3,7 @@ import { plot } from '../theme';
 import type { Flow } from './flow';
 
 /** Pixels between samples. The field's arrows stand on every second one. */
-export const CELL = plot.fieldSpacing / 2;
+const CELL = plot.fieldSpacing / 2;
 
 /** Keeps samples off round values, where poles and zeros like to lie. */
 const SHIFT = 0.0137;

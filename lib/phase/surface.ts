@@ -20,7 +20,7 @@ const SHRINKING = 1e6;
 
 /** Where a surface breaks in a cell: nowhere, along any line, or else only at values of the variable of this index. */
 export const UNBROKEN = -2;
-export const ASLANT = -1;
+const ASLANT = -1;
 
 /** All of a Surface that needs no parameters. The system's trees are the value, its rates, and the breaks' tests. */
 interface Shape {

@@ -44,7 +44,7 @@ export function startTrajectory(x0: number, y0: readonly number[], keepsBends = 
 }
 
 /** A column of `rows` rows, keeping those that fit. */
-export function resized(column: Float64Array, rows: number): Float64Array {
+function resized(column: Float64Array, rows: number): Float64Array {
   if (rows === column.length) return column;
   const copy = new Float64Array(rows);
   copy.set(column.subarray(0, rows));

@@ -66,7 +66,7 @@ export function hasErrors({ runs }: Study): boolean {
   return runs.some(({ exact, selfCheck, status }) => exact || (!selfCheck && status !== 'cancelled'));
 }
 
-export function variableLook({ model }: Study, variable: number): Style {
+function variableLook({ model }: Study, variable: number): Style {
   return { paint: variable, width: model.variables.length < MANY_VARIABLES ? plot.curve : plot.thinCurve };
 }
 
