@@ -12,6 +12,9 @@ async function held({ page }) {
   return { heap: usedSize / MB, arrays: backingStorageSize / MB };
 }
 
+/** The browser frees buffers on threads of its own, so what it holds may take a moment to fall. A leak never does. */
+const growthOf = (app, kind, before) => expect.poll(async () => (await held(app))[kind] - before[kind]);
+
 async function expectOnlySmallRun(app) {
   await app.solve(SMALL);
   await expect(app.id('verdict-sound')).toBeVisible();
@@ -39,10 +42,9 @@ test('fifty runs of different equations each show their own answer, in flat memo
     await app.tap('back');
     if (k === 34) warm = await held(app);
   }
-  const last = await held(app);
   // One run's points take a quarter of a MB.
-  expect(last.arrays - warm.arrays).toBeLessThan(1);
-  expect(last.heap - warm.heap).toBeLessThan(1.5);
+  await growthOf(app, 'arrays', warm).toBeLessThan(1);
+  await growthOf(app, 'heap', warm).toBeLessThan(1.5);
 });
 
 test('Back during a comparison of six runs of 200,000 points leaves nothing of them', async ({ app }) => {
@@ -59,7 +61,7 @@ test('Back during a comparison of six runs of 200,000 points leaves nothing of t
   await app.tap('back');
   // React keeps the state before the present one.
   for (let round = 0; round < 2; round++) await expectOnlySmallRun(app);
-  expect((await held(app)).arrays - before.arrays).toBeLessThan(2);
+  await growthOf(app, 'arrays', before).toBeLessThan(2);
 });
 
 test('a slider dragged during a check gets a verdict on its last value only', async ({ app, page }) => {
