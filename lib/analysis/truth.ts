@@ -1,5 +1,5 @@
 import type { Job } from '../job';
-import { BEND_SIZE, bendAt } from '../solver/bend';
+import { valueInStep } from '../solver/bend';
 import type { SolveOptions } from '../solver/method';
 import { DEFAULT_METHOD } from '../solver/method-table';
 import { integrate, type Solution } from '../solver/solution';
@@ -52,9 +52,7 @@ export function* sampling(
       const x = xs[row];
       while (direction * (x - own[step + 1]) > 0) step++;
       const theta = (x - own[step]) / (own[step + 1] - own[step]);
-      const bend = bends ? bendAt(bends[i], step * BEND_SIZE, theta) : 0;
-      column[row] =
-        theta === 1 ? values[step + 1] : values[step] + theta * (values[step + 1] - values[step]) + bend;
+      column[row] = theta === 1 ? values[step + 1] : valueInStep(values, bends?.[i] ?? null, step, theta);
       if (row % ROWS_PER_CHUNK === 0) yield 1;
     }
   }

@@ -13,6 +13,19 @@ export function bendAt(bends: Float64Array, offset: number, theta: number): numb
   return bendOf(bends[offset], bends[offset + 1], bends[offset + 2], theta);
 }
 
+/** A column's value a share θ of the way through a step: on the chord, or with `bends` on the method's curve. */
+export function valueInStep(
+  values: Float64Array,
+  bends: Float64Array | null,
+  step: number,
+  theta: number,
+): number {
+  const from = values[step];
+  const chord = from + theta * (values[step + 1] - from);
+  const at = step * BEND_SIZE;
+  return bends ? chord + bendOf(bends[at], bends[at + 1], bends[at + 2], theta) : chord;
+}
+
 /** An eighth of a bound on the bend's second derivative: a share s of the step strays from its chord by at most s² times this. */
 export function bendReach(bends: Float64Array, offset: number): number {
   const start = bends[offset];

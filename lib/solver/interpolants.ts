@@ -1,14 +1,11 @@
 import { compiledSlopes } from '../codegen/slopes';
-import { BEND_SIZE, bendAt, bendOf } from './bend';
+import { bendOf, valueInStep } from './bend';
 import type { Interpolant } from './method';
 import { valuesAt } from './trajectory';
 
 /** The chord, plus the bend if the method kept one. A chord alone is as accurate as a method of order 2. */
 export const kept: Interpolant = (_, __, { y, bends }, step, theta) =>
-  y.map((column, i) => {
-    const chord = column[step] + theta * (column[step + 1] - column[step]);
-    return bends ? chord + bendAt(bends[i], step * BEND_SIZE, theta) : chord;
-  });
+  y.map((column, i) => valueInStep(column, bends?.[i] ?? null, step, theta));
 
 /** Hermite's cubic through both points with the equations' slopes there, for methods of order 4. */
 export const cubic: Interpolant = (system, { parameters }, path, step, theta) => {

@@ -1,4 +1,4 @@
-import { BEND_SIZE, bendAt, bendReach } from '../../solver/bend';
+import { BEND_SIZE, bendReach, valueInStep } from '../../solver/bend';
 import type { Point } from '../view/viewport';
 
 /** One quantity along a run, as it is plotted. */
@@ -65,8 +65,7 @@ export function plotted(raw: number, log: boolean): number {
 
 /** The raw value a share θ of the way through a step. */
 export function rawAt({ raw, bends }: Track, step: number, theta: number): number {
-  const chord = raw[step] + theta * (raw[step + 1] - raw[step]);
-  return bends ? chord + bendAt(bends, step * BEND_SIZE, theta) : chord;
+  return valueInStep(raw, bends, step, theta);
 }
 
 /** How far a step's raw curve strays from its chord. An overflowed bend is drawn straight. */

@@ -28,7 +28,6 @@ const SLIVER = 1e-3;
 export class Lookout {
   /** How low each guard may go. */
   readonly least: number[];
-  readonly probe: Probe;
   /** A pole is known to lie ahead, and needs no further proof. */
   expectsPole = false;
   private readonly watches: Watch[];
@@ -42,9 +41,8 @@ export class Lookout {
   constructor(
     private readonly path: Path,
     private readonly phase: Phase,
-    probe: Probe,
+    readonly probe: Probe,
   ) {
-    this.probe = probe;
     this.watches = phase.regime.watches;
     this.least = this.watches.map(() => 0);
   }

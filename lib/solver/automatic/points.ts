@@ -1,4 +1,4 @@
-import { BEND_SIZE, bendAt } from '../bend';
+import { BEND_SIZE, valueInStep } from '../bend';
 import { rowAtOrBefore, type Trajectory } from '../trajectory';
 
 /** A Trajectory that keeps its bends. */
@@ -22,8 +22,7 @@ export function pointAtRow(path: Trajectory, row: number): Point {
 
 /** Variable i, a share θ of the way through a step. */
 export function valueIn({ y, bends }: Path, i: number, step: number, theta: number): number {
-  const from = y[i][step];
-  return from + theta * (y[i][step + 1] - from) + bendAt(bends[i], step * BEND_SIZE, theta);
+  return valueInStep(y[i], bends[i], step, theta);
 }
 
 export function pointIn(path: Path, step: number, x: number): Point {
