@@ -1,97 +1,9 @@
 // npm run bench:browser. These print figures; they assert only that the work was done.
 import { expect } from '@playwright/test';
-import stored from '../lib/fixtures/stored-format-1.json';
-import { LORENZ, nineLines, test } from './app';
-
-const SETTINGS = { settings: { maxPoints: 200000 } };
-const waves = (steps) => ({
-  equations: nineLines((i) => `y${i}' = ${i}cos(${i}x/3)/3`),
-  method: 'rk4',
-  h: `${10 / steps}`,
-});
-const withExact = { exact: nineLines((i) => `1 + sin(${i}x/3)`) };
-
-/** Keeps the longest gap between two turns of a timer, which is the longest stall of the JS thread. */
-function watchStalls() {
-  window.watch = { last: performance.now(), longest: 0 };
-  setInterval(() => {
-    const now = performance.now();
-    window.watch.longest = Math.max(window.watch.longest, now - window.watch.last);
-    window.watch.last = now;
-  }, 1);
-  for (const type of ['click', 'input']) {
-    document.addEventListener(type, () => (window.watch.startedAt = performance.now()), true);
-  }
-}
-
-/** Times from the tap or keystroke in `act` to the frame that shows `testId`. */
-async function timed(page, label, act, testId) {
-  await page.waitForTimeout(300);
-  await page.evaluate((id) => {
-    Object.assign(window.watch, { longest: 0, startedAt: null });
-    window.shown = new Promise((resolve) => {
-      const look = () => {
-        const isShown =
-          window.watch.startedAt &&
-          document.querySelector(`[data-testid="${id}"]:not([aria-disabled])`) &&
-          !document.querySelector('[data-testid="share-cancel"]');
-        if (isShown)
-          setTimeout(() => resolve([performance.now() - window.watch.startedAt, window.watch.longest]), 2);
-        else requestAnimationFrame(look);
-      };
-      look();
-    });
-  }, testId);
-  await act();
-  const [elapsed, stall] = await page.evaluate(() => window.shown);
-  console.log(`| ${label} | ${elapsed.toFixed(0)} ms | longest stall ${stall.toFixed(0)} ms |`);
-}
+import { LORENZ, test } from './app';
+import { HIGHEST_LIMIT, watchStalls, waves } from './meter';
 
 test.beforeEach(({ page }) => page.addInitScript(watchStalls));
-
-test('start-up and keystrokes', async ({ app, page }) => {
-  await app.open();
-  const [elapsed, stall] = await page.evaluate(() => [performance.now(), window.watch.longest]);
-  console.log(`| start-up | ${elapsed.toFixed(0)} ms | longest stall ${stall.toFixed(0)} ms |`);
-  const texts = {
-    Lorenz: LORENZ,
-    'nine full lines': nineLines((i) => `y${i}' = 0${` - y${i}/900`.repeat(221)}`),
-  };
-  for (const [name, equations] of Object.entries(texts)) {
-    await app.fill({ equations });
-    await timed(page, `keystroke, ${name}`, () => page.keyboard.press(' '), 'solve');
-    await timed(page, `Solve to picture, ${name}`, () => app.tap('solve'), 'curve-0');
-    await app.tap('back');
-  }
-  await expect(app.id('solve')).toBeEnabled();
-});
-
-for (const steps of [20000, 200000]) {
-  test(`${steps} × 28 through every view`, async ({ app, page }) => {
-    await app.open(SETTINGS);
-    await app.fill({ ...waves(steps), ...withExact });
-    await timed(page, `Solve to picture, ${steps} × 9 with exact`, () => app.tap('solve'), 'curve-8');
-    await timed(page, `phase, ${steps} points`, () => app.tap('view-phase'), 'orbit');
-    await timed(page, `table, ${steps} × 28`, () => app.tap('view-table'), 'table-row');
-    const download = page.waitForEvent('download', { timeout: 120_000 });
-    await app.tap('share');
-    await timed(page, `export, ${steps} × 28`, () => app.tap('export-csv'), 'share');
-    expect((await download).suggestedFilename()).toBe('solution_rk4.csv');
-  });
-}
-
-for (const count of [100, 1000]) {
-  test(`${count} saved problems`, async ({ app, page }) => {
-    await app.open({
-      problems: Array.from({ length: count }, (_, id) => ({ ...stored.problems[0], id: `${id}` })),
-    });
-    await timed(page, `Saved, ${count} problems`, () => app.tap('tab-saved'), 'saved-row');
-    await app.id('saved-row').first().tap();
-    await app.tap('save');
-    await timed(page, `update, ${count} problems`, () => app.tap('dialog-choice-0'), 'toast');
-    await expect(app.id('toast')).toContainText('Saved');
-  });
-}
 
 /** Prints how many frames were on time while `act` ran. */
 async function framesDuring(page, name, act) {
@@ -137,7 +49,7 @@ const GESTURE_CASES = {
 
 for (const [name, [fields, taps]] of Object.entries(GESTURE_CASES)) {
   test(`gestures: ${name}`, async ({ app, page }) => {
-    await app.open(SETTINGS);
+    await app.open(HIGHEST_LIMIT);
     await app.solve(fields);
     await app.tap(...taps);
     await app.settle();
@@ -200,7 +112,7 @@ for (const [name, equations] of Object.entries(PORTRAITS)) {
 }
 
 test('memory over fifty runs', async ({ app, page }) => {
-  await app.open(SETTINGS);
+  await app.open(HIGHEST_LIMIT);
   await app.fill(waves(20000));
   const session = await page.context().newCDPSession(page);
   for (let run = 1; run <= 50; run++) {
