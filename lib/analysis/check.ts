@@ -142,6 +142,7 @@ export function* checking(run: Run): Job<Check> {
     : truth.selfCheck.verdict;
   const { off, offCause, ending } = verdict;
   const isChaos = off && offCause !== 'unchecked' && (yield* keepsShape(run, truth, off.from));
+  const wasUnstable = (offCause === 'wrong' || run.status === 'stopped') && isUnstable(run, truth, off);
   return {
     ...verdict,
     offCause: isChaos ? 'chaos' : offCause,
@@ -149,8 +150,8 @@ export function* checking(run: Run): Job<Check> {
     truth: isOwn ? null : truth,
     errors,
     wrongExact: yield* wrongExactOf(run, truth, columns, extents),
-    isUnstable: offCause === 'wrong' && isUnstable(run, truth, off),
-    stopCause: stopCauseOf(run, truth, verdict),
+    isUnstable: offCause === 'wrong' && wasUnstable,
+    stopCause: stopCauseOf(run, truth, verdict, wasUnstable),
   };
 }
 

@@ -67,6 +67,7 @@ export function stopCauseOf(
   run: Solution,
   truth: Truth,
   { off, offCause, ending }: Verdict,
+  wasUnstable: boolean,
 ): StopCause | null {
   const { spec, stopX, stopReason, fault, points, stepsTaken } = run;
   if (stopX === null || !stopReason) return null;
@@ -75,7 +76,6 @@ export function stopCauseOf(
   const hasReached = (x: number): boolean =>
     travelled(stopX) >= (1 - NEAR_SHARE) * travelled(x) - (control === 'step' ? NEAR_STEPS * spec.h : 0);
 
-  const wasUnstable = isUnstable(run, truth, off);
   if (
     ending &&
     hasReached(ending.x) &&

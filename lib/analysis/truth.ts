@@ -9,8 +9,8 @@ import type { SelfCheck } from '../solver/verdict';
 /** Automatic's solution of a run's problem. */
 export type Truth = Solution & { selfCheck: SelfCheck };
 
-/** The truth is refined until its errors are this share of the run's, so that the run's can be read off. */
-const SHARPNESS = 0.1;
+/** The truth is refined until its errors are this share of the run's, so that the run's can be read off to three digits. */
+const SHARPNESS = 5e-4;
 /** The limit on the truth's loosest pass, unless the run itself is longer. */
 const LEAST_POINTS = 20_000;
 const ROWS_PER_CHUNK = 4096;
