@@ -10,6 +10,8 @@ interface ToolState {
   open: Tool | null;
   /** Compare has put error against h in the plot's place. */
   showsConvergence: boolean;
+  /** The quantity whose field in Read was last used. */
+  quantity: number | null;
   /** Each slider's range, once it has been used or edited. */
   ranges: ReadonlyMap<string, Range>;
 }
@@ -22,7 +24,12 @@ const [ToolsContext, useTools] = requiredContext<Tools>('Tools');
 export { useTools };
 
 export function ToolsProvider({ children }: PropsWithChildren): ReactNode {
-  const [state, setState] = useState<ToolState>({ open: null, showsConvergence: false, ranges: new Map() });
+  const [state, setState] = useState<ToolState>({
+    open: null,
+    showsConvergence: false,
+    quantity: null,
+    ranges: new Map(),
+  });
   const tools = useMemo(
     (): Tools => ({ ...state, change: (changes) => setState((old) => ({ ...old, ...changes })) }),
     [state],

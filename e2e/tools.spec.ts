@@ -52,6 +52,18 @@ test.describe('Read', () => {
     await expect(app.id('readout')).not.toContainText('interpolated');
   });
 
+  test('finds the peak of the same quantity after a value has moved it behind the cursor', async ({
+    app,
+  }) => {
+    await app.solve({ equations: "a' = -k a\nb' = k (a - b)\nk = 0.25\na(0) = 1, b(0) = 0" });
+    await app.tap('tool-read', 'read-y-1', 'next-maximum');
+    await expectNumber(app, 'read-x', 4, 3);
+    await app.tap('tool-vary');
+    await enter(app, 'value-k', '0.5');
+    await app.tap('tool-read', 'next-maximum');
+    await expectNumber(app, 'read-x', 2, 3);
+  });
+
   test('on a backward run › moves right', async ({ app }) => {
     await app.solve({ equations: "y' = 1", 'x-end': '-5', method: 'euler', h: '1' });
     await app.tap('tool-read');
@@ -146,7 +158,10 @@ test('Compare lists each run’s error and order, and plots error against h', as
   ]);
   await expect(app.drawn('curve-0')).toHaveCount(4);
   await app.tap('halve-h');
-  await expect(app.id('halve-h')).toBeDisabled();
+  await expect(app.id('compare-row')).toHaveCount(6);
+  await app.tap('halve-h');
+  await expect(app.id('compare-row').first()).toHaveText(/^Euler, h = 0\.05 y\(1\) = 2\.6532977/);
+  await expect(app.id('compare-row').last()).toHaveText(/^RK4, h = 0\.0125 .* order 3\.9\d/);
   await app.tap('show-convergence');
   await expect(app.drawn('slope-guide')).toHaveCount(2);
   await expect(app.id('axis-x')).toHaveText('h');

@@ -48,14 +48,20 @@ export function withStepsHalved(plan: Plan): Plan | null {
   );
 }
 
+/** A number, and how far from it the true one may be. */
+export interface Measured {
+  value: number;
+  doubt: number;
+}
+
 /** How near a run came at x end. */
 export interface Accuracy {
   /** The largest of its variables' errors; null if that is not known. */
-  error: number | null;
-  /** The error is too small to be told from rounding, or from that of the true solution itself. */
-  isNoise: boolean;
+  error: Measured | null;
+  /** The error cannot be told from rounding, or from that of the true solution itself, and is only a bound. */
+  isBound: boolean;
   /** From the error of the same method at the next longer step. */
-  order: number | null;
+  order: Measured | null;
 }
 
 /** An error counts once it is this many times what is doubtful in it. */
@@ -65,29 +71,38 @@ function errorOf(run: Run, check: Check | null): Omit<Accuracy, 'order'> {
   const last = run.stepsTaken;
   const size = Math.max(...run.points.y.map((column) => Math.abs(column[last])));
   const rounding = Number.EPSILON * Math.sqrt(last) * size;
-  const against = (error: number, doubt: number): Omit<Accuracy, 'order'> =>
-    Number.isFinite(error)
-      ? { error, isNoise: error <= CLEAR * (doubt + rounding) }
-      : { error: null, isNoise: false };
+  const against = (value: number, doubt: number): Omit<Accuracy, 'order'> => {
+    if (!Number.isFinite(value + doubt)) return { error: null, isBound: false };
+    const isBound = value <= CLEAR * (doubt + rounding);
+    return { error: isBound ? { value: value + doubt, doubt: 0 } : { value, doubt }, isBound };
+  };
   if (run.status !== 'done' || check?.ending) return against(NaN, 0);
   if (run.endError !== null && !check?.wrongExact.length) return against(run.endError, 0);
   const bound = Math.max(...(check?.endErrors ?? [NaN]));
-  const measured = check?.errors ? Math.max(...check.errors.map((column) => column[last])) : bound;
-  const found = against(measured, bound - measured);
-  return found.isNoise ? { ...found, error: bound } : found;
+  // Automatic has no truth to be measured against.
+  const measured = check?.errors ? Math.max(...check.errors.map((column) => column[last])) : 0;
+  return against(measured, bound - measured);
+}
+
+function orderBetween(longer: Measured, shorter: Measured, stepRatio: number): Measured {
+  const logDoubt = ({ value, doubt }: Measured): number => -Math.log(1 - doubt / value);
+  return {
+    value: Math.log(longer.value / shorter.value) / Math.log(stepRatio),
+    doubt: (logDoubt(longer) + logDoubt(shorter)) / Math.log(stepRatio),
+  };
 }
 
 export function accuraciesOf(runs: Run[], checks: (Check | null)[]): Accuracy[] {
   const errors = runs.map((run, k) => ({ ...errorOf(run, checks[k]), ...run.spec }));
-  return errors.map(({ error, isNoise, method, h }) => {
+  return errors.map(({ error, isBound, method, h }) => {
     const [longer] = errors
       .filter((other) => other.method === method && other.h > h)
       .sort((a, b) => a.h - b.h);
-    const isKnown = error && !isNoise && longer?.error && !longer.isNoise;
+    const before = longer && !longer.isBound ? longer.error : null;
     return {
       error,
-      isNoise,
-      order: isKnown ? Math.log((longer.error as number) / error) / Math.log(longer.h / h) : null,
+      isBound,
+      order: error && before && !isBound ? orderBetween(before, error, longer.h / h) : null,
     };
   });
 }

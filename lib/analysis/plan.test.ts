@@ -5,7 +5,7 @@ import { EXAMPLES } from '../problem/examples';
 import { NO_VALUES, withValues } from '../problem/rewrite-values';
 import { accuraciesOf, withMethodToggled, withStepsHalved } from './compare';
 import { planOf, solvingPlan, textOf } from './plan';
-import { knobsOf, rangeFor, shareOf, valueOn, valuesWith, varied } from './vary';
+import { knobsOf, rangeFor, shareOf, valueOn, valuesWith, varied, withFinerSteps } from './vary';
 
 const planFor = (problem) => planOf(solve(problem, LIMITS), problem);
 const runsOf = (plan) => finish(solvingPlan(plan)).runs;
@@ -54,6 +54,15 @@ describe('varying', () => {
     expect(lastY(run)[0]).toBeCloseTo(6 * Math.exp(-2), 5);
   });
 
+  test('the sliders stand as the constants were typed', () => {
+    expect(knobsOf(planFor(problem)).map(({ name, value }) => [name, value])).toEqual([
+      ['r', 0.5],
+      ['T', 2],
+      ['y', 6],
+      ['h', 0.1],
+    ]);
+  });
+
   test('an initial value sets the exact solution aside', () => {
     expect(runsOf(varied(planFor(problem), valuesOf({ y: 1 }), false))[0].exact).toBeNull();
   });
@@ -90,13 +99,13 @@ describe('comparing', () => {
         withStepsHalved(withMethodToggled(withMethodToggled(growth({ exactExprs }), 'heun'), 'rk4')),
       );
       const accuracies = accuraciesOf(runs, runs.map(check));
-      expect(accuracies.map(({ order }) => order)).toEqual([
+      expect(accuracies.map(({ order }) => order && order.value)).toEqual([
         null,
         null,
         null,
         ...[1, 2, 4].map((order) => expect.closeTo(order, 0.7)),
       ]);
-      expect(accuracies[0].error).toBeCloseTo(Math.E - 1.05 ** 20, 5);
+      expect(accuracies[0].error.value).toBeCloseTo(Math.E - 1.05 ** 20, 5);
     },
   );
 
@@ -115,6 +124,17 @@ describe('comparing', () => {
     expect(runsOf(plan)[0] === first).toBe(true);
     expect(withMethodToggled(plan, 'euler').entries).toHaveLength(1);
     expect(withStepsHalved(growth({ hExpr: '1/15000' }))).toBeNull();
+  });
+
+  test.each(['euler', 'auto'])('once six runs stand beside %s, h ÷ 2 halves the step of each', (method) => {
+    let plan = withMethodToggled(withMethodToggled(growth({ method }), 'heun'), 'rk4');
+    while (plan.entries.length < 6) plan = withFinerSteps(plan);
+    const stepsOf = (each) => runsOf(each).map(({ spec }) => [spec.method, spec.h]);
+    const finer = withFinerSteps(plan);
+    expect(stepsOf(finer)).toEqual(stepsOf(plan).map(([id, h]) => [id, h / 2]));
+    expect(solve(textOf(finer), LIMITS).points).toEqual(runsOf(finer)[0].points);
+    for (let next = finer; next; next = withFinerSteps(next)) plan = next;
+    expect(Math.min(...stepsOf(plan).map(([, h]) => h || 1)) * LIMITS.maxPoints).toBeGreaterThanOrEqual(1);
   });
 
   test('beside Automatic, a fixed-step method gets a round h', () => {

@@ -67,15 +67,7 @@ function peakBetween(along: Along, before: number, highest: Sample, after: numbe
   return value > highest.value ? { x, value } : highest;
 }
 
-/** The x of the next maximum of a quantity, or with `sign` −1 its next minimum. The run's ends do not count. */
-export function nextExtremum(
-  run: Solution,
-  quantity: number,
-  sign: 1 | -1,
-  from: number | null,
-): Job<number | null> {
-  const plain = quantityAlong(run, quantity);
-  const along: Along = (x) => sign * plain(x);
+function peakAfter(run: Solution, along: Along, from: number | null): Job<number | null> {
   const noise = run.bends ? TOLERANCE : ROUNDING;
   let lowest = Infinity;
   let last = NaN;
@@ -91,6 +83,22 @@ export function nextExtremum(
       ? peakBetween(along, top.before, top.highest, top.after ?? x).x
       : null;
   });
+}
+
+/**
+ * The x of the next maximum of a quantity, or with `sign` −1 its next minimum. The run's ends do not count.
+ * After the last one comes the first again.
+ */
+export function* nextExtremum(
+  run: Solution,
+  quantity: number,
+  sign: 1 | -1,
+  from: number | null,
+): Job<number | null> {
+  const plain = quantityAlong(run, quantity);
+  const along: Along = (x) => sign * plain(x);
+  const later = yield* peakAfter(run, along, from);
+  return later === null && from !== null ? yield* peakAfter(run, along, null) : later;
 }
 
 function crossingAfter(run: Solution, offset: Along, from: number | null): Job<number | null> {
@@ -119,7 +127,6 @@ function crossingAfter(run: Solution, offset: Along, from: number | null): Job<n
   }
 
   return scanning(run, offset, from, (sample) => {
-    if (!last && from === null && sample.value === 0) return sample.x;
     const found = last
       ? (rootBetween(last, sample) ?? (before ? rootAtTurn(before, last, sample) : null))
       : null;
@@ -128,7 +135,10 @@ function crossingAfter(run: Solution, offset: Along, from: number | null): Job<n
   });
 }
 
-/** The next x at which a quantity has a value. After the last one comes the first again. */
+/**
+ * The next x at which a quantity has a value. After the last one comes the first again.
+ * The start, whose values the user gave, comes only then: y = 0 is a throw's landing.
+ */
 export function* nextCrossing(
   run: Solution,
   quantity: number,
@@ -138,5 +148,7 @@ export function* nextCrossing(
   const along = quantityAlong(run, quantity);
   const offset: Along = (x) => along(x) - level;
   const later = yield* crossingAfter(run, offset, from);
-  return later === null && from !== null ? yield* crossingAfter(run, offset, null) : later;
+  if (later !== null) return later;
+  if (offset(run.spec.x0) === 0) return run.spec.x0;
+  return from === null ? null : yield* crossingAfter(run, offset, null);
 }

@@ -4,7 +4,7 @@ import { prepare, roundedUp } from '../problem/prepare';
 import type { Values } from '../problem/rewrite-values';
 import { METHODS } from '../solver/method-table';
 import type { RunSpec } from '../solver/spec';
-import { finestStep, isWithinLimit } from './compare';
+import { finestStep, isWithinLimit, MOST_RUNS, withStepsHalved } from './compare';
 import { textOf, type Plan } from './plan';
 
 /** A number that can be varied. */
@@ -30,12 +30,10 @@ const STEP_REACH = 10;
 export function knobsOf({ problem: { model, spec }, entries }: Plan): Knob[] {
   const start = formatNumber(spec.x0, 3);
   const knobs: Knob[] = [
-    ...model.constants.map(({ name }, i): Knob => ({
-      kind: 'constant',
-      name,
-      label: name,
-      value: spec.parameters[i],
-    })),
+    ...model.constantsAsTyped.map((i): Knob => {
+      const { name } = model.constants[i];
+      return { kind: 'constant', name, label: name, value: spec.parameters[i] };
+    }),
     ...model.variables.map((name, i): Knob => ({
       kind: 'initial',
       name,
@@ -80,6 +78,13 @@ export function varied(plan: Plan, values: Values, isDraft: boolean): Plan | Ref
     messageKey: 'error.tooManySteps',
     params: { limit: spec.maxPoints, cure: roundedUp(finestStep(next)) },
   };
+}
+
+/** What h ÷ 2 does: it adds runs while there is room, and then takes all a halving further. Null at the point limit. */
+export function withFinerSteps(plan: Plan): Plan | null {
+  if (plan.entries.length < MOST_RUNS) return withStepsHalved(plan);
+  const next = varied(plan, { ...plan.values, h: plan.problem.spec.h / 2 }, false);
+  return 'messageKey' in next ? null : next;
 }
 
 /** The next of 1, 2, 5, 10, 20, … */

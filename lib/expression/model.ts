@@ -14,6 +14,8 @@ export interface Model {
   rightSides: Tree[];
   /** One for each parameter. Its tree holds only parameters that come before it. */
   constants: Named[];
-  /** Each tree is the very node that the right sides use. */
+  /** The indices of the constants, in the order in which they were typed. */
+  constantsAsTyped: number[];
+  /** In the order in which they were typed. Each tree is the very node that the right sides use. */
   formulas: Named[];
 }

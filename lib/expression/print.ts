@@ -7,7 +7,7 @@ const BINDING = { '+': 1, '-': 1, '*': 2, '/': 2, negate: 3, '^': 4, atom: 5 };
 /** A tree with shared nodes can be far longer in print than in memory. */
 const MOST_NODES = 2000;
 
-export type Names = Omit<Model, 'rightSides'>;
+export type Names = Omit<Model, 'rightSides' | 'constantsAsTyped'>;
 
 /** Writes a tree with every product visible, and brackets wherever precedence decided. Formulas go by their names. */
 export function print(root: Tree, { independent, variables, constants, formulas }: Names): string {

@@ -1,4 +1,4 @@
-import type { Model } from '../expression/model';
+import type { Model, Named } from '../expression/model';
 import { readConditions } from './conditions';
 import { readDefinitions } from './definitions';
 import { readEquations } from './equations';
@@ -33,6 +33,12 @@ export function readText(outline: Outline, report: Report): ProblemText {
       { name: definitions[0].name.text },
       statements[0].line.number,
     );
-  const { independent, variables, constants, formulas } = reader;
-  return { model: { independent, variables, rightSides, constants, formulas }, conditions, reader };
+  // The reader takes each definition after those that it needs.
+  const asTyped = (named: Named[]): number[] =>
+    definitions.map(({ name }) => named.findIndex((each) => each.name === name.text)).filter((k) => k >= 0);
+  const { independent, variables, constants } = reader;
+  const formulas = asTyped(reader.formulas).map((k) => reader.formulas[k]);
+  const constantsAsTyped = asTyped(constants);
+  const model = { independent, variables, rightSides, constants, constantsAsTyped, formulas };
+  return { model, conditions, reader };
 }

@@ -14,3 +14,8 @@ test('its values are those that were solved', () => {
   const varied = { ...run, spec: { ...run.spec, parameters: [2.5], y0: [7] } };
   expect(linesOf(varied)).toEqual(["y' = k", 'k = 2.5', 'y(0) = 7']);
 });
+
+test('formulas and constants stand as they were typed, whichever needs which', () => {
+  const run = runOf("y' = -D\nD = k v\nv = y^2\nc = 2k, k = 3");
+  expect(linesOf(run)).toEqual(["y' = -D", 'D = k·v', 'v = y^2', 'c = 6, k = 3', 'y(0) = 1']);
+});

@@ -8,7 +8,7 @@ const equal = (name: string, value: number): string => `${name}\u00a0=\u00a0${fo
 
 /** The problem that a picture shows. It is printed from the run, whose values may have been varied since they were typed. */
 export function captionOf({ model, runs: [{ spec }] }: Study): string[] {
-  const { variables, rightSides, formulas, constants } = model;
+  const { variables, rightSides, formulas, constants, constantsAsTyped } = model;
   const start = formatApart(spec.x0, spec.xEnd);
   return [
     // An equation of higher order stands for those that only name its lower derivatives.
@@ -16,9 +16,10 @@ export function captionOf({ model, runs: [{ spec }] }: Study): string[] {
       variables.includes(`${name}'`) ? [] : `${name}' = ${print(rightSides[i], model)}`,
     ),
     ...formulas.map(
-      ({ name, tree }, k) => `${name} = ${print(tree, { ...model, formulas: formulas.slice(0, k) })}`,
+      ({ name, tree }) =>
+        `${name} = ${print(tree, { ...model, formulas: formulas.filter((other) => other.tree !== tree) })}`,
     ),
-    constants.map(({ name }, k) => equal(name, spec.parameters[k])).join(', '),
+    constantsAsTyped.map((k) => equal(constants[k].name, spec.parameters[k])).join(', '),
     variables.map((name, i) => equal(`${name}(${start})`, spec.y0[i])).join(', '),
   ].filter(Boolean);
 }

@@ -8,7 +8,7 @@ import { OFF_SHARE } from '../solver/verdict';
 import { answersOf, type Answer } from './answer';
 import { placeText, verdictWords } from './verdict';
 
-const ERROR_DIGITS = 3;
+export const ERROR_DIGITS = 3;
 export const SEPARATOR = ' · ';
 
 export interface RunDescription {
@@ -22,7 +22,7 @@ export interface RunDescription {
   notes: string[];
 }
 
-export const errorText = (error: number | null): string => formatNumber(error ?? NaN, ERROR_DIGITS) || '—';
+const errorText = (error: number | null): string => formatNumber(error ?? NaN, ERROR_DIGITS) || '—';
 
 function settingsOf({ method, h, rtol, atol }: RunSpec, t: Translate): string[] {
   const { control } = METHODS[method];
@@ -32,7 +32,7 @@ function settingsOf({ method, h, rtol, atol }: RunSpec, t: Translate): string[] 
     : [t('results.tolerances', { rtol: formatNumber(rtol), atol: formatNumber(atol) })];
 }
 
-function statusOf({ model, spec, stopReason, stopX }: Run, t: Translate): string {
+export function statusOf({ model, spec, stopReason, stopX }: Run, t: Translate): string {
   const letter = model.independent;
   return stopX === null
     ? t('status.done', { letter, x: formatApart(spec.xEnd, spec.x0) })

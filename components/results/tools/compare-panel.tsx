@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useFirstShownVariable } from '@/contexts/plot';
 import { useSettings } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
 import { useColors } from '@/contexts/theme';
 import { useTools } from '@/contexts/tools';
-import { MOST_RUNS, withMethodToggled, withStepsHalved } from '@/lib/analysis/compare';
+import { MOST_RUNS, withMethodToggled } from '@/lib/analysis/compare';
+import { withFinerSteps } from '@/lib/analysis/vary';
 import { runKeyLook } from '@/lib/plot/scenes/run-looks';
 import { comparisonOf } from '@/lib/report/comparison';
 import { METHODS } from '@/lib/solver/method-table';
@@ -57,7 +58,8 @@ export function ComparePanel(): ReactNode {
   const { showsConvergence, change } = useTools();
   const colors = useColors();
   const isSolving = useStudy().runs.length < plan.entries.length;
-  const halved = withStepsHalved(plan);
+  const halved = useMemo(() => withFinerSteps(plan), [plan]);
+  const isFull = plan.entries.length === MOST_RUNS;
   const hasStep = plan.entries.some(({ method }) => METHODS[method].control === 'step');
   return (
     <>
@@ -81,7 +83,7 @@ export function ComparePanel(): ReactNode {
       <ChipRow>
         <ActionChip
           testID="halve-h"
-          icon="plus"
+          icon={isFull ? 'refresh-cw' : 'plus'}
           label={t('compare.halve')}
           disabled={!halved}
           onPress={() => halved && replan(halved)}
@@ -97,9 +99,9 @@ export function ComparePanel(): ReactNode {
       </ChipRow>
       <Runs />
       {isSolving && <ActivityIndicator aria-label={t('plot.preparing')} color={colors.quiet} />}
-      {!halved && (
+      {(isFull || !halved) && (
         <Text variant="note" tone="quiet" style={styles.note}>
-          {plan.entries.length === MOST_RUNS
+          {halved
             ? t('compare.full', { limit: MOST_RUNS })
             : hasStep
               ? t('compare.atLimit')

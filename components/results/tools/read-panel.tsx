@@ -5,6 +5,7 @@ import { useCursor, useFirstShownVariable } from '@/contexts/plot';
 import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { useStudy } from '@/contexts/study';
+import { useTools } from '@/contexts/tools';
 import { onSolution, quantitiesOf } from '@/lib/analysis/reading';
 import { nextCrossing, nextExtremum } from '@/lib/analysis/search';
 import { formatNumber } from '@/lib/format';
@@ -46,7 +47,7 @@ export function ReadPanel(): ReactNode {
   const names = quantitiesOf(model);
   const letter = model.independent;
   // Maxima and minima are those of the quantity whose field was last used.
-  const [touched, setTouched] = useState<number | null>(null);
+  const { quantity: touched, change } = useTools();
   const firstShown = useFirstShownVariable();
   const quantity = touched ?? firstShown;
 
@@ -99,7 +100,7 @@ export function ReadPanel(): ReactNode {
               )
             }
             onFault={say}
-            onFocus={() => setTouched(i)}
+            onFocus={() => change({ quantity: i })}
           />
         ))}
       </View>

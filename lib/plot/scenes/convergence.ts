@@ -19,12 +19,12 @@ const HALVING = Math.log10(2);
 /** Each fixed-step method's measured errors by rising h. */
 function errorsByMethod({ runs, checks }: Study): Map<MethodId, Point[]> {
   const byMethod = new Map<MethodId, Point[]>();
-  accuraciesOf(runs, checks).forEach(({ error, isNoise }, k) => {
+  accuraciesOf(runs, checks).forEach(({ error, isBound }, k) => {
     const { method, h } = runs[k].spec;
-    if (METHODS[method].control !== 'step' || !error || isNoise) return;
+    if (METHODS[method].control !== 'step' || !error || isBound) return;
     byMethod.set(
       method,
-      [...(byMethod.get(method) ?? []), { x: h, y: error }].sort((a, b) => a.x - b.x),
+      [...(byMethod.get(method) ?? []), { x: h, y: error.value }].sort((a, b) => a.x - b.x),
     );
   });
   return byMethod;
