@@ -24,6 +24,8 @@ interface Planner {
   replan: Dispatch<SetStateAction<Plan>>;
   /** Keeps a run on the plots as the Study's ghost. */
   setGhost: (run: Run | null) => void;
+  /** Goes back to the last plan that was solved in full. Null unless another is being solved. */
+  cancel: (() => void) | null;
 }
 
 const [StudyContext, useStudy] = requiredContext<Study>('Study');
@@ -73,7 +75,15 @@ export function StudyProvider({
     }),
     [runs, isCurrent, checks, ghost, isDraft],
   );
-  const planner = useMemo(() => ({ plan, replan, setGhost }), [plan]);
+  const [settled, setSettled] = useState(first.plan);
+  if (!isDraft && settled !== solvedPlan) setSettled(solvedPlan);
+  const planner = useMemo((): Planner => {
+    function cancel(): void {
+      if (plan.problem !== settled.problem) setGhost(null);
+      replan(settled);
+    }
+    return { plan, replan, setGhost, cancel: plan.isDraft || plan === settled ? null : cancel };
+  }, [plan, settled]);
   const equations = useHandler(() => textOf(plan).equations);
   const reportShown = useCallback(() => setShown(true), []);
   return (

@@ -1,8 +1,13 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { COLORS, type Colors, type Scheme } from '@/lib/theme';
 
+/** Sets the scheme of what is inside it, whatever the system's is. */
+export const FixedScheme = createContext<Scheme | null>(null);
+
 function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(FixedScheme) ?? system;
 }
 
 export function useColors(): Colors {

@@ -17,7 +17,7 @@ test('a single equation has no Phase view', async ({ app }) => {
 test('the pickers choose components by name, and swap them', async ({ app }) => {
   await openPhase(app, { equations: LORENZ });
   const expectAxes = (...names) => expect(app.id(/^axis-[xy]$/)).toHaveText(names);
-  await expect(app.id('plot-note')).toContainText('exactly two equations');
+  await expect(app.id('plot-note')).toContainText('more than two variables');
   await app.tap('pick-vertical', 'component-2');
   await expectAxes('u', 'w');
   await app.tap('pick-horizontal', 'component-2');

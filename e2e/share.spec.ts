@@ -136,3 +136,27 @@ test('what is shared has the values that were varied, and the plot of errors if 
   );
   expect(counts[0]).toBeGreaterThan(500);
 });
+
+test('the picture is on white paper in the dark theme too', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.solve(OSCILLATOR);
+  const { counts } = await pictureOf(app, [
+    COLORS.light.surface,
+    COLORS.light.series[0],
+    COLORS.dark.surface,
+  ]);
+  expect([counts[0] > 1e6, counts[1] > 3000, counts[2]]).toEqual([true, true, 0]);
+});
+
+test('Share names the rows that are off, and the CSV keeps its columns', async ({ app }) => {
+  await app.solve({ equations: "y' = 1 - t + 4y", 'x-end': '1', method: 'euler', h: '0.1' });
+  await app.tap('tool-compare', 'compare-rk4', 'share');
+  await expect(app.id('csv-note')).toHaveText(/unconfirmed:\st = 0\.5 … 1 \(Euler, h = 0\.1\)$/);
+  await app.tap('share-cancel', 'compare-rk4');
+  expect((await app.exportCsv()).lines[0]).toBe('t,y');
+  await app.tap('solve-automatic');
+  await app.id('verdict-sound').waitFor();
+  await app.tap('share');
+  await expect(app.id('export-csv')).toBeVisible();
+  await expect(app.id('csv-note')).toHaveCount(0);
+});

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { distance, OSCILLATOR, test } from './app';
+import { distance, OSCILLATOR, SLOW_RUN, test } from './app';
 
 const DECAY = { equations: "y' = -ky\nk = 1  # per hour", 'x-end': '4' };
 
@@ -138,6 +138,40 @@ test.describe('Vary', () => {
     await expect(app.id('h')).toHaveValue('1');
   });
 
+  test('a finger that only rests on the thumb leaves a typed value alone', async ({ app }) => {
+    await app.solve({ ...DECAY, equations: "y' = -ky\nk = 0.987654" });
+    await app.tap('tool-vary');
+    const { width } = await app.id('slider-k').boundingBox();
+    for (const x of [width / 2 - 1, width / 2 + 6]) await app.longPress([x, 22], app.id('slider-k'));
+    await expect(app.id('value-k')).toHaveValue('0.987654');
+    await expect(app.id('reset-values')).toBeDisabled();
+    await app.id('slider-k').tap({ position: { x: width / 4, y: 22 } });
+    await expect(app.id('value-k')).toHaveValue(/^0\.4\d?$/);
+  });
+
+  test('a view that was not moved widens for a larger orbit, and one that was moved stays', async ({
+    app,
+  }) => {
+    await app.solve({ equations: "u' = v\nv' = -u\nu(0) = a, v(0) = 0\na = 1" });
+    await app.tap('view-phase', 'tool-vary');
+    await enter(app, 'value-a', '5');
+    await app.settle();
+    const { width, height } = await app.id('plot').boundingBox();
+    const [orbit, ghost] = await Promise.all([
+      app.pointsOn(app.drawn('orbit').first()),
+      app.pointsOn('ghost-orbit'),
+    ]);
+    expect([...orbit, ...ghost].filter(([x, y]) => x < 0 || x > width || y < 0 || y > height)).toEqual([]);
+    await expect(app.id('legend-key')).toHaveText('before (a = 1)');
+
+    await app.tap('zoom-in');
+    await app.settle();
+    const { perUnit } = await app.scales();
+    await enter(app, 'value-a', '50');
+    await app.settle();
+    expect((await app.scales()).perUnit).toEqual(perUnit.map((each) => expect.closeTo(each, 0)));
+  });
+
   test('a slider’s range can be edited', async ({ app }) => {
     await app.solve(DECAY);
     await app.tap('tool-vary', 'range-k');
@@ -167,6 +201,38 @@ test('Compare lists each run’s error and order, and plots error against h', as
   await expect(app.id('axis-x')).toHaveText('h');
   await app.tap('show-convergence', 'compare-rk4');
   await expect(app.drawn('curve-0')).toHaveCount(3);
+});
+
+test('a slow solve from Vary or Compare can be cancelled', async ({ app }) => {
+  await app.id('tab-settings').tap();
+  await enter(app, 'max-points', '200000');
+  await app.tap('tab-solve');
+  await app.solve({ ...SLOW_RUN, h: '0.5', 'x-end': '1' });
+  await app.tap('tool-vary');
+  await app.id(/^verdict-/).waitFor();
+  const answer = await app.id('answer').textContent();
+  await enter(app, 'value-h', '5e-6');
+  await app.tap('cancel-solving');
+  await expect(app.id('value-h')).toHaveValue('0.5');
+  await expect(app.id('answer')).toHaveText(answer);
+  await expect(app.drawn(/^(cancel-solving|ghost-curve-0)$/)).toHaveCount(0);
+
+  await app.tap('back');
+  await app.solve({ method: 'euler', h: '5e-6' });
+  await app.tap('tool-compare', 'compare-trapezoid', 'cancel-solving');
+  await expect(app.id('compare-trapezoid')).not.toBeChecked();
+  await expect(app.id('compare-row')).toHaveCount(1);
+});
+
+test('at 320 px the legend is clear of the offer, and a period of the plot', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.solve({ equations: "u' = v\nv' = (1 - u^2)v - u", method: 'euler' });
+  const offer = await app.id('solve-automatic').boundingBox();
+  const key = await app.id('legend-key').boundingBox();
+  expect(key.x + key.width).toBeLessThan(offer.x);
+  await app.tap('solve-automatic', 'view-phase', 'tool-vary');
+  await expect(app.id('legend-key')).toHaveText('period 6.6633');
+  await expect(app.id('cycle-info')).toHaveCount(0);
 });
 
 test.describe('View', () => {
@@ -217,7 +283,9 @@ test.describe('View', () => {
 
   test('gives a tiny variable a scale of its own', async ({ app }) => {
     await app.solve({ equations: "q' = i\ni' = -1e12q", 'y0-0': '1e-6', 'y0-1': '0', 'x-end': '1e-5' });
-    await app.tap('tool-view', 'own-scales');
+    await app.tap('tool-view');
+    await expect(app.id('axis-range-y-low')).toHaveAccessibleName('Least value');
+    await app.tap('own-scales');
     await app.settle();
     for (const i of [0, 1]) expect((await app.id(`curve-${i}`).boundingBox()).height).toBeGreaterThan(250);
     await expect(app.id('legend-1')).toHaveText('i: -1 … 1');

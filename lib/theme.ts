@@ -100,6 +100,10 @@ export const size = {
   leastPanel: 100,
   /** From this height on, a screen gives its plot the larger share. */
   tallScreen: 740,
+  /** Below this width, a button beside the legend has its short name. */
+  narrowScreen: 360,
+  /** A plot below this height has no room for a caption. */
+  lowPlot: 180,
   /** The visible part of a button that sits on the plot. */
   plotButton: 32,
   /** The widest that Android's back gesture reaches in from an edge. */

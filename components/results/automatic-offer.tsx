@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useEditor } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
 import { withMethod } from '@/lib/analysis/plan';
 import { automaticHelps } from '@/lib/report/verdict';
 import { DEFAULT_METHOD } from '@/lib/solver/method-table';
+import { size } from '@/lib/theme';
 import { ActionChip } from './action-chip';
 
 /** One tap solves the problem again with Automatic, where that would help. The editor's picker follows. */
@@ -13,6 +15,7 @@ export function AutomaticOffer(): ReactNode {
   const { runs, checks } = useStudy();
   const { plan, replan } = usePlanner();
   const { edit } = useEditor();
+  const isNarrow = useWindowDimensions().width < size.narrowScreen;
   if (!checks[0] || !automaticHelps(runs[0], checks[0])) return null;
 
   function solve(): void {
@@ -20,5 +23,13 @@ export function AutomaticOffer(): ReactNode {
     edit({ method: DEFAULT_METHOD });
   }
 
-  return <ActionChip testID="solve-automatic" isMain label={t('results.useAutomatic')} onPress={solve} />;
+  return (
+    <ActionChip
+      testID="solve-automatic"
+      isMain
+      label={t(isNarrow ? 'method.auto' : 'results.useAutomatic')}
+      aria-label={t('results.useAutomatic')}
+      onPress={solve}
+    />
+  );
 }

@@ -6,7 +6,6 @@ import { useTools } from '@/contexts/tools';
 import { convergenceScene } from '@/lib/plot/scenes/convergence';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
-import { viewOf } from '@/lib/plot/view/opening';
 import { toValues } from '@/lib/plot/view/viewport';
 import type { PlotHandle, PlotProps } from '../plot/canvas';
 import { Plot } from '../plot/plot';
@@ -18,7 +17,7 @@ import { ComparePanel } from './tools/compare-panel';
 import { ReadPanel } from './tools/read-panel';
 import { ToolBar } from './tools/tool-bar';
 import { VaryPanel } from './tools/vary-panel';
-import { NO_MARKS, useCursorMarks } from './use-cursor-marks';
+import { useCursorMarks } from './use-cursor-marks';
 import { ViewLayout } from './view-layout';
 import { ZoomButtons } from './zoom-buttons';
 
@@ -37,9 +36,6 @@ interface Props {
   onLongPress?: PlotTouch;
   onDraw?: PlotProps['onDraw'];
 }
-
-const noView = (): null => null;
-const ignore = (): void => {};
 
 /** While a slider moves, the scene keeps the axes that it had, so that the plot's camera is left alone. */
 function useSteady(scene: Scene, isDraft: boolean): Scene {
@@ -84,7 +80,7 @@ export function PlotView({
     vary: (
       <VaryPanel
         holdView={() =>
-          keptView.set({ view: viewOf(scene.axes, keptView.get()), meaning: scene.axes.meaning })
+          keptView.get() ?? keptView.set({ view: scene.axes.home, meaning: scene.axes.meaning, isHeld: true })
         }
       />
     ),
@@ -111,16 +107,7 @@ export function PlotView({
       toolBar={<ToolBar />}
     >
       {convergence ? (
-        <Plot
-          key="convergence"
-          ref={plot}
-          scene={convergence}
-          overlay={NO_MARKS}
-          movedView={noView}
-          onMove={ignore}
-          onTap={ignore}
-          onHandleDrag={ignore}
-        />
+        <Plot key="convergence" ref={plot} scene={convergence} />
       ) : (
         <Plot
           ref={plot}

@@ -5,8 +5,7 @@ import { useSettings } from '@/contexts/settings';
 import type { Mark, Scene } from '@/lib/plot/scenes/scene';
 import type { Point } from '@/lib/plot/view/viewport';
 import { size } from '@/lib/theme';
-
-export const NO_MARKS: Mark[] = [];
+import { NO_MARKS } from '../plot/plot';
 
 interface CursorMarks {
   overlay: Mark[];

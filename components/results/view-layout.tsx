@@ -8,6 +8,7 @@ import { useGutters } from '../plot/axes';
 import { Text } from '../ui/text';
 import { AutomaticOffer } from './automatic-offer';
 import { Summary } from './summary';
+import { Solving } from './tools/solving';
 
 interface Props extends PropsWithChildren {
   /** One row, under the summary. */
@@ -81,7 +82,9 @@ export function ViewLayout({
       </ScrollView>
       <View style={styles.choices}>
         <View style={styles.view}>{choices}</View>
-        <AutomaticOffer />
+        <Solving>
+          <AutomaticOffer />
+        </Solving>
       </View>
     </View>
   );
@@ -120,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
   head: { flexShrink: 1, minHeight: size.target + space.s },
   words: { flexGrow: 0 },
   note: { paddingHorizontal: space.l },
-  choices: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: space.l },
+  choices: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs, paddingRight: space.l },
   view: { flex: 1 },
   panel: {
     // It gives way long before the summary does.

@@ -13,13 +13,18 @@ export function Graph(): ReactNode {
     (pixel, frame) => choose(({ starts }) => ({ starts: startsWith(starts, pixel, frame) })),
     [choose],
   );
+  const chooseShown: typeof choose = (change) => {
+    // A view that only Vary has held refits to the series that are left.
+    if (keptView.get()?.isHeld) keptView.set(null);
+    choose(change);
+  };
   if (!scene) return <Preparing />;
   return (
     <PlotView
       study={study}
       scene={scene}
       keptView={keptView}
-      choices={<Legend labels={scene.labels} keys={scene.keys} choices={choices} choose={choose} />}
+      choices={<Legend labels={scene.labels} keys={scene.keys} choices={choices} choose={chooseShown} />}
       viewControls={
         <GraphControls study={study} hasSlopes={scene.hasSlopes} choices={choices} choose={choose} />
       }

@@ -5,10 +5,10 @@ import { velocityAt } from '@/lib/phase/dynamics';
 import { seedAt, withSeed } from '@/lib/plot/scenes/phase-choices';
 import { regionOf } from '@/lib/plot/scenes/phase-plane';
 import type { Frame, Point } from '@/lib/plot/view/viewport';
+import { Keys } from '../keys';
 import { PlotView } from '../plot-view';
 import { Preparing } from '../preparing';
 import { AxisPickers } from './axis-pickers';
-import { PairedKeys } from './paired-keys';
 import { PhaseControls } from './phase-controls';
 
 export function PhasePlane(): ReactNode {
@@ -46,7 +46,7 @@ export function PhasePlane(): ReactNode {
       keptView={keptView}
       choices={
         <AxisPickers variables={study.model.variables} axes={axes} choose={choose}>
-          <PairedKeys keys={scene.keys} />
+          <Keys isBeside keys={scene.keys} />
         </AxisPickers>
       }
       viewControls={

@@ -5,11 +5,11 @@ import { useTranslate } from '@/contexts/settings';
 import { useStudy } from '@/contexts/study';
 import { themedStyles } from '@/contexts/theme';
 import { convergenceScene } from '@/lib/plot/scenes/convergence';
-import type { Mark, Style } from '@/lib/plot/scenes/scene';
+import type { Key as KeyProps } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import { runName } from '@/lib/plot/scenes/words';
 import { captionOf } from '@/lib/report/caption';
-import { describeRun, SEPARATOR } from '@/lib/report/describe';
+import { SEPARATOR, statusOf } from '@/lib/report/describe';
 import { plot, size, space } from '@/lib/theme';
 import type { PlotProps } from '../../plot/canvas';
 import { KeyLine } from '../../plot/key-line';
@@ -25,20 +25,18 @@ interface Props {
 
 interface Shown extends Pick<PlotProps, 'scene' | 'onDraw'> {
   study: Study;
-  movedView: KeptView['get'];
+  movedView?: KeptView['get'];
   /** False while a part of the scene is still being worked out. */
   isComplete?: boolean;
 }
 
 /** The plot lays itself out and then draws, and the UI thread places its labels a frame or two later. */
 const SETTLE_MS = 250;
-const NO_MARKS: Mark[] = [];
-const ignore = (): void => {};
 
-function Key({ label, style }: { label: string; style: Style }): ReactNode {
+function Key({ label, style }: KeyProps): ReactNode {
   return (
     <View style={useStyles().key}>
-      <KeyLine look={style} />
+      {style && <KeyLine look={style} />}
       <Text variant="note">{label}</Text>
     </View>
   );
@@ -49,11 +47,9 @@ function Figure({
   title,
   onDrawn,
   study,
-  scene,
-  movedView,
-  onDraw,
   isComplete = true,
   children,
+  ...shown
 }: PropsWithChildren<Props & Shown>): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
@@ -64,8 +60,7 @@ function Figure({
     const timer = setTimeout(() => page.current && onDrawn(page.current), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [isLaidOut, isComplete, onDrawn]);
-  const { runs, checks } = study;
-  const { status } = describeRun(runs[0], checks[0], t);
+  const [run] = study.runs;
 
   return (
     <View
@@ -85,20 +80,11 @@ function Figure({
         ))}
       </View>
       <View style={styles.plot}>
-        <Plot
-          ref={null}
-          scene={scene}
-          overlay={NO_MARKS}
-          movedView={movedView}
-          onMove={ignore}
-          onTap={ignore}
-          onHandleDrag={ignore}
-          onDraw={onDraw}
-        />
+        <Plot {...shown} />
       </View>
       <View style={[styles.words, styles.legend]}>{children}</View>
       <Text variant="note" tone="quiet" style={styles.words}>
-        {runName(runs[0].spec, t) + SEPARATOR + status}
+        {runName(run.spec, t) + SEPARATOR + statusOf(run, t)}
       </Text>
     </View>
   );
@@ -149,7 +135,7 @@ export function ConvergenceFigure(props: Props): ReactNode {
   const study = useStudy();
   const scene = useMemo(() => convergenceScene(study, t), [study, t]);
   return (
-    <Figure {...props} study={study} scene={scene} movedView={() => null}>
+    <Figure {...props} study={study} scene={scene}>
       {scene.keys.map((key) => (
         <Key key={key.label} {...key} />
       ))}

@@ -6,12 +6,13 @@ import type { Result } from '@/contexts/run';
 import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
-import { themedStyles, useColors } from '@/contexts/theme';
+import { FixedScheme, themedStyles, useColors } from '@/contexts/theme';
 import { useShowToast } from '@/contexts/toasts';
 import { useTools } from '@/contexts/tools';
 import { textOf } from '@/lib/analysis/plan';
 import { sharedText } from '@/lib/problem/shared-text';
 import { writingCsv } from '@/lib/report/csv';
+import { doubtedStretches } from '@/lib/report/doubted';
 import { fileName } from '@/lib/report/file-name';
 import { firstSpacing, type Spacing } from '@/lib/report/rows';
 import { tabulate } from '@/lib/report/tabulate';
@@ -62,6 +63,7 @@ export function ShareMenu({
   const dropCsv = useRef<() => void>(null);
   useEffect(() => () => dropCsv.current?.(), []);
   const { method } = study.runs[0].spec;
+  const doubted = doubtedStretches(study, t);
   const nameAs = (type: 'csv' | 'png'): string => fileName(title, t('results.fileTitle'), method, type);
 
   async function share(choice: Choice): Promise<void> {
@@ -122,8 +124,14 @@ export function ShareMenu({
             <Text style={styles.label}>{t(label)}</Text>
           </Touchable>
         ))}
+        {doubted.length > 0 && (
+          <Text testID="csv-note" variant="note" tone="error" style={styles.note}>
+            {[t('share.unmarked'), ...doubted].join('\n')}
+          </Text>
+        )}
       </View>
-      {figure && <Figure title={title} onDrawn={figure.onDrawn} />}
+      {/* A picture is for paper. */}
+      <FixedScheme value="light">{figure && <Figure title={title} onDrawn={figure.onDrawn} />}</FixedScheme>
       <TapShield />
     </Modal>
   );
@@ -146,6 +154,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
+  note: { paddingHorizontal: space.l, paddingVertical: space.s },
   spinner: { width: size.icon },
   label: { flexShrink: 1 },
 }));

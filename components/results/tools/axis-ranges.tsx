@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import type { KeptView } from '@/contexts/plot';
+import { useTranslate } from '@/contexts/settings';
 import type { Axes } from '@/lib/plot/scenes/scene';
 import { rangeOf, withRange } from '@/lib/plot/view/typed-range';
 import type { View } from '@/lib/plot/view/viewport';
@@ -18,6 +19,7 @@ const REST_MS = 120;
 
 /** The view's ends, to read and to type. */
 export function AxisRanges({ axes, keptView, plot }: Props): ReactNode {
+  const t = useTranslate();
   const [view, setView] = useState<View>(axes.home);
   const [fault, setFault] = useState<string | null>(null);
   useEffect(() => {
@@ -40,7 +42,7 @@ export function AxisRanges({ axes, keptView, plot }: Props): ReactNode {
         <RangeRow
           key={axis}
           id={`axis-range-${axis}`}
-          name={axes.names[axis] || 'y'}
+          name={axes.names[axis] || t('view.value')}
           range={rangeOf(view[axis])}
           isLog={view[axis].log}
           onRange={(range) => {

@@ -1,9 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFirstShownVariable } from '@/contexts/plot';
 import { useSettings } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
-import { useColors } from '@/contexts/theme';
 import { useTools } from '@/contexts/tools';
 import { MOST_RUNS, withMethodToggled } from '@/lib/analysis/compare';
 import { withFinerSteps } from '@/lib/analysis/vary';
@@ -56,8 +55,6 @@ export function ComparePanel(): ReactNode {
   const { t } = useSettings();
   const { plan, replan } = usePlanner();
   const { showsConvergence, change } = useTools();
-  const colors = useColors();
-  const isSolving = useStudy().runs.length < plan.entries.length;
   const halved = useMemo(() => withFinerSteps(plan), [plan]);
   const isFull = plan.entries.length === MOST_RUNS;
   const hasStep = plan.entries.some(({ method }) => METHODS[method].control === 'step');
@@ -98,7 +95,6 @@ export function ComparePanel(): ReactNode {
         />
       </ChipRow>
       <Runs />
-      {isSolving && <ActivityIndicator aria-label={t('plot.preparing')} color={colors.quiet} />}
       {(isFull || !halved) && (
         <Text variant="note" tone="quiet" style={styles.note}>
           {halved

@@ -8,8 +8,9 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { NumberBox } from './number-box';
-import { PanelFault, PanelRow, Track } from './panel-parts';
+import { PanelFault, PanelRow } from './panel-parts';
 import { RangeRow } from './range-row';
+import { Track } from './track';
 
 /** Plain values and handlers that do not change, so that a drag renders only the row that moves. */
 interface Props extends Knob, Range {

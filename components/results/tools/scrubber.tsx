@@ -6,7 +6,7 @@ import { pointBeside } from '@/lib/analysis/reading';
 import { rowNearestX } from '@/lib/plot/curves/nearest';
 import { space } from '@/lib/theme';
 import { Button } from '../../ui/button';
-import { Track } from './panel-parts';
+import { Track } from './track';
 
 /** Moves the cursor over a run's `xs`, point by point. Right is toward greater x, as on the graph. */
 export function Scrubber({ xs }: { xs: Float64Array }): ReactNode {

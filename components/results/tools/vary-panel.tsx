@@ -43,7 +43,7 @@ const Actions = memo(function Actions({
   );
 });
 
-/** `holdView` keeps the plot's view where it is, whatever the new curves need. */
+/** `holdView` keeps the plot's view where it is, unless the new curves need more room. */
 export function VaryPanel({ holdView }: { holdView: () => void }): ReactNode {
   const t = useTranslate();
   const { runs } = useStudy();

@@ -3,7 +3,7 @@ import type { Job } from '../../job';
 import { extentOf, type Extent } from '../curves/extent';
 import type { Lens, Stretch } from '../curves/lens';
 import { trackingSheet } from '../curves/run-tracks';
-import type { Sheet } from '../curves/sheet';
+import { sheetOf, type Sheet } from '../curves/sheet';
 import { fitAxis, valueAt, type Axis, type View } from '../view/viewport';
 import { exitOf, firstGraphView, type Exit, type Framed, type Tracked } from './first-view';
 import { trustedSheetOf } from './run-looks';
@@ -15,6 +15,8 @@ export interface Subject {
   sheets: (Sheet | null)[];
   /** The true solution, if the first view is to frame it. */
   truth: Truth | null;
+  /** The ghost, if it is drawn. */
+  ghost: Study['ghost'];
   shown: number[];
   showsExact: boolean;
   log: boolean;
@@ -54,7 +56,7 @@ function stretchOnto(target: Axis, own: Axis): Stretch {
   return { factor, shift: target.centre - factor * own.centre };
 }
 
-export function* framing({ model, runs }: Study, subject: Subject): Job<GraphFrame> {
+function* fitted({ model, runs }: Study, subject: Subject): Job<GraphFrame> {
   const { sheets, truth, shown, showsExact, log, logX, ownScales } = subject;
   const byRun: Tracked[][] = [];
   for (const [k, sheet] of sheets.entries())
@@ -88,4 +90,13 @@ export function* framing({ model, runs }: Study, subject: Subject): Job<GraphFra
     }),
     ownRanges: ownAxes && own.map(({ track }) => extentOf(track)),
   };
+}
+
+/** While a slider moves, each variable keeps the scale that it had: stretched anew, it would seem not to change. */
+export function* framing(study: Study, subject: Subject): Job<GraphFrame> {
+  const frame = yield* fitted(study, subject);
+  const { ghost } = subject;
+  if (!study.isDraft || !ghost || !frame.ownRanges) return frame;
+  const { lens } = yield* fitted({ ...study, runs: [ghost] }, { ...subject, sheets: [sheetOf(ghost)] });
+  return { ...frame, lens };
 }

@@ -16,7 +16,7 @@ import type { Key, Mark, Scene, Series, Style } from './scene';
 import { slopeField, solutionsThrough, type Start } from './slope-field';
 import { stillLayer } from './still-layer';
 import type { Study } from './study';
-import { exitNote, runKeys } from './words';
+import { exitNote, ghostKeys, offWord, runKeys } from './words';
 
 export interface GraphChoices {
   /** Indices of the variables that are left out. */
@@ -116,6 +116,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   const frame = yield* framing(study, {
     ...choices,
     sheets,
+    ghost,
     shown,
     truth: off ? truth : null,
     showsExact: !errors,
@@ -148,16 +149,13 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
   // While a slider moves the view is held, so it is not the one that these marks speak of.
   const marks = study.isDraft ? [] : exitMarks(study, frame, errors, t);
   if (run.stopX !== null) marks.unshift({ kind: 'stop', x: plotted(run.stopX, logX), word: t('plot.stop') });
-  const offWord = t(
-    check?.offCause === 'wrong' || check?.offCause === 'ended' ? 'plot.off' : 'plot.doubtful',
-  );
 
   const notes = shown.length === 0 ? [t('graph.allHidden')] : [];
   if (added.at(-1)?.length === 0) notes.push(t('graph.noSolution'));
   const leavesOutX = logX && Math.min(run.spec.x0, run.points.x[run.stepsTaken]) <= 0;
   if (leavesOutX || curves.some(({ up }) => up.leavesOut)) notes.push(t('graph.notPositive'));
 
-  const yName = variables.length === 1 || ownRanges ? variables[shown[0] ?? 0] : '';
+  const yName = variables.length === 1 || shown.length === 1 || ownRanges ? variables[shown[0] ?? 0] : '';
   return {
     axes: {
       home,
@@ -179,7 +177,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
     over: exact.map(({ layer }) => layer),
     marks: (seen) => [
       ...marks,
-      ...(off ? offMarks(off, offWord, seen) : []),
+      ...(off ? offMarks(off, offWord(check, t), seen) : []),
       ...exact.flatMap((curve) => curve.marks(seen)),
     ],
     description: t('graph.description', { names: shown.map((i) => variables[i]).join(', '), letter }),
@@ -188,7 +186,7 @@ export function* graphScene(study: Study, choices: GraphChoices, t: Translate): 
       ...runKeys(study, t),
       ...(exact.length > 0 ? [{ label: t('plot.exact'), style: EXACT_LOOK }] : []),
       ...(truth ? [{ label: t('plot.true'), style: TRUE_LOOK }] : []),
-      ...(ghost ? [{ label: t('plot.before'), style: ghostLook(variableLook(study, shown[0] ?? 0)) }] : []),
+      ...(ghost ? ghostKeys(study, variableLook(study, shown[0] ?? 0), t) : []),
     ],
     labels: variables.map((name, i) =>
       ownRanges ? `${name}: ${formatSpan(ownRanges[i].low, ownRanges[i].high)}` : name,

@@ -120,7 +120,9 @@ export function cardFor(
 ): EquilibriumCard | null {
   const pixel = toPixels(frame, placeOn(marked.plane, chosen));
   const ones = chosen.map(() => 1);
-  const point = equilibriumNear(marked, frame, pixel, FOLLOWED, (at) => pixelsApart(at, chosen, ones));
+  // A typed value can move it far at once, and a lone one cannot be mistaken.
+  const reach = marked.isolated.length === 1 && isWithin(frame, pixel, 0) ? Infinity : FOLLOWED;
+  const point = equilibriumNear(marked, frame, pixel, reach, (at) => pixelsApart(at, chosen, ones));
   return point && isWithin(frame, toPixels(frame, placeOn(marked.plane, point.at)), 0)
     ? cardOf(point, marked, t)
     : null;

@@ -5,7 +5,7 @@ import type { Region } from '../../phase/cell';
 import type { Cycle } from '../../phase/cycles';
 import type { Equilibria } from '../../phase/equilibria';
 import type { Portrait, Seed } from '../../phase/portrait';
-import { opacity, plot } from '../../theme';
+import { opacity, plot, size } from '../../theme';
 import { pathOf } from '../curves/path';
 import { trace } from '../curves/trace';
 import type { Frame, View } from '../view/viewport';
@@ -121,17 +121,18 @@ export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Jo
 
   const radii = fill?.highs.map((high, i) => (high - fill.lows[i]) / 2) ?? [];
   const fillSeeds = filling?.starts.slice(0, SCOUTED_FILL).map((start) => ({ start, radii })) ?? [];
+  const periods: Key[] = [];
   for (const { kind, period, half } of yield* cyclesOf(setting, fillSeeds)) {
     const look = CYCLE_LOOKS[kind];
     const pieces = piecesOf(plane, [half]);
     if (look)
       under.push({ id: 'limit-cycle', style: look, path: (shown) => pathOf(trace(pieces, shown)[0]) });
-    captions.push({
-      role: 'cycle',
-      look,
-      text: t(`cycle.${kind}`, { period: formatNumber(period, PERIOD_DIGITS) }),
-    });
+    const params = { period: formatNumber(period, PERIOD_DIGITS) };
+    // A caption would cover much of a low plot.
+    if (frame.height < size.lowPlot) periods.push({ label: t('cycle.period', params), style: look });
+    else captions.push({ role: 'cycle', look, text: t(`cycle.${kind}`, params) });
   }
+  keys.unshift(...periods);
   if (leftOut.length > 0)
     captions.push({ role: 'notice', look: null, text: t('phase.tooMany', { layers: leftOut.join(', ') }) });
   return drawn;

@@ -174,3 +174,8 @@ describe('a view that was moved', () => {
     expect([view.x.radius, view.y.radius]).toEqual([expect.closeTo(1.7, 9), expect.closeTo(2, 9)]);
   });
 });
+
+test('the card follows a lone equilibrium however far a value has moved it', () => {
+  const scene = sceneOf(from("u' = -u\nv' = 2 - v", [1, 0]));
+  expect(scene.cardFor([0, -2]).figures[0]).toBe('u = 0, v = 2');
+});

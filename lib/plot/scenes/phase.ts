@@ -17,7 +17,7 @@ import { planePortrait } from './phase-portrait';
 import { runOrbits } from './run-orbits';
 import type { EquilibriumCard, Key, Layer, Mark, Scene } from './scene';
 import type { Study } from './study';
-import { exitNote, readoutOf, runKeys } from './words';
+import { exitNote, readoutOf } from './words';
 
 export interface PhaseScene extends Scene {
   keys: Key[];
@@ -54,7 +54,7 @@ export function* phaseScene(
   const [run] = study.runs;
   const { x: xs } = run.points;
   const names = { x: variables[plane[0]], y: variables[plane[1]] };
-  const own = yield* runOrbits(study, plane);
+  const own = yield* runOrbits(study, plane, t);
   const tracks = yield* tracking(run);
   const curve = { across: tracks[plane[0]], up: tracks[plane[1]] };
 
@@ -118,7 +118,7 @@ export function* phaseScene(
     },
     xTapped: (pixel, shown) => nearestX(xs, [curve], shown, pixel),
     xDragged: (pixel, shown, from) => draggedX(xs, curve, shown, pixel, from),
-    keys: [...(drawn?.keys ?? []), ...runKeys(study, t)],
+    keys: [...(drawn?.keys ?? []), ...own.keys],
     hasFlow,
     hasEquilibria: portrait !== null,
     equilibriumTapped: (pixel, shown, chosen) => marked && equilibriumTapped(marked, shown, pixel, chosen),

@@ -20,7 +20,8 @@ export interface Style {
 /** What a kind of line stands for. */
 export interface Key {
   label: string;
-  style: Style;
+  /** Null for words that stand for no line of their own. */
+  style: Style | null;
 }
 
 /** An id names the kind of thing drawn, for tests; several things may share it. */

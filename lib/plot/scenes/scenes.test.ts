@@ -136,3 +136,19 @@ test('every run of a study is drawn', () => {
   expect(graph(study).series.map(({ curve }) => curve.up.values.length)).toEqual([101, 101, 21, 21]);
   expect(phase(study).orbits.map(({ pieces }) => pieces[0].up.values.length)).toEqual([101, 21]);
 });
+
+test('own scales stay as they were while a slider moves', () => {
+  const [ghost, run] = ['1', '3'].map((k) => runOf(`u' = -u\nv' = k\nk = ${k}`, { y0Exprs: ['1', '0'] }));
+  const topOf = (study) =>
+    graph(study, { ownScales: true })
+      .series.find(({ id }) => id === 'curve-1')
+      .curve.up.values.at(-1);
+  const before = topOf(studyOf(ghost));
+  expect(topOf({ ...studyOf(run), ghost, isDraft: true })).toBeCloseTo(3 * before, 3);
+  expect(topOf({ ...studyOf(run), ghost })).toBeCloseTo(before, 9);
+});
+
+test('the phase plane has a key to the stretch that is off and to the true orbit', () => {
+  const run = circle({ method: 'euler' });
+  expect(phase(studyOf(run, check(run))).keys.map(({ label }) => label)).toEqual(['off', 'true']);
+});

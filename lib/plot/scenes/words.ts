@@ -1,3 +1,4 @@
+import type { Check } from '../../analysis/check';
 import { isInterpolated, quantitiesAt, quantitiesOf } from '../../analysis/reading';
 import type { Run } from '../../analysis/run';
 import { evaluate } from '../../expression/evaluate';
@@ -8,8 +9,8 @@ import type { RunSpec } from '../../solver/spec';
 import { rowAtOrBefore } from '../../solver/trajectory';
 import type { Point } from '../view/viewport';
 import type { Exit } from './first-view';
-import { runKeyLook } from './run-looks';
-import type { Key, Readout } from './scene';
+import { ghostLook, runKeyLook } from './run-looks';
+import type { Key, Readout, Style } from './scene';
 import type { Study } from './study';
 
 const ERROR_DIGITS = 2;
@@ -117,6 +118,25 @@ export function runKeys(study: Study, t: Translate): Key[] {
   return runs.length > 1
     ? runs.map(({ spec }, k) => ({ label: runName(spec, t), style: runKeyLook(study, k) }))
     : [];
+}
+
+/** Names the ghost by the value that it had. Of several that differ, the first is the one that the others follow. */
+export function ghostKeys({ model, runs: [{ spec }], ghost }: Study, look: Style, t: Translate): Key[] {
+  if (!ghost) return [];
+  const old = ghost.spec;
+  const values: [name: string, before: number, now: number][] = [];
+  model.constants.forEach(({ name }, k) => values.push([name, old.parameters[k], spec.parameters[k]]));
+  model.variables.forEach((name, i) =>
+    values.push([`${name}(${formatNumber(old.x0)})`, old.y0[i], spec.y0[i]]),
+  );
+  if (METHODS[old.method].control === 'step') values.push(['h', old.h, spec.h]);
+  const changed = values.find(([, before, now]) => before !== now);
+  const value = changed ? ` (${changed[0]} = ${formatNumber(changed[1])})` : '';
+  return [{ label: t('plot.before') + value, style: ghostLook(look) }];
+}
+
+export function offWord(check: Check | null, t: Translate): string {
+  return t(check?.offCause === 'wrong' || check?.offCause === 'ended' ? 'plot.off' : 'plot.doubtful');
 }
 
 export function exitNote(name: string, { reaches }: Exit, t: Translate, isError = false): string {

@@ -78,3 +78,13 @@ test('a field with no orbit in sight is zoomed where it is', () => {
   const [{ frame }] = pressed(phase(runOf("u' = v\nv' = -u")), [2], { frame: frameOf([50, 54], [6, 10]) });
   expect(frame).toEqual(frameOf([51, 53], [7, 9]));
 });
+
+test('− from the first view keeps an orbit in the middle, and + comes back', () => {
+  const scene = phase(runOf("u' = v\nv' = -u", { y0Exprs: ['1', '0'] }));
+  const frames = pressed(scene, [0.5, 0.5, 0.5, 2, 2, 2]).map(({ frame }) => frame);
+  for (const frame of frames) {
+    const { x, y } = toPixels(frame, { x: 0, y: 0 });
+    expect(Math.hypot(x - CENTRE.x, y - CENTRE.y)).toBeLessThan(1);
+  }
+  expect(frames.at(-1).view.x.radius).toBeCloseTo(homeOf(scene).view.x.radius, 9);
+});

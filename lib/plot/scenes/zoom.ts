@@ -23,6 +23,7 @@ export interface Zoom {
 
 /** A curve that only grazes the frame is drawn in to this share of it from the edge. */
 const INSET = 0.15;
+const ROUNDING = 1e-9;
 
 const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -57,8 +58,18 @@ function pointsNear(curves: Curve[], frame: Frame, pixel: Point): Point[] {
   });
 }
 
+/** Whether the view, before and after a zoom, holds the whole first view about its middle. */
+function isFarOut({ axes: { home } }: Scene, { view }: Frame, factor: number): boolean {
+  return (['x', 'y'] as const).every((axis) => {
+    const radius = view[axis].radius / Math.max(1, factor);
+    const offset = Math.abs(view[axis].centre - home[axis].centre);
+    return radius >= (1 - ROUNDING) * home[axis].radius && offset <= radius / 2;
+  });
+}
+
 /**
  * What + and − do: zoom about the cursor if it shows, and otherwise about the curve where it passes nearest to `aim`.
+ * From the first view outwards they keep to the middle, or the curve would shrink into a corner.
  * A curve that is out of sight is fetched back, unless the user is looking at a phase plane's field.
  */
 export function zoomOn(scene: Scene, cursors: Point[], frame: Frame, aim: Point, factor: number): Zoom {
@@ -67,6 +78,9 @@ export function zoomOn(scene: Scene, cursors: Point[], frame: Frame, aim: Point,
     .filter((pixel) => isWithin(frame, pixel, 0))
     .sort((a, b) => distance(a, aim) - distance(b, aim));
   if (cursor) return { view: zoomedAt(frame, cursor, factor), focus: cursor };
+
+  const middle = { x: frame.width / 2, y: frame.height / 2 };
+  if (isFarOut(scene, frame, factor)) return { view: zoomedAt(frame, middle, factor), focus: middle };
 
   const curves = curvesOf(scene);
   const onCurve = nearestOn(trace(curves, frame).flat(), aim);

@@ -1,4 +1,4 @@
-import { withEqualScales, type Frame, type Size, type View } from './viewport';
+import { fitAxis, valueAt, withEqualScales, type Axis, type Frame, type Size, type View } from './viewport';
 
 /** What each axis measures. A range that the user chose holds for as long as either axis means the same. */
 export interface Meaning {
@@ -18,6 +18,8 @@ export interface MovedView {
   meaning: Meaning;
   /** The plot's size at the time. */
   size?: Size;
+  /** It is a first view that was held while values were varied. The user has not moved it, so it crops no curve. */
+  isHeld?: boolean;
 }
 
 export interface Opening {
@@ -29,13 +31,26 @@ export interface Opening {
 const AXES = ['x', 'y'] as const;
 const SIDES = { x: 'width', y: 'height' } as const;
 
+/** A first view has nothing but margin within this share of its ends. */
+const MARGIN = 0.025;
+
+function widened(held: Axis, home: Axis): Axis {
+  const [low, high] = [valueAt(held, 0), valueAt(held, 1)];
+  if (valueAt(home, MARGIN) >= low && valueAt(home, 1 - MARGIN) <= high) return held;
+  const [least, most] = [valueAt(home, 0), valueAt(home, 1)];
+  return least <= low && most >= high
+    ? home
+    : fitAxis(Math.min(low, least), Math.max(high, most), 0, home.log);
+}
+
 /** Each axis as the user left it, if one still means the same, and otherwise at home. `size` is the plot's now. */
-export function viewOf({ home, meaning, equalScales }: Framing, moved: MovedView | null, size?: Size): View {
+function viewOf({ home, meaning, equalScales }: Framing, moved: MovedView | null, size: Size): View {
   const [x, y] = AXES.map((axis) => {
     const source = AXES.find((old) => moved?.meaning[old] === meaning[axis]);
     if (!moved || !source) return home[axis];
+    if (moved.isHeld) return widened(moved.view[source], home[axis]);
     // Fitting the old ranges into a new shape would zoom out at each change of size, so one scale is kept as it was.
-    const growth = equalScales && size && moved.size ? size[SIDES[axis]] / moved.size[SIDES[source]] : 1;
+    const growth = equalScales && moved.size ? size[SIDES[axis]] / moved.size[SIDES[source]] : 1;
     return { ...moved.view[source], radius: moved.view[source].radius * growth };
   });
   return { x, y };
