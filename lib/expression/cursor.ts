@@ -12,7 +12,7 @@ export class Cursor {
   constructor(private readonly tokens: readonly Token[]) {}
 
   peek(ahead = 0): Token {
-    return this.tokens[Math.min(this.position + ahead, this.tokens.length - 1)];
+    return this.tokens[this.position + ahead] ?? this.tokens[this.tokens.length - 1];
   }
 
   at(kind: Token['kind']): boolean {

@@ -32,12 +32,11 @@ export function joinPrimes(tokens: readonly Token[]): Token[] {
   return joined;
 }
 
-/** Newton's ẋ and mẍ. A word that has primes somewhere is a name, dots and all. */
-export function joinDots(token: Token, primed: ReadonlySet<string>): Token[] {
+function undotted(token: Token, primed: ReadonlySet<string>): Token | Token[] {
   const { kind, text } = token;
-  const match =
-    kind === 'name' && !primed.has(text) && !UMLAUT_WORD.test(text) && DOTTED.exec(text.normalize('NFD'));
-  if (!match) return [token];
+  if (kind !== 'name' || !/[^ -~]/.test(text) || primed.has(text) || UMLAUT_WORD.test(text)) return token;
+  const match = DOTTED.exec(text.normalize('NFD'));
+  if (!match) return token;
   const [, letters, dots, index, rest] = match;
   const order = DOT_ORDERS.indexOf(dots) + 1;
   const derivative: Token = {
@@ -47,8 +46,13 @@ export function joinDots(token: Token, primed: ReadonlySet<string>): Token[] {
     notation: 'dot',
     letter: 't',
   };
-  if (!rest) return [derivative];
-  return [derivative, ...joinDots({ ...token, text: rest.normalize('NFC'), gap: 'joined' }, primed)];
+  if (!rest) return derivative;
+  return [derivative].concat(undotted({ ...token, text: rest.normalize('NFC'), gap: 'joined' }, primed));
+}
+
+/** Newton's ẋ and mẍ. A word that has primes somewhere is a name, dots and all. */
+export function joinDots(tokens: readonly Token[], primed: ReadonlySet<string>): Token[] {
+  return tokens.flatMap((token) => undotted(token, primed));
 }
 
 /** The k of a `name^(k)` that starts here. */

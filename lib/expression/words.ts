@@ -33,6 +33,11 @@ export function isKnownWhole({ text, order }: Token, { names, variables }: Vocab
   return names.has(text) || constantNamed(text) !== undefined || functionNamed(text) !== undefined;
 }
 
+/** Equal for words that `coversOf` reads alike. */
+export function keyOfWord({ text, order }: Token, next: Token): string {
+  return `${text} ${order} ${next.kind}`;
+}
+
 /** The ways to read a word that leave the fewest letters unknown: two at most. `next` is the token after it. */
 export function coversOf(
   { text: word, order }: Token,

@@ -1,5 +1,5 @@
 import { ExpressionError } from '../expression/error';
-import { WITH_Y } from '../expression/parse';
+import { WITH_Y } from '../expression/scope';
 import { derivativeName, type Token } from '../expression/tokens';
 import type { Definition } from './kinds';
 import type { Reader } from './reader';

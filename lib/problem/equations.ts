@@ -2,7 +2,7 @@ import { variable } from '../expression/build';
 import { ExpressionError } from '../expression/error';
 import { evaluate } from '../expression/evaluate';
 import { isolate } from '../expression/linear';
-import { WITH_Y } from '../expression/parse';
+import { WITH_Y } from '../expression/scope';
 import { derivativeName, type Token } from '../expression/tokens';
 import type { Tree } from '../expression/tree';
 import { checkExponents } from './definitions';

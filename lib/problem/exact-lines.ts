@@ -1,7 +1,7 @@
 import { ONE, ZERO } from '../expression/build';
 import { ratesOf } from '../expression/derivative';
 import { ExpressionError } from '../expression/error';
-import { WITH_X } from '../expression/parse';
+import { WITH_X } from '../expression/scope';
 import { share } from '../expression/share';
 import { derivativeName } from '../expression/tokens';
 import type { Tree } from '../expression/tree';

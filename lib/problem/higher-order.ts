@@ -1,6 +1,8 @@
+import { SUPERSCRIPT_DIGITS } from '../expression/characters';
 import { ExpressionError } from '../expression/error';
 import { joinOrders, joinPrimes } from '../expression/primes';
-import { scan, spell, type Token } from '../expression/tokens';
+import { scan } from '../expression/scan';
+import { spell, type Token } from '../expression/tokens';
 import { lastLetter } from '../expression/words';
 import type { ParseError, Reading } from './input';
 import { outlineOf, type Outline } from './outline';
@@ -15,8 +17,6 @@ export interface Rewriting {
   /** Each `y^(k)` that was read as a derivative and not as a power. */
   bracketedOrders: number[];
 }
-
-const RAISED_DIGITS = ' ¹²³⁴⁵⁶⁷⁸⁹';
 
 export function derivativeLabel(order: number): string {
   return order <= 3 ? `y${"'".repeat(order)}` : `y^(${order})`;
@@ -49,7 +49,7 @@ function replaced(text: string, tokens: Token[], replacement: (token: Token) => 
 
 /** y⁽ᵏ⁾, which is a derivative anywhere, at the length of the token so that columns still hold. */
 function withRaisedOrder({ text, order, index, end }: Token): string {
-  return (order > 0 ? `${text}⁽${RAISED_DIGITS[order]}⁾` : text).padEnd(end - index);
+  return (order > 0 ? `${text}⁽${SUPERSCRIPT_DIGITS[order]}⁾` : text).padEnd(end - index);
 }
 
 /** Rewrites y^(order) = `typed` as first-order lines in y1 = y, y2 = y', … Constants may follow it after a comma. */

@@ -36,6 +36,7 @@ export function statedLetter(
       (at > 0 || equations.includes(statement)) &&
       isFree(tokens[at + 2].text);
     tokens.forEach((token, at) => {
+      if (token.kind !== 'name') return;
       const letter = token.letter ?? (isCalled(at) ? tokens[at + 2].text : undefined);
       if (letter && isReserved(letter))
         statement.fault ??= new ExpressionError('error.nameTaken', token.index, { name: letter });

@@ -1,7 +1,8 @@
-import { derivativeName, spell } from '../expression/tokens';
+import { derivativeName } from '../expression/tokens';
 import { defaultY0, MAX_EQUATIONS, type ProblemInput } from './input';
 import { filledLines, type Line } from './lines';
-import { outlineOf } from './outline';
+import { keptOutlineOf } from './outline';
+import { textOf } from './statements';
 
 export type Shelf = [name: string, y0: string][];
 
@@ -29,9 +30,9 @@ const LIKENESSES: ((old: Slot, slot: Slot) => boolean)[] = [
 const isWhole = (slot: Slot): boolean => slot.rightSide !== undefined;
 
 function slotsOf(equations: string[]): Slot[] {
-  return outlineOf(equations)
+  return keptOutlineOf(equations)
     .equations.flatMap(({ name, order: count, statement }) => {
-      const text = spell(statement.tokens);
+      const text = textOf(statement).trimEnd();
       const rightSide = text.split('=').at(1);
       return Array.from({ length: count }, (_, order) => ({
         name: derivativeName(name, order),
@@ -84,7 +85,7 @@ export function followEdit(
 export function y0ByVariable(
   stored: Pick<ProblemInput, 'equations' | 'y0Exprs'> & { variables?: string[] },
 ): { y0Exprs: string[]; shelf: Shelf } {
-  const { variables, equations, statements } = outlineOf(stored.equations);
+  const { variables, equations, statements } = keptOutlineOf(stored.equations);
   const lines = filledLines(stored.equations).slice(0, MAX_EQUATIONS);
   const isCurrent =
     stored.y0Exprs.length === variables.length && `${stored.variables ?? variables}` === `${variables}`;

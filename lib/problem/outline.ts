@@ -6,7 +6,7 @@ import type { Vocabulary } from '../expression/words';
 import { statedLetter, unusedLetter, usedLetter, USUAL_LETTERS } from './independent';
 import { MAX_EQUATIONS } from './input';
 import { sortStatements, type Condition, type Definition } from './kinds';
-import { statementsOf, type Statement } from './statements';
+import { StatementCutter, type Statement } from './statements';
 import { unknownsOf, type Unknown } from './unknowns';
 
 export interface Equation extends Unknown {
@@ -65,8 +65,11 @@ function checkNames(equations: Equation[], definitions: Definition[], letter: st
   for (const { statement, name } of definitions) check(statement, name.text, name.index);
 }
 
+const equationsBox = new StatementCutter();
+const exactBox = new StatementCutter();
+
 export function outlineOf(typed: readonly string[], typedExact: readonly string[] | null = null): Outline {
-  const statements = statementsOf(typed);
+  const statements = equationsBox.cut(typed);
   const sorted = sortStatements(statements);
   // One past the limit is enough to refuse the text.
   sorted.equations.splice(MAX_EQUATIONS + 1);
@@ -92,7 +95,7 @@ export function outlineOf(typed: readonly string[], typedExact: readonly string[
     [...names, ...definitions.map(({ name }) => name.text)].filter((name) => name && !isReserved(name)),
   );
   const vocabulary = { names: own, variables: new Set(names) };
-  const exact = typedExact ? statementsOf(typedExact, names) : [];
+  const exact = typedExact ? exactBox.cut(typedExact, names) : [];
   const independent = stated ?? usedLetter([...statements, ...exact], vocabulary) ?? unusedLetter(vocabulary);
   own.add(independent);
   checkNames(equations, definitions, independent);
@@ -113,6 +116,11 @@ export function outlineOf(typed: readonly string[], typedExact: readonly string[
   };
 }
 
-export function variablesOf(equations: readonly string[]): string[] {
-  return outlineOf(equations).variables;
+const outlines = new WeakMap<readonly string[], Outline>();
+
+/** The same outline for the same lines, as at each key or frame of a slider. Not for `readText`, which adds faults to it. */
+export function keptOutlineOf(equations: readonly string[]): Outline {
+  const outline = outlines.get(equations) ?? outlineOf(equations);
+  outlines.set(equations, outline);
+  return outline;
 }

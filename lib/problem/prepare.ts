@@ -1,6 +1,6 @@
 import { ExpressionError } from '../expression/error';
 import type { Model } from '../expression/model';
-import { scan } from '../expression/tokens';
+import { scan } from '../expression/scan';
 import type { Tree } from '../expression/tree';
 import { gridOf, smallestStep } from '../solver/grid';
 import { METHODS } from '../solver/method-table';

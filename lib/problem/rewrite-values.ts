@@ -1,7 +1,8 @@
 import { derivativeName, type Token } from '../expression/tokens';
 import type { ProblemInput } from './input';
 import { headOf } from './kinds';
-import { outlineOf, type Outline } from './outline';
+import { linesOf } from './lines';
+import { keptOutlineOf } from './outline';
 import { partsOf, type Statement } from './statements';
 
 /** Numbers to stand in place of what was typed. */
@@ -33,16 +34,11 @@ function withStatementValue(line: string, { tokens }: Statement, named: Values['
   return line.slice(0, tokens[0].index) + parted.join(', ') + line.slice(to);
 }
 
-/** A slider rewrites the same text in every frame. */
-const outlines = new WeakMap<string[], Outline>();
-
 /** The problem with these values written into it. All other text stays as it was typed. */
 export function withValues(problem: ProblemInput, { named, h }: Values): ProblemInput {
-  const outline = outlines.get(problem.equations) ?? outlineOf(problem.equations);
-  outlines.set(problem.equations, outline);
-  const { definitions, conditions, variables } = outline;
+  const { definitions, conditions, variables } = keptOutlineOf(problem.equations);
   const statements = new Set([...definitions, ...conditions].map(({ statement }) => statement));
-  const equations = [...problem.equations];
+  const equations = linesOf(problem.equations);
   // From the right, so that the places of those that are left still hold.
   for (const statement of [...statements].sort((a, b) => b.tokens[0].index - a.tokens[0].index)) {
     const row = statement.line.number - 1;

@@ -25,6 +25,7 @@ type Key = keyof typeof FIELDS;
 const CONTROL_KEYS = { none: [], step: ['h'], tolerances: ['h', 'rtol', 'atol', 'h min'] } as const;
 const SETTING = new RegExp(`^#\\s*(title|exact|${Object.keys(FIELDS).join('|')}):(.*)$`);
 
+const isMarker = (line: string): boolean => /^\s*#/.test(line) && line.replace(/\s+/g, ' ').trim() === MARKER;
 const oneLine = (text: string): string => text.replace(/[\n\r\u2028\u2029]+/g, ' ').trim();
 const startOfValue = (variable: string, x0: string): string => `${variable}(${x0}) =`;
 
@@ -57,7 +58,7 @@ interface Shared {
 
 /** Null unless the lines hold the marker, an interval and a method. */
 function readShared(lines: string[]): Shared | null {
-  const marker = lines.map((line) => line.replace(/\s+/g, ' ').trim()).lastIndexOf(MARKER);
+  const marker = lines.map(isMarker).lastIndexOf(true);
   if (marker < 0) return null;
   const rest = filledLines(lines.slice(marker + 1)).map(({ text }) => text.trim());
   const valuesOf = (key: string): string[] =>

@@ -1,7 +1,8 @@
 import { ExpressionError } from '../expression/error';
 import { joinLeibniz, type Declared } from '../expression/leibniz';
 import { isDerivative, joinDots, joinLeadingOrder, joinPrimes } from '../expression/primes';
-import { endAt, scan, type Token } from '../expression/tokens';
+import { scan } from '../expression/scan';
+import { endAt, type Token } from '../expression/tokens';
 import { MAX_STATEMENTS } from './input';
 import { filledLines, type Line } from './lines';
 
@@ -13,33 +14,44 @@ export interface Statement {
   fault?: ExpressionError;
 }
 
+/** As typed, up to its separator, its comment or the first character that cannot be read. */
+export function textOf({ line, tokens }: Statement): string {
+  return line.text.slice(tokens[0].index, tokens[tokens.length - 1].index);
+}
+
 /** The runs of tokens between the separators that are outside all brackets, each with an `end`. */
 export function partsOf(tokens: readonly Token[], separators: string): Token[][] {
-  const parts: Token[][] = [[]];
-  let open = 0;
-  for (const token of tokens) {
-    if (token.kind === '(') open++;
-    if (token.kind === ')') open--;
-    const separates = open <= 0 && separators.includes(token.kind);
-    parts[parts.length - 1].push(separates ? endAt(token.index) : token);
-    if (separates) parts.push([]);
+  const parts: Token[][] = [];
+  let from = 0;
+  for (let at = 0, open = 0; at < tokens.length; at++) {
+    const { kind } = tokens[at];
+    if (kind === '(') open++;
+    else if (kind === ')') open--;
+    else if (open <= 0 && separators.includes(kind)) {
+      parts.push([...tokens.slice(from, at), endAt(tokens[at].index)]);
+      from = at + 1;
+    }
   }
+  parts.push(tokens.slice(from));
   return parts;
 }
 
-function statementsIn(line: Line): Statement[] {
-  const { tokens, fault } = scan(line.text);
+/** A statement as far as it can be read without the other lines. */
+type Piece = Omit<Statement, 'line'>;
+
+function piecesOf(text: string): Piece[] {
+  const { tokens, fault } = scan(text);
   const parts = partsOf(tokens, ',;');
   return parts
-    .map((part, i) => ({ line, tokens: joinPrimes(part), fault: i === parts.length - 1 ? fault : undefined }))
-    .filter((statement) => statement.tokens.length > 1 || statement.fault);
+    .map((part, i) => ({ tokens: joinPrimes(part), fault: i === parts.length - 1 ? fault : undefined }))
+    .filter((piece) => piece.tokens.length > 1 || piece.fault);
 }
 
-function declaredIn(statements: Statement[]): Declared {
-  const primed = new Set<string>();
+function declaredIn(statements: Statement[], variables: readonly string[]): Declared {
+  const primed = new Set(variables);
   const defined = new Set<string>();
   for (const { tokens } of statements) {
-    for (const token of tokens) if (isDerivative(token)) primed.add(token.text);
+    for (const { text } of tokens.filter(isDerivative)) primed.add(text);
     if (tokens[0].order === 0 && tokens[1]?.kind === '=') defined.add(tokens[0].text);
   }
   return { primed, defined };
@@ -47,10 +59,10 @@ function declaredIn(statements: Statement[]): Declared {
 
 function joinDerivatives(statement: Statement, declared: Declared): void {
   const { text } = statement.line;
+  const isAscii = /^[ -~]*$/.test(text);
   try {
-    if (/[^ -~]/.test(text))
-      statement.tokens = statement.tokens.flatMap((token) => joinDots(token, declared.primed));
-    if (text.includes('d')) statement.tokens = joinLeibniz(statement.tokens, declared);
+    if (!isAscii) statement.tokens = joinDots(statement.tokens, declared.primed);
+    if (!isAscii || text.includes('d')) statement.tokens = joinLeibniz(statement.tokens, declared);
     statement.tokens = joinLeadingOrder(statement.tokens);
   } catch (error) {
     if (!(error instanceof ExpressionError)) throw error;
@@ -58,21 +70,29 @@ function joinDerivatives(statement: Statement, declared: Declared): void {
   }
 }
 
-/** A box's statements. The first one past the limit is the last, and has that as its fault. */
-export function statementsOf(typed: readonly string[], variables: readonly string[] = []): Statement[] {
-  const statements: Statement[] = [];
-  for (const line of filledLines(typed)) {
-    statements.push(...statementsIn(line));
-    if (statements.length <= MAX_STATEMENTS) continue;
-    statements.length = MAX_STATEMENTS + 1;
-    const last = statements[MAX_STATEMENTS];
-    last.fault = new ExpressionError('error.tooManyStatements', last.tokens[0].index, {
-      limit: MAX_STATEMENTS,
-    });
-    break;
+/** Cuts a box's text into statements. It keeps the latest text's lines, since a keystroke changes only one. */
+export class StatementCutter {
+  private latest = new Map<string, Piece[]>();
+
+  /** The first statement past the limit is the last, and has that as its fault. */
+  cut(typed: readonly string[], variables: readonly string[] = []): Statement[] {
+    const before = this.latest;
+    this.latest = new Map();
+    const statements: Statement[] = [];
+    for (const line of filledLines(typed)) {
+      const pieces = before.get(line.text) ?? piecesOf(line.text);
+      this.latest.set(line.text, pieces);
+      statements.push(...pieces.map((piece) => ({ line, ...piece })));
+      if (statements.length <= MAX_STATEMENTS) continue;
+      statements.length = MAX_STATEMENTS + 1;
+      const last = statements[MAX_STATEMENTS];
+      last.fault = new ExpressionError('error.tooManyStatements', last.tokens[0].index, {
+        limit: MAX_STATEMENTS,
+      });
+      break;
+    }
+    const declared = declaredIn(statements, variables);
+    for (const statement of statements) joinDerivatives(statement, declared);
+    return statements;
   }
-  const { primed, defined } = declaredIn(statements);
-  const declared = { primed: new Set([...primed, ...variables]), defined };
-  for (const statement of statements) joinDerivatives(statement, declared);
-  return statements;
 }

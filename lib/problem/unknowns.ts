@@ -2,7 +2,7 @@ import { ExpressionError } from '../expression/error';
 import { isReserved } from '../expression/functions';
 import { isDerivative } from '../expression/primes';
 import { derivativeName, type Token } from '../expression/tokens';
-import { coversOf, isKnownWhole, lastLetter, type Vocabulary } from '../expression/words';
+import { coversOf, isKnownWhole, keyOfWord, lastLetter, type Vocabulary } from '../expression/words';
 import type { Sorted } from './kinds';
 import type { Statement } from './statements';
 
@@ -34,7 +34,7 @@ function wordsOf(statements: readonly Statement[]): Word[] {
   for (const { tokens } of statements) {
     tokens.forEach((token, at) => {
       if (token.kind !== 'name' || letters > MOST_LETTERS) return;
-      const key = `${token.text} ${token.order} ${tokens[at + 1].kind}`;
+      const key = keyOfWord(token, tokens[at + 1]);
       if (!words.has(key)) letters += token.text.length;
       words.set(key, { token, next: tokens[at + 1] });
     });

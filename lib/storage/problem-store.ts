@@ -1,6 +1,6 @@
 import { is } from 'valibot';
 import { inputOf } from '../problem/draft';
-import { variablesOf } from '../problem/outline';
+import { outlineOf } from '../problem/outline';
 import { filledLines } from '../problem/lines';
 import type { Problem, ProblemInput } from '../problem/input';
 import { problemSchema } from './schemas';
@@ -14,7 +14,14 @@ const problemIn = (entries: unknown[], id: string): Problem | undefined =>
 function problemOf(id: string, title: string, input: ProblemInput, old?: Problem): Problem {
   const equations = filledLines(input.equations).map(({ text }) => text);
   const updatedAt = new Date().toISOString();
-  const fields = { id, title, ...inputOf(input), equations, variables: variablesOf(equations), updatedAt };
+  const fields = {
+    id,
+    title,
+    ...inputOf(input),
+    equations,
+    variables: outlineOf(equations).variables,
+    updatedAt,
+  };
   return { createdAt: updatedAt, ...old, ...fields };
 }
 
