@@ -15,6 +15,8 @@ export function call(parser: Parser, called: TypedFunction): Tree {
     tree = called === IF ? ifCall(parser, token) : called.apply(argumentList(parser, called, token));
   else if (called.arity > 1) throw wrongArguments(called, token);
   else tree = called.apply([bareArgument(parser, start, token)]);
+  if (called.name === 'sqrt' && parser.peek(-1).text === ']' && parser.peek().text === '{')
+    throw new ExpressionError('error.latex', token.index);
   return exponent ? binary('^', tree, exponent) : tree;
 }
 
@@ -44,7 +46,8 @@ function bareArgument(parser: Parser, start: number, token: Token): Tree {
     new ExpressionError('error.functionBrackets', token.index, { name: token.text });
   if (!parser.at('number') && !parser.atValueName()) throw needsBrackets();
   let tree = parser.at('number') ? parser.number() : valueOfName(parser).tree;
-  while (parser.atValueName() && parser.peek().gap !== 'space')
+  // In sinxy', the derivative is most likely a factor.
+  while (parser.atValueName() && parser.peek().gap !== 'space' && parser.peek().order === 0)
     tree = binary('*', tree, valueOfName(parser).tree);
   if (parser.at('number')) throw needsBrackets();
   if (parser.at('*') || parser.at('/') || parser.at('^') || (parser.atFactor() && !parser.functionAt()))

@@ -56,6 +56,11 @@ export class Parser extends Cursor {
     return this.at('name') && !this.functionAt();
   }
 
+  /** At letters side by side that follow without a space. */
+  private atWord(): boolean {
+    return this.at('name') && this.peek().gap === 'none' && this.peek(1).gap === 'joined';
+  }
+
   private product(): Tree {
     const start = this.position;
     let left = this.signed();
@@ -68,8 +73,11 @@ export class Parser extends Cursor {
         throw new ExpressionError('error.bars', this.peek().index);
       divided = !implied && this.take().kind === '/';
       const operand = this.position;
+      // In (x + y)/2xy, unlike 1/2xy, a whole word after the number most likely belongs to it.
+      const takesWord = divided && this.at('number') && this.peek(-2).kind !== 'number';
       left = binary(divided ? '/' : '*', left, this.signed());
-      if (divided && this.peek().gap === 'joined') throw this.runsOn(start, operand);
+      if ((divided && this.peek().gap === 'joined') || (takesWord && this.atWord()))
+        throw this.runsOn(start, operand);
     }
     return left;
   }
@@ -104,11 +112,9 @@ export class Parser extends Cursor {
     const right = this.nested(caret, () => this.signed());
     // Brackets or raised digits show where the exponent ends.
     const openEnded = first.kind !== '(' && caret.text === '^';
-    const next = this.peek();
     // In e^-2kt, unlike x^2yz, a whole word after the number most likely belongs to it.
-    const takesWord = openEnded && (text === 'e' || first.kind === '-') && next.gap === 'none';
-    if (next.gap === 'joined' || (takesWord && this.at('name') && this.peek(1).gap === 'joined'))
-      throw this.runsOn(start, exponent);
+    const takesWord = openEnded && (text === 'e' || first.kind === '-');
+    if (this.peek().gap === 'joined' || (takesWord && this.atWord())) throw this.runsOn(start, exponent);
     const runsOn = this.atFactor() || this.at('/') || (this.at('*') && first.kind === '-');
     if (openEnded && (runsOn || right.kind === 'binary')) this.surprising = true;
     if (isName && left.kind === 'variable' && atArguments(this, [this.scope.letter])) {
@@ -161,8 +167,13 @@ export class Parser extends Cursor {
     const isClosed = this.at('(') || this.at('|');
     const radicand = this.nested(sign, () => this.atom());
     this.surprising = true;
-    if (!isClosed && (this.at('^') || (this.atValueName() && this.peek().gap !== 'space')))
-      throw this.unclearEnd(start, start + 1);
+    // Nobody prints √1 or √4 by itself.
+    const isSquare =
+      sign.text === '√' && radicand.kind === 'number' && Number.isInteger(Math.sqrt(radicand.value));
+    const startsSum = isSquare && (this.at('+') || this.at('-'));
+    const runsOn =
+      this.peek().gap !== 'space' && (this.atValueName() || (this.at('(') && radicand.kind !== 'number'));
+    if (!isClosed && (startsSum || runsOn || this.at('^'))) throw this.unclearEnd(start, start + 1);
     return { kind: 'call', name: sign.text === '√' ? 'sqrt' : 'cbrt', args: [radicand] };
   }
 

@@ -55,11 +55,17 @@ export function joinDots(tokens: readonly Token[], primed: ReadonlySet<string>):
   return tokens.flatMap((token) => undotted(token, primed));
 }
 
+/** The place after a `name^(k)` or `name^{(k)}` that starts here. */
+const endOfOrder = (tokens: readonly Token[], at: number): number =>
+  at + (tokens[at + 2].text === '{' ? 7 : 5);
+
 /** The k of a `name^(k)` that starts here. */
 function bracketedOrder(tokens: readonly Token[], at: number): number | undefined {
   if (tokens[at].kind !== 'name' || tokens[at + 1].kind !== '^' || isDerivative(tokens[at])) return undefined;
-  const [open, order, close] = tokens.slice(at + 2, at + 5);
-  const isOrder = open.text === '(' && /^\d+$/.test(order.text) && close.text === ')';
+  const end = endOfOrder(tokens, at);
+  const [open, order, close] = tokens.slice(tokens[at + 2].text === '{' ? at + 3 : at + 2, end);
+  const isOrder =
+    open.text === '(' && /^\d+$/.test(order?.text) && close?.text === ')' && tokens[end - 1]?.kind === ')';
   return isOrder && Number(order.text) <= HIGHEST_ORDER ? Number(order.text) : undefined;
 }
 
@@ -70,7 +76,13 @@ export function joinOrders(tokens: readonly Token[], letter: string): Token[] {
     const token = tokens[at];
     const order = bracketedOrder(tokens, at);
     if (order === undefined || lastLetter(token.text) !== letter) joined.push(token);
-    else joined.push({ ...token, order, notation: 'bracket', end: tokens[(at += 4)].end });
+    else
+      joined.push({
+        ...token,
+        order,
+        notation: 'bracket',
+        end: tokens[(at = endOfOrder(tokens, at) - 1)].end,
+      });
   }
   return joined;
 }
@@ -86,13 +98,15 @@ export function joinLeadingOrder(tokens: Token[]): Token[] {
     const letter = lastLetter(text);
     const others = tokens.filter(isDerivative);
     const own = others.filter((other) => lastLetter(other.text) === letter);
-    const isHighest =
-      own.length > 0 ? order > 2 && own.every((other) => other.order < order) : others.length === 0;
+    const isHighest = own.length > 0 ? own.every((other) => other.order < order) : others.length === 0;
     // The x^(2) of x^(2) y^(4) is a coefficient.
-    if (!isHighest || (at + 5 < termEnd && tokens[at + 5].kind !== '(' && tokens[at + 5].kind !== '/'))
-      continue;
-    if (at < termEnd && !tokens.slice(0, termEnd).some(isDerivative)) return joinOrders(tokens, letter);
-    if (at > termEnd) {
+    const end = endOfOrder(tokens, at);
+    if (!isHighest || (end < termEnd && tokens[end].kind !== '(' && tokens[end].kind !== '/')) continue;
+    const leads = at < termEnd && !tokens.slice(0, termEnd).some(isDerivative);
+    // Beside y', y^(2) is a square unless it leads, and then it may be either.
+    const maySquare = order === 2 && own.length > 0;
+    if (leads && !maySquare) return joinOrders(tokens, letter);
+    if (maySquare ? leads : at > termEnd) {
       const params = {
         text: `${text}^(${order})`,
         one: derivativeName(text, order),

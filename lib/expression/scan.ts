@@ -48,7 +48,7 @@ function readTokens(line: string, tokens: Token[]): void {
     for (let left = count; left > 0; left--) push("'", "'", left === 1 ? length : 0);
   };
 
-  while (index < line.length && line[index] !== '#') {
+  while (index < line.length) {
     const character = line[index];
     const punctuation = PUNCTUATION.get(character);
     let typed: string;
@@ -96,12 +96,19 @@ function readTokens(line: string, tokens: Token[]): void {
   tokens.push(endAt(index));
 }
 
+/** The line without its comment, and without the full stop that ends a book's sentence. */
+function codeOf(line: string): string {
+  const [code] = line.split('#', 1);
+  const filled = code.trimEnd();
+  return filled.endsWith('.') && !filled.endsWith('..') ? filled.slice(0, -1) : code;
+}
+
 /** Splits one line into tokens, up to its comment or its first fault. */
 export function scan(line: string): Scan {
   const tokens: Token[] = [];
   let fault: ExpressionError | undefined;
   try {
-    readTokens(line.slice(0, MAX_LINE_LENGTH), tokens);
+    readTokens(codeOf(line.slice(0, MAX_LINE_LENGTH)), tokens);
   } catch (error) {
     if (!(error instanceof ExpressionError)) throw error;
     fault = error;

@@ -20,6 +20,8 @@ export interface Scope {
   names: ReadonlySet<string>;
   /** Whether `y²(x)` is y squared. Without a `y(x)` anywhere, it is y²·x. */
   writesArguments: boolean;
+  /** Whether the problem has a number such as `0,5`. */
+  hasDecimalCommas: boolean;
   /** Throws if the name may not stand here. */
   meaningOf: (token: Token) => Meaning;
 }

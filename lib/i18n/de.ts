@@ -349,6 +349,8 @@ export const de: StringTable = {
     'Ein Komma gehört in eine Zahl wie 0,5, zwischen Argumente oder zwischen Angaben. Entfernen Sie es.',
   'error.comparison': 'Ein Vergleich wird als if(a < b, dann, sonst) geschrieben, darin mit Dezimalpunkten.',
   'error.conditionOrder': '{name} folgt aus der Gleichung und hat keinen Anfangswert. Entfernen Sie diesen.',
+  'error.constantLetter':
+    '{name} wird als Konstante gelesen, {letter} als unabhängige Variable. Das Intervall gehört in seine eigenen Felder.',
   'error.derivativeForm':
     "Schreiben Sie die Ableitung einer Variablen, etwa y'' oder d²y/dt². Führen Sie die Ableitung längerer Ausdrücke aus.",
   'error.derivativeTooHigh':
@@ -370,8 +372,14 @@ export const de: StringTable = {
   'error.functionBrackets': '{name} braucht Klammern. Schreiben Sie {name}(…).',
   'error.functionPower':
     'Schreiben Sie diesen Exponenten nach der Klammer: {name}(…)^(…). Eine Umkehrfunktion schreiben Sie aus.',
+  'error.hiddenConstant':
+    '{text} wird als ein Name gelesen, daher bleibt die Konstante {name} ungenutzt. Schreiben Sie {product} für ein Produkt oder entfernen Sie {name}.',
+  'error.impulse':
+    'Es gibt kein Dirac-Delta. Schreiben Sie einen schmalen Impuls der Fläche 1, etwa if(2 < {letter} < 2.001, 1000, 0).',
+  'error.interval': 'Das Intervall gehört in seine eigenen Felder. Entfernen Sie es hier.',
   'error.intervalTooLong':
     'Das Intervall ist für die Rechnung zu lang. Rücken Sie seine Enden näher zusammen.',
+  'error.latex': 'LaTeX wird nicht gelesen. Schreiben Sie einfachen Text, etwa dy/dx = sqrt(y_1)/2.',
   'error.letterTaken': '{name} ist die unabhängige Variable. Wählen Sie hier einen anderen Namen.',
   'error.lineTooLong': 'Eine Zeile fasst höchstens {limit} Zeichen. Kürzen Sie sie.',
   'error.log': 'log ist zweideutig. Verwenden Sie ln oder log10.',
@@ -384,7 +392,7 @@ export const de: StringTable = {
     'Der Name {name} ist durch eine eingebaute Konstante oder Funktion belegt. Wählen Sie einen anderen, etwa u.',
   'error.negative': 'Dieser Wert darf nicht negativ sein. Geben Sie 0 oder mehr ein.',
   'error.noDerivative':
-    "Es gibt noch keine Ableitung. Ergänzen Sie eine Gleichung oder einen Strich: {name}' = …",
+    "Es gibt noch keine Ableitung. Schreiben Sie eine Gleichung wie y' = …, dy/dt = … oder d²y/dt² = …",
   'error.noEquation': "Geben Sie eine Gleichung ein, etwa y' = x - 2y.",
   'error.noEquationFor': '{derivative} gehört zu keiner Variablen. Geben Sie {name} eine eigene Gleichung.',
   'error.noTolerance': 'rtol und atol dürfen nicht beide 0 sein. Erhöhen Sie einen der Werte.',
@@ -394,6 +402,8 @@ export const de: StringTable = {
     'Das ist keine endliche Zahl. Suchen Sie nach einer Division durch null, einem Überlauf oder einem undefinierten Funktionswert.',
   'error.notLinear':
     'Die Gleichung ist nicht linear in {name} und kann dafür mehrere Lösungen haben. Schreiben Sie sie als {name} = …',
+  'error.notMaths':
+    '„{text}“ sieht nach Begleittext aus. Entfernen Sie ihn und schreiben Sie jede Angabe in eine eigene Zeile.',
   'error.numberTooLarge': 'Das ist keine endliche Zahl. Bleiben Sie unter 1.8e308.',
   'error.oneArgument': '{name} erwartet ein Argument. Schreiben Sie {name}(…).',
   'error.oneName': '{name} wird als ein Name gelesen. Für ein Produkt schreiben Sie {product}.',
@@ -407,6 +417,7 @@ export const de: StringTable = {
     '{name} kann hier nicht stehen, da die eigene Gleichung diese Ableitung bestimmt. Setzen Sie deren rechte Seite ein.',
   'error.productOrName':
     'Ist {text} ein Produkt oder ein Name? Schreiben Sie {product} oder benennen Sie {name} um.',
+  'error.readOneWay': '{text} wird als {one} gelesen. Wenn Sie {other} meinen, schreiben Sie es so.',
   'error.semicolon':
     '„;“ trennt Angaben. Schließen Sie erst die Klammer oder setzen Sie ein Komma zwischen Argumente.',
   'error.statementForm':
@@ -435,7 +446,7 @@ export const de: StringTable = {
     'Werte haben hier keine Einheiten. Schreiben Sie # vor {name} für einen Kommentar oder * für ein Produkt.',
   'error.unknownFunction':
     'Unbekannter Name {name}. Definieren Sie ihn als Formel, {name}({letter}) = …, oder für ein Produkt als Konstante, {name} = …',
-  'error.unknownMethod': 'Dieses Verfahren ist unbekannt. Wählen Sie eines der acht.',
+  'error.unknownMethod': 'Dieses Verfahren ist unbekannt. Wählen Sie eines aus der Liste.',
   'error.unknownName':
     'Unbekannter Name {name}. Geben Sie ihm einen Wert, etwa {name} = 1, oder eine Gleichung.',
   'error.unknownNameTry': 'Unbekannter Name {name}. Versuchen Sie {cure}.',
@@ -443,6 +454,7 @@ export const de: StringTable = {
   'error.unused': 'Die Konstante {name} wird nirgends verwendet.',
   'error.variableBracket':
     '{name}(…) könnte „{name} von“ heißen, wie bei einer Verzögerung. Schreiben Sie {name}*(…) für ein Produkt oder nur {name}.',
+  'error.variableDefined': '{name} hat schon eine Gleichung. Für den Anfangswert schreiben Sie {name}(0) = …',
   'error.variableInExact': 'Eine exakte Lösung hängt nur von {letter} ab. Entfernen Sie {name}.',
   'error.writeAs': '„{text}“ hat hier keine Bedeutung. Schreiben Sie {cure}.',
 };

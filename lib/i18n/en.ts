@@ -335,6 +335,8 @@ export const en = {
     'A comma belongs inside a number, as in 0,5, between arguments or between statements. Remove it.',
   'error.comparison': 'A comparison is written as if(a < b, then, otherwise), with decimal points inside it.',
   'error.conditionOrder': '{name} follows from the equation and takes no initial value. Remove this one.',
+  'error.constantLetter':
+    '{name} is read as a constant, and {letter} as the independent variable. The interval goes in its own fields.',
   'error.derivativeForm':
     "Write a derivative of one variable, as y'' or d²y/dt². Expand the derivative of anything longer.",
   'error.derivativeTooHigh':
@@ -353,7 +355,13 @@ export const en = {
   'error.functionBrackets': '{name} needs brackets. Write {name}(…).',
   'error.functionPower':
     'Write this power after the brackets, as {name}(…)^(…). Write an inverse function out.',
+  'error.hiddenConstant':
+    '{text} is read as one name, so nothing uses the constant {name}. Write {product} for a product, or remove {name}.',
+  'error.impulse':
+    'There is no Dirac delta. Write a narrow pulse of area 1, such as if(2 < {letter} < 2.001, 1000, 0).',
+  'error.interval': 'The interval goes in its own fields. Remove it here.',
   'error.intervalTooLong': 'The interval is too long to compute with. Bring its ends closer.',
+  'error.latex': 'LaTeX is not read. Type it plainly, as in dy/dx = sqrt(y_1)/2.',
   'error.letterTaken': '{name} is the independent variable. Choose another name here.',
   'error.lineTooLong': 'A line can hold {limit} characters at most. Shorten it.',
   'error.log': 'log could mean two things. Use ln or log10.',
@@ -364,7 +372,8 @@ export const en = {
   'error.nameTaken':
     'The name {name} is taken by a built-in constant or function. Choose another, such as u.',
   'error.negative': 'This value cannot be negative. Enter 0 or more.',
-  'error.noDerivative': "There is no derivative yet. Add an equation, or a prime: {name}' = …",
+  'error.noDerivative':
+    "There is no derivative yet. Write an equation such as y' = …, dy/dt = … or d²y/dt² = …",
   'error.noEquation': "Type an equation, such as y' = x - 2y.",
   'error.noEquationFor': '{derivative} belongs to no variable. Give {name} an equation of its own.',
   'error.noTolerance': 'rtol and atol cannot both be 0. Raise one of them.',
@@ -373,6 +382,8 @@ export const en = {
     'This is not a finite number. Look for a division by zero, an overflow or an undefined function value.',
   'error.notLinear':
     'The equation is not linear in {name}, so it may have several solutions for it. Write it as {name} = …',
+  'error.notMaths':
+    '“{text}” looks like text around the problem. Remove it, and give each statement its own line.',
   'error.numberTooLarge': 'This is not a finite number. Stay below 1.8e308.',
   'error.oneArgument': '{name} takes one argument. Write {name}(…).',
   'error.oneName': '{name} is read as one name. For a product, write {product}.',
@@ -385,6 +396,7 @@ export const en = {
   'error.prime':
     '{name} cannot stand here, since its own equation determines it. Replace it with that right side.',
   'error.productOrName': 'Is {text} a product or one name? Write {product}, or rename {name}.',
+  'error.readOneWay': '{text} is read as {one}. If you mean {other}, write that.',
   'error.semicolon': '“;” parts statements. Close the bracket first, or put a comma between arguments.',
   'error.statementForm':
     "Write an equation such as y' = -ky, a constant such as k = 2, or an initial value such as y(0) = 1.",
@@ -407,13 +419,14 @@ export const en = {
   'error.unit': 'Values have no units here. Write # before {name} to make it a comment, or * for a product.',
   'error.unknownFunction':
     'Unknown name {name}. Define it as a formula, {name}({letter}) = …, or as a constant for a product, {name} = …',
-  'error.unknownMethod': 'This method is unknown. Choose one of the eight.',
+  'error.unknownMethod': 'This method is unknown. Choose one from the list.',
   'error.unknownName': 'Unknown name {name}. Give it a value, as in {name} = 1, or an equation.',
   'error.unknownNameTry': 'Unknown name {name}. Try {cure}.',
   'error.unopenedBracket': 'This bracket was never opened. Remove it, or add “(”.',
   'error.unused': 'Nothing uses the constant {name}.',
   'error.variableBracket':
     '{name}(…) could mean “{name} of”, as with a delay. Write {name}*(…) for a product, or just {name}.',
+  'error.variableDefined': '{name} has an equation already. For its initial value, write {name}(0) = …',
   'error.variableInExact': 'An exact solution depends on {letter} alone. Remove {name}.',
   'error.writeAs': '“{text}” has no meaning here. Write {cure}.',
 };

@@ -342,6 +342,8 @@ export const es: StringTable = {
   'error.comma': 'La coma va dentro de un número, como 0,5, entre argumentos o entre enunciados. Quítela.',
   'error.comparison': 'Una comparación se escribe if(a < b, entonces, si no), con puntos decimales dentro.',
   'error.conditionOrder': '{name} se deduce de la ecuación y no lleva valor inicial. Quite este.',
+  'error.constantLetter':
+    '{name} se lee como una constante, y {letter} como la variable independiente. El intervalo va en sus propios campos.',
   'error.derivativeForm':
     "Escriba la derivada de una sola variable, como y'' o d²y/dt². Desarrolle la derivada de una expresión más larga.",
   'error.derivativeTooHigh':
@@ -361,7 +363,13 @@ export const es: StringTable = {
   'error.functionBrackets': '{name} necesita paréntesis. Escriba {name}(…).',
   'error.functionPower':
     'Escriba esta potencia tras el paréntesis: {name}(…)^(…). Una función inversa escríbala explícitamente.',
+  'error.hiddenConstant':
+    '{text} se lee como un solo nombre, así que la constante {name} no se usa. Escriba {product} para un producto, o quite {name}.',
+  'error.impulse':
+    'No hay delta de Dirac. Escriba un pulso estrecho de área 1, como if(2 < {letter} < 2.001, 1000, 0).',
+  'error.interval': 'El intervalo va en sus propios campos. Quítelo de aquí.',
   'error.intervalTooLong': 'El intervalo es demasiado largo para el cálculo. Acerque sus extremos.',
+  'error.latex': 'No se lee LaTeX. Escriba texto simple, como dy/dx = sqrt(y_1)/2.',
   'error.letterTaken': '{name} es la variable independiente. Elija otro nombre aquí.',
   'error.lineTooLong': 'Una línea admite {limit} caracteres como máximo. Acórtela.',
   'error.log': 'log es ambiguo. Use ln o log10.',
@@ -371,7 +379,8 @@ export const es: StringTable = {
   'error.nameRepeated': '{name} aparece definido dos veces. Renombre o quite uno de los dos.',
   'error.nameTaken': 'El nombre {name} ya lo usa una constante o función integrada. Elija otro, como u.',
   'error.negative': 'Este valor no puede ser negativo. Introduzca 0 o más.',
-  'error.noDerivative': "Aún no hay ninguna derivada. Añada una ecuación, o una prima: {name}' = …",
+  'error.noDerivative':
+    "Aún no hay ninguna derivada. Escriba una ecuación como y' = …, dy/dt = … o d²y/dt² = …",
   'error.noEquation': "Escriba una ecuación, como y' = x - 2y.",
   'error.noEquationFor': '{derivative} no pertenece a ninguna variable. Dé a {name} su propia ecuación.',
   'error.noTolerance': 'rtol y atol no pueden ser 0 a la vez. Aumente uno de los dos.',
@@ -380,6 +389,8 @@ export const es: StringTable = {
     'No es un número finito. Busque una división por cero, un desbordamiento o un valor de función no definido.',
   'error.notLinear':
     'La ecuación no es lineal en {name} y puede tener varias soluciones. Escríbala como {name} = …',
+  'error.notMaths':
+    '«{text}» parece texto que acompaña al problema. Quítelo y ponga cada enunciado en su propia línea.',
   'error.numberTooLarge': 'No es un número finito. Use un valor menor que 1.8e308.',
   'error.oneArgument': '{name} admite un solo argumento. Escriba {name}(…).',
   'error.oneName': '{name} se lee como un solo nombre. Para un producto, escriba {product}.',
@@ -392,6 +403,7 @@ export const es: StringTable = {
   'error.prime':
     '{name} no puede ir aquí, porque la determina su propia ecuación. Sustitúyala por ese lado derecho.',
   'error.productOrName': '¿{text} es un producto o un solo nombre? Escriba {product}, o renombre {name}.',
+  'error.readOneWay': '{text} se lee como {one}. Si quiere decir {other}, escríbalo así.',
   'error.semicolon':
     '«;» separa enunciados. Cierre antes el paréntesis, o ponga una coma entre los argumentos.',
   'error.statementForm':
@@ -419,13 +431,14 @@ export const es: StringTable = {
     'Aquí los valores no llevan unidades. Escriba # antes de {name} para un comentario, o * para un producto.',
   'error.unknownFunction':
     'Nombre desconocido: {name}. Defínalo como fórmula, {name}({letter}) = …, o como constante para un producto, {name} = …',
-  'error.unknownMethod': 'Este método es desconocido. Elija uno de los ocho.',
+  'error.unknownMethod': 'Este método es desconocido. Elija uno de la lista.',
   'error.unknownName': 'Nombre desconocido: {name}. Dele un valor, como {name} = 1, o una ecuación.',
   'error.unknownNameTry': 'Nombre desconocido: {name}. Pruebe con {cure}.',
   'error.unopenedBracket': 'Este paréntesis no se abrió. Quítelo o añada «(».',
   'error.unused': 'La constante {name} no se usa en ninguna parte.',
   'error.variableBracket':
     '{name}(…) podría significar «{name} de», como en un retardo. Escriba {name}*(…) para un producto, o solo {name}.',
+  'error.variableDefined': '{name} ya tiene una ecuación. Para su valor inicial, escriba {name}(0) = …',
   'error.variableInExact': 'Una solución exacta solo depende de {letter}. Quite {name}.',
   'error.writeAs': '«{text}» no tiene sentido aquí. Escriba {cure}.',
 };

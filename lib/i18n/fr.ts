@@ -347,6 +347,8 @@ export const fr: StringTable = {
     'Une comparaison s’écrit if(a < b, alors, sinon), avec des points décimaux à l’intérieur.',
   'error.conditionOrder':
     '{name} découle de l’équation et ne prend pas de valeur initiale. Supprimez celle-ci.',
+  'error.constantLetter':
+    '{name} est lu comme une constante, et {letter} comme la variable indépendante. L’intervalle se saisit dans ses propres champs.',
   'error.derivativeForm':
     "Écrivez la dérivée d’une seule variable, comme y'' ou d²y/dt². Développez la dérivée d’une expression plus longue.",
   'error.derivativeTooHigh':
@@ -366,7 +368,13 @@ export const fr: StringTable = {
   'error.functionBrackets': '{name} demande des parenthèses. Écrivez {name}(…).',
   'error.functionPower':
     'Écrivez cette puissance après les parenthèses : {name}(…)^(…). Explicitez une fonction réciproque.',
+  'error.hiddenConstant':
+    '{text} est lu comme un seul nom, donc la constante {name} n’est pas utilisée. Écrivez {product} pour un produit, ou supprimez {name}.',
+  'error.impulse':
+    'Il n’y a pas de delta de Dirac. Écrivez une impulsion étroite d’aire 1, comme if(2 < {letter} < 2.001, 1000, 0).',
+  'error.interval': 'L’intervalle se saisit dans ses propres champs. Supprimez-le ici.',
   'error.intervalTooLong': 'L’intervalle est trop long pour le calcul. Rapprochez ses bornes.',
+  'error.latex': 'Le LaTeX n’est pas lu. Saisissez du texte simple, comme dy/dx = sqrt(y_1)/2.',
   'error.letterTaken': '{name} est la variable indépendante. Choisissez un autre nom ici.',
   'error.lineTooLong': 'Une ligne contient au plus {limit} caractères. Raccourcissez-la.',
   'error.log': 'log est ambigu. Utilisez ln ou log10.',
@@ -377,7 +385,8 @@ export const fr: StringTable = {
   'error.nameTaken':
     'Le nom {name} est pris par une constante ou une fonction intégrée. Choisissez-en un autre, comme u.',
   'error.negative': 'Cette valeur ne peut pas être négative. Saisissez 0 ou plus.',
-  'error.noDerivative': "Il n’y a pas encore de dérivée. Ajoutez une équation, ou un prime : {name}' = …",
+  'error.noDerivative':
+    "Il n’y a pas encore de dérivée. Écrivez une équation comme y' = …, dy/dt = … ou d²y/dt² = …",
   'error.noEquation': "Saisissez une équation, par exemple y' = x - 2y.",
   'error.noEquationFor': '{derivative} n’appartient à aucune variable. Donnez à {name} sa propre équation.',
   'error.noTolerance': 'rtol et atol ne peuvent pas valoir 0 tous les deux. Augmentez l’un des deux.',
@@ -386,6 +395,8 @@ export const fr: StringTable = {
     'Ce n’est pas un nombre fini. Cherchez une division par zéro, un dépassement de capacité ou une valeur de fonction non définie.',
   'error.notLinear':
     'L’équation n’est pas linéaire en {name} et peut admettre plusieurs solutions. Écrivez-la sous la forme {name} = …',
+  'error.notMaths':
+    '« {text} » ressemble à du texte autour du problème. Supprimez-le et mettez chaque énoncé sur sa propre ligne.',
   'error.numberTooLarge': 'Ce n’est pas un nombre fini. Restez en dessous de 1.8e308.',
   'error.oneArgument': '{name} prend un seul argument. Écrivez {name}(…).',
   'error.oneName': '{name} est lu comme un seul nom. Pour un produit, écrivez {product}.',
@@ -397,6 +408,7 @@ export const fr: StringTable = {
   'error.prime':
     '{name} ne peut pas figurer ici, car sa propre équation la détermine. Remplacez-la par ce second membre.',
   'error.productOrName': '{text} est-il un produit ou un seul nom ? Écrivez {product}, ou renommez {name}.',
+  'error.readOneWay': '{text} est lu comme {one}. Si vous voulez dire {other}, écrivez-le ainsi.',
   'error.semicolon':
     '« ; » sépare les énoncés. Fermez d’abord la parenthèse, ou mettez une virgule entre les arguments.',
   'error.statementForm':
@@ -425,13 +437,14 @@ export const fr: StringTable = {
     'Les valeurs n’ont pas d’unité ici. Écrivez # devant {name} pour un commentaire, ou * pour un produit.',
   'error.unknownFunction':
     'Nom inconnu : {name}. Définissez-le comme formule, {name}({letter}) = …, ou comme constante pour un produit, {name} = …',
-  'error.unknownMethod': 'Cette méthode est inconnue. Choisissez l’une des huit.',
+  'error.unknownMethod': 'Cette méthode est inconnue. Choisissez-en une dans la liste.',
   'error.unknownName': 'Nom inconnu : {name}. Donnez-lui une valeur, comme {name} = 1, ou une équation.',
   'error.unknownNameTry': 'Nom inconnu : {name}. Essayez {cure}.',
   'error.unopenedBracket': 'Cette parenthèse n’a pas été ouverte. Supprimez-la ou ajoutez « ( ».',
   'error.unused': 'La constante {name} n’est utilisée nulle part.',
   'error.variableBracket':
     '{name}(…) pourrait signifier « {name} de », comme pour un retard. Écrivez {name}*(…) pour un produit, ou seulement {name}.',
+  'error.variableDefined': '{name} a déjà une équation. Pour sa valeur initiale, écrivez {name}(0) = …',
   'error.variableInExact': 'Une solution exacte ne dépend que de {letter}. Supprimez {name}.',
   'error.writeAs': '« {text} » n’a pas de sens ici. Écrivez {cure}.',
 };

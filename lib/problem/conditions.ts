@@ -1,5 +1,6 @@
 import { ExpressionError } from '../expression/error';
 import { derivativeName, spell } from '../expression/tokens';
+import { inOtherCase } from '../expression/unknown-name';
 import type { Field } from './input';
 import type { Outline } from './outline';
 import type { Reader } from './reader';
@@ -24,6 +25,8 @@ export function readConditions(reader: Reader): Map<Field, number> {
     reader.report.read('equations', statement, () => {
       const name = derivativeName(head.text, head.order);
       const field: Field = `y0Exprs.${variables.indexOf(name)}`;
+      const cure = !vocabulary.names.has(head.text) && inOtherCase(head.text, vocabulary);
+      if (cure) throw new ExpressionError('error.unknownNameTry', head.index, { name: head.text, cure });
       if (!variables.includes(name))
         throw new ExpressionError(
           vocabulary.variables.has(head.text) ? 'error.conditionOrder' : 'error.exactName',

@@ -2,15 +2,9 @@ import { ExpressionError } from '../expression/error';
 import { WITH_Y } from '../expression/scope';
 import { derivativeName, type Token } from '../expression/tokens';
 import type { Definition } from './kinds';
+import type { Outline } from './outline';
 import type { Reader } from './reader';
-
-const UNITS = /^(?:[kmcμn]?(?:g|m|s|N|F|H|V|A|Ω|J|W|L|Hz|Pa)|K|C|mol|rad|deg|ft|lb|ohms?|days?|years?)$/;
-
-/** In `m = 2 kg`, k and g may well be constants. */
-function checkUnit([first, second]: Token[], names: ReadonlySet<string>): void {
-  if (first.kind === 'number' && second.gap === 'space' && UNITS.test(second.text) && !names.has(second.text))
-    throw new ExpressionError('error.unit', second.index, { name: second.text });
-}
+import { checkUnit } from './units';
 
 /** `2E-3` beside a name E. */
 export function checkExponents(tokens: readonly Token[], names: ReadonlySet<string>): void {
@@ -23,6 +17,18 @@ export function checkExponents(tokens: readonly Token[], names: ReadonlySet<stri
     text,
     product,
     power: `${mantissa}*10^${exponent}`,
+  });
+}
+
+/** What stands in the brackets of `f(t, y) = …`. */
+function argumentNames(
+  { args }: Definition,
+  { independent: letter, variables }: Outline,
+): string[] | undefined {
+  return args?.map(({ text, order, index }) => {
+    const name = derivativeName(text, order);
+    if (name === letter || variables.includes(name)) return name;
+    throw new ExpressionError('error.formulaHead', index, { name, letter });
   });
 }
 
@@ -40,14 +46,17 @@ export function readDefinitions(reader: Reader): void {
     if (started.has(definition)) return;
     started.add(definition);
     const { statement, name, value } = definition;
-    const tokens = report.read('equations', statement, () => {
-      checkUnit(value, names);
+    const start = report.read('equations', statement, () => {
+      const args = argumentNames(definition, outline);
+      const mayBeUnit = checkUnit(value, names);
       if (value.length > 2) checkExponents(value, names);
-      return reader.split(value);
+      return { args, mayBeUnit, tokens: reader.split(value) };
     });
+    if (!start) return;
+    const { args, mayBeUnit, tokens } = start;
 
     waiting.add(definition);
-    for (const { kind, text, order, index } of tokens ?? []) {
+    for (const { kind, text, order, index } of tokens) {
       const needed = kind === 'name' && order === 0 && !outline.variables.includes(text) && byName.get(text);
       if (needed && waiting.has(needed))
         statement.fault ??= new ExpressionError('error.circular', index, { name: text });
@@ -56,31 +65,11 @@ export function readDefinitions(reader: Reader): void {
     waiting.delete(definition);
 
     report.read('equations', statement, () => {
-      const args = definition.args?.map(({ text, order, index }) => {
-        const argument = derivativeName(text, order);
-        if (argument === outline.independent || outline.variables.includes(argument)) return argument;
-        throw new ExpressionError('error.formulaHead', index, {
-          name: argument,
-          letter: outline.independent,
-        });
-      });
-      const parsed = reader.parse(tokens ?? [], WITH_Y);
-      // `L = 2 m` is a product, although it may have been meant as metres.
-      if (parsed.surprising || (value[0].kind === 'number' && UNITS.test(value[1].text)))
-        reader.show(`${name.text} = `, parsed.tree);
+      const parsed = reader.parse(tokens, WITH_Y);
+      if (parsed.surprising || mayBeUnit) reader.show(`${name.text} = `, parsed.tree);
       reader.define(name, parsed, args);
     });
   }
 
   outline.definitions.forEach(read);
-}
-
-/** A constant that nothing uses, such as `y0 = 3` or `h = 0.1`, may have been meant for a field. */
-export function doubtUnused({ outline, constants, used, report }: Reader): void {
-  for (const { statement, name } of outline.definitions) {
-    if (used.has(name.text) || !constants.some((constant) => constant.name === name.text)) continue;
-    report.read('equations', statement, () =>
-      report.doubt(new ExpressionError('error.unused', name.index, { name: name.text })),
-    );
-  }
 }

@@ -14,10 +14,8 @@ import { partsOf } from './statements';
 function solved({ statement: { tokens }, name: base, order, doubt }: Equation, reader: Reader): Tree {
   const name = derivativeName(base, order);
   const [{ index }] = tokens;
-  const extra = tokens.filter(({ kind }) => kind === '=')[1];
-  if (extra) throw new ExpressionError('error.equalsSign', extra.index);
   checkExponents(tokens, reader.outline.vocabulary.names);
-  if (partsOf(tokens, '=').length === 1 || base === '') {
+  if (!tokens.some(({ kind }) => kind === '=') || base === '') {
     const stray = tokens.find(({ kind }, at) => kind === "'" && at > 0);
     throw stray
       ? new ExpressionError('error.derivativeForm', stray.index)

@@ -76,7 +76,9 @@ export function rewriteHigherOrder(order: number, typed: string): Rewriting {
     );
   }
   const report = new Report();
-  const { reader } = readText(outline, report);
+  // In x, the lines that it becomes are plain.
+  const isPlain = outline.independent === 'x' && outline.statements.length === 1;
+  const { reader } = readText({ ...outline, isPlain }, report);
   const errors = report.errors.map((error) => ({
     ...error,
     column: Math.max(1, error.column - head.length),

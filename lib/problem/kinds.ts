@@ -62,13 +62,25 @@ export function argumentsOf(inside: readonly Token[]): Token[] | undefined {
 const lettersOf = (tokens: readonly Token[]): string[] =>
   tokens.filter(isDerivative).map(({ text }) => lastLetter(text));
 
+function formless(tokens: readonly Token[]): ExpressionError {
+  const [equals, extra] = tokens.filter(({ kind }) => kind === '=');
+  if (extra) return new ExpressionError('error.equalsSign', extra.index);
+  const isRange = !equals && tokens.some(({ kind }) => kind === '<');
+  return new ExpressionError(isRange ? 'error.interval' : 'error.statementForm', tokens[0].index);
+}
+
 /** Tells equations, definitions and initial values apart by their form. What is none of them gets a fault. */
 export function sortStatements(statements: Statement[]): Sorted {
   const shapes = statements.map((statement) => {
     const sides = partsOf(statement.tokens, '=');
     const heads = sides.slice(0, -1).map(headOf);
     const isHeaded = heads.length > 0 && heads.length <= LONGEST_CHAIN && !heads.includes(undefined);
-    return { statement, heads: isHeaded ? (heads as Head[]) : [], value: sides[sides.length - 1] };
+    return {
+      statement,
+      isChain: sides.length > 2,
+      heads: isHeaded ? (heads as Head[]) : [],
+      value: sides[sides.length - 1],
+    };
   });
   const primed = statements.flatMap(({ tokens }) => tokens.filter(isDerivative));
   const isPrimed = (word: string): boolean => primed.some(({ text }) => text === word);
@@ -96,7 +108,7 @@ export function sortStatements(statements: Statement[]): Sorted {
 
   const sorted: Sorted = { equations: [], definitions: [], conditions: [] };
   for (const shape of shapes) {
-    const { statement, heads, value } = shape;
+    const { statement, isChain, heads, value } = shape;
     // v = x' is a formula beside x'' = -x, and the equation of x beside v' = -x.
     const isEquation =
       sure.includes(shape) ||
@@ -105,8 +117,7 @@ export function sortStatements(statements: Statement[]): Sorted {
         value.some(isDerivative) &&
         (isPrimed(heads[0].name.text) || lettersOf(value).some((letter) => !governed.has(letter))));
     if (isEquation) sorted.equations.push(statement);
-    else if (heads.length === 0)
-      statement.fault ??= new ExpressionError('error.statementForm', statement.tokens[0].index);
+    if (isEquation ? isChain : heads.length === 0) statement.fault ??= formless(statement.tokens);
     for (const { name, inside } of isEquation ? [] : heads) {
       const args = inside && argumentsOf(inside);
       const isVariable = isPrimed(name.text) || governed.has(name.text);

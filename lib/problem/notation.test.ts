@@ -80,7 +80,8 @@ test.each([
   ["m y'' + y = 0\nm = 0", 1, 1, "factor of y'' is 0"],
   ["u' = v\nv' = u'", 2, 6, "u' cannot stand here"],
   ["y' = z'", 1, 6, 'Give z an equation'],
-  ["y' = 1\ny = 2", 2, 1, 'y is given twice'],
+  ["y' = 1\ny = 2", 2, 1, 'write y(0) = …'],
+  ["y' = 1\ny' = 2", 2, 1, 'y is given twice'],
   ["y' = a\na = 2a", 2, 6, 'in terms of itself'],
   ["y' = a\na = 1/0", 2, 1, 'not a finite number'],
   ["y' = e\ne = 0.5", 2, 1, 'is taken'],
@@ -96,7 +97,7 @@ test.each([
   ["y' = y\ny(0) = x", 2, 8, 'x varies'],
   ["y' = y\n2k = 4", 2, 1, 'Write an equation such as'],
   ['y = x', 1, 1, "y' = …"],
-  ['y(0) = 1', 1, 1, 'No equation has the variable y'],
+  ['y(0) = 1', 1, 1, 'no derivative yet'],
   [`y' = 1\n${Array.from({ length: 70 }, (_, i) => `k${i} = 1`).join('\n')}`, 61, 1, 'limit is 60'],
 ])('%j is refused at %d:%d alone, with “%s”', (text, line, column, words) => {
   const { errors } = read(text);
@@ -117,7 +118,7 @@ test.each([
 
 test.each([
   ["yy' = -x", "yy is read as one name. For a product, write y y'."],
-  ["y' = Asin(x)", 'Asin is read as one name. For a product, write A sin.'],
+  ["y' = Asin(x)", 'Asin is read as asin. If you mean A sin, write that.'],
   ["y' = y, y0 = 3", 'Nothing uses the constant y0.'],
 ])('%s is solved, with a doubt', (text, words) => {
   const { errors, doubts } = read(text);

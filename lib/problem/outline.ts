@@ -7,7 +7,7 @@ import { statedLetter, unusedLetter, usedLetter, USUAL_LETTERS } from './indepen
 import { MAX_EQUATIONS } from './input';
 import { sortStatements, type Condition, type Definition } from './kinds';
 import { StatementCutter, type Statement } from './statements';
-import { unknownsOf, type Unknown } from './unknowns';
+import { isPlain, unknownsOf, type Unknown } from './unknowns';
 
 export interface Equation extends Unknown {
   statement: Statement;
@@ -19,6 +19,8 @@ export interface Outline {
   independent: string;
   /** Whether the text itself names it, as in dy/dx or y(x). */
   isLetterStated: boolean;
+  /** Whether it is nothing but `name' = …` in x. */
+  isPlain: boolean;
   /** y, y', … for each equation. An equation that has no name yet gives an empty one. */
   variables: string[];
   vocabulary: Vocabulary;
@@ -62,7 +64,11 @@ function checkNames(equations: Equation[], definitions: Definition[], letter: st
   };
   for (const { statement, name } of equations)
     check(statement, name, statement.tokens.find(isDerivative)?.index ?? 0);
-  for (const { statement, name } of definitions) check(statement, name.text, name.index);
+  for (const { statement, name, args } of definitions) {
+    if (!args && equations.some((equation) => equation.name === name.text))
+      statement.fault ??= new ExpressionError('error.variableDefined', name.index, { name: name.text });
+    check(statement, name.text, name.index);
+  }
 }
 
 const equationsBox = new StatementCutter();
@@ -106,6 +112,7 @@ export function outlineOf(typed: readonly string[], typedExact: readonly string[
   return {
     independent,
     isLetterStated: stated !== undefined,
+    isPlain: independent === 'x' && statements.every(isPlain),
     variables,
     vocabulary,
     statements,

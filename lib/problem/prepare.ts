@@ -6,13 +6,13 @@ import { gridOf, smallestStep } from '../solver/grid';
 import { METHODS } from '../solver/method-table';
 import { METHOD_IDS, type Limits, type RunSpec, type StepControl } from '../solver/spec';
 import { statedFields } from './conditions';
-import { doubtUnused } from './definitions';
 import { readExactLines } from './exact-lines';
 import { NEW_PROBLEM, type Field, type ParseError, type ProblemInput, type Reading } from './input';
 import { outlineOf, type Outline } from './outline';
 import { Reader } from './reader';
 import { Report } from './report';
 import { readText } from './text';
+import { questionUnused } from './unused';
 
 /** A valid problem as trees and numbers. */
 export interface Prepared {
@@ -123,7 +123,7 @@ export function prepare(problem: ProblemInput, limits: Limits): Preparation {
   const exact = readExactLines(reader);
 
   const { errors, readings, doubts } = report;
-  if (errors.length === 0) doubtUnused(reader);
+  if (errors.length === 0) questionUnused(reader);
   const { parameters } = reader;
   const spec = { method, x0, xEnd, y0, parameters, h, ...control, maxPoints: limits.maxPoints };
   const prepared = errors.length === 0 ? { model, spec, exact } : null;

@@ -5,11 +5,13 @@ import type { Named } from '../expression/model';
 import { parse, type Parsed } from '../expression/parse';
 import { print } from '../expression/print';
 import { FIXED, WITH_X, WITH_Y, type Meaning } from '../expression/scope';
+import { slipIn, type Slip } from '../expression/slips';
 import { splitWords } from '../expression/split';
 import { derivativeName, type Token } from '../expression/tokens';
 import type { Tree } from '../expression/tree';
 import type { Outline } from './outline';
 import type { Report } from './report';
+import { checkUnit } from './units';
 
 /** Stands for a name whose definition has a fault, so that its uses are not refused as well. */
 const UNREAD: Meaning = { tree: { kind: 'number', value: NaN }, varies: FIXED };
@@ -23,6 +25,7 @@ export class Reader {
   /** The constants' values. */
   readonly parameters: number[] = [];
   readonly used = new Set<string>();
+  private readonly hasDecimalCommas: boolean;
   private readonly meanings = new Map<string, Meaning>();
 
   constructor(
@@ -31,6 +34,9 @@ export class Reader {
   ) {
     this.independent = outline.independent;
     this.variables = outline.variables;
+    this.hasDecimalCommas = outline.statements.some(
+      ({ line: { text } }) => text.includes(',') && /\d,\d/.test(text),
+    );
     this.meanings.set(this.independent, { tree: X, varies: WITH_X });
     this.variables.forEach((name, i) => this.meanings.set(name, { tree: variable(i), varies: WITH_Y }));
   }
@@ -38,12 +44,13 @@ export class Reader {
   split(tokens: readonly Token[]): Token[] {
     const { vocabulary } = this.outline;
     const split = splitWords(tokens, vocabulary, this.independent);
-    for (const { text, index } of split) {
-      const isArc = text.length > 3 && /^[aA](sin|cos|tan)h?$/.test(text) && !vocabulary.names.has(text);
-      if (isArc && (text[0] === 'A' || vocabulary.names.has('a')))
-        this.report.doubt(
-          new ExpressionError('error.oneName', index, { name: text, product: `${text[0]} ${text.slice(1)}` }),
-        );
+    if (vocabulary.names.has('a')) {
+      for (const { text, index } of split) {
+        if (/^a(sin|cos|tan)h?$/.test(text) && !vocabulary.names.has(text))
+          this.report.doubt(
+            new ExpressionError('error.oneName', index, { name: text, product: `a ${text.slice(1)}` }),
+          );
+      }
     }
     return split;
   }
@@ -64,12 +71,23 @@ export class Reader {
       this.used.add(name);
       return meaning ?? UNREAD;
     };
-    return parse(tokens, {
+    const scope = {
       letter,
       names: vocabulary.names,
       writesArguments: isLetterStated || letter !== 'x',
+      hasDecimalCommas: this.hasDecimalCommas,
       meaningOf,
-    });
+    };
+    const parsed = parse(tokens, scope);
+    const slip = slipIn(tokens, this.report.line.text, scope);
+    if (slip) this.question(slip);
+    return parsed;
+  }
+
+  /** Refuses a slip. A plain problem is read by the rules whatever it holds, and gets a note. */
+  question({ index, ...params }: Slip): void {
+    if (!this.outline.isPlain) throw new ExpressionError('error.twoReadings', index, params);
+    this.report.doubt(new ExpressionError('error.readOneWay', index, params));
   }
 
   show(label: string, tree: Tree): void {
@@ -87,9 +105,11 @@ export class Reader {
 
   /** Reads a constant expression. Its reading, if it needs one, ends with its value. */
   number(tokens: readonly Token[], label = ''): number {
+    const mayBeUnit = checkUnit(tokens, this.outline.vocabulary.names);
     const { tree, surprising } = this.parse(this.split(tokens), FIXED);
     const value = this.valueOf(tree, tokens[0].index);
-    if (surprising) this.report.show(`${label}${print(tree, this)} = ${Number(value.toPrecision(6))}`);
+    if (surprising || mayBeUnit)
+      this.report.show(`${label}${print(tree, this)} = ${Number(value.toPrecision(6))}`);
     return value;
   }
 

@@ -1,5 +1,6 @@
 import { ExpressionError } from '../expression/error';
 import type { ErrorKey, Params } from '../i18n/translate';
+import { causeOf } from './foreign';
 import type { Field, ParseError, Reading } from './input';
 import type { Line } from './lines';
 import type { Statement } from './statements';
@@ -20,7 +21,8 @@ export class Report {
   /** What is valid, but may not be what was meant. */
   readonly doubts: ParseError[] = [];
   private field: Field = 'equations';
-  private line: Line = { number: 1, text: '' };
+  /** The line in hand. */
+  line: Line = { number: 1, text: '' };
 
   refuse(field: Field, messageKey: ErrorKey, params: Params = {}, line = 1): void {
     this.errors.push({ field, line, column: 1, messageKey, params });
@@ -42,7 +44,10 @@ export class Report {
 
   /** Tells the statements' faults, in the order of the text. */
   refuseFaults(field: Field, statements: readonly Statement[]): void {
-    for (const { line, fault } of statements) if (fault) this.errors.push(placed(field, line, fault));
+    for (const statement of statements) {
+      const { line, fault } = statement;
+      if (fault) this.errors.push(placed(field, line, causeOf(fault, statement)));
+    }
   }
 
   /** How the line in hand was read. */

@@ -14,9 +14,12 @@ export interface Statement {
   fault?: ExpressionError;
 }
 
-/** As typed, up to its separator, its comment or the first character that cannot be read. */
-export function textOf({ line, tokens }: Statement): string {
-  return line.text.slice(tokens[0].index, tokens[tokens.length - 1].index);
+/** As typed, up to its separator or its comment. */
+export function textOf({ line: { text }, tokens }: Statement): string {
+  // Tokens end early at a character that cannot be read.
+  const end = tokens[tokens.length - 1].index;
+  const rest = /^(?![,;])(?:[^,;#]|,\d){0,80}/.exec(text.slice(end))?.[0] ?? '';
+  return text.slice(tokens[0].index, end) + rest;
 }
 
 /** The runs of tokens between the separators that are outside all brackets, each with an `end`. */
@@ -57,6 +60,13 @@ function declaredIn(statements: Statement[], variables: readonly string[]): Decl
   return { primed, defined };
 }
 
+/** The `3.` or `(3)` before an exercise would be read as a factor. */
+function checkLabel({ line, tokens }: Statement): void {
+  const [{ index }] = tokens;
+  const label = /^(?:\d+\.|\(\d+\))(?=\s+[^-+*/^\s])/.exec(line.text.slice(index))?.[0];
+  if (label && tokens.some(isDerivative)) throw new ExpressionError('error.notMaths', index, { text: label });
+}
+
 function joinDerivatives(statement: Statement, declared: Declared): void {
   const { text } = statement.line;
   const isAscii = /^[ -~]*$/.test(text);
@@ -64,6 +74,7 @@ function joinDerivatives(statement: Statement, declared: Declared): void {
     if (!isAscii) statement.tokens = joinDots(statement.tokens, declared.primed);
     if (!isAscii || text.includes('d')) statement.tokens = joinLeibniz(statement.tokens, declared);
     statement.tokens = joinLeadingOrder(statement.tokens);
+    checkLabel(statement);
   } catch (error) {
     if (!(error instanceof ExpressionError)) throw error;
     statement.fault ??= error;

@@ -175,7 +175,7 @@ class Search {
   }
 }
 
-function isPlain({ tokens: [first, second] }: Statement): boolean {
+export function isPlain({ tokens: [first, second] }: Statement): boolean {
   return first.order === 1 && !first.notation && second.kind === '=';
 }
 
