@@ -37,7 +37,7 @@ export const de: StringTable = {
   'editor.x0': '{letter} von',
   'editor.xEnd': '{letter} bis',
   'editor.to': 'bis',
-  'editor.stated': 'Hinterlegte Werte sind in den Gleichungen festgelegt.',
+  'editor.stated': 'Farbig hinterlegte Werte sind in den Gleichungen festgelegt.',
   'editor.step': 'Schrittweite h',
   'editor.firstStep': 'Startschritt h',
   'editor.method': 'Verfahren',
@@ -117,9 +117,9 @@ export const de: StringTable = {
 
   'share.open': 'Teilen',
   'share.picture': 'Diagramm als Bild teilen',
-  'share.text': 'Problem als Text teilen',
+  'share.text': 'Aufgabe als Text teilen',
   'share.unmarked': 'Die CSV-Datei kennzeichnet falsche oder unbestätigte Zeilen nicht:',
-  'share.copied': 'Kopiert. Ins Gleichungsfeld eingefügt, stellt der Text das Problem wieder her.',
+  'share.copied': 'Kopiert. Ins Gleichungsfeld eingefügt, stellt der Text die Aufgabe wieder her.',
   'share.textFailed': 'Der Text konnte nicht geteilt werden. Versuchen Sie es erneut.',
   'table.rows': 'Zeilen',
   'table.steps': 'Schritte',
@@ -150,7 +150,7 @@ export const de: StringTable = {
   'results.leftOut': 'Ausgelassene Punkte, in denen die exakte Lösung nicht endlich ist: {count}',
   'results.cancelled': 'Die bisherigen Punkte werden ungeprüft angezeigt.',
   'results.wrongExact':
-    'Die eingegebene exakte Lösung für {names} löst dieses Problem nicht. Korrigieren Sie die Formel; am Verfahren liegt es nicht.',
+    'Die eingegebene exakte Lösung für {names} löst diese Aufgabe nicht. Korrigieren Sie die Formel; am Verfahren liegt es nicht.',
   'results.useAutomatic': 'Automatisch',
   'results.details': 'Details der Rechnung',
 
@@ -251,8 +251,8 @@ export const de: StringTable = {
   'view.low': 'Minimum: {name}',
   'view.high': 'Maximum: {name}',
   'view.value': 'Wert',
-  'view.notPositive': 'Eine logarithmische Achse fasst nur Werte über 0.',
-  'view.emptyRange': 'Der Bereich muss über seinem Anfang enden.',
+  'view.notPositive': 'Eine logarithmische Achse zeigt nur Werte über 0.',
+  'view.emptyRange': 'Das Ende des Bereichs muss größer als sein Anfang sein.',
 
   'graph.description': 'Graph von {names} über {letter}',
   'graph.log': 'Log y',
@@ -260,12 +260,12 @@ export const de: StringTable = {
   'graph.allHidden': 'Alle Kurven sind ausgeblendet. Tippen Sie zum Einblenden auf einen Namen.',
   'graph.notPositive': 'Nicht positive Werte werden ausgelassen.',
   'graph.leavesFrame': '{name} verlässt den Ausschnitt und erreicht {value}.',
-  'graph.errorLeavesFrame': 'Der Fehler von {name} verlässt das Bild und erreicht {value}.',
+  'graph.errorLeavesFrame': 'Der Fehler von {name} verlässt den Ausschnitt und erreicht {value}.',
   'graph.logX': 'Log {letter}',
   'graph.truth': 'Wahre Lösung',
   'graph.ownScales': 'Eigene Skalen',
   'graph.field': 'Richtungsfeld',
-  'graph.hint': 'Halten Sie das Diagramm gedrückt für eine weitere Lösung.',
+  'graph.hint': 'Für eine weitere Lösung das Diagramm gedrückt halten.',
   'graph.clear': 'Lösungen löschen',
   'graph.noSolution': 'Durch den gedrückten Punkt geht keine Lösung.',
 
@@ -287,7 +287,7 @@ export const de: StringTable = {
   'phase.fill': 'Füllen',
   'phase.needsTwo': 'Kein Feld: Es gibt mehr als zwei Variablen.',
   'phase.notIsolated': 'Ruhelagen sind nicht markiert: Sie lassen sich nicht trennen.',
-  'phase.noSaddle': 'Kein Sattelpunkt im Bild',
+  'phase.noSaddle': 'Kein Sattelpunkt im Ausschnitt',
   'phase.stableBranch': 'stabil',
   'phase.unstableBranch': 'instabil',
   'phase.notSmooth': 'Keine Linearisierung: Eine Steigung springt oder ist unendlich.',
@@ -431,11 +431,11 @@ export const de: StringTable = {
   'error.tooDeep':
     'Klammern, Vorzeichen und Potenzen lassen sich höchstens {limit} Ebenen tief schachteln. Vereinfachen Sie den Ausdruck.',
   'error.tooManyEquations':
-    'Die Grenze liegt bei {limit} Gleichungen, eine der Ordnung n zählt n-fach. Entfernen Sie die übrigen.',
+    'Die Grenze liegt bei {limit} Gleichungen, eine der Ordnung n zählt n-fach. Entfernen Sie die überzähligen.',
   'error.tooManyStatements':
     'Die Grenze liegt bei insgesamt {limit} Gleichungen, Konstanten, Formeln und Anfangswerten. Entfernen Sie einige.',
   'error.tooManySteps':
-    'Dafür sind mehr als die erlaubten {limit} Schritte nötig. Verwenden Sie h = {cure} oder mehr oder erhöhen Sie die Höchstzahl in den Einstellungen.',
+    'Dafür sind mehr als die erlaubten {limit} Schritte nötig. Verwenden Sie h = {cure} oder mehr, oder erhöhen Sie die Höchstzahl in den Einstellungen.',
   'error.twoArguments':
     '{name} erwartet zwei Argumente, wie in {name}(a, 0.5). Schreiben Sie Dezimalzahlen darin mit Punkt.',
   'error.twoLetters':

@@ -115,7 +115,7 @@ export const es: StringTable = {
   'share.picture': 'Compartir la gráfica como imagen',
   'share.text': 'Compartir el problema como texto',
   'share.unmarked': 'El CSV no marca las filas erróneas o sin confirmar:',
-  'share.copied': 'Copiado. Péguelo en el cuadro de ecuaciones para recuperar el problema.',
+  'share.copied': 'Copiado. Péguelo en el campo de ecuaciones para recuperar el problema.',
   'share.textFailed': 'No se pudo compartir el texto. Inténtelo de nuevo.',
   'table.rows': 'Filas',
   'table.steps': 'Pasos',
@@ -146,7 +146,7 @@ export const es: StringTable = {
   'results.leftOut': 'Puntos omitidos porque la solución exacta no es finita en ellos: {count}',
   'results.cancelled': 'Se muestran los puntos calculados, sin comprobar.',
   'results.wrongExact':
-    'La solución exacta escrita para {names} no resuelve este problema. Corrija la fórmula; el método no tiene la culpa.',
+    'La solución exacta escrita para {names} no resuelve este problema. Corrija la fórmula; el fallo no es del método.',
   'results.useAutomatic': 'Usar Automático',
   'results.details': 'Detalles del cálculo',
 
@@ -226,7 +226,7 @@ export const es: StringTable = {
   'read.no.maximum': '{name} no tiene máximos en el interior del intervalo.',
   'read.no.minimum': '{name} no tiene mínimos en el interior del intervalo.',
   'read.never': '{name} nunca vale {value} en este cálculo.',
-  'read.outside': 'La solución va de {letter} = {from} a {to}. Escriba un valor entre ambos.',
+  'read.outside': 'La solución va de {letter} = {from} a {to}. Introduzca un valor entre ambos.',
   'vary.range': 'Rango de {name}',
   'vary.writeBack': 'Pasar al editor',
   'vary.written': 'Los valores están en el editor.',
@@ -246,7 +246,7 @@ export const es: StringTable = {
   'view.high': '{name} máximo',
   'view.value': 'valor',
   'view.notPositive': 'Un eje logarítmico solo admite valores mayores que 0.',
-  'view.emptyRange': 'El rango debe terminar por encima de su inicio.',
+  'view.emptyRange': 'El final del rango debe ser mayor que su inicio.',
 
   'graph.description': 'Gráfica de {names} frente a {letter}',
   'graph.log': 'Log y',
@@ -254,7 +254,7 @@ export const es: StringTable = {
   'graph.allHidden': 'Todas las curvas están ocultas. Toque un nombre para mostrar su curva.',
   'graph.notPositive': 'Se omiten los valores que no son positivos.',
   'graph.leavesFrame': '{name} sale del marco y alcanza {value}.',
-  'graph.errorLeavesFrame': 'El error de {name} sale del marco y llega a {value}.',
+  'graph.errorLeavesFrame': 'El error de {name} sale del marco y alcanza {value}.',
   'graph.logX': 'Log {letter}',
   'graph.truth': 'Solución verdadera',
   'graph.ownScales': 'Escalas propias',
@@ -319,7 +319,7 @@ export const es: StringTable = {
   'example.vanDerPol': 'Oscilador de Van der Pol',
   'exampleNote.vanDerPol': 'Una pequeña desviación inicial crece hasta un ciclo límite de amplitud 2.',
   'example.lotkaVolterra': 'Lotka–Volterra',
-  'exampleNote.lotkaVolterra': 'Las presas x y los depredadores y siguen un ciclo cerrado.',
+  'exampleNote.lotkaVolterra': 'Las presas (x) y los depredadores (y) siguen un ciclo cerrado.',
   'example.lorenz': 'Sistema de Lorenz',
   'exampleNote.lorenz': 'Una órbita caótica alterna entre dos alas.',
   'example.stiff': 'Ecuación rígida, método implícito',
@@ -338,7 +338,7 @@ export const es: StringTable = {
   'error.character':
     '«{text}» no tiene significado aquí. Use números, nombres, + - * / ^ y paréntesis, o empiece un comentario con #.',
   'error.circular':
-    '{name} se define a partir de sí mismo. Dé un valor propio a uno de los nombres del ciclo.',
+    '{name} se define a partir de sí mismo. Dé su propio valor a uno de los nombres del ciclo.',
   'error.comma': 'La coma va dentro de un número, como 0,5, entre argumentos o entre enunciados. Quítela.',
   'error.comparison': 'Una comparación se escribe if(a < b, entonces, si no), con puntos decimales dentro.',
   'error.conditionOrder': '{name} se deduce de la ecuación y no lleva valor inicial. Quite este.',
@@ -362,7 +362,7 @@ export const es: StringTable = {
     'Los paréntesis de una fórmula contienen {letter} o variables del problema. Sustituya {name}.',
   'error.functionBrackets': '{name} necesita paréntesis. Escriba {name}(…).',
   'error.functionPower':
-    'Escriba esta potencia tras el paréntesis: {name}(…)^(…). Una función inversa escríbala explícitamente.',
+    'Escriba esta potencia tras el paréntesis: {name}(…)^(…). Escriba las funciones inversas de forma explícita.',
   'error.hiddenConstant':
     '{text} se lee como un solo nombre, así que la constante {name} no se usa. Escriba {product} para un producto, o quite {name}.',
   'error.impulse':

@@ -117,7 +117,7 @@ export const fr: StringTable = {
   'share.picture': 'Partager le tracé en image',
   'share.text': 'Partager le problème en texte',
   'share.unmarked': 'Le CSV ne signale pas les lignes fausses ou non confirmées :',
-  'share.copied': 'Copié. Collez-le dans la zone des équations pour retrouver le problème.',
+  'share.copied': 'Copié. Collez-le dans le champ des équations pour retrouver le problème.',
   'share.textFailed': 'Impossible de partager le texte. Réessayez.',
   'table.rows': 'Lignes',
   'table.steps': 'Pas',
@@ -171,7 +171,7 @@ export const fr: StringTable = {
   'off.magnified':
     'Les équations amplifient les arrondis : les valeurs après {letter} = {from} sont incertaines. Arrêtez l’intervalle avant.',
   'off.cancellation':
-    'Des termes des équations se compensent aux erreurs d’arrondi près : les valeurs après {letter} = {from} peuvent être fausses. Récrivez la différence.',
+    'Des termes des équations se compensent aux erreurs d’arrondi près : les valeurs après {letter} = {from} peuvent être fausses. Réécrivez la différence.',
   'off.unchecked':
     'Non vérifié après {letter} = {from} : il faudrait trop de pas. Raccourcissez l’intervalle.',
   'off.imprecise': 'Cinq chiffres sont ici hors d’atteinte. Seuls ceux affichés sont sûrs.',
@@ -247,8 +247,8 @@ export const fr: StringTable = {
   'view.low': 'Minimum : {name}',
   'view.high': 'Maximum : {name}',
   'view.value': 'valeur',
-  'view.notPositive': 'Un axe logarithmique ne contient que des valeurs au-dessus de 0.',
-  'view.emptyRange': 'La plage doit finir au-dessus de son début.',
+  'view.notPositive': 'Un axe logarithmique ne contient que des valeurs strictement positives.',
+  'view.emptyRange': 'La fin de la plage doit être supérieure à son début.',
 
   'graph.description': 'Graphique de {names} en fonction de {letter}',
   'graph.log': 'Log y',
@@ -261,7 +261,7 @@ export const fr: StringTable = {
   'graph.truth': 'Vraie solution',
   'graph.ownScales': 'Échelles séparées',
   'graph.field': 'Champ de pentes',
-  'graph.hint': 'Appui long sur le graphe pour une autre solution.',
+  'graph.hint': 'Appuyez longuement sur le tracé pour une autre solution.',
   'graph.clear': 'Effacer les solutions',
   'graph.noSolution': 'Aucune solution ne passe par le point touché.',
 
@@ -272,7 +272,7 @@ export const fr: StringTable = {
   'phase.field': 'Champ',
   'phase.nullclines': 'Isoclines nulles',
   'phase.equilibria': 'Équilibres',
-  'phase.clearOrbits': 'Effacer orbites',
+  'phase.clearOrbits': 'Effacer les orbites',
   'phase.hint': 'Appuyez longuement pour lancer une autre orbite.',
   'phase.needsAutonomous': 'Ni champ ni équilibres : les seconds membres dépendent de {letter}.',
   'phase.tooMany': 'La vue est trop large. Non tracé : {layers}.',
@@ -340,7 +340,7 @@ export const fr: StringTable = {
   'error.character':
     '« {text} » n’a pas de sens ici. Utilisez des nombres, des noms, + - * / ^ et des parenthèses, ou ouvrez un commentaire avec #.',
   'error.circular':
-    '{name} est défini à partir de lui-même. Donnez une valeur propre à l’un des noms du cycle.',
+    '{name} est défini à partir de lui-même. Donnez à l’un des noms du cycle sa propre valeur.',
   'error.comma':
     'Une virgule se place dans un nombre, comme 0,5, entre des arguments ou entre des énoncés. Supprimez-la.',
   'error.comparison':
