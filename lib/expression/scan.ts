@@ -63,7 +63,9 @@ function readTokens(line: string, tokens: Token[]): void {
       if (punctuation.kind === '(') commaSeparates.push(separatesArguments(tokens[tokens.length - 1]));
       if (punctuation.kind === ')') commaSeparates.pop();
       push(punctuation.kind, punctuation.text, 1);
-    } else if ((typed = character <= '9' ? numberAt(line, index, commaSeparates.at(-1) ?? false) : '')) {
+    } else if (
+      (typed = character <= '9' ? numberAt(line, index, commaSeparates[commaSeparates.length - 1]) : '')
+    ) {
       const exponent = Math.max(typed.indexOf('e'), typed.indexOf('E'));
       const rival = exponent > 0 && matchAt(NAME, line, index + exponent);
       push('number', typed, typed.length);

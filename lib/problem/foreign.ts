@@ -57,6 +57,9 @@ const FORMS: Form[] = [
   },
 ];
 
+/** In characters. Searching nine full lines for every form would stall a keystroke. */
+const MOST_SEARCHED = 200;
+
 /** Faults that hold whatever the notation. */
 const LIMITS: ErrorKey[] = [
   'error.lineTooLong',
@@ -67,7 +70,7 @@ const LIMITS: ErrorKey[] = [
 
 /** What is best said of a statement's fault. */
 export function causeOf(fault: ExpressionError, statement: Statement): ExpressionError {
-  const typed = textOf(statement);
+  const typed = textOf(statement).slice(0, MOST_SEARCHED);
   for (const { pattern, key, params } of LIMITS.includes(fault.messageKey) ? [] : FORMS) {
     const match = pattern.exec(typed);
     if (!match) continue;
