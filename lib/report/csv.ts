@@ -28,11 +28,13 @@ export function* writingCsv(table: Tabulation, style: CsvStyle, write: (text: st
   const heading = (name: string, run: number | null): string =>
     run === null || runs.length === 1 ? name : `${name} (${tagOf(runs[run])})`;
 
+  // Counted loops, here and in `rowAt`: on Hermes, callbacks cost a short row as much as printing its numbers.
   function line(row: number): string {
     const { values, readings } = rowAt(row);
-    const cells = values.map((value) => (Number.isFinite(value) ? value : ''));
-    for (const run of marked) cells.push(Number(readings[run].isInterpolated));
-    return xs[row] + delimiter + cells.join(delimiter) + LINE_END;
+    const cells: (number | '')[] = [xs[row]];
+    for (let k = 0; k < values.length; k++) cells[k + 1] = Number.isFinite(values[k]) ? values[k] : '';
+    for (let k = 0; k < marked.length; k++) cells.push(Number(readings[marked[k]].isInterpolated));
+    return cells.join(delimiter);
   }
 
   const header = [
@@ -43,8 +45,10 @@ export function* writingCsv(table: Tabulation, style: CsvStyle, write: (text: st
   write((/[^ -~]/.test(header) ? BYTE_ORDER_MARK : '') + inStyle(header) + LINE_END);
   const rowsPerChunk = Math.ceil(CELLS_PER_CHUNK / (columns.length + 1));
   for (let from = 0; from < xs.length; from += rowsPerChunk) {
-    const length = Math.min(rowsPerChunk, xs.length - from);
-    write(inStyle(Array.from({ length }, (_, row) => line(from + row)).join('')));
+    const to = Math.min(from + rowsPerChunk, xs.length);
+    const lines: string[] = [];
+    for (let row = from; row < to; row++) lines.push(line(row));
+    write(inStyle(lines.join(LINE_END) + LINE_END));
     yield from / xs.length;
   }
 }

@@ -76,12 +76,14 @@ export function tabulate(study: Study, spacing: Spacing): Tabulation {
 
   function rowAt(row: number): Row {
     evaluateExact?.(xs[row], NO_VARIABLES, exact);
-    const readings = readers.map((read) => read(row));
-    const values = columns.map(({ run, index, isError }) => {
-      if (run === null) return exact[index];
-      const value = readings[run].quantities[index] ?? NaN;
-      return isError ? Math.abs(value - exact[index]) : value;
-    });
+    const readings: Reading[] = [];
+    for (let k = 0; k < readers.length; k++) readings[k] = readers[k](row);
+    const values: number[] = [];
+    for (let k = 0; k < columns.length; k++) {
+      const { run, index, isError } = columns[k];
+      const value = run === null ? exact[index] : (readings[run].quantities[index] ?? NaN);
+      values[k] = isError ? Math.abs(value - exact[index]) : value;
+    }
     return { values, readings };
   }
 
