@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { useFontsSettled } from '@/components/ui/fonts';
@@ -10,7 +10,7 @@ import { AppProviders } from '@/contexts/providers';
 import { deviceServices } from '@/lib/platform/services';
 
 export default function RootLayout(): ReactNode {
-  const hasFonts = useFontsSettled();
+  const hasFonts = useDeferredValue(useFontsSettled());
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   isEdited,
   keepsAnEquation,
@@ -13,25 +13,33 @@ import { prepare, type Preparation } from '@/lib/problem/prepare';
 import { withSharedText } from '@/lib/problem/shared-text';
 import { useAsk, type Question } from './dialogs';
 import { useStoredDraft } from './draft';
+import { useHandler } from './handler';
 import { useProblemActions, useProblems } from './problems';
 import { requiredContext } from './required-context';
 import { useAbandonRun } from './run';
 import { useSettings } from './settings';
 
-interface Editor extends Preparation {
-  /** Counts up with each problem that is opened. */
-  serial: number;
-  input: ProblemInput;
-  /** Empty for a problem that has none yet. */
-  title: string;
-  /** The form holds something that is stored nowhere but in the draft. */
-  isUnsaved: boolean;
+/** These never change. */
+interface Edits {
   edit: (changes: Partial<ProblemInput>) => void;
   editEquations: (equations: string[]) => void;
   /** As a line of its own, after the others. */
   addStatement: (statement: string) => void;
   /** Takes the higher-order helper's lines. */
   applyRewriting: (equations: string[]) => void;
+}
+
+interface FormState extends Preparation, Edits {
+  input: ProblemInput;
+}
+
+interface Editor extends FormState {
+  /** Counts up with each problem that is opened. */
+  serial: number;
+  /** Empty for a problem that has none yet. */
+  title: string;
+  /** The form holds something that is stored nowhere but in the draft. */
+  isUnsaved: boolean;
   save: () => Promise<void>;
 }
 
@@ -42,9 +50,11 @@ const DISCARD: Question = {
 };
 
 const [EditorContext, useEditor] = requiredContext<Editor>('Editor');
-/** Replaces the form, asking first if it is unsaved, and resolves to whether it did. Typing does not change it. */
+/** The part that the fields show. Saving does not change it. */
+const [FormContext, useFormState] = requiredContext<FormState>('Editor');
+/** Replaces the form, asking first if it is unsaved, and resolves to whether it did. It never changes. */
 const [OpenContext, useOpenDraft] = requiredContext<(draft: Draft) => Promise<boolean>>('Editor');
-export { useEditor, useOpenDraft };
+export { useEditor, useFormState, useOpenDraft };
 
 export function EditorProvider({ children }: PropsWithChildren): ReactNode {
   const [draft, setDraft] = useStoredDraft();
@@ -57,7 +67,20 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
   /** Typed for a save that failed. */
   const [unsavedTitle, setUnsavedTitle] = useState<string | null>(null);
   const typed = draft?.input;
-  const preparation = useMemo(() => typed && prepare(typed, settings), [typed, settings]);
+  const edits = useMemo(
+    (): Edits => ({
+      edit: (changes) => setDraft((old) => ({ ...old, input: { ...old.input, ...changes } })),
+      editEquations: (equations) =>
+        setDraft((old) => withSharedText(old, equations) ?? withEquations(old, equations)),
+      addStatement: (statement) => setDraft((old) => withStatement(old, statement)),
+      applyRewriting: (equations) => setDraft((old) => withRewriting(old, equations)),
+    }),
+    [setDraft],
+  );
+  const form = useMemo(
+    () => typed && { ...prepare(typed, settings), ...edits, input: typed },
+    [typed, settings, edits],
+  );
   const problemId = draft?.problemId ?? null;
   const saved = problems.find(({ id }) => id === problemId);
   const isUnsaved = draft !== null && (isEdited(draft) || (problemId !== null && !saved));
@@ -70,34 +93,25 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
       );
   }, [saved, setDraft]);
 
-  const open = useCallback(
-    async (next: Draft) => {
-      if (isUnsaved && !(await ask(DISCARD))) return false;
-      abandonRun();
-      setDraft(next);
-      setSerial((old) => old + 1);
-      setUnsavedTitle(null);
-      return true;
-    },
-    [isUnsaved, ask, abandonRun, setDraft],
-  );
-  if (!draft || !preparation) return null;
+  const open = useHandler(async (next: Draft) => {
+    if (isUnsaved && !(await ask(DISCARD))) return false;
+    abandonRun();
+    setDraft(next);
+    setSerial((old) => old + 1);
+    setUnsavedTitle(null);
+    return true;
+  });
+  if (!draft || !form) return null;
 
   const { input } = draft;
   const example = EXAMPLES.find(({ id }) => id === draft.exampleId);
   const title = saved?.title ?? (example && keepsAnEquation(draft) ? t(example.titleKey) : draft.title);
 
   const editor: Editor = {
-    ...preparation,
+    ...form,
     serial,
-    input,
     title,
     isUnsaved,
-    edit: (changes) => setDraft((old) => ({ ...old, input: { ...old.input, ...changes } })),
-    editEquations: (equations) =>
-      setDraft((old) => withSharedText(old, equations) ?? withEquations(old, equations)),
-    addStatement: (statement) => setDraft((old) => withStatement(old, statement)),
-    applyRewriting: (equations) => setDraft((old) => withRewriting(old, equations)),
     async save() {
       const answer = await ask({
         title: 'save.dialogTitle',
@@ -121,7 +135,9 @@ export function EditorProvider({ children }: PropsWithChildren): ReactNode {
   };
   return (
     <EditorContext value={editor}>
-      <OpenContext value={open}>{children}</OpenContext>
+      <FormContext value={form}>
+        <OpenContext value={open}>{children}</OpenContext>
+      </FormContext>
     </EditorContext>
   );
 }

@@ -29,7 +29,10 @@ export class App {
   }
 
   async tap(...testIds) {
-    for (const testId of testIds) await this.id(testId).tap();
+    for (const testId of testIds) {
+      await this.id(testId).tap();
+      if (/^view-/.test(testId)) await this.page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
+    }
   }
 
   async fill({ method, ...fields }) {

@@ -2,11 +2,13 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor, useOpenDraft } from '@/contexts/editor';
+import { useHandler } from '@/contexts/handler';
 import { useTranslate } from '@/contexts/settings';
 import { keepsFocus } from '@/lib/platform/focus';
 import { draftOf } from '@/lib/problem/draft';
 import { NEW_PROBLEM } from '@/lib/problem/input';
 import { Button } from '../ui/button';
+import { Deferred } from '../ui/deferred';
 import { Screen } from '../ui/screen';
 import { useTabBarStyle } from '../ui/tab-options';
 import { useInsert } from '../ui/typing';
@@ -29,6 +31,7 @@ export function Editor(): ReactNode {
   // The helper belongs to the problem that it was opened on.
   const [helpedSerial, setHelpedSerial] = useState<number | null>(null);
   const isHelping = helpedSerial === serial;
+  const openHelper = useHandler(() => setHelpedSerial(serial));
 
   const navigation = useNavigation();
   const tabBarStyle = useTabBarStyle(isShort);
@@ -51,7 +54,9 @@ export function Editor(): ReactNode {
       <View {...keepsFocus} style={[styles.fill, { paddingBottom }]}>
         <View style={styles.fill}>
           <View aria-hidden={isHelping} style={styles.fill}>
-            <ProblemForm key={serial} onOpenHelper={() => setHelpedSerial(serial)} />
+            <Deferred key={serial}>
+              <ProblemForm onOpenHelper={openHelper} />
+            </Deferred>
           </View>
           {isHelping && <HelperSheet isTiny={isTiny} onClose={() => setHelpedSerial(null)} />}
         </View>

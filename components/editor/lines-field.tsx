@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useEditor } from '@/contexts/editor';
+import { useFormState } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
 import { Text } from '../ui/text';
 import { TextField, type TextFieldProps } from '../ui/text-field';
@@ -15,7 +15,7 @@ interface Props extends Omit<TextFieldProps, 'label'> {
 /** A box of statements. */
 export function LinesField({ field, hint, onChangeLines, ...props }: Props): ReactNode {
   const t = useTranslate();
-  const editor = useEditor();
+  const editor = useFormState();
   // An empty box gets the hint, not a reproach.
   const errors = editor.errors.filter(
     (error) => error.field === field && error.messageKey !== 'error.noEquation',

@@ -1,5 +1,6 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { memo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useHandler } from '@/contexts/handler';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
 import { TYPED_FUNCTION_NAMES } from '@/lib/expression/functions';
@@ -37,6 +38,25 @@ function Key({ face, kind, ...props }: KeyProps): ReactNode {
   );
 }
 
+const TypingKey = memo(function TypingKey({
+  text,
+  isName,
+  onType,
+}: {
+  text: string;
+  isName: boolean;
+  onType: Insert;
+}): ReactNode {
+  return (
+    <Key
+      testID={`key-${text}`}
+      face={text === '-' ? '−' : text}
+      kind={/^[\d.]$/.test(text) || isName ? 'plain' : 'tinted'}
+      onPress={() => onType(FUNCTIONS.includes(text) && !isName ? `${text}(` : text)}
+    />
+  );
+});
+
 interface Props extends PropsWithChildren {
   insert: Insert;
   /** The problem's own. */
@@ -50,17 +70,12 @@ export function MathsKeys({ insert, names, isOneRow, children }: Props): ReactNo
   const t = useTranslate();
   const [showsMore, setShowsMore] = useState(false);
 
+  const type = useHandler((text: string) => {
+    insert(text);
+    setShowsMore(false);
+  });
   const keyOf = (text: string): ReactNode => (
-    <Key
-      key={text}
-      testID={`key-${text}`}
-      face={text === '-' ? '−' : text}
-      kind={/^[\d.]$/.test(text) || names.includes(text) ? 'plain' : 'tinted'}
-      onPress={() => {
-        insert(FUNCTIONS.includes(text) && !names.includes(text) ? `${text}(` : text);
-        setShowsMore(false);
-      }}
-    />
+    <TypingKey key={text} text={text} isName={names.includes(text)} onType={type} />
   );
   const others = (keys: string[]): string[] => keys.filter((key) => !names.includes(key));
   const moreRows = [[...names, ...SIGNS], others(GREEK), others(FUNCTIONS)];

@@ -1,23 +1,26 @@
-import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useEditor } from '@/contexts/editor';
+import { memo, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useFormState } from '@/contexts/editor';
 import { useTranslate } from '@/contexts/settings';
 import { chainLegend } from '@/lib/problem/higher-order';
 import { useTapShield } from '@/contexts/tap-shield';
 import { METHODS } from '@/lib/solver/method-table';
-import { METHOD_IDS } from '@/lib/solver/spec';
 import { Button } from '../ui/button';
-import { Chip, ChipGroup } from '../ui/chip';
 import { Form } from '../ui/form';
 import { Text } from '../ui/text';
 import { LinesField } from './lines-field';
+import { MethodPicker } from './method-picker';
 import { NumberFields, type NumberField } from './number-fields';
 
 const FIELDS_PER_ROW = 3;
 
-export function ProblemForm({ onOpenHelper }: { onOpenHelper: () => void }): ReactNode {
+export const ProblemForm = memo(function ProblemForm({
+  onOpenHelper,
+}: {
+  onOpenHelper: () => void;
+}): ReactNode {
   const t = useTranslate();
-  const { input, outline, edit, editEquations } = useEditor();
+  const { input, outline, edit, editEquations } = useFormState();
   const { shield } = useTapShield();
   const legend = chainLegend(outline);
   const { control } = METHODS[input.method];
@@ -73,22 +76,7 @@ export function ProblemForm({ onOpenHelper }: { onOpenHelper: () => void }): Rea
           ),
       )}
       <NumberFields fields={[scalar('x0Expr', 'x0'), scalar('xEndExpr', 'x-end')]} />
-      <View>
-        <ChipGroup label={t('editor.method')}>
-          {METHOD_IDS.map((method) => (
-            <Chip
-              key={method}
-              testID={`method-${method}`}
-              label={t(`method.${method}`)}
-              isOn={method === input.method}
-              onPress={() => edit({ method })}
-            />
-          ))}
-        </ChipGroup>
-        <Text variant="note" tone="quiet">
-          {t(`methodNote.${input.method}`)}
-        </Text>
-      </View>
+      <MethodPicker method={input.method} onChange={edit} />
       {control !== 'none' && (
         <NumberFields fields={[scalar('hExpr', 'h'), ...(control === 'tolerances' ? tolerances : [])]} />
       )}
@@ -100,6 +88,6 @@ export function ProblemForm({ onOpenHelper }: { onOpenHelper: () => void }): Rea
       />
     </Form>
   );
-}
+});
 
 const styles = StyleSheet.create({ helper: { alignSelf: 'flex-start' } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useTranslate } from '@/contexts/settings';
 import { draftOf } from '@/lib/problem/draft';
@@ -6,7 +6,7 @@ import { EXAMPLES } from '@/lib/problem/examples';
 import { useOpenProblem } from '../editor/open-problem';
 import { ListRow } from '../ui/list-row';
 
-export function ExampleList(): ReactNode {
+export const ExampleList = memo(function ExampleList(): ReactNode {
   const t = useTranslate();
   const open = useOpenProblem();
   return (
@@ -23,4 +23,4 @@ export function ExampleList(): ReactNode {
       ))}
     </ScrollView>
   );
-}
+});

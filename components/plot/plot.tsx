@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View as Box } from 'react-native';
 import type { Mark } from '@/lib/plot/scenes/scene';
 import type { Size } from '@/lib/plot/view/viewport';
 import { size as themeSize, space } from '@/lib/theme';
+import { Deferred } from '../ui/deferred';
 import { useGutters } from './axes';
 import { Canvas, type PlotProps } from './canvas';
 
@@ -38,7 +39,11 @@ export function Plot(props: Pick<PlotProps, 'scene'> & Partial<PlotProps>): Reac
       style={[styles.area, { marginLeft: gutters.left, marginBottom: gutters.bottom }]}
       onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
     >
-      {size && <Canvas size={size} {...BARE} {...props} />}
+      {size && (
+        <Deferred>
+          <Canvas size={size} {...BARE} {...props} />
+        </Deferred>
+      )}
     </Box>
   );
 }

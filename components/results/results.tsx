@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import type { Result } from '@/contexts/run';
 import type { Spacing } from '@/lib/report/rows';
 import { Screen } from '../ui/screen';
@@ -10,9 +10,20 @@ import { TitleBar } from './title-bar';
 import { ViewSwitch, type ResultView } from './view-switch';
 
 export function Results({ result }: { result: Result }): ReactNode {
-  const [view, setView] = useState<ResultView>('graph');
+  const [chosen, choose] = useState<ResultView>('graph');
+  // The switch answers at once, and the view before stands while the next is built.
+  const view = useDeferredValue(chosen);
   const [spacing, setSpacing] = useState<Spacing | null>(null);
   const isSystem = result.run.points.y.length > 1;
+  const body = useMemo(
+    () =>
+      ({
+        graph: <Graph />,
+        phase: <PhasePlane />,
+        table: <Table spacing={spacing} onSpacing={setSpacing} />,
+      })[view],
+    [view, spacing],
+  );
   return (
     <Screen
       bar={
@@ -21,17 +32,16 @@ export function Results({ result }: { result: Result }): ReactNode {
           viewSwitch={
             <ViewSwitch
               views={isSystem ? ['graph', 'phase', 'table'] : ['graph', 'table']}
-              chosen={view}
-              onChoose={setView}
+              chosen={chosen}
+              isBusy={view !== chosen}
+              onChoose={choose}
             />
           }
           share={<ShareButton result={result} view={view} spacing={spacing} />}
         />
       }
     >
-      {view === 'graph' && <Graph />}
-      {view === 'phase' && <PhasePlane />}
-      {view === 'table' && <Table spacing={spacing} onSpacing={setSpacing} />}
+      {body}
     </Screen>
   );
 }

@@ -11,15 +11,17 @@ export type ResultView = 'graph' | 'phase' | 'table';
 interface Props {
   views: ResultView[];
   chosen: ResultView;
+  /** The chosen view is still being built. */
+  isBusy: boolean;
   onChoose: (view: ResultView) => void;
 }
 
-export function ViewSwitch({ views, chosen, onChoose }: Props): ReactNode {
+export function ViewSwitch({ views, chosen, isBusy, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   return (
     <View style={styles.slot}>
-      <View role="tablist" style={styles.track}>
+      <View role="tablist" aria-busy={isBusy} style={styles.track}>
         {views.map((view) => (
           <Touchable
             key={view}

@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useProblems } from '@/contexts/problems';
 import { useTranslate } from '@/contexts/settings';
+import type { Problem } from '@/lib/problem/input';
 import { space } from '@/lib/theme';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { SavedRow } from './saved-row';
 
-export function SavedList(): ReactNode {
+const renderRow: ListRenderItem<Problem> = ({ item }) => <SavedRow problem={item} />;
+
+export const SavedList = memo(function SavedList(): ReactNode {
   const t = useTranslate();
   const problems = useProblems();
   if (problems.length === 0) {
@@ -25,8 +28,8 @@ export function SavedList(): ReactNode {
       data={problems}
       windowSize={3}
       initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      renderItem={({ item }) => <SavedRow problem={item} />}
+      maxToRenderPerBatch={2}
+      renderItem={renderRow}
       ListFooterComponent={
         <Text variant="note" tone="quiet" style={styles.hint}>
           {t('saved.hint')}
@@ -34,7 +37,7 @@ export function SavedList(): ReactNode {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { version } from '@/package.json';
 import { useSettings } from '@/contexts/settings';
@@ -53,7 +53,7 @@ function MaxPointsField(): ReactNode {
   );
 }
 
-export function SettingsForm(): ReactNode {
+export const SettingsForm = memo(function SettingsForm(): ReactNode {
   const { settings, change, t } = useSettings();
   const chip = <Key extends keyof Settings>(key: Key, value: Settings[Key], label: string): ReactNode => (
     <Chip
@@ -89,4 +89,4 @@ export function SettingsForm(): ReactNode {
       </View>
     </Form>
   );
-}
+});

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/contexts/theme';
 import { size, space, TIGHT_FONT_SCALE } from '@/lib/theme';
+import { Deferred } from './deferred';
 import { Text } from './text';
 
 interface Props extends PropsWithChildren {
@@ -37,7 +38,9 @@ export function Screen({ title, bar, hidesBar, children }: Props): ReactNode {
           {bar}
         </View>
       </View>
-      <View style={[styles.body, sides]}>{children}</View>
+      <View style={[styles.body, sides]}>
+        <Deferred>{children}</Deferred>
+      </View>
     </KeyboardAvoidingView>
   );
 }

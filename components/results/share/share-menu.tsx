@@ -6,7 +6,7 @@ import type { Result } from '@/contexts/run';
 import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { usePlanner, useStudy } from '@/contexts/study';
-import { FixedScheme, themedStyles, useColors } from '@/contexts/theme';
+import { SchemeContext, themedStyles, useColors } from '@/contexts/theme';
 import { useShowToast } from '@/contexts/toasts';
 import { useTools } from '@/contexts/tools';
 import { textOf } from '@/lib/analysis/plan';
@@ -131,7 +131,9 @@ export function ShareMenu({
         )}
       </View>
       {/* A picture is for paper. */}
-      <FixedScheme value="light">{figure && <Figure title={title} onDrawn={figure.onDrawn} />}</FixedScheme>
+      <SchemeContext value="light">
+        {figure && <Figure title={title} onDrawn={figure.onDrawn} />}
+      </SchemeContext>
       <TapShield />
     </Modal>
   );

@@ -1,12 +1,12 @@
-import { memo, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { FlatList, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { memo, useCallback, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { FlatList, useWindowDimensions, View, type ListRenderItem, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedRef,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
-  type SharedValue,
+  type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTranslate } from '@/contexts/settings';
@@ -18,18 +18,18 @@ import { Touchable } from '../../ui/touchable';
 import type { Layout } from './layout';
 
 interface XCellProps {
-  scroll: SharedValue<number>;
+  /** One for all rows. */
+  staying: AnimatedStyle<ViewStyle>;
   xWidth: number;
 }
 
 /** Stays at the left edge while the rest of its row scrolls under it. */
 function XCell({
-  scroll,
+  staying,
   xWidth,
   ground,
   children,
 }: PropsWithChildren<XCellProps & { ground: ViewStyle }>): ReactNode {
-  const staying = useAnimatedStyle(() => ({ transform: [{ translateX: Math.max(0, scroll.get()) }] }));
   return (
     <Animated.View style={[useStyles().x, ground, { minWidth: xWidth }, staying]}>{children}</Animated.View>
   );
@@ -89,6 +89,7 @@ export function Grid({ list, xs, layout, onHalf, children }: Props): ReactNode {
   const sideways = useAnimatedRef<Animated.ScrollView>();
   const scroll = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scroll.set(contentOffset.x));
+  const staying = useAnimatedStyle(() => ({ transform: [{ translateX: Math.max(0, scroll.get()) }] }));
   const [room, setRoom] = useState(Infinity);
   const [hidden, setHidden] = useState(0);
   useAnimatedReaction(
@@ -97,6 +98,10 @@ export function Grid({ list, xs, layout, onHalf, children }: Props): ReactNode {
   );
   const showMore = (): void =>
     sideways.current?.scrollTo({ x: ends[Math.max(0, ends.length - hidden - 1)] - xWidth });
+  const renderRow = useCallback<ListRenderItem<number>>(
+    ({ index }) => <Row layout={layout} row={index} height={height} staying={staying} xWidth={xWidth} />,
+    [layout, height, staying, xWidth],
+  );
 
   return (
     <View
@@ -113,7 +118,7 @@ export function Grid({ list, xs, layout, onHalf, children }: Props): ReactNode {
       >
         <View style={[styles.wide, { width: xWidth + layout.ends[ends.length - 1] * widest + space.s }]}>
           <View testID="table-header" style={[styles.row, styles.tall, styles.board]}>
-            <XCell scroll={scroll} xWidth={xWidth} ground={styles.board}>
+            <XCell staying={staying} xWidth={xWidth} ground={styles.board}>
               <Text variant="figure" tone="onBoard">
                 {layout.xHeading}
               </Text>
@@ -131,9 +136,7 @@ export function Grid({ list, xs, layout, onHalf, children }: Props): ReactNode {
             testID="table"
             data={xs}
             keyExtractor={(_, row) => `${row}`}
-            renderItem={({ index }) => (
-              <Row layout={layout} row={index} height={height} scroll={scroll} xWidth={xWidth} />
-            )}
+            renderItem={renderRow}
             getItemLayout={(_, index) => ({ length: height, offset: index * height, index })}
             onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
               onHalf(
