@@ -15,11 +15,11 @@ async function solved(h = '5', yieldToUi) {
 test('the picture is captured once its plot is drawn, and shared once', async () => {
   const { files } = await solved();
   await press('view-table', 'share', 'share-picture', 'share-picture');
+  await pass(1000);
   fireEvent(await find('plot-area', HIDDEN), 'layout', {
     nativeEvent: { layout: { width: 570, height: 400 } },
   });
   expect(files.shared).toEqual([]);
-  fireEvent(await find('figure', HIDDEN), 'layout', { nativeEvent: { layout: { width: 640, height: 520 } } });
   expect(await find('figure', HIDDEN)).toHaveTextContent(/y' = 2.*Euler, h = 5/);
   expect((await find('curve-0', HIDDEN)).props.d).toMatch(/^M/);
   await pass(1000);

@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useCallback,
   useEffect,
   useMemo,
@@ -85,7 +86,8 @@ export function StudyProvider({
     return { plan, replan, setGhost, cancel: plan.isDraft || plan === settled ? null : cancel };
   }, [plan, settled]);
   const equations = useHandler(() => textOf(plan).equations);
-  const reportShown = useCallback(() => setShown(true), []);
+  // As a transition, it waits for a plot that is still mounting.
+  const reportShown = useCallback(() => startTransition(() => setShown(true)), []);
   return (
     <StudyContext value={study}>
       <PlannerContext value={planner}>

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHandler } from '@/contexts/handler';
 import { useGraph, usePhasePlane, type KeptView } from '@/contexts/plot';
 import { useTranslate } from '@/contexts/settings';
 import { useStudy } from '@/contexts/study';
@@ -8,6 +9,7 @@ import { convergenceScene } from '@/lib/plot/scenes/convergence';
 import type { Key as KeyProps } from '@/lib/plot/scenes/scene';
 import type { Study } from '@/lib/plot/scenes/study';
 import { runName } from '@/lib/plot/scenes/words';
+import type { Frame } from '@/lib/plot/view/viewport';
 import { captionOf } from '@/lib/report/caption';
 import { SEPARATOR, statusOf } from '@/lib/report/describe';
 import { plot, size, space } from '@/lib/theme';
@@ -30,7 +32,7 @@ interface Shown extends Pick<PlotProps, 'scene' | 'onDraw'> {
   isComplete?: boolean;
 }
 
-/** The plot lays itself out and then draws, and the UI thread places its labels a frame or two later. */
+/** The UI thread places the plot's labels a frame or two after it has drawn. */
 const SETTLE_MS = 250;
 
 function Key({ label, style }: KeyProps): ReactNode {
@@ -48,29 +50,27 @@ function Figure({
   onDrawn,
   study,
   isComplete = true,
+  onDraw,
   children,
   ...shown
 }: PropsWithChildren<Props & Shown>): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const page = useRef<View>(null);
-  const [isLaidOut, setLaidOut] = useState(false);
+  const [isDrawn, setDrawn] = useState(false);
+  const noteDrawn = useHandler((frame: Frame) => {
+    setDrawn(true);
+    onDraw?.(frame);
+  });
   useEffect(() => {
-    if (!isLaidOut || !isComplete) return;
+    if (!isDrawn || !isComplete) return;
     const timer = setTimeout(() => page.current && onDrawn(page.current), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [isLaidOut, isComplete, onDrawn]);
+  }, [isDrawn, isComplete, onDrawn]);
   const [run] = study.runs;
 
   return (
-    <View
-      ref={page}
-      testID="figure"
-      aria-hidden
-      collapsable={false}
-      onLayout={() => setLaidOut(true)}
-      style={styles.page}
-    >
+    <View ref={page} testID="figure" aria-hidden collapsable={false} style={styles.page}>
       <View style={styles.words}>
         {title !== '' && <Text variant="heading">{title}</Text>}
         {captionOf(study).map((line) => (
@@ -80,7 +80,7 @@ function Figure({
         ))}
       </View>
       <View style={styles.plot}>
-        <Plot {...shown} />
+        <Plot {...shown} onDraw={noteDrawn} />
       </View>
       <View style={[styles.words, styles.legend]}>{children}</View>
       <Text variant="note" tone="quiet" style={styles.words}>
