@@ -24,6 +24,10 @@ export function centreOf({ lows, highs }: Cell): number[] {
   return lows.map((low, i) => low / 2 + highs[i] / 2);
 }
 
+export function radiiOf({ lows, highs }: Cell): number[] {
+  return lows.map((low, i) => (highs[i] - low) / 2);
+}
+
 export function holds({ lows, highs }: Cell, point: readonly number[]): boolean {
   return point.every((at, i) => at >= lows[i] && at <= highs[i]);
 }

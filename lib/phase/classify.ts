@@ -16,6 +16,8 @@ export type Kind =
 
 export interface Equilibrium {
   at: number[];
+  /** How far rounding may have moved each coordinate. */
+  doubt: number[];
   kind: Kind;
   /** Null where there is no linearisation: on a kink, a jump or an infinite slope. */
   linear: { jacobian: Matrix; eigenvalues: Eigenvalue[] } | null;
@@ -88,6 +90,7 @@ function kindOf(eigenvalues: Eigenvalue[]): Kind {
 
 /** The kind of the equilibrium at a root, from the exact Jacobian: differences could not tell a centre from a slow spiral. */
 export function classify(wholes: Surface[], { at, doubt, rates }: Root, pixel: number[]): Equilibrium {
+  const place = { at, doubt: doubt.map((size, j) => Math.min(size, pixel[j])) };
   const jacobian = jacobianAt(wholes, at);
   const beside = (doubts: number): Matrix =>
     jacobianAt(
@@ -105,13 +108,13 @@ export function classify(wholes: Surface[], { at, doubt, rates }: Root, pixel: n
     sides.length > 0 &&
     !sides.some(({ near, far }) => isKink(jacobian, near, far)) &&
     !wholes.some((whole) => whole.jumpsAt(at, hairs));
-  if (!isSmooth) return { at, kind: 'degenerate', linear: null };
+  if (!isSmooth) return { ...place, kind: 'degenerate', linear: null };
   const eigenvalues = sureEigenvalues(
     jacobian,
     sides.map(({ near }) => near),
     rates.isRegular ? ROUNDING : 16 * PARALLEL,
   );
-  return { at, kind: kindOf(eigenvalues), linear: { jacobian, eigenvalues } };
+  return { ...place, kind: kindOf(eigenvalues), linear: { jacobian, eigenvalues } };
 }
 
 export interface Eigenvector {

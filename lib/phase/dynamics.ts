@@ -3,7 +3,6 @@ import { parameter, plus } from '../expression/build';
 import type { Model } from '../expression/model';
 import { rewrite } from '../expression/tree';
 import type { Job } from '../job';
-import type { SolveOptions } from '../solver/method';
 import { DEFAULT_METHOD } from '../solver/method-table';
 import { integrate, type Solution } from '../solver/solution';
 
@@ -18,6 +17,10 @@ export interface Leg {
   time: number;
   maxPoints: number;
 }
+
+/** Passes are held against one another, each at a hundredth of the tolerance before. */
+export const TOLERANCES = [1e-5, 1e-7, 1e-9, 1e-11, 1e-13];
+export const [ROUGH] = TOLERANCES;
 
 /** A variable is far from 0 if it is this many times as large as its picture. */
 export const FAR = 8;
@@ -43,14 +46,15 @@ function shifted(model: Model, first: number): Model {
 }
 
 /**
- * Automatic's solution of a leg. Its errors are shares of the variables, which would show in a small picture far
+ * One pass of Automatic along a leg. Its errors are shares of the variables, which would show in a small picture far
  * from 0, so there the variables are measured from the start.
  */
 export function* solutionFrom(
   { model, spec }: Dynamics,
   { start, sizes, time, maxPoints }: Leg,
-  options: SolveOptions,
+  tolerance: number,
 ): Job<Solution> {
+  const options = { isDraft: true, tolerance };
   const leg = { ...spec, method: DEFAULT_METHOD, x0: 0, xEnd: time, y0: start, maxPoints };
   const origin = start.map((value, i) => (Math.abs(value) > FAR * sizes[i] ? value : 0));
   if (origin.every((value) => value === 0)) return yield* integrate(model, leg, options);

@@ -12,10 +12,12 @@ import {
   type Region,
 } from './cell';
 import { classify, type Equilibrium } from './classify';
+import { areApart } from './clinging';
 import { contracted, type Contraction } from './contract';
 import { lineThrough, nearestOn } from './equilibrium-line';
 import type { Segment } from './nullclines';
 import { rootFrom, roundedWithin, type Equations, type Root } from './root';
+import { unsmeared } from './smear';
 import { UNBROKEN, type Side, type Surface } from './surface';
 
 // Interval arithmetic discards the cells that hold no root, and proves that others hold exactly one. What is left
@@ -33,6 +35,8 @@ const MOST_WORK = 12_000;
 const WORK_PER_CHUNK = 48;
 /** A search by Newton's method, in cells. */
 const NEWTON_WORK = 3;
+/** Second derivatives take a while to prepare, and few searches that go on for longer than this can do without. */
+const PLAIN_WORK = 1000;
 /** The longest piece in which a curved line of equilibria is drawn. */
 const LINE_PIECE = 24;
 /** A cell this small that is still undecided may hold a multiple root. Such a root stands for all twice as near. */
@@ -50,8 +54,13 @@ class Search implements Equilibria {
   work = 0;
   /** Cells around multiple roots. */
   private readonly claimed: Cell[] = [];
+  /** The equations that have a true line of roots. */
+  private readonly lined = new Set<Equations>();
 
-  constructor(private readonly region: Region) {}
+  constructor(
+    private readonly region: Region,
+    private readonly known: Equilibrium[],
+  ) {}
 
   /** Returns what is left to search of the cell. */
   visit(equations: Equations, cell: Cell): Cell[] {
@@ -61,6 +70,7 @@ class Search implements Equilibria {
     const found = contracted(equations, cell);
     if (!found) return [];
     if (found.hasExactlyOne) {
+      if (this.recalls(equations, found.cell)) return [];
       const root = this.rootFrom(equations, centreOf(found.cell));
       if (root && holds(cell, root.at)) return this.add(equations, root);
     }
@@ -72,7 +82,8 @@ class Search implements Equilibria {
     // Along a jump nothing is ever discarded.
     if (longest <= THIN || (mayJump && brokenBy >= 0 && longest <= SPECK))
       return this.settle(equations, found);
-    if (!found.hasExactlyOne && this.isOnLine(equations, found, longest)) return [];
+    if (!found.hasExactlyOne && (this.areApart(equations, found) || this.isOnLine(equations, found, longest)))
+      return [];
     if (longest <= TINY) {
       const root = this.rootFrom(equations, centreOf(found.cell));
       if (root) this.add(equations, root);
@@ -84,6 +95,24 @@ class Search implements Equilibria {
   private rootFrom(equations: Equations, seed: number[]): Root | null {
     this.work += NEWTON_WORK * seed.length;
     return rootFrom(equations, seed);
+  }
+
+  /** Whether the cell's one root is known from another view, and is then added. */
+  private recalls({ factors }: Equations, cell: Cell): boolean {
+    const point = this.known.find(({ at }) => holds(cell, at));
+    if (!point || isDegenerate(point) || !factors.every((factor) => factor.vanishesAt(point.at, point.doubt)))
+      return false;
+    if (!this.isolated.includes(point)) this.isolated.push(point);
+    this.hasFailed ||= this.isolated.length > MOST_ISOLATED;
+    return true;
+  }
+
+  private areApart(equations: Equations, { cell, brokenBy }: Contraction): boolean {
+    if (this.work < PLAIN_WORK || brokenBy !== UNBROKEN || this.lined.has(equations)) return false;
+    this.work += cell.lows.length;
+    return [equations.factors, equations.wholes].some((surfaces) =>
+      areApart(surfaces, cell, equations.pixel),
+    );
   }
 
   /** The last word on a cell that is not divided again. */
@@ -101,7 +130,7 @@ class Search implements Equilibria {
     return [];
   }
 
-  /** Whether the cell needs no more search, because its roots are a piece of a line, or outside the domain. */
+  /** Whether the cell needs no more search, because its roots are a piece of a line or of a multiple root, or undefined. */
   private isOnLine(
     equations: Equations,
     { cell, isLinear, isOneArc }: Contraction,
@@ -118,8 +147,11 @@ class Search implements Equilibria {
     if (!isSimple && longest > SPECK) return false;
     if (longest < TINY) return false;
     this.work += NEWTON_WORK * cell.lows.length;
-    const line = lineThrough(equations, cell);
+    const root = rootFrom(equations, centreOf(cell), true);
+    const line = root && !root.rates.isRegular && lineThrough(equations, root, cell);
     if (!line) return false;
+    if (this.addsMultiple(equations, root)) return true;
+    this.lined.add(equations);
     const isArea =
       equations.factors.every((factor) => factor.at(centreOf(cell))[0] === 0) && isLinear && !isOneArc;
     this.hasFailed ||= isArea || cell.lows.length > 2;
@@ -127,11 +159,25 @@ class Search implements Equilibria {
     return true;
   }
 
-  private add({ wholes, pixel }: Equations, root: Root): Cell[] {
+  /** Whether a root is a multiple one, which is then added. */
+  private addsMultiple(equations: Equations, root: Root): boolean {
+    const multiple = root.rates.isRegular || this.lined.has(equations) ? null : unsmeared(equations, root);
+    if (!multiple) return false;
+    this.hasFailed ||= multiple.doubt.some((size, j) => size > SMUDGE * equations.pixel[j]);
+    this.mark(equations, multiple);
+    return true;
+  }
+
+  private add(equations: Equations, root: Root): Cell[] {
+    if (!this.addsMultiple(equations, root)) this.mark(equations, root);
+    return [];
+  }
+
+  private mark({ wholes, pixel }: Equations, root: Root): void {
     const { at, doubt } = root;
     const smear = SMEAR * Math.max(...doubt.map((size, j) => size / pixel[j]));
     const apart = (known: Equilibrium): number => pixelsApart(known.at, at, pixel);
-    if (!holds(this.region, at)) return [];
+    if (!holds(this.region, at)) return;
     const same = this.isolated.find((known) => apart(known) <= Math.min(smear, SMUDGE) + THIN);
     const point = same ?? classify(wholes, root, pixel);
     if (isDegenerate(point)) {
@@ -140,12 +186,11 @@ class Search implements Equilibria {
       if (!this.claimed.some((claim) => holds(claim, at)) || radius > 2 * TINY)
         this.claimed.push(cellAround(at, radii));
       const nearest = Math.min(...this.isolated.filter(isDegenerate).map(apart));
-      if (nearest <= 1) return [];
+      if (nearest <= 1) return;
       this.hasFailed ||= smear > 1 && nearest < 3 * SMUDGE && !same;
     }
     if (!same) this.isolated.push(point);
     this.hasFailed ||= this.isolated.length > MOST_ISOLATED;
-    return [];
   }
 }
 
@@ -155,11 +200,15 @@ function* choicesFrom(sides: Side[], chosen: Surface[] = []): Generator<Surface[
   else for (const factor of sides[chosen.length].factors) yield* choicesFrom(sides, [...chosen, factor]);
 }
 
-/** All equilibria in a region; null if they are too many, or cannot be told apart. */
-export function* equilibriaIn(region: Region, sides: Side[]): Job<Equilibria | null> {
+/** All equilibria in a region; null if they are too many, or cannot be told apart. `known` saves work. */
+export function* equilibriaIn(
+  region: Region,
+  sides: Side[],
+  known: Equilibrium[] = [],
+): Job<Equilibria | null> {
   const { pixel } = region;
   const wholes = sides.map(({ whole }) => whole);
-  const search = new Search(region);
+  const search = new Search(region, known);
   let pausedAt = 0;
   for (const factors of choicesFrom(sides)) {
     const equations = { factors, wholes, pixel };

@@ -1,22 +1,20 @@
-import { centreOf, pixelsApart, type Cell } from './cell';
+import { pixelsApart, type Cell } from './cell';
 import type { Segment } from './nullclines';
-import { rootFrom, type Equations } from './root';
+import { rootFrom, type Equations, type Root } from './root';
 import { nullVectorOf } from './rows';
 
 /** Shares of the way through the cell at which the line is tried. The inner one fits no period. */
 const TRIED_AT = [0, 0.381966, 1];
 /** How far a try may land from the tangent: in pixels, and as a share of the piece. */
 const STRAIGHT = 0.75;
-const STAYS_PUT = 0.1;
+export const STAYS_PUT = 0.1;
 
 /**
- * The piece of a line of equilibria that crosses a cell; null if none is found. A search that starts along the tangent
+ * The piece of a line of equilibria that crosses a cell, by way of a root with singular rates; null if none is found. A search that starts along the tangent
  * comes back to an isolated root, and stays put on a line.
  */
-export function lineThrough(equations: Equations, cell: Cell): Segment | null {
+export function lineThrough(equations: Equations, root: Root, cell: Cell): Segment | null {
   const { pixel } = equations;
-  const root = rootFrom(equations, centreOf(cell), true);
-  if (!root || root.rates.isRegular) return null;
   const along = nullVectorOf(root.rates).map((share, j) => share * pixel[j]);
   const crossings = along.map((rate, j) =>
     [cell.lows[j], cell.highs[j]].map((end) => (end - root.at[j]) / rate),

@@ -1,13 +1,7 @@
-import type { Job } from '../job';
 import { cellAround } from './cell';
+import { CheckedOrbit } from './checked-orbit';
 import type { Dynamics } from './dynamics';
 import { follow, type Course } from './follow';
-import { halfOf, type Half } from './trail';
-
-/** An orbit through a chosen point: its forward and its backward half. */
-export interface ExtraOrbit {
-  halves: Half[];
-}
 
 /** An orbit is followed for this many laps, and this many of the view's radii away. */
 const LAPS = 10;
@@ -21,9 +15,10 @@ export function courseFrom(start: number[], radii: number[], direction: number):
   return { start, direction, sizes: radii, bounds: cellAround(start, reaches), detour: DETOUR, laps: LAPS };
 }
 
-export function* orbitThrough(dynamics: Dynamics, start: number[], radii: number[]): Job<ExtraOrbit> {
-  const halves: Half[] = [];
-  for (const direction of [1, -1])
-    halves.push(yield* halfOf(yield* follow(dynamics, courseFrom(start, radii, direction))));
-  return { halves };
+/** The forward and the backward half of the orbit through a chosen point. */
+export function orbitThrough(dynamics: Dynamics, start: number[], radii: number[]): CheckedOrbit[] {
+  return [1, -1].map((direction) => {
+    const course = courseFrom(start, radii, direction);
+    return new CheckedOrbit(dynamics, radii, (tolerance) => follow(dynamics, course, tolerance));
+  });
 }

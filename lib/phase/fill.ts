@@ -2,9 +2,10 @@ import type { Job } from '../job';
 import { BEND_SIZE } from '../solver/bend';
 import type { Points } from '../solver/trajectory';
 import { cellAround, centreOf, holds, sideOf, type Region } from './cell';
-import type { Dynamics } from './dynamics';
-import { follow } from './follow';
-import { halfOf, valueIn, type Half, type Trail } from './trail';
+import { CheckedOrbit } from './checked-orbit';
+import { ROUGH, type Dynamics } from './dynamics';
+import { follow, type Course } from './follow';
+import { valueIn, type Trail } from './trail';
 
 // Each orbit starts well away from those before it, and ends when it comes close to one (after Jobard and Lefer).
 
@@ -24,7 +25,7 @@ const SPREAD = [0.7548776662466927, 0.5698402909980532];
 
 export interface Filling {
   starts: number[][];
-  halves: Half[];
+  halves: CheckedOrbit[];
 }
 
 /** Which orbit has passed through each square of a region. */
@@ -94,6 +95,15 @@ function outlineOf({ x, y }: Points): Trail {
   return { direction: 1, times: thinned(x), columns: y.map(thinned), bends };
 }
 
+/** A trail whose length the room has settled. Tighter passes follow it for as long. */
+function checkable(dynamics: Dynamics, course: Course, rough: Trail): CheckedOrbit {
+  const duration = rough.times[rough.times.length - 1];
+  const isEnd = (_: number[], { times }: Trail): boolean => times[times.length - 1] >= duration;
+  return new CheckedOrbit(dynamics, course.sizes, function* (tolerance) {
+    return tolerance === ROUGH ? rough : yield* follow(dynamics, { ...course, isEnd }, tolerance);
+  });
+}
+
 /** Well-spaced orbits over a region of the plane, around the one through `drawn`. */
 export function* fillingOf(dynamics: Dynamics, region: Region, drawn: Points): Job<Filling> {
   const { lows, highs } = region;
@@ -106,15 +116,17 @@ export function* fillingOf(dynamics: Dynamics, region: Region, drawn: Points): J
   for (let k = 1; k <= CANDIDATES && filling.starts.length < MOST_ORBITS; k++) {
     const start = lows.map((low, i) => low + ((0.5 + k * SPREAD[i]) % 1) * (highs[i] - low));
     if (!room.isClearAround(start)) continue;
-    const trails: Trail[] = [];
+    const halves: CheckedOrbit[] = [];
     for (const direction of [1, -1]) {
       room.begin(start);
       const isEnd = (_: number[], trail: Trail): boolean => room.take(trail, trail.times.length - 2);
-      trails.push(yield* follow(dynamics, { start, direction, bounds, sizes, laps: LAPS, isEnd }));
+      const course = { start, direction, bounds, sizes, laps: LAPS };
+      const trail = yield* follow(dynamics, { ...course, isEnd });
+      if (trail.times.length > 1) halves.push(checkable(dynamics, course, trail));
     }
-    if (trails.every(({ times }) => times.length === 1)) continue;
+    if (halves.length === 0) continue;
     filling.starts.push(start);
-    for (const trail of trails) filling.halves.push(yield* halfOf(trail));
+    filling.halves.push(...halves);
   }
   return filling;
 }

@@ -1,8 +1,8 @@
 import type { Job } from '../job';
 import { BEND_SIZE } from '../solver/bend';
 import { holds, type Cell } from './cell';
-import { solutionFrom, velocityAt, type Dynamics } from './dynamics';
-import { extend, pointOf, trailFrom, valueIn, type Trail } from './trail';
+import { ROUGH, solutionFrom, velocityAt, type Dynamics } from './dynamics';
+import { extend, pointOf, trailFrom, valueIn, withoutLast, type Trail } from './trail';
 
 export interface Course {
   start: number[];
@@ -33,6 +33,7 @@ export interface Followed extends Trail {
 const FIRST_LEG = 24;
 const LONGEST_LEG = 200;
 const MOST_STEPS = 6000;
+const MOST_TIGHT_STEPS = 12_000;
 const MOST_LEGS = 40;
 /** A leg is given this many times as long as the one before took. */
 const LENGTHENING = 16;
@@ -66,8 +67,11 @@ function repeats(turns: Turn[]): boolean {
   return Math.abs(value - turns[last - 2].value) <= REPEATING * Math.abs(value - turns[last - 1].value);
 }
 
-export function* follow(dynamics: Dynamics, course: Course): Job<Followed> {
+export function* follow(dynamics: Dynamics, course: Course, tolerance = ROUGH): Job<Followed> {
   const { start, direction, sizes, bounds, detour = 0, laps, isEnd } = course;
+  // The limits count a rough pass's steps, which grow as the fifth root of the tolerance.
+  const pace = (ROUGH / tolerance) ** (1 / 5);
+  const mostSteps = Math.min(pace * MOST_STEPS, MOST_TIGHT_STEPS);
   const trail: Followed = { ...trailFrom(start, direction), turns: null };
   const turns = start.map((): Turn[] => []);
   const slopes = start.map(() => 0);
@@ -80,14 +84,14 @@ export function* follow(dynamics: Dynamics, course: Course): Job<Followed> {
   let stepsOutside = 0;
   for (
     let legs = 0;
-    time > 0 && time < Infinity && legs < MOST_LEGS && trail.times.length < MOST_STEPS;
+    time > 0 && time < Infinity && legs < MOST_LEGS && trail.times.length < mostSteps;
     legs++
   ) {
-    const maxPoints = Math.min(FIRST_LEG * (legs + 1), LONGEST_LEG);
+    const maxPoints = Math.round(pace * Math.min(FIRST_LEG * (legs + 1), LONGEST_LEG));
     const leg = yield* solutionFrom(
       dynamics,
       { start: point, sizes, time: direction * time, maxPoints },
-      { isDraft: true },
+      tolerance,
     );
     for (let step = 0; step < leg.stepsTaken; step++) {
       extend(trail, leg, step);
@@ -96,12 +100,13 @@ export function* follow(dynamics: Dynamics, course: Course): Job<Followed> {
       if (isEnd?.(point, trail)) return trail;
       if (turns.every(hasGoneRound)) return { ...trail, turns };
       stepsOutside = holds(bounds, point) ? 0 : stepsOutside + 1;
-      if (stepsOutside > detour) return trail;
+      if (stepsOutside > pace * detour) return withoutLast(trail, stepsOutside - 1);
     }
     if (leg.stopReason !== null && leg.stopReason !== 'maxPoints') break;
     if (leg.points.y.every((column, i) => rangeOf(column) <= RESTING * rangeOf(trail.columns[i]))) break;
     time = LENGTHENING * Math.abs(leg.points.x[leg.stepsTaken]);
-    yield trail.times.length / MOST_STEPS;
+    yield trail.times.length / mostSteps;
   }
-  return trail;
+  trail.isSpent = stepsOutside === 0 && trail.times.length >= MOST_TIGHT_STEPS;
+  return withoutLast(trail, stepsOutside - 1);
 }

@@ -1,17 +1,17 @@
 import { remembered, type Job } from '../job';
 import type { Solution } from '../solver/solution';
-import { cellAround, centreOf, holds, hullOf, type Cell, type Region } from './cell';
+import { cellAround, centreOf, holds, hullOf, radiiOf, type Cell, type Region } from './cell';
+import type { CheckedOrbit } from './checked-orbit';
 import { classify, type Equilibrium } from './classify';
 import { cycleOn, isSameCycle, type Cycle } from './cycles';
 import { equilibriaIn, type Equilibria } from './equilibria';
-import { courseFrom, orbitThrough, type ExtraOrbit } from './extra-orbit';
+import { courseFrom, orbitThrough } from './extra-orbit';
 import { fillingOf, type Filling } from './fill';
 import { equilibriaNear } from './nearby';
 import { nullclineIn, type Nullcline } from './nullclines';
 import { rootFrom } from './root';
 import { branchesOf } from './separatrices';
 import { sidesOf, type Side } from './surface';
-import type { Half } from './trail';
 
 /** Where an orbit starts, and half the view's extent when it was asked for, each by variable. */
 export interface Seed {
@@ -23,17 +23,23 @@ const MOST_SADDLES = 24;
 /** Branches are followed this many times as far as a view needs, so that the next view can use them too. */
 const SPARE = 1.5;
 const KEY_DIGITS = 9;
+/** From the middle of a picture to its edge. */
+const PIXELS = 400;
+
+const isSaddle = ({ kind }: Equilibrium): boolean => kind === 'saddle';
 
 /** What is known of a run's equations with its constants. Each part is worked out when first asked for. */
 export class Portrait {
   private readonly sides: Side[];
   private near?: Equilibrium[] | null;
+  /** Those of the view before. */
+  private latest: Equilibrium[] = [];
   private readonly equilibria = new WeakMap<Region, { found: Equilibria | null }>();
   private readonly nullclines = new WeakMap<Region, (Nullcline | null)[]>();
   private readonly fillings = new WeakMap<Region, Filling>();
-  private readonly orbits = new WeakMap<Seed, ExtraOrbit>();
+  private readonly orbits = new WeakMap<Seed, CheckedOrbit[]>();
   private readonly cycles = new Map<string, Cycle[]>();
-  private readonly branches = new Map<string, { bounds: Cell; halves: Half[] }>();
+  private readonly branches = new Map<string, { bounds: Cell; halves: CheckedOrbit[] }>();
 
   constructor(private readonly run: Solution) {
     this.sides = sidesOf(run);
@@ -46,8 +52,11 @@ export class Portrait {
   }
 
   *equilibriaIn(region: Region): Job<Equilibria | null> {
-    const known = this.equilibria.get(region) ?? { found: yield* equilibriaIn(region, this.sides) };
+    const known = this.equilibria.get(region) ?? {
+      found: yield* equilibriaIn(region, this.sides, this.latest),
+    };
     this.equilibria.set(region, known);
+    this.latest = known.found?.isolated ?? [];
     return known.found;
   }
 
@@ -72,25 +81,33 @@ export class Portrait {
     return remembered(this.fillings, region, fillingOf(this.run, region, this.run.points));
   }
 
-  orbitThrough(seed: Seed): Job<ExtraOrbit> {
-    return remembered(this.orbits, seed, orbitThrough(this.run, seed.start, seed.radii));
+  orbitThrough(seed: Seed): CheckedOrbit[] {
+    const halves = this.orbits.get(seed) ?? orbitThrough(this.run, seed.start, seed.radii);
+    this.orbits.set(seed, halves);
+    return halves;
   }
 
   /** The branches of the saddles in a region and near the run, whose picture is `home`; null if they are too many. */
-  *separatricesIn(region: Region, home: Cell): Job<Half[] | null> {
+  *separatricesIn(region: Region, home: Cell): Job<CheckedOrbit[] | null> {
     const found = yield* this.equilibriaIn(region);
     const outside = (this.near ?? []).filter(({ at }) => !holds(region, at));
-    const saddles = [...(found?.isolated ?? []), ...outside].filter(({ kind }) => kind === 'saddle');
+    const saddles = [...(found?.isolated ?? []), ...outside].filter(isSaddle);
     if (!found || saddles.length > MOST_SADDLES) return null;
     const needed = hullOf(region, home);
-    const radii = needed.highs.map((high, i) => (SPARE * (high - needed.lows[i])) / 2);
-    const bounds = cellAround(centreOf(needed), radii);
-    const all: Half[] = [];
+    const radii = radiiOf(needed).map((radius) => SPARE * radius);
+    const bounds = { ...cellAround(centreOf(needed), radii), pixel: radii.map((radius) => radius / PIXELS) };
+    const all: CheckedOrbit[] = [];
+    let ends: Equilibrium[] | undefined;
     for (const saddle of saddles) {
       const key = saddle.at.map((value) => value.toPrecision(KEY_DIGITS)).join();
       let known = this.branches.get(key);
-      if (!known || !holds(known.bounds, needed.lows) || !holds(known.bounds, needed.highs))
-        known = { bounds, halves: yield* branchesOf(this.run, saddle, bounds, saddles) };
+      if (!known || !holds(known.bounds, needed.lows) || !holds(known.bounds, needed.highs)) {
+        ends ??= [
+          ...saddles,
+          ...((yield* equilibriaIn(bounds, this.sides, this.latest))?.isolated.filter(isSaddle) ?? []),
+        ];
+        known = { bounds, halves: branchesOf(this.run, saddle, bounds, ends) };
+      }
       this.branches.set(key, known);
       all.push(...known.halves);
     }

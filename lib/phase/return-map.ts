@@ -1,8 +1,8 @@
 import type { Job } from '../job';
 import { narrowed } from '../solver/bracket';
-import type { SolveOptions } from '../solver/method';
 import type { Solution } from '../solver/solution';
-import { FAR, solutionFrom, velocityAt, type Dynamics } from './dynamics';
+import { FAR, solutionFrom, TOLERANCES, velocityAt, type Dynamics } from './dynamics';
+import { dot } from './rows';
 
 /** Once round, from a place on the section back to it. Places are measured in the orbit's own size. */
 export interface Lap {
@@ -11,6 +11,8 @@ export interface Lap {
   shift: number;
   error: number;
   time: number;
+  /** The index of its tolerance. */
+  level: number;
   solution: Solution;
 }
 
@@ -21,27 +23,36 @@ const TRIES = 3;
 const CHECKED_ALONG = 6;
 const LEAST_SAMPLES = 24;
 
-/** How a lap is solved, and its error as a share of the variables. A draft is tried first. */
-const TIGHT = 1e-9;
-const EFFORTS: { options: SolveOptions; error: number }[] = [
-  { options: { isDraft: true }, error: 3e-4 },
-  { options: { isEnough: (_, __, tolerance) => tolerance <= TIGHT }, error: 20 * TIGHT },
-];
+/** The levels of `TOLERANCES` from which a lap can tell whether it closes, and the last. */
+export const TIGHT = 2;
+export const TIGHTEST = TOLERANCES.length - 1;
+/** A lap's error as a share of the variables, in tolerances. */
+const GATHERED = 30;
+
+/** The sine of the least angle at which the flow may cross a section. */
+const STEEP = 0.3;
+
+const unit = (vector: number[]): number[] => vector.map((entry) => entry / Math.hypot(...vector));
 
 /** A line across the flow in the plane, and the map that takes its points to where their orbits next cross it. */
 export class Section {
   private readonly normal: number[];
   private readonly speed: number;
 
+  /** It runs through `aim` if the flow still crosses it steeply then, and otherwise at right angles. */
   constructor(
     private readonly dynamics: Dynamics,
     private readonly origin: number[],
     private readonly sizes: number[],
     private readonly direction: number,
+    aim: number[] | null = null,
   ) {
     const velocity = velocityAt(dynamics, origin).map((rate, i) => (direction * rate) / sizes[i]);
-    this.speed = Math.hypot(...velocity);
-    this.normal = velocity.map((rate) => rate / this.speed);
+    const aimed = aim && unit([(aim[1] - origin[1]) / sizes[1], (origin[0] - aim[0]) / sizes[0]]);
+    const share = aimed ? dot(aimed, unit(velocity)) : 0;
+    this.normal =
+      aimed && Math.abs(share) > STEEP ? aimed.map((entry) => Math.sign(share) * entry) : unit(velocity);
+    this.speed = dot(this.normal, velocity);
   }
 
   pointAt(place: number): number[] {
@@ -74,31 +85,29 @@ export class Section {
     return true;
   }
 
-  /** The lap from a place, which should take about `time`; null if the orbit does not come back. */
-  *lapFrom(from: number, time: number, isTight = false): Job<Lap | null> {
+  /**
+   * The lap from a place, which should take about `time`; null if the orbit does not come back. A rough lap that
+   * cannot tell its shift from 0 is taken again tightly.
+   */
+  *lapFrom(from: number, time: number, level = 0): Job<Lap | null> {
+    const { dynamics, sizes, direction } = this;
     const start = this.pointAt(from);
-    const scale = Math.max(1, ...start.map((value, i) => Math.min(FAR, Math.abs(value) / this.sizes[i])));
-    let lap: Lap | null = null;
-    for (const { options, error } of EFFORTS.slice(isTight ? 1 : 0)) {
-      let allowed: number = SPARE_TIME * (lap?.time ?? time);
-      lap = null;
-      for (let tries = 0; tries < TRIES && !lap; tries++, allowed *= 3) {
-        const solution = yield* solutionFrom(
-          this.dynamics,
-          { start, sizes: this.sizes, time: this.direction * allowed, maxPoints: MOST_STEPS },
-          options,
-        );
-        lap = this.returnIn(solution, from, error * scale);
-        const off = options.isDraft ? null : solution.selfCheck?.verdict.off;
-        if (lap && off && Math.abs(off.from) < lap.time) return null;
-        if (solution.stopReason) break;
-      }
-      if (!lap || Math.abs(lap.shift) > lap.error) break;
+    const tolerance = TOLERANCES[level];
+    const farness = Math.max(1, ...start.map((value, i) => Math.abs(value) / sizes[i]));
+    const error = GATHERED * (tolerance * Math.min(FAR, farness) + Number.EPSILON * farness);
+    for (let tries = 0, allowed = SPARE_TIME * time; tries < TRIES; tries++, allowed *= 3) {
+      const leg = { start, sizes, time: direction * allowed, maxPoints: MOST_STEPS };
+      const solution = yield* solutionFrom(dynamics, leg, tolerance);
+      const back = this.returnIn(solution, from);
+      if (back && level < TIGHT && Math.abs(back.shift) <= error)
+        return yield* this.lapFrom(from, back.time, TIGHT);
+      if (back) return { ...back, from, error, level, solution };
+      if (solution.stopReason) break;
     }
-    return lap;
+    return null;
   }
 
-  private returnIn(solution: Solution, from: number, error: number): Lap | null {
+  private returnIn(solution: Solution, from: number): Pick<Lap, 'shift' | 'time'> | null {
     const { x: xs, y } = solution.points;
     const height = (x: number): number => this.heightOf(...(solution.at(x) as [number, number]));
     // A piecewise polynomial orbit takes so few steps that one of them can cross twice.
@@ -113,7 +122,7 @@ export class Section {
       if (!hasCrossed) continue;
       const [x] = narrowed(height, after, behind, 1e-12 * Math.abs(after - behind));
       const to = this.placeOf(solution.at(x));
-      if (this.isCrossed(from, to)) return { from, shift: to - from, error, time: Math.abs(x), solution };
+      if (this.isCrossed(from, to)) return { shift: to - from, time: Math.abs(x) };
     }
     return null;
   }

@@ -4,6 +4,8 @@ import { HAIR, hairsAt, type Surface } from './surface';
 const MAX_ITERATIONS = 200;
 /** Steps may grow this often before the search ends; a multiple root's steps shrink slowly but surely. */
 const MAX_SETBACKS = 4;
+/** Steps that are too short to see, which give a coordinate of 1e-20 its digits. */
+const MAX_POLISHINGS = 3;
 /** How far a coordinate may be rounded: in pixels, in pixels at a multiple root, and in doubts. */
 const TIDY = 1e-9;
 const TIDY_SINGULAR = 1e-3;
@@ -59,13 +61,17 @@ function tidied(factors: Surface[], root: number[], errors: number[], reaches: n
 }
 
 /** Newton's method, with the shortest step where the rates are singular: it also lands on a line of equilibria. */
-function converged(
+export function converged(
   { factors, pixel }: Equations,
   seed: number[],
 ): { at: number[]; rates: Orthogonal } | null {
   let found = null;
   let at = seed;
-  for (let iteration = 0, setbacks = 0, lastStep = Infinity; iteration < MAX_ITERATIONS; iteration++) {
+  for (
+    let iteration = 0, setbacks = 0, polishings = 0, lastStep = Infinity;
+    iteration < MAX_ITERATIONS;
+    iteration++
+  ) {
     const { values, rates } = tangentsAt(factors, at, pixel);
     if (!values.every(Number.isFinite)) {
       if (!found) return null;
@@ -77,7 +83,8 @@ function converged(
     found = { at, rates };
     const offsets = rates.inverse.map((row) => dot(row, values));
     const step = Math.sqrt(dot(offsets, offsets));
-    if (!(step > HAIR / 16) || (step >= lastStep && ++setbacks > MAX_SETBACKS)) break;
+    if (!(step > HAIR / 16) && !(step > 0 && ++polishings <= MAX_POLISHINGS)) break;
+    if (step >= lastStep && ++setbacks > MAX_SETBACKS) break;
     const next = at.map((value, j) => value - offsets[j] * pixel[j]);
     if (next.every((value, j) => value === at[j])) break;
     [at, lastStep] = [next, step];

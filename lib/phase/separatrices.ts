@@ -1,10 +1,11 @@
 import type { Job } from '../job';
 import { BEND_SIZE } from '../solver/bend';
 import { pixelsApart, type Cell } from './cell';
+import { CheckedOrbit } from './checked-orbit';
 import { eigenvectorsOf, type Eigenvector, type Equilibrium } from './classify';
-import { velocityAt, type Dynamics } from './dynamics';
+import { ROUGH, velocityAt, type Dynamics } from './dynamics';
 import { follow } from './follow';
-import { halfOf, type Half, type Trail } from './trail';
+import type { Trail } from './trail';
 
 /** A branch that winds outwards crosses the view again and again. One that winds inwards soon shows where it goes. */
 const LAPS = 24;
@@ -45,11 +46,13 @@ function offsetAlong(
   return offset;
 }
 
-function prefixed(trail: Trail, point: number[], time: number): Trail {
+/** A trail with a straight step from its saddle. It started at a share of the offset, which it passes at time 0. */
+function ledIn(trail: Trail, saddle: number[], share: number, rate: number): Trail {
+  const early = Math.log(share) / rate;
   return {
     ...trail,
-    times: [-time, ...trail.times],
-    columns: trail.columns.map((column, i) => [point[i], ...column]),
+    times: [-1 / rate, ...trail.times].map((time) => time + early),
+    columns: trail.columns.map((column, i) => [saddle[i], ...column]),
     bends: trail.bends.map((bends) => [...Array<number>(BEND_SIZE).fill(0), ...bends]),
   };
 }
@@ -74,30 +77,25 @@ function endOfBranch(
 }
 
 /** A saddle's four branches, each from the saddle on: the unstable ones forwards, and the stable ones backwards. */
-export function* branchesOf(
+export function branchesOf(
   dynamics: Dynamics,
   saddle: Equilibrium,
   bounds: Cell,
   saddles: Equilibrium[],
-): Job<Half[]> {
-  const sizes = bounds.highs.map((high, i) => high - bounds.lows[i]);
-  const halves: Half[] = [];
-  for (const eigenvector of eigenvectorsOf(saddle)) {
+): CheckedOrbit[] {
+  const sides = bounds.highs.map((high, i) => high - bounds.lows[i]);
+  const sizes = sides.map((side) => FIRST_OFFSET * side);
+  return eigenvectorsOf(saddle).flatMap((eigenvector) => {
     const { eigenvalue, vector } = eigenvector;
-    const offset = offsetAlong(dynamics, saddle.at, eigenvector, sizes);
-    for (const side of [1, -1]) {
-      const start = saddle.at.map((value, i) => value + side * offset * vector[i]);
-      const isEnd = endOfBranch(saddle.at, saddles, sizes);
-      const trail = yield* follow(dynamics, {
-        start,
-        direction: Math.sign(eigenvalue),
-        bounds,
-        sizes: sizes.map((size) => FIRST_OFFSET * size),
-        laps: LAPS,
-        isEnd,
-      });
-      halves.push(yield* halfOf(prefixed(trail, saddle.at, 1 / Math.abs(eigenvalue))));
+    const offset = offsetAlong(dynamics, saddle.at, eigenvector, sides);
+    function* pass(side: number, tolerance: number): Job<Trail> {
+      // The start's error goes with the square of its offset.
+      const share = Math.sqrt(tolerance / ROUGH);
+      const start = saddle.at.map((value, i) => value + side * share * offset * vector[i]);
+      const isEnd = endOfBranch(saddle.at, saddles, sides);
+      const course = { start, direction: Math.sign(eigenvalue), bounds, sizes, laps: LAPS, isEnd };
+      return ledIn(yield* follow(dynamics, course, tolerance), saddle.at, share, Math.abs(eigenvalue));
     }
-  }
-  return halves;
+    return [1, -1].map((side) => new CheckedOrbit(dynamics, sizes, (tolerance) => pass(side, tolerance)));
+  });
 }

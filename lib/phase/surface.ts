@@ -27,6 +27,8 @@ interface Shape {
   system: System;
   size: number;
   breaks: { axis: number; isJump: boolean }[];
+  /** Those of its rates, as far as they have been needed. */
+  rates: Shape[];
 }
 
 function shapeOf(typed: Tree, size: number): Shape {
@@ -40,6 +42,7 @@ function shapeOf(typed: Tree, size: number): Shape {
   return {
     system: systemOf([...guarded, ...rates.flat(), ...breaks.map(({ test }) => test)]),
     size,
+    rates: [],
     breaks: breaks.map(({ variables, isJump }) => ({
       axis: variables.length > 1 ? ASLANT : variables[0],
       isJump,
@@ -57,8 +60,10 @@ export class Surface {
   brokenBy = UNBROKEN;
   mayJump = false;
   readonly canBreak: boolean;
+  readonly canJump: boolean;
   private readonly enclosure: Enclosure;
-  private readonly slopes: Slopes;
+  private slopes?: Slopes;
+  private readonly rates: Surface[] = [];
   private readonly box: Box;
   private readonly point: Float64Array;
   private readonly out: Float64Array;
@@ -68,8 +73,8 @@ export class Surface {
     private readonly parameters: readonly number[],
   ) {
     this.canBreak = shape.breaks.length > 0;
+    this.canJump = shape.breaks.some(({ isJump }) => isJump);
     this.enclosure = enclosureOf(shape.system);
-    this.slopes = compiledSlopes(shape.system)(parameters);
     this.box = boxOf(shape.size + 1);
     this.point = new Float64Array(shape.size);
     this.out = new Float64Array(shape.system.size);
@@ -78,6 +83,7 @@ export class Surface {
   /** The result holds until the next call, as does that of `over`. */
   at(point: readonly number[]): Float64Array {
     for (let i = 0; i < point.length; i++) this.point[i] = point[i];
+    this.slopes ??= compiledSlopes(this.shape.system)(this.parameters);
     this.slopes(0, this.point, this.out);
     return this.out;
   }
@@ -100,6 +106,22 @@ export class Surface {
       this.mayJump ||= isJump;
     }
     return ranges;
+  }
+
+  /** Its rate by a variable, which breaks at its kinks too. */
+  rateBy(variable: number): Surface {
+    const { rates, system, size } = this.shape;
+    rates[variable] ??= shapeOf(system.trees[1 + variable], size);
+    return (this.rates[variable] ??= new Surface(rates[variable], this.parameters));
+  }
+
+  isWholeOver(cell: Cell): boolean {
+    if (this.canBreak) this.over(cell);
+    return this.brokenBy === UNBROKEN;
+  }
+
+  isSmoothOver(cell: Cell): boolean {
+    return this.isWholeOver(cell) && cell.lows.every((_, j) => this.rateBy(j).isWholeOver(cell));
   }
 
   /** How far rounding may have moved the value at a point. */

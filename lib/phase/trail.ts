@@ -1,6 +1,3 @@
-import type { Job } from '../job';
-import { indexing } from '../plot/curves/indexing';
-import type { IndexedTrack } from '../plot/curves/track';
 import { BEND_SIZE, bendOf } from '../solver/bend';
 import type { Solution } from '../solver/solution';
 
@@ -11,12 +8,8 @@ export interface Trail {
   times: number[];
   columns: number[][];
   bends: number[][];
-}
-
-/** A trail as it is drawn, with a track for every variable. */
-export interface Half {
-  direction: number;
-  tracks: IndexedTrack[];
+  /** It took all the steps that a tight pass may. */
+  isSpent?: boolean;
 }
 
 export function trailFrom(start: number[], direction: number): Trail {
@@ -50,17 +43,10 @@ export function extend(trail: Trail, { points, bends }: Solution, step: number):
   }
 }
 
-export function* halfOf({ direction, times, columns, bends }: Trail): Job<Half> {
-  const xs = new Float64Array(times);
-  const tracks: IndexedTrack[] = [];
-  for (let i = 0; i < columns.length; i++) {
-    const column = {
-      xs,
-      raw: new Float64Array(columns[i]),
-      bends: new Float64Array(bends[i]),
-      isEven: false,
-    };
-    tracks.push(yield* indexing(column, false));
-  }
-  return { direction, tracks };
+/** Takes back a trail's last steps, if there are any to take. */
+export function withoutLast<Own extends Trail>(trail: Own, steps: number): Own {
+  const rows = trail.times.length - Math.max(0, steps);
+  for (const column of [trail.times, ...trail.columns]) column.length = rows;
+  for (const bends of trail.bends) bends.length = (rows - 1) * BEND_SIZE;
+  return trail;
 }

@@ -12,6 +12,8 @@ export interface SolveOptions {
   chunk?: number;
   /** For a method that checks itself: one loose pass, unchecked, for a picture that is wanted at once. */
   isDraft?: boolean;
+  /** For such a draft: the tolerance of its pass, where the caller checks it. */
+  tolerance?: number;
   /** For a method that checks itself: its tightest pass is not thinned to the point limit. */
   keepsAll?: boolean;
   /** For a method that checks itself: whether a path that has five digits, with these errors at its end, will do. */

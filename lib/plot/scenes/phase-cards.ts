@@ -4,6 +4,7 @@ import { pixelsApart } from '../../phase/cell';
 import { eigenvectorsOf, type Equilibrium } from '../../phase/classify';
 import type { Equilibria } from '../../phase/equilibria';
 import { nearestOn } from '../../phase/equilibrium-line';
+import { roundedWithin } from '../../phase/root';
 import type { Eigenvalue } from '../../solver/eigenvalues';
 import { plot, size } from '../../theme';
 import { isWithin, toPixels, toValues, type Frame, type Point } from '../view/viewport';
@@ -40,11 +41,13 @@ function formatEigenvalues(eigenvalues: Eigenvalue[]): string {
 }
 
 function cardOf(point: Equilibrium, { plane, variables }: Marked, t: Translate): EquilibriumCard {
-  const { at, kind, linear } = point;
+  const { at, doubt, kind, linear } = point;
   const order = variables.length === 2 ? plane : variables.map((_, i) => i);
+  // Rounding smears a multiple root out, so its last digits may not hold.
+  const placeOf = (i: number): number => (kind === 'degenerate' ? roundedWithin(at[i], doubt[i]) : at[i]);
   const title = t(`kind.${kind}`);
   const figures = [
-    order.map((i) => `${variables[i]} = ${formatNumber(at[i])}`).join(', '),
+    order.map((i) => `${variables[i]} = ${formatNumber(placeOf(i))}`).join(', '),
     linear ? t('phase.eigenvalues', { values: formatEigenvalues(linear.eigenvalues) }) : t('phase.notSmooth'),
     ...eigenvectorsOf(point).map(({ eigenvalue, vector }) =>
       t('phase.eigenvector', {

@@ -1,10 +1,13 @@
 import { formatNumber } from '../../format';
 import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
-import type { Region } from '../../phase/cell';
+import { radiiOf, type Region } from '../../phase/cell';
+import type { CheckedOrbit } from '../../phase/checked-orbit';
 import type { Cycle } from '../../phase/cycles';
 import type { Equilibria } from '../../phase/equilibria';
-import type { Portrait, Seed } from '../../phase/portrait';
+import type { Half } from '../../phase/half';
+import type { Portrait } from '../../phase/portrait';
+import { roundedUp } from '../../problem/prepare';
 import { opacity, plot, size } from '../../theme';
 import { pathOf } from '../curves/path';
 import { trace } from '../curves/trace';
@@ -51,6 +54,8 @@ export interface Setting {
   /** Where the run starts, and the first view. */
   start: number[];
   home: View;
+  /** A slider is moving, and orbits are left unchecked. */
+  isDraft: boolean;
 }
 
 const knownRegions = new WeakMap<Frame, Region[]>();
@@ -62,7 +67,11 @@ function canvasOf(plane: Plane, frame: Frame): Region {
   return (known[plane[0]] ??= regionOf(plane, frame, plot.overscan));
 }
 
-function* cyclesOf({ portrait, choices, start, home }: Setting, fillSeeds: Seed[]): Job<Cycle[]> {
+function* cyclesOf({ portrait, choices, start, home }: Setting, fillStarts: number[][]): Job<Cycle[]> {
+  const { fill } = choices;
+  const fillSeeds = fill
+    ? fillStarts.slice(0, SCOUTED_FILL).map((start) => ({ start, radii: radiiOf(fill) }))
+    : [];
   const radii = byVariable(choices.axes, { x: home.x.radius, y: home.y.radius });
   const own = yield* portrait.cyclesFrom({ start, radii }, [], false);
   const limits = own.filter(({ kind }) => kind !== 'closed');
@@ -79,61 +88,116 @@ function* cyclesOf({ portrait, choices, start, home }: Setting, fillSeeds: Seed[
   return closed ? [...limits, closed] : limits;
 }
 
-export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Job<PlanePortrait> {
-  const { portrait, choices, variables, home } = setting;
-  const { axes: plane, seeds, fill } = choices;
-  const region = canvasOf(plane, frame);
-  const drawn: PlanePortrait = { equilibria: null, under: [], orbits: [], keys: [], captions: [] };
-  const { under, orbits, keys, captions } = drawn;
-  const leftOut: string[] = [];
+function periodText({ period, periodError }: Cycle): string {
+  const shown = formatNumber(period, PERIOD_DIGITS);
+  if (2 * periodError <= period / 10 ** PERIOD_DIGITS) return shown;
+  return `${shown} ± ${formatNumber(roundedUp(periodError + Math.abs(Number(shown) - period)))}`;
+}
 
-  if (choices.equilibria) {
-    drawn.equilibria = yield* portrait.equilibriaIn(region);
-    if (drawn.equilibria) under.push(equilibriumLineLayer(drawn.equilibria.lines, plane));
-    else leftOut.push(t('phase.equilibria'));
+/** Gathers one frame's portrait, layer by layer. */
+class Drawing implements PlanePortrait {
+  equilibria: Equilibria | null = null;
+  readonly under: Layer[] = [];
+  readonly orbits: Orbit[] = [];
+  readonly keys: Key[] = [];
+  readonly captions: Caption[] = [];
+  private readonly leftOut: string[] = [];
+  private isCutShort = false;
+  private readonly portrait: Portrait;
+  private readonly plane: Plane;
+  private readonly region: Region;
+
+  constructor(
+    private readonly setting: Setting,
+    private readonly frame: Frame,
+    private readonly t: Translate,
+  ) {
+    this.portrait = setting.portrait;
+    this.plane = setting.choices.axes;
+    this.region = canvasOf(this.plane, frame);
   }
 
-  const nullclines = choices.nullclines ? yield* portrait.nullclinesIn(region) : [];
-  nullclines.forEach((nullcline, i) => {
-    const name = `${variables[i]}' = 0`;
-    if (!nullcline) return leftOut.push(name);
-    under.push(...nullclineLayers(nullcline, i, plane));
-    keys.push({ label: name, style: nullclineLook(i) });
-  });
-
-  const filling = fill && (yield* portrait.fillingOf(fill));
-  if (filling) orbits.push({ id: 'fill-orbits', style: ORBIT_LOOK, pieces: piecesOf(plane, filling.halves) });
-  for (const seed of seeds) {
-    const { halves } = yield* portrait.orbitThrough(seed);
-    orbits.push({ id: 'extra-orbit', style: ORBIT_LOOK, pieces: piecesOf(plane, halves) });
+  *addEquilibria(): Job<void> {
+    this.equilibria = yield* this.portrait.equilibriaIn(this.region);
+    if (this.equilibria) this.under.push(equilibriumLineLayer(this.equilibria.lines, this.plane));
+    else this.leftOut.push(this.t('phase.equilibria'));
   }
 
-  if (choices.separatrices) {
-    const halves = yield* portrait.separatricesIn(region, regionOf(plane, { ...frame, view: home }, 0));
-    if (!halves) leftOut.push(t('phase.separatrices'));
-    else if (halves.length === 0) captions.push({ role: 'remark', look: null, text: t('phase.noSaddle') });
-    for (const { name, direction, look } of halves?.length ? BRANCHES : []) {
-      const own = halves?.filter((half) => half.direction === direction) ?? [];
-      orbits.push({ id: 'separatrix', style: look, pieces: piecesOf(plane, own) });
-      keys.push({ label: t(`phase.${name}Branch`), style: look });
+  *addNullclines(): Job<void> {
+    (yield* this.portrait.nullclinesIn(this.region)).forEach((nullcline, i) => {
+      const name = `${this.setting.variables[i]}' = 0`;
+      if (!nullcline) return this.leftOut.push(name);
+      this.under.push(...nullclineLayers(nullcline, i, this.plane));
+      this.keys.push({ label: name, style: nullclineLook(i) });
+    });
+  }
+
+  *addOrbits(id: string, checkable: CheckedOrbit[]): Job<void> {
+    const pieces = piecesOf(this.plane, yield* this.halvesOf(checkable));
+    this.orbits.push({ id, style: ORBIT_LOOK, pieces });
+  }
+
+  *addSeparatrices(): Job<void> {
+    const { plane, t } = this;
+    const home = regionOf(plane, { ...this.frame, view: this.setting.home }, 0);
+    const branches = yield* this.portrait.separatricesIn(this.region, home);
+    if (!branches) return void this.leftOut.push(t('phase.separatrices'));
+    if (branches.length === 0) return this.remark(t('phase.noSaddle'));
+    const halves = yield* this.halvesOf(branches);
+    for (const { name, direction, look } of BRANCHES) {
+      const own = halves.filter((half) => half.direction === direction);
+      this.orbits.push({ id: 'separatrix', style: look, pieces: piecesOf(plane, own) });
+      this.keys.push({ label: t(`phase.${name}Branch`), style: look });
     }
   }
 
-  const radii = fill?.highs.map((high, i) => (high - fill.lows[i]) / 2) ?? [];
-  const fillSeeds = filling?.starts.slice(0, SCOUTED_FILL).map((start) => ({ start, radii })) ?? [];
-  const periods: Key[] = [];
-  for (const { kind, period, half } of yield* cyclesOf(setting, fillSeeds)) {
-    const look = CYCLE_LOOKS[kind];
-    const pieces = piecesOf(plane, [half]);
-    if (look)
-      under.push({ id: 'limit-cycle', style: look, path: (shown) => pathOf(trace(pieces, shown)[0]) });
-    const params = { period: formatNumber(period, PERIOD_DIGITS) };
-    // A caption would cover much of a low plot.
-    if (frame.height < size.lowPlot) periods.push({ label: t('cycle.period', params), style: look });
-    else captions.push({ role: 'cycle', look, text: t(`cycle.${kind}`, params) });
+  *addCycles(cycles: Cycle[]): Job<void> {
+    const periods: Key[] = [];
+    for (const cycle of cycles) {
+      const look = CYCLE_LOOKS[cycle.kind];
+      const params = { period: periodText(cycle) };
+      // A caption would cover much of a low plot.
+      if (this.frame.height < size.lowPlot)
+        periods.push({ label: this.t('cycle.period', params), style: look });
+      else this.captions.push({ role: 'cycle', look, text: this.t(`cycle.${cycle.kind}`, params) });
+      if (!look) continue;
+      const half = yield* cycle.lap.drawnIn(this.region);
+      const pieces = piecesOf(this.plane, [half]);
+      this.isCutShort ||= half.isCutShort;
+      this.under.push({ id: 'limit-cycle', style: look, path: (shown) => pathOf(trace(pieces, shown)[0]) });
+    }
+    this.keys.unshift(...periods);
   }
-  keys.unshift(...periods);
-  if (leftOut.length > 0)
-    captions.push({ role: 'notice', look: null, text: t('phase.tooMany', { layers: leftOut.join(', ') }) });
-  return drawn;
+
+  tellWhatIsMissing(): void {
+    const layers = this.leftOut.join(', ');
+    if (layers) this.captions.push({ role: 'notice', look: null, text: this.t('phase.tooMany', { layers }) });
+    if (this.isCutShort) this.remark(this.t('phase.cutShort'));
+  }
+
+  private remark(text: string): void {
+    this.captions.push({ role: 'remark', look: null, text });
+  }
+
+  private *halvesOf(checkable: CheckedOrbit[]): Job<Half[]> {
+    const halves: Half[] = [];
+    for (const each of checkable)
+      halves.push(yield* this.setting.isDraft ? each.draft() : each.drawnIn(this.region));
+    this.isCutShort ||= halves.some((half) => half.isCutShort);
+    return halves;
+  }
+}
+
+export function* planePortrait(setting: Setting, frame: Frame, t: Translate): Job<PlanePortrait> {
+  const { portrait, choices } = setting;
+  const drawing = new Drawing(setting, frame, t);
+  if (choices.equilibria) yield* drawing.addEquilibria();
+  if (choices.nullclines) yield* drawing.addNullclines();
+  const filling = choices.fill && (yield* portrait.fillingOf(choices.fill));
+  if (filling) yield* drawing.addOrbits('fill-orbits', filling.halves);
+  for (const seed of choices.seeds) yield* drawing.addOrbits('extra-orbit', portrait.orbitThrough(seed));
+  if (choices.separatrices) yield* drawing.addSeparatrices();
+  yield* drawing.addCycles(yield* cyclesOf(setting, filling?.starts ?? []));
+  drawing.tellWhatIsMissing();
+  return drawing;
 }

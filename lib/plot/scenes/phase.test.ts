@@ -108,6 +108,13 @@ describe('a card', () => {
     ]);
   });
 
+  test('gives a triple root only the digits that hold, and a simple one all of its own', () => {
+    const placeOf = (f, g, x) => cardAt(from(`u' = ${f}\nv' = ${g}`, [1, 0]), { x, y: 0 }, SQUARE).figures[0];
+    expect(placeOf('u - u^3/3 - v', '0.08(u - v)', 0)).toBe('u = 0, v = 0');
+    expect(placeOf('tanh(u - pi/7) - u + pi/7 - v', '-v', 0.45)).toMatch(/^u = 0.448(8|799), v = 0$/);
+    expect(placeOf('1e-20 - u', '-v', 0)).toBe('u = 1e-20, v = 0');
+  });
+
   test('tells of the tapped point of a line', () => {
     expect(cardAt(from("u' = -u v\nv' = u v - v", [1, 1]), { x: 1.5, y: 0.05 }, SQUARE).spoken).toContain(
       'Line of equilibria. u = 1.5, v = 0. Eigenvalues: 0.5, 0',
@@ -146,6 +153,25 @@ test('a limit cycle is told once, however many orbits settle on it and however r
   const scene = sceneOf(run, { seeds, fill: regionOf([0, 1], SQUARE, 0) });
   expect(captionsOf(scene, 'cycle')).toEqual(['Stable limit cycle, period 6.6633']);
   expect(ids(scene.under).filter((id) => id === 'limit-cycle')).toHaveLength(1);
+});
+
+test('a period that is not known to five digits comes with its error', () => {
+  const [f, g] = ['1e-5(1 - u^2 - v^2)', '(u^2 + v^2)'];
+  const [text] = captionsOf(sceneOf(from(`u' = u*${f} - v*${g}\nv' = v*${f} + u*${g}`, [0.9, 0])), 'cycle');
+  const [period, error] = text
+    .match(/^Stable limit cycle, period (.*) ± (.*)$/)
+    .slice(1)
+    .map(Number);
+  expect([Math.abs(period - 2 * Math.PI) <= error, error < 0.01]).toEqual([true, true]);
+});
+
+test('a remark tells of an orbit that is cut off, and a draft is left unchecked', () => {
+  const run = from("u' = v*(u - 1)\nv' = 0.002", [0, 0]);
+  const choices = { ...FIRST_PHASE_CHOICES, seeds: [{ start: [2, -1], radii: [2, 3] }] };
+  const remarks = [false, true].map((isDraft) =>
+    captionsOf(finish(phaseScene({ ...studyOf(run), isDraft }, choices, t, SQUARE)), 'remark'),
+  );
+  expect(remarks).toEqual([[en['phase.cutShort']], []]);
 });
 
 test('a dragged cursor stays on its lap of Lorenz', () => {

@@ -69,7 +69,8 @@ export function* phaseScene(
   const fields = knownFields.get(run) ?? [];
   knownFields.set(run, fields);
   const field = hasFlow && choices.field ? [(fields[plane[0]] ??= fieldLayer(flow))] : [];
-  const setting = portrait && hasFlow && { portrait, choices, variables, start: run.spec.y0, home };
+  const setting = portrait &&
+    hasFlow && { portrait, choices, variables, start: run.spec.y0, home, isDraft: study.isDraft };
   const drawn = setting && frame ? yield* planePortrait(setting, frame, t) : null;
   const equilibria = hasFlow
     ? drawn?.equilibria

@@ -55,7 +55,7 @@ export interface Ladder {
 export function* climbing(
   system: System,
   spec: RunSpec,
-  { isCancelled, isDraft, isEnough }: SolveOptions,
+  { isCancelled, isDraft, isEnough, tolerance }: SolveOptions,
 ): Job<Ladder> {
   let start: Start | null = null;
   function* passAt(level: number, effort: Effort, bounds: Partial<RunSpec> = {}): Job<Pass> {
@@ -67,7 +67,7 @@ export function* climbing(
     return pass;
   }
 
-  const loosest = { tolerance: LOOSEST, rough: ROUGH[0] };
+  const loosest = { tolerance: tolerance ?? LOOSEST, rough: tolerance ?? ROUGH[0] };
   let first = yield* passAt(0, loosest);
   if (first.path.steps === 0 && first.halt?.reason === 'divergence') {
     start = yield* startBeside(system, spec, first);

@@ -1,0 +1,52 @@
+import type { Job } from '../job';
+import type { Region } from './cell';
+import { Doubted, gapsBetween, magnified } from './doubts';
+import { ROUGH, TOLERANCES, type Dynamics } from './dynamics';
+import { firstSteps, halfOf, type Half } from './half';
+import type { Trail } from './trail';
+
+/** In pixels. Passes that are this close make the same picture. */
+const UNSEEN = 0.25;
+
+/** An orbit from a point on, one way. It is followed at ever tighter tolerances, as far as a picture needs. */
+export class CheckedOrbit {
+  private level = 0;
+  private latest?: Half;
+  private checked?: Doubted;
+  /** The rough pass, if all of it was compared. It is quicker to draw. */
+  private plain?: Half;
+
+  /** `sizes` is how large the picture is for which `pass` follows it. */
+  constructor(
+    private readonly dynamics: Dynamics,
+    private readonly sizes: number[],
+    private readonly pass: (tolerance: number) => Job<Trail>,
+  ) {}
+
+  /** Unchecked, for a picture that is wanted at once. */
+  *draft(): Job<Half> {
+    return (this.latest ??= yield* halfOf(yield* this.pass(ROUGH)));
+  }
+
+  /** The tighter of two passes that agree in a region. If none do, it ends where the last two part. */
+  *drawnIn(region: Region): Job<Half> {
+    while (!this.checked?.holdsIn(region) && this.level < TOLERANCES.length - 1) yield* this.tighten(region);
+    const checked = this.checked as Doubted;
+    if (this.plain && checked.worst.every((doubt, i) => doubt <= UNSEEN * region.pixel[i])) return this.plain;
+    return yield* checked.drawnIn(region);
+  }
+
+  private *tighten({ pixel }: Region): Job<void> {
+    const { dynamics, sizes } = this;
+    const rough = yield* this.draft();
+    const level = this.level + 1;
+    const tolerance = TOLERANCES[level];
+    const fine = yield* halfOf(yield* this.pass(tolerance));
+    const { gaps, coversRough } = yield* gapsBetween(rough, fine, pixel);
+    const compared = yield* firstSteps(fine, gaps[0].length);
+    const own = yield* magnified(dynamics, compared, { tolerance, sizes, atStart: 0 });
+    // A job may be dropped at any pause, so these change together.
+    this.plain = coversRough && !fine.isCutShort ? rough : undefined;
+    [this.level, this.latest, this.checked] = [level, fine, new Doubted(compared, [gaps, own])];
+  }
+}
