@@ -1,7 +1,7 @@
 import { finish, type Job } from '../job';
 import { rowAtOrBefore } from '../solver/trajectory';
 import { OFF_SHARE, type Off, type OffCause, type Verdict } from '../solver/verdict';
-import { isOtherBranch } from './branch';
+import { followsSlopes } from './branch';
 import { errorsBetween } from './exact';
 import type { Run } from './run';
 import { isUnstable, stopCauseOf, type StopCause } from './stop-cause';
@@ -78,6 +78,10 @@ function* keepsShape(run: Run, truth: Truth, from: number): Job<boolean> {
   return run.points.y.length > 1;
 }
 
+function hasForked({ points, spec }: Run, { selfCheck: { forksFrom } }: Truth, row: number): boolean {
+  return forksFrom !== null && Math.abs(points.x[row] - spec.x0) > Math.abs(forksFrom - spec.x0);
+}
+
 function* wrongExactOf(run: Run, truth: Truth, columns: Float64Array[], extents: Extent[]): Job<number[]> {
   const { exact, stepsTaken } = run;
   const errors = exact ? yield* errorsBetween(exact, columns) : [];
@@ -91,7 +95,10 @@ function* wrongExactOf(run: Run, truth: Truth, columns: Float64Array[], extents:
   const wrong: number[] = [];
   for (let i = 0; i < errors.length; i++) {
     const rows = yield* rowsAbove([errors[i]], [limits[i]]);
-    if (rows && !isOtherBranch(run, columns, i, rows)) wrong.push(i);
+    if (!rows) continue;
+    const isOtherSolution =
+      hasForked(run, truth, rows[0]) && rows.every((row) => followsSlopes(run, columns, i, row));
+    if (!isOtherSolution) wrong.push(i);
   }
   return wrong;
 }
@@ -123,7 +130,7 @@ function* judging(
   const doubts = run.status === 'done' && own.endErrors ? own.endErrors : onTheWay;
   return {
     off,
-    offCause: off && (wrong ? 'wrong' : unknownCause),
+    offCause: off && (!wrong ? unknownCause : hasForked(run, truth, wrong[0]) ? 'forked' : 'wrong'),
     endErrors: unknownFrom <= last ? null : errors.map((column, i) => column[last] + doubts[i]),
     ending: own.ending,
   };

@@ -149,6 +149,7 @@ export const de: StringTable = {
   'results.lastError': 'Fehler im letzten Punkt',
   'results.leftOut': 'Ausgelassene Punkte, in denen die exakte Lösung nicht endlich ist: {count}',
   'results.cancelled': 'Die bisherigen Punkte werden ungeprüft angezeigt.',
+  'results.manySolutions': 'Dieses Problem hat mehr als eine Lösung. Als wahr gilt die, die in Ruhe bleibt.',
   'results.wrongExact':
     'Die eingegebene exakte Lösung für {names} löst diese Aufgabe nicht. Korrigieren Sie die Formel; am Verfahren liegt es nicht.',
   'results.useAutomatic': 'Automatisch',
@@ -167,6 +168,8 @@ export const de: StringTable = {
   'sound.held': 'Geprüft: Der Fehler bleibt überall unter {percent} % der Spanne der wahren Lösung.',
   'off.wrong': 'Ab {letter} = {from} um über {percent} % falsch.',
   'off.wrongBetween': 'Von {letter} = {from} bis {to} um über {percent} % falsch.',
+  'off.forked':
+    'Dieses Problem hat mehr als eine Lösung. Nach {letter} = {from} verlässt die Rechnung die, die in Ruhe bleibt.',
   'off.ended': 'Nach {letter} = {from} gibt es keine wahre Lösung. Beenden Sie das Intervall davor.',
   'off.chaos': 'Chaos verstärkt jeden Fehler: Die Werte gelten bis {letter} = {from}, danach nur die Form.',
   'off.magnified':
@@ -179,6 +182,8 @@ export const de: StringTable = {
   'ending.blowUp': 'Die wahre Lösung endet bei {letter} = {x}, wo {name} unendlich wird.',
   'ending.infiniteSlope': 'Die wahre Lösung endet bei {letter} = {x}, wo {name} senkrecht verläuft.',
   'ending.undefined': 'Die wahre Lösung endet bei {letter} = {x}: {part} ist nicht definiert.',
+  'ending.noStart':
+    'Ab {letter} = {x} lässt sich keine eindeutige Lösung verfolgen: {part} ist nicht definiert.',
   'ending.chatter': 'Ab {letter} = {x} flattert ein Schalter endlos hin und her.',
   'cure.ignorePast': 'Werte danach bedeuten nichts.',
   'cure.endEarlier': 'Beenden Sie das Intervall davor.',

@@ -141,6 +141,8 @@ export const en = {
   'results.lastError': 'Error at the last point',
   'results.leftOut': 'Points left out because the exact solution is not finite there: {count}',
   'results.cancelled': 'The points so far are shown, and are not checked.',
+  'results.manySolutions':
+    'This problem has more than one solution. The one that stays at rest is taken as true.',
   'results.wrongExact':
     'The exact solution typed for {names} does not solve this problem. Correct the formula; the method is not at fault.',
   'results.useAutomatic': 'Use Automatic',
@@ -159,6 +161,8 @@ export const en = {
   'sound.held': 'Checked: within {percent}% of the true solution’s range at every point.',
   'off.wrong': 'Off by over {percent}% from {letter} = {from} on.',
   'off.wrongBetween': 'Off by over {percent}% from {letter} = {from} to {to}.',
+  'off.forked':
+    'This problem has more than one solution. Past {letter} = {from} the run leaves the one that stays at rest.',
   'off.ended': 'There is no true solution past {letter} = {from}. End the interval before it.',
   'off.chaos':
     'Chaos magnifies every error: the values hold up to {letter} = {from}, and after that only the shape.',
@@ -172,6 +176,7 @@ export const en = {
   'ending.infiniteSlope':
     'The true solution ends at {letter} = {x}, where the slope of {name} becomes vertical.',
   'ending.undefined': 'The true solution ends at {letter} = {x}: {part} is undefined.',
+  'ending.noStart': 'No single solution can be followed from {letter} = {x}: {part} is undefined.',
   'ending.chatter': 'From {letter} = {x} a switch chatters, flipping without end.',
   'cure.ignorePast': 'Values past it mean nothing.',
   'cure.endEarlier': 'End the interval before it.',

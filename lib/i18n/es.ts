@@ -145,6 +145,8 @@ export const es: StringTable = {
   'results.lastError': 'Error en el último punto',
   'results.leftOut': 'Puntos omitidos porque la solución exacta no es finita en ellos: {count}',
   'results.cancelled': 'Se muestran los puntos calculados, sin comprobar.',
+  'results.manySolutions':
+    'Este problema tiene más de una solución. Se toma como verdadera la que permanece en reposo.',
   'results.wrongExact':
     'La solución exacta escrita para {names} no resuelve este problema. Corrija la fórmula; el fallo no es del método.',
   'results.useAutomatic': 'Usar Automático',
@@ -164,6 +166,8 @@ export const es: StringTable = {
     'Comprobado: el error no supera en ningún punto el {percent} % del rango de la solución verdadera.',
   'off.wrong': 'Se desvía más del {percent} % desde {letter} = {from}.',
   'off.wrongBetween': 'Se desvía más del {percent} % de {letter} = {from} a {to}.',
+  'off.forked':
+    'Este problema tiene más de una solución. Tras {letter} = {from}, el cálculo abandona la que permanece en reposo.',
   'off.ended': 'No hay solución verdadera tras {letter} = {from}. Termine el intervalo antes.',
   'off.chaos':
     'El caos amplifica todo error: los valores valen hasta {letter} = {from}; después, solo la forma.',
@@ -178,6 +182,7 @@ export const es: StringTable = {
   'ending.infiniteSlope':
     'La solución verdadera termina en {letter} = {x}, donde la pendiente de {name} se hace vertical.',
   'ending.undefined': 'La solución verdadera termina en {letter} = {x}: {part} no está definido.',
+  'ending.noStart': 'No se puede seguir una solución única desde {letter} = {x}: {part} no está definido.',
   'ending.chatter': 'Desde {letter} = {x} un conmutador oscila sin fin.',
   'cure.ignorePast': 'Los valores posteriores no significan nada.',
   'cure.endEarlier': 'Termine el intervalo antes.',

@@ -147,6 +147,8 @@ export const fr: StringTable = {
   'results.lastError': 'Erreur au dernier point',
   'results.leftOut': 'Points omis car la solution exacte n’y est pas finie : {count}',
   'results.cancelled': 'Les points déjà calculés sont affichés, sans vérification.',
+  'results.manySolutions':
+    'Ce problème a plusieurs solutions. Celle qui reste au repos est tenue pour vraie.',
   'results.wrongExact':
     'La solution exacte saisie pour {names} ne résout pas ce problème. Corrigez la formule ; la méthode n’est pas en cause.',
   'results.useAutomatic': 'Passer en auto',
@@ -165,6 +167,8 @@ export const fr: StringTable = {
   'sound.held': 'Vérifié : l’écart reste partout sous {percent} % de l’étendue de la vraie solution.',
   'off.wrong': 'Écart de plus de {percent} % à partir de {letter} = {from}.',
   'off.wrongBetween': 'Écart de plus de {percent} % de {letter} = {from} à {to}.',
+  'off.forked':
+    'Ce problème a plusieurs solutions. Après {letter} = {from}, le calcul quitte celle qui reste au repos.',
   'off.ended': 'Il n’y a pas de vraie solution après {letter} = {from}. Arrêtez l’intervalle avant.',
   'off.chaos':
     'Le chaos amplifie toute erreur : les valeurs tiennent jusqu’à {letter} = {from}, ensuite seule la forme.',
@@ -179,6 +183,8 @@ export const fr: StringTable = {
   'ending.infiniteSlope':
     'La vraie solution s’arrête en {letter} = {x}, où la pente de {name} devient verticale.',
   'ending.undefined': 'La vraie solution s’arrête en {letter} = {x} : {part} n’est pas défini.',
+  'ending.noStart':
+    'Aucune solution unique ne peut être suivie depuis {letter} = {x} : {part} n’est pas défini.',
   'ending.chatter': 'Dès {letter} = {x}, une commutation bascule sans fin.',
   'cure.ignorePast': 'Au-delà, les valeurs n’ont aucun sens.',
   'cure.endEarlier': 'Arrêtez l’intervalle avant.',

@@ -3,6 +3,7 @@ import type { Run } from '../analysis/run';
 import { formatApart, formatNumber, formatPadded } from '../format';
 import type { Translate } from '../i18n/translate';
 import { roundedUp } from '../problem/prepare';
+import { failsToStart } from '../solver/verdict';
 
 /** A variable at x end, as `name` and then `rest`. Only the name may be shortened. */
 export interface Answer {
@@ -25,7 +26,9 @@ function valueText(value: number, error: number, isOwn: boolean): string {
   const digits = digitsThatHold(value, error);
   if (digits === MOST_DIGITS) return formatNumber(value, digits);
   if (digits >= (isOwn ? 1 : ENOUGH_DIGITS)) return formatPadded(value, digits);
-  const shown = formatNumber(value, isOwn ? 1 : MOST_DIGITS);
+  const shown = isOwn
+    ? formatNumber(Math.abs(value) > error ? value : 0, 1)
+    : formatNumber(value, MOST_DIGITS);
   return `${shown} ± ${formatNumber(roundedUp(error + Math.abs(Number(shown) - value)))}`;
 }
 
@@ -36,6 +39,7 @@ export function answersOf(run: Run, check: Check | null, t: Translate): Answer[]
   const withoutValue = (words: string): Answer[] => [{ name: model.variables[0], rest: `${place} ${words}` }];
   if (status === 'cancelled') return withoutValue(t('answer.notReached'));
   if (!check) return withoutValue('= …');
+  if (check.ending && failsToStart(check.ending, spec)) return withoutValue(t('answer.unknown'));
   if (check.ending && check.ending.cause !== 'chatter') return withoutValue(t('answer.none'));
   if (status === 'stopped') return withoutValue(t('answer.notReached'));
   const { endErrors } = check;

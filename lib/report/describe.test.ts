@@ -82,6 +82,30 @@ describe('the answer', () => {
     },
   );
 
+  test('is not said not to exist where the start has no slope', () => {
+    expect(header("y y' = x", { ...auto, y0Exprs: ['0'] }).answer).toBe('y(10) is not known');
+  });
+
+  test('is 0 with a bound where its error is the larger', () => {
+    const { answer } = header("y' = -x/y", { ...auto, xEndExpr: '1' });
+    expect(answer).toMatch(/^y\(1\) = 0 ± [\d.]+e-[5-9]$/);
+  });
+
+  test.each([
+    ["y' = 3y^(2/3)", '0', true],
+    ["y' = sqrt(y)(x - 3)", '1', true],
+    ["y' = sqrt(1 - y^2)", '-1', true],
+    ["y' = sign(y)", '0', true],
+    ["y' = sqrt(1 - y^2)", '0', false],
+    ["y' = -sqrt(y)", '1', false],
+    ["y' = -sign(y)", '0', false],
+    ["y' = abs(y)", '0', false],
+    ["y' = y^0.9", '1e-30', false],
+  ])('to %s from %s is said to be one of several: %s', (text, y0, isOneOfSeveral) => {
+    const { notes, isSound } = header(text, { ...auto, y0Exprs: [y0] });
+    expect([isSound, notes]).toEqual([true, isOneOfSeveral ? [t('results.manySolutions')] : []]);
+  });
+
   test('of a cancelled run claims nothing', () => {
     const run = { ...runOf("y' = y", euler('1')), status: 'cancelled', stopX: 4 };
     expect(describeRun(run, null, t)).toMatchObject({
@@ -106,10 +130,13 @@ const FAULTS = [
   ['a pole at 0', "y' = 1/x", { ...auto, x0Expr: '-1' }, /ends at x = 0, where y blows up\./, false],
   ['a pole that no double hits', "y' = -y tan(x)", auto, /ends at x = 1\.5708: tan\(x\) is undefined\./, false],
   ['a part with pi in it', "y' = 1/(pi x)", auto, /: 1\/\(3\.14159·x\) with x = 0 is undefined\./, false],
-  ['a number that is none', "y' = asin(3)", auto, /ends at x = 0: y' is undefined\./, false],
+  ['a number that is none', "y' = asin(3)", auto, /^No single solution can be followed from x = 0: y' is undefined\./, false],
   ['cancellation', "y' = cosh(x)^2 - sinh(x)^2", { ...auto, xEndExpr: '30' }, /^Terms .* cancel .* past x = 1\d/, false],
-  ['a start on the edge', "u' = 1\nv' = asin(v)", auto, /ends at x = 0: asin\(v\) with v = 1\.0+\d+ is undefined\./, false],
-  ['no solution at all', "y' = 1/x", auto, /ends at x = 0.* Start from another point\.$/, false],
+  ['a start on the edge', "u' = 1\nv' = asin(v)", auto, /from x = 0: asin\(v\) with v = 1\.0+\d+ is undefined\./, false],
+  ['no solution at all', "y' = 1/x", auto, /^No single solution .* from x = 0.* Start from another point\.$/, false],
+  ['a root too steep to start on', "y' = x^-0.9", auto, /^No single solution can be followed from x = 0: x\^\(-0\.9\)/, false],
+  ['0/0 on the way', "y' = x/y", { ...auto, x0Expr: '1', xEndExpr: '-1' }, /values past x = 0 may be off\./, false],
+  ['another solution', "y' = 3y^(2/3)", { method: 'rk4', y0Exprs: ['-1'], xEndExpr: '3' }, /^This problem has more than one solution\. Past x = 1\.\d the run leaves/, true],
   ['a step out of the domain', "y' = -y\nz' = sqrt(y)", euler('1.5'), /sqrt\(y\) with y = -[\d.e-]+ is undefined\. Use Automatic\.$/, true],
   ['an undefined start', "y' = sin(x)/x", euler('0.1'), /^sin\(x\)\/x with x = 0 is undefined, but only at the start/, true],
   ['an unstable step', "y' = -20y", euler('0.25', '200'), /^Euler is unstable at this h\. Try a smaller h\.$/, true],

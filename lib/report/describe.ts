@@ -43,10 +43,16 @@ function soundWords({ selfCheck }: Run, t: Translate): string {
   return selfCheck ? t('sound.own') : t('sound.held', { percent: 100 * OFF_SHARE });
 }
 
-function notesOf({ model, status, pointsLeftOut }: Run, check: Check | null, t: Translate): string[] {
+function notesOf(
+  { model, status, pointsLeftOut, selfCheck }: Run,
+  check: Check | null,
+  t: Translate,
+): string[] {
   const notes = status === 'cancelled' ? [t('results.cancelled')] : [];
   const names = check?.wrongExact.map((i) => model.variables[i]).join(', ');
   if (names) notes.push(t('results.wrongExact', { names }));
+  const forksFrom = (check?.truth?.selfCheck ?? selfCheck)?.forksFrom ?? null;
+  if (check && forksFrom !== null && check.offCause !== 'forked') notes.push(t('results.manySolutions'));
   if (pointsLeftOut > 0) notes.push(t('results.leftOut', { count: pointsLeftOut }));
   return notes;
 }

@@ -9,12 +9,14 @@ import type { Translate } from '../i18n/translate';
 import type { Fault } from '../solver/fault';
 import { METHODS } from '../solver/method-table';
 import type { RunSpec } from '../solver/spec';
-import { OFF_SHARE, type Ending, type Off, type OffCause } from '../solver/verdict';
+import { failsToStart, OFF_SHARE, type Ending, type Off, type OffCause } from '../solver/verdict';
 
 const LONGEST_PART = 40;
 const MOST_VALUES = 3;
 const VALUE_DIGITS = 3;
 const OFF_DIGITS = 3;
+/** As a share of the way from 0 to the nearer end of an interval that holds it. */
+const NEARLY_ZERO = 1e-3;
 /** Automatic is offered for a gain of at least this share of the way. */
 const SLACK = 0.05;
 const WORKED_OUT_NUMBER = /\d+\.\d{12,}/g;
@@ -26,6 +28,8 @@ export function placeText(x: number, { x0, xEnd }: RunSpec): string {
 
 /** An error grows by degrees, so its place gets only the digits that resolve a hundredth of the interval. */
 function roughPlaceText(x: number, { x0, xEnd }: RunSpec): string {
+  if (x0 * xEnd < 0 && Math.abs(x) < NEARLY_ZERO * Math.min(Math.abs(x0), Math.abs(xEnd)))
+    return formatNumber(0);
   const extra = Math.max(0, Math.ceil(Math.log10(Math.abs(x / (xEnd - x0)))));
   const whole = Math.min(Math.ceil(Math.log10(Math.abs(x))), 2 * OFF_DIGITS);
   return formatNumber(x, Math.min(Math.max(OFF_DIGITS + extra, whole), 17));
@@ -61,11 +65,13 @@ function faultText(
   return t('cause.partWith', { part: quoted, values: [...values].slice(0, MOST_VALUES).join(', ') });
 }
 
-function endingWords({ x, cause, variable, fault }: Ending, run: Run, t: Translate): string {
+function endingWords(ending: Ending, run: Run, t: Translate): string {
+  const { x, cause, variable, fault } = ending;
   const { model, spec } = run;
   const name = model.variables[variable ?? 0];
   const part = fault?.part ? faultText(fault, run, t) : `${name}'`;
-  const what = t(`ending.${cause}`, { letter: model.independent, x: placeText(x, spec), name, part });
+  const kind = failsToStart(ending, spec) ? 'noStart' : cause;
+  const what = t(`ending.${kind}`, { letter: model.independent, x: placeText(x, spec), name, part });
   if (cause === 'chatter') return `${what} ${t('cure.smooth')}`;
   if (x === spec.x0) return `${what} ${t('cure.otherStart')}`;
   const hasPassed = Math.abs(run.points.x[run.stepsTaken] - spec.x0) > Math.abs(x - spec.x0);

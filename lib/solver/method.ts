@@ -12,7 +12,7 @@ export interface SolveOptions {
   chunk?: number;
   /** For a method that checks itself: one loose pass, unchecked, for a picture that is wanted at once. */
   isDraft?: boolean;
-  /** For such a draft: the tolerance of its pass, where the caller checks it. */
+  /** For a method that checks itself: the tolerance of its first pass, which is a draft's only one. */
   tolerance?: number;
   /** For a method that checks itself: its tightest pass is not thinned to the point limit. */
   keepsAll?: boolean;

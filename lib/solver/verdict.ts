@@ -1,4 +1,5 @@
 import type { Fault } from './fault';
+import type { RunSpec } from './spec';
 
 export type EndingCause = 'blowUp' | 'infiniteSlope' | 'undefined' | 'chatter';
 
@@ -10,6 +11,11 @@ export interface Ending {
   variable: number | null;
   /** What is undefined just past x. */
   fault: Fault | null;
+}
+
+/** With no slope at the start a problem may have no solution, several, or one too steep to follow; nothing tells which. */
+export function failsToStart({ x, cause }: Ending, { x0 }: RunSpec): boolean {
+  return cause === 'undefined' && x === x0;
 }
 
 /** A value is off if its error is above this share of its variable's range. */
@@ -25,13 +31,14 @@ export interface Off {
  * Why a stretch is off.
  *
  * - `wrong`: the true solution is known there, and differs.
+ * - `forked`: the problem has many solutions there, and the run is not on the one at rest.
  * - `ended`: there is no true solution there.
  * - `chaos`: the equations magnify every error, and the run keeps the true solution's shape.
  * - `magnified`: they magnify errors beyond what doubles can hold.
  * - `cancellation`: their terms cancel down to rounding noise.
  * - `unchecked`: the check could not get that far.
  */
-export type OffCause = 'wrong' | 'ended' | 'chaos' | 'magnified' | 'cancellation' | 'unchecked';
+export type OffCause = 'wrong' | 'forked' | 'ended' | 'chaos' | 'magnified' | 'cancellation' | 'unchecked';
 
 /** What is known of a run's accuracy. */
 export interface Verdict {
@@ -52,6 +59,8 @@ export interface SelfCheck {
   /** An error in the fifth digit of each step grows exponentially, and puts a run off. */
   isChaotic: boolean;
   isStiff: boolean;
+  /** About where other solutions first leave this one, which stays at rest. */
+  forksFrom: number | null;
   /** Where the solution first sticks to a switch, at which the other methods chatter. */
   sticksFrom: number | null;
 }

@@ -52,6 +52,35 @@ test('a block at rest has a speed of exactly 0, and an empty tank a level of exa
   expect(lastY(solved("y' = -0.5sqrt(y)", [4], [0, 10]))).toEqual([0]);
 });
 
+test.each([
+  ["y' = sqrt(x) + 3cos(x)", [2], [0, 2], (y) => y, 2 + (2 / 3) * 2 ** 1.5 + 3 * Math.sin(2)],
+  ["y' = x sqrt(x)", [1.3], [2, 0], (y) => y, 1.3 - 0.4 * 2 ** 2.5],
+  [
+    "y' = v; v' = y^(2/3)",
+    [0.5, -1],
+    [0, 1],
+    (y, v) => v * v - 1.2 * Math.cbrt(y) ** 5,
+    1 - 1.2 * 0.5 ** (5 / 3),
+  ],
+  ["y' = v; v' = y^(2/3)", [-1, 1], [0, 2], (y, v) => v * v - 1.2 * Math.cbrt(y) ** 5, 2.2],
+])('%s from %j keeps six digits past the zero of its root', (text, y0, interval, invariant, truth) => {
+  const run = solved(text, y0, interval);
+  expect(check(run).isSound).toBe(true);
+  expect(Math.abs(invariant(...lastY(run)) / truth - 1)).toBeLessThan(1e-6);
+});
+
+test('errors go with the tolerance where the steps are as long as they may be', () => {
+  // From SciPy's DOP853 at rtol 1e-13.
+  const run = solved("y' = cos(x) - 2y ln(y)", [1], [2, 0]);
+  expect(Math.abs(lastY(run)[0] - 1.6976296975)).toBeLessThan(check(run).endErrors[0]);
+});
+
+test('a loose pass that is thrown against a pole does not end the run', () => {
+  const run = solved("y' = v; v' = x^2/(v - x y)", [1, 2], [1, 4]);
+  expect(check(run).isSound).toBe(true);
+  expect(lastY(run)[0]).toBeCloseTo(2310.25, 1);
+});
+
 test('a jump is landed on to within rounding', () => {
   const { x } = solved("y' = step(x - 1/3)", [1], [0, 1]).points;
   expect(Math.min(...x.map((value) => Math.abs(value - 1 / 3)))).toBeLessThan(2e-16);

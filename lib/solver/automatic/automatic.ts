@@ -5,7 +5,9 @@ import type { RunSpec } from '../spec';
 import type { Ending, SelfCheck, Verdict } from '../verdict';
 import { lastAgreement, type Agreement } from './agreement';
 import { isChaotic } from './chaos';
-import { climbing } from './ladder';
+import { forkOf } from './fork';
+import { foldOfErrors, knifeEdgeOf } from './knife-edge';
+import { climbing, type Ladder } from './ladder';
 import type { Pass } from './pass';
 import { regrowthOf } from './regrowth';
 import { lessSharedErrors } from './shared-errors';
@@ -14,11 +16,15 @@ import { thinned } from './thin';
 /** An ending within this share of the way travelled of 0, or of x end, is there. */
 const SAME_PLACE = 1e-9;
 
-function endingOf({ halt, lastX }: Pass, { x0, xEnd }: RunSpec): Ending | null {
+function endingOf({ coarse, fine }: Ladder, { x0, xEnd }: RunSpec): Ending | null {
+  const { lastX } = fine;
+  const reach = coarse && foldOfErrors(coarse, fine);
+  const atSingularPoint = reach ? fine.faultyHalt() : null;
+  const halt = atSingularPoint?.fault ? atSingularPoint : fine.halt;
   if (!halt?.cause) return null;
   const places = x0 * xEnd <= 0 ? [0, xEnd] : [xEnd];
   return {
-    x: places.find((x) => Math.abs(x - lastX) < SAME_PLACE * Math.abs(lastX - x0)) ?? lastX,
+    x: places.find((x) => Math.abs(x - lastX) < SAME_PLACE * Math.abs(lastX - x0) + (reach ?? 0)) ?? lastX,
     cause: halt.cause,
     variable: halt.variable ?? halt.fault?.variable ?? null,
     fault: halt.fault ?? null,
@@ -33,21 +39,19 @@ function unchecked({ path, lastX }: Pass): Agreement {
   return { isPrecise: false, lastRow, off: { from: path.x[0], to: lastX }, endErrors: null, spreads: zeros };
 }
 
-function* verdictOn(pass: Pass, spec: RunSpec, agreement: Agreement, isCompared: boolean): Job<Verdict> {
-  const regrowth = yield* regrowthOf(pass);
-  const { off, endErrors } = agreement;
-  if (regrowth !== null) {
-    const from =
-      off && Math.abs(off.from - pass.path.x[0]) < Math.abs(regrowth - pass.path.x[0]) ? off.from : regrowth;
-    return {
-      off: { from, to: pass.path.x[agreement.lastRow] },
-      offCause: 'magnified',
-      endErrors: null,
-      ending: null,
-    };
+function* verdictOn(spec: RunSpec, ladder: Ladder, agreement: Agreement): Job<Verdict> {
+  const { coarse, fine } = ladder;
+  const { off, endErrors, lastRow } = agreement;
+  const knifeEdge = coarse && !ladder.agreement ? yield* knifeEdgeOf(coarse, fine) : null;
+  const losses = [yield* regrowthOf(fine), knifeEdge].filter((x) => x !== null);
+  if (losses.length > 0) {
+    const earliest = spec.xEnd > spec.x0 ? Math.min : Math.max;
+    const to = fine.path.x[lastRow];
+    const from = earliest(...losses, off?.from ?? to);
+    return { off: { from, to }, offCause: 'magnified', endErrors: null, ending: null };
   }
-  const offCause = off && (isCompared ? 'magnified' : 'unchecked');
-  return { off, offCause, endErrors, ending: endErrors ? endingOf(pass, spec) : null };
+  const offCause = off && (coarse ? 'magnified' : 'unchecked');
+  return { off, offCause, endErrors, ending: endErrors ? endingOf(ladder, spec) : null };
 }
 
 /** Solves the problem at ever tighter tolerances until two passes agree, and gives the tighter one. */
@@ -59,7 +63,7 @@ export function* automatic(system: System, spec: RunSpec, options: SolveOptions)
   const { drowned, ...agreement } = lessSharedErrors(fine, compared);
   const verdict: Verdict = drowned
     ? { off: drowned, offCause: 'cancellation', endErrors: null, ending: null }
-    : yield* verdictOn(fine, spec, agreement, coarse !== null);
+    : yield* verdictOn(spec, ladder, agreement);
   const firstSlide = fine.phases.find(({ regime }) => regime.slides.length > 0);
   const selfCheck: SelfCheck = {
     verdict,
@@ -67,6 +71,7 @@ export function* automatic(system: System, spec: RunSpec, options: SolveOptions)
     spreads: agreement.spreads,
     isChaotic: yield* isChaotic(ladder),
     isStiff: fine.pacer.stiffSteps > fine.path.steps / 20,
+    forksFrom: options.isDraft ? null : forkOf(fine),
     sticksFrom: firstSlide ? fine.path.x[firstSlide.row] : null,
   };
 

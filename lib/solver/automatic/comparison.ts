@@ -8,6 +8,7 @@ import { pointAt, pointAtRow, valueIn, type Path } from './points';
 
 /** Errors are about in proportion to the tolerance. This share of the ratio of two tolerances is relied on. */
 const TRUST = 0.4;
+const GAIN_AT_ROOT = 1;
 /** The fine pass's error may be this share of a value at the end, and this on the way. */
 const END_SHARE = 4e-6;
 const WAY_SHARE = 1e-5;
@@ -27,6 +28,8 @@ const UNSEEN_SHARE = 1e-13;
 export const RECENT_ROWS = 6;
 /** Over this share of the way, a start from beside y0 still shows. */
 const HAIR_SHARE = 1e-3;
+/** Passes that have not settled scatter, and two of them may lie this many times closer to each other than to the truth. */
+const UNSETTLED = 4;
 /** Gathered noise is a sum of worst cases. */
 export const NOISE_OVERSTATED = 10;
 
@@ -42,21 +45,29 @@ export function rangeOf(column: Float64Array, lastRow: number): number {
   return high - low;
 }
 
-/** How far `value` lies outside all that variable i does within `shift` of x. */
-function distanceNear(path: Path, i: number, x: number, shift: number, value: number): number {
+/** Whether variable i comes within `allowed` of `value`, somewhere within `shift` of x. */
+function passesNear(
+  path: Path,
+  i: number,
+  x: number,
+  shift: number,
+  value: number,
+  allowed: number,
+): boolean {
   const ends = [x - shift, x + shift];
   const values = ends.map(
     (end) => pointAt(path, (end - path.x[0]) * (path.x[path.steps] - path.x[0]) > 0 ? end : path.x[0]).y[i],
   );
   const rows = ends.map((end) => rowAtOrBefore(path.x, end, path.steps));
   let [low, high] = [Math.min(...values), Math.max(...values)];
-  for (let row = Math.min(...rows) + 1; row <= Math.max(...rows); row++) {
+  const isNear = (): boolean => value >= low - allowed && value <= high + allowed;
+  for (let row = Math.min(...rows) + 1, last = Math.max(...rows); row <= last && !isNear(); row++) {
     // A peak lies between the rows.
     const reach = bendReach(path.bends[i], (row - 1) * BEND_SIZE);
     low = Math.min(low, path.y[i][row] - reach);
     high = Math.max(high, path.y[i][row] + reach);
   }
-  return Math.max(low - value, value - high, 0);
+  return isNear();
 }
 
 /** Whether both passes grow alike into their singularities. One that only their errors have made does not. */
@@ -96,7 +107,8 @@ export class Comparison {
     const { x: xs, steps, y } = fine.path;
     const travelled = fine.lastX - xs[0];
     const gap = Math.abs(fine.lastX - coarse.lastX);
-    this.gain = (TRUST * coarse.effort.tolerance) / fine.effort.tolerance;
+    const gain = (TRUST * coarse.effort.tolerance) / fine.effort.tolerance;
+    this.gain = fine.roots.isTouched ? Math.min(gain, GAIN_AT_ROOT) : gain;
     // Where doubles run out says nothing of the solution, so the earlier of two such stops serves for both.
     const areBothSpent = [coarse, fine].every(
       ({ halt }) => halt && !halt.cause && halt.reason !== 'maxPoints',
@@ -154,7 +166,7 @@ export class Comparison {
       } else {
         const slope = (fine.y[i][step + 1] - fine.y[i][step]) / (fine.x[step + 1] - fine.x[step]);
         const isShifted = difference <= shift * Math.abs(slope) && difference <= OFF_SHARE * range;
-        if (isShifted || distanceNear(fine, i, x, shift, value) <= allowed) continue;
+        if (isShifted || passesNear(fine, i, x, shift, value, allowed)) continue;
         if (!this.isNoise(i, x, difference)) return false;
       }
       if ((difference > allowed || !isStrict) && difference > this.spreads[i]) this.spreads[i] = difference;
@@ -179,7 +191,7 @@ export class Comparison {
       const hasDigits = doubt <= END_SHARE * this.gain * Math.max(own, CROSSING_SHARE * nearby) + UNDERFLOW;
       if (!hasDigits && !this.fine.halt && !this.isNoise(i, x, doubt)) isPrecise = false;
       const least = size * Math.max(this.fine.effort.tolerance, Number.EPSILON * Math.sqrt(this.lastRow + 1));
-      const error = Math.max(hasDigits && isConverged ? doubt / this.gain : doubt, least);
+      const error = Math.max(!hasDigits ? UNSETTLED * doubt : isConverged ? doubt / this.gain : doubt, least);
       // Rounding can be the same in both passes, as in 1 − cos(x) near 0.
       const gathered = this.fine.floors.gathered[i] / NOISE_OVERSTATED;
       return gathered > error ? Math.max(error, Math.min(gathered, this.noiseAt(i, x, true))) : error;

@@ -16,6 +16,8 @@ export interface Effort {
   tolerance: number;
   /** The tolerance for negligible variables. */
   rough: number;
+  /** How many ever finer clocks a front may be followed on. */
+  zooms: number;
 }
 
 /** Sets the error that each variable may make whatever its size. No fixed floor is safe: 1e-60 can grow back. */

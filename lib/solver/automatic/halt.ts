@@ -5,7 +5,7 @@ import type { StopReason } from '../trajectory';
 import type { EndingCause } from '../verdict';
 import { pointAt, pointAtRow, type Path, type Point } from './points';
 import type { Phase } from './regime';
-import { distancesBetween, slopeSamples, unboundedFrom, type Sample } from './singular';
+import { distancesBetween, integrablePower, slopeSamples, unboundedFrom, type Sample } from './singular';
 import { valuesOf } from './switching';
 import { featuresOf, isCalm } from './watches';
 
@@ -16,6 +16,8 @@ export interface Halt {
   /** The variable that it concerns, and what is not finite. */
   variable?: number;
   fault?: Fault | null;
+  /** An infinite slope goes as the distance to the minus this. */
+  power?: number;
 }
 
 const SOARED = 100;
@@ -54,12 +56,22 @@ export function singularHalt(path: Path, phase: Phase, resolution: number): Halt
       -1,
     );
   });
-  const infinite = steepFrom.findIndex((from, i) => from >= 0 && unboundedFrom(valueSamples(i), from) >= 0);
+  const powers = slopes.map((samples, i) =>
+    steepFrom[i] < 0 ? undefined : integrablePower(samples, distances),
+  );
+  const infinite = steepFrom.findIndex(
+    (from, i) => from >= 0 && powers[i] === undefined && unboundedFrom(valueSamples(i), from) >= 0,
+  );
   if (infinite >= 0) return { reason: 'divergence', cause: 'blowUp', variable: infinite };
+  // Without a divisor there is no faint pole, so a slope has to have soared.
+  const hasDivisor = phase.regime.watches.some(({ kind }) => kind === 'divisor');
   const hasChanged = ([[nearest], ...others]: Sample[]): boolean =>
-    others.some(([slope]) => Math.abs(nearest - slope) > LEAST_CHANGE * Math.abs(slope));
+    hasDivisor
+      ? others.some(([slope]) => Math.abs(nearest - slope) > LEAST_CHANGE * Math.abs(slope))
+      : others.every(([slope], k) => Math.abs(nearest) > (k === 0 ? 1 : SOARED) * Math.abs(slope));
   const steep = steepFrom.findIndex((from, i) => from >= 0 && hasChanged(slopes[i]));
-  return steep >= 0 ? { reason: 'stepTooSmall', cause: 'infiniteSlope', variable: steep } : null;
+  const power = Math.max(...powers.map((own) => own ?? 0));
+  return steep >= 0 ? { reason: 'stepTooSmall', cause: 'infiniteSlope', variable: steep, power } : null;
 }
 
 /** The part that divides by something that is 0 between two points, although no double may hit that place. */

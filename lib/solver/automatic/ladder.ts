@@ -5,9 +5,11 @@ import type { SolveOptions } from '../method';
 import type { RunSpec } from '../spec';
 import { firstOffX, preciseAgreement, type Agreement } from './agreement';
 import type { Effort } from './floors';
+import { knifeEdgeOf } from './knife-edge';
 import { Pass } from './pass';
 import { setRow } from './points';
 import { SHORT_HAIR, startBeside, type Start } from './start';
+import { MOST_ZOOMS } from './zoom';
 
 const LOOSEST = 1e-5;
 const TIGHTEST = 2e-14;
@@ -31,15 +33,26 @@ function roomFor(size: number): number {
 
 function effortAfter(first: Pass, last: Pass, level: number, room: number): Effort {
   const { steps } = first.path;
-  const second = first.pacer.stiffSteps > steps / 4 ? SECOND.most : SECOND.total / steps;
+  const second = first.roots.isTouched
+    ? 0
+    : first.pacer.stiffSteps > steps / 4
+      ? SECOND.most
+      : SECOND.total / steps;
   // Steps grow as the fifth root of the tolerance.
-  const fitting = LOOSEST * ((1.2 * steps) / room) ** 5;
+  const fitting = first.effort.tolerance * ((1.2 * steps) / room) ** 5;
   const tighter = last.effort.tolerance / TIGHTENING;
   // No sliver of a last tightening: the passes must differ enough to be compared.
   const later = tighter < 5 * TIGHTEST ? TIGHTEST : tighter;
   const tolerance =
-    last === first ? Math.max(Math.min(SECOND.most, Math.max(SECOND.least, second)), fitting) : later;
-  return { tolerance, rough: ROUGH[level] ?? tolerance };
+    last.effort.tolerance === LOOSEST
+      ? Math.max(Math.min(SECOND.most, Math.max(SECOND.least, second)), fitting)
+      : later;
+  // A blow-up need be followed up to its overflow only once.
+  return {
+    tolerance,
+    rough: ROUGH[level] ?? tolerance,
+    zooms: first.halt?.cause === 'blowUp' ? 1 : MOST_ZOOMS,
+  };
 }
 
 /** The passes that matter, once the tolerance has been tightened as far as was needed or possible. */
@@ -52,11 +65,8 @@ export interface Ladder {
   agreement: Agreement | null;
 }
 
-export function* climbing(
-  system: System,
-  spec: RunSpec,
-  { isCancelled, isDraft, isEnough, tolerance }: SolveOptions,
-): Job<Ladder> {
+export function* climbing(system: System, spec: RunSpec, options: SolveOptions): Job<Ladder> {
+  const { isCancelled, isDraft, isEnough, tolerance } = options;
   let start: Start | null = null;
   function* passAt(level: number, effort: Effort, bounds: Partial<RunSpec> = {}): Job<Pass> {
     const pass = new Pass(system, { ...spec, ...bounds, ...start?.(level % 2 ? SHORT_HAIR : 1) }, effort);
@@ -67,7 +77,11 @@ export function* climbing(
     return pass;
   }
 
-  const loosest = { tolerance: tolerance ?? LOOSEST, rough: tolerance ?? ROUGH[0] };
+  const loosest = {
+    tolerance: tolerance ?? LOOSEST,
+    rough: tolerance ?? ROUGH[0],
+    zooms: isDraft ? 1 : MOST_ZOOMS,
+  };
   let first = yield* passAt(0, loosest);
   if (first.path.steps === 0 && first.halt?.reason === 'divergence') {
     start = yield* startBeside(system, spec, first);
@@ -86,7 +100,11 @@ export function* climbing(
     const fine = yield* passAt(level, effortAfter(first, ladder.fine, level, bounds.maxPoints), bounds);
     if (isCancelled?.()) return alone;
     if (fine.halt?.reason === 'maxPoints') break;
-    const agreement = yield* preciseAgreement(ladder.fine, fine);
+    // Errors can throw a loose pass against a pole that the solution only skirts, and so use up its points.
+    if (!tolerance && first.halt?.reason === 'maxPoints' && 4 * fine.path.steps < first.path.steps)
+      return yield* climbing(system, spec, { ...options, tolerance: fine.effort.tolerance });
+    let agreement = yield* preciseAgreement(ladder.fine, fine);
+    if (agreement && (yield* knifeEdgeOf(ladder.fine, fine)) !== null) agreement = null;
     // A pass that was asked for beyond five digits may be lost in rounding, and is then no better.
     if (ladder.agreement && !agreement) break;
     ladder = { first, coarse: ladder.fine, fine, agreement };

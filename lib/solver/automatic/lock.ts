@@ -31,6 +31,8 @@ export interface Locked {
   switches: Switch[];
   /** Roots and arcsines are held at the edge of their domain. Each such node, with a tree that is negative past the edge. */
   edges: Map<Tree, Tree>;
+  /** What is 0 where a root or an arcsine has no derivative. */
+  radicands: Tree[];
   /** The parameter that holds the run's direction; the problem's own come before it. */
   direction: number;
 }
@@ -86,6 +88,7 @@ export function lock(rightSides: readonly Tree[]): Locked {
   );
   const switches = new Map<string, Switch>();
   const edges = new Map<Tree, Tree>();
+  const cubes: Tree[] = [];
   const ids = new Map<Tree | number, number>();
   const idOf = (tree: Tree): number => {
     const key = tree.kind === 'number' ? tree.value : tree;
@@ -124,6 +127,7 @@ export function lock(rightSides: readonly Tree[]): Locked {
       case 'max':
         return choice(signOf(difference(), first.usesY || second.usesY), a, b);
       case 'cbrt': {
+        cubes.push(a);
         const side = signOf(a, first.usesY);
         return times(side, call('cbrt', positivePart(times(side, a))));
       }
@@ -146,5 +150,11 @@ export function lock(rightSides: readonly Tree[]): Locked {
     const operands = children.map(({ tree }) => tree);
     return { tree: usesX || usesY ? locked(withChildren(node, operands), children) : node, usesX, usesY };
   });
-  return { rightSides: parts.map(({ tree }) => tree), switches: [...switches.values()], edges, direction };
+  return {
+    rightSides: parts.map(({ tree }) => tree),
+    switches: [...switches.values()],
+    edges,
+    radicands: [...edges.values(), ...cubes],
+    direction,
+  };
 }

@@ -1,5 +1,5 @@
 import type { System } from '../../codegen/system';
-import { finish, type Job } from '../../job';
+import type { Job } from '../../job';
 import { BEND_SIZE } from '../bend';
 import type { RunSpec } from '../spec';
 import { reserve, rowAtOrBefore, startTrajectory } from '../trajectory';
@@ -7,18 +7,20 @@ import { WORK_PER_CHUNK, workOf } from '../work';
 import type { BurstEnd, Control } from './burst';
 import { Crossings } from './crossings';
 import { Floors, type Effort } from './floors';
-import { faultyHalt, isOverflowing, singularHalt, type Halt } from './halt';
+import { faultyHalt, isOverflowing, type Halt } from './halt';
 import { Lookout, type Finding } from './lookout';
 import { Pacer } from './pacer';
-import { pointAtRow, setRow, type Path } from './points';
+import { pointAtRow, setRow, type Path, type Point } from './points';
 import { freeRegimeOf, type Phase, type Regime } from './regime';
 import { Rests } from './rests';
-import { keepsDivisors } from './singular';
-import { firstSetting, type Setting } from './switching';
-import { canHoldX, zoomed, zoomedEffort } from './zoom';
+import { Roots } from './roots';
+import { Stalls } from './stalls';
+import { firstSetting, isAtFork, valuesOf, type Setting } from './switching';
 
 const LONGEST_BURST = 48;
-const LEAST_STEPS = 8;
+/** At the tolerance USUAL. Steps that this bounds must shrink with the tolerance as others do, or their errors would not. */
+const LEAST_STEPS = 7;
+const USUAL = 3e-5;
 /** Trials allowed for each point of the limit, so that a run that only rejects still ends. */
 const TRIALS_PER_POINT = 8;
 /** Operations allowed for each point of the limit, and whatever the limit: hundreds of switches make every step slow. */
@@ -26,16 +28,11 @@ const WORK_PER_POINT = 4e4;
 const LEAST_WORK = 2e8;
 /** The operations that it takes to find a crossing and to choose the equations after it. */
 const CROSSING_WORK = 10_000;
-/** Steps that may be forced across something finer than x can resolve, before the way counts as blocked. */
-const MAX_HOPS = 6;
-/** The stretch that is followed on a clock of its own, in the shortest steps that x allows. */
-const ZOOM_LENGTH = 1e5;
 /** Near a pole, a step covers this share of the way to it, for this many bursts after it was last seen. */
 const POLE_APPROACH = 0.3;
 const POLE_MEMORY = 12;
 
 const CHATTER: Halt = { reason: 'stepTooSmall', cause: 'chatter' };
-const BLOCKED: Halt = { reason: 'stepTooSmall', cause: null };
 const OUT_OF_POINTS: Halt = { reason: 'maxPoints', cause: null };
 
 /** One integration at one tolerance: bursts of smooth steps, and between them switches, edges, peaks and poles. */
@@ -45,47 +42,50 @@ export class Pass {
   readonly phases: Phase[] = [];
   readonly floors: Floors;
   readonly pacer: Pacer;
+  readonly roots: Roots;
+  readonly stalls = new Stalls(this, (...problem) => new Pass(...problem));
+  /** From 1 to 3, and odd. Passes that shared their steps would share their errors, and a round step may fit a period. */
+  readonly quirk: number;
+  /** The equations in force. */
+  phase!: Phase;
   /** Null until it has ended, and if it reached x end. */
   halt: Halt | null = null;
   /** It was started a hair away from x0 and y0. */
   isBeside = false;
   /** The longest step within which nothing is known. */
   blur = 0;
-  /** The length that was left out before x end, where a slope is infinite. */
-  shortfall = 0;
   /** Operations spent. */
   work = 0;
   private readonly control: Control;
   private readonly free: Regime;
-  /** From 1 to 3, and odd. Passes that shared their steps would share their errors, and a round step may fit a period. */
-  private readonly quirk: number;
   private readonly longest: number;
-  private phase!: Phase;
   private lookout: Lookout | null = null;
   private burst = 4;
-  private hops = 0;
+  private isStalled = false;
+  /** The operations that the lookout last spent on a step. */
+  private lookWork = 0;
   private poleMemory = 0;
   private readonly crossings: Crossings;
   private readonly rests: Rests;
 
   constructor(
-    private readonly system: System,
-    private readonly spec: RunSpec,
+    readonly system: System,
+    readonly spec: RunSpec,
     readonly effort: Effort,
-    private readonly isZoomed = false,
   ) {
     const { x0, xEnd } = spec;
     const { tolerance } = effort;
     this.path = startTrajectory(x0, spec.y0, true) as Path;
-    this.quirk = Math.log(tolerance) / Math.log(3e-5);
+    this.quirk = Math.log(tolerance) / Math.log(USUAL);
     const least = 8 * Number.EPSILON * Math.max(Math.abs(x0), Math.abs(xEnd));
-    this.longest = Math.max(least, Math.abs(xEnd - x0) / (LEAST_STEPS * this.quirk));
+    const usualLongest = Math.abs(xEnd - x0) / LEAST_STEPS;
+    this.longest = Math.max(least, usualLongest * (tolerance / USUAL) ** 0.2);
     const floors = new Float64Array(system.size);
     this.control = {
       xEnd,
       tolerance,
       floors,
-      asked: Math.max(least, this.longest * tolerance ** 0.2),
+      asked: Math.max(least, usualLongest * tolerance ** 0.2),
       shortest: 0,
       longest: 0,
       stiffness: 0,
@@ -93,9 +93,15 @@ export class Pass {
     this.floors = new Floors(this.path, this.control, effort);
     this.pacer = new Pacer(this.path, this.control);
     this.rests = new Rests(this.path, this.floors.peaks, Math.abs(xEnd - x0), tolerance);
+    this.roots = new Roots(system, this.path);
     this.free = freeRegimeOf(system);
     this.crossings = new Crossings(system, spec, this.path, this.control, this.rests, this.quirk);
-    this.enter(firstSetting(this.free, spec, pointAtRow(this.path, 0)));
+    const start = pointAtRow(this.path, 0);
+    this.enter(firstSetting(this.free, spec, start));
+    this.roots.note(this.phase);
+    // y′ = sign(y) may rest at 0, but y′ = y/|y| has to go one way or the other.
+    if (isAtFork(this.phase, start) && valuesOf(system, spec.parameters, start).some(Number.isNaN))
+      this.halt = this.faultyHalt();
   }
 
   get lastX(): number {
@@ -130,11 +136,19 @@ export class Pass {
     for (let pausedAt = 0; !this.halt && this.lastX !== spec.xEnd;) {
       if (path.steps >= spec.maxPoints || trialsLeft < 0 || this.work > mostWork) this.halt = OUT_OF_POINTS;
       else trialsLeft -= this.advance();
+      if (this.isStalled) this.halt = yield* this.stalls.meeting(this.poleMemory > 0, isCancelled);
+      this.isStalled = false;
+      if (this.halt && this.stalls.creepsPast(this.halt)) this.halt = null;
       if (this.work - pausedAt < WORK_PER_CHUNK) continue;
       pausedAt = this.work;
-      yield Math.max((this.lastX - spec.x0) / (spec.xEnd - spec.x0), path.steps / spec.maxPoints);
+      yield this.progress;
       if (isCancelled?.()) return;
     }
+  }
+
+  get progress(): number {
+    const { x0, xEnd, maxPoints } = this.spec;
+    return Math.max((this.lastX - x0) / (xEnd - x0), this.path.steps / maxPoints);
   }
 
   private enter(setting: Setting): void {
@@ -150,14 +164,18 @@ export class Pass {
     const from = path.steps;
     const rejected = path.rejected;
     const stepWork = (this.pacer.isStiff ? 20 : 8) * workOf(phase.regime.system);
-    const isHop = control.asked < this.resolution && this.hops > 0;
+    const isHop = control.asked < this.resolution && this.stalls.hops > 0;
     control.shortest = this.resolution;
     if (--this.poleMemory <= 0) control.longest = this.longest;
-    if (isHop) this.pacer.prepareHop(phase, this.quirk * this.resolution * 4 ** this.hops);
+    if (isHop) this.pacer.prepareHop(phase, this.quirk * this.resolution * 4 ** this.stalls.hops);
     if (this.floors.update(phase, this.pacer.isStiff) || this.poleMemory > 0 || isHop) this.burst = 1;
     if (isHop) control.floors.fill(Infinity);
 
-    const trials = Math.min(this.burst, Math.ceil(WORK_PER_CHUNK / stepWork), this.spec.maxPoints - from);
+    const trials = Math.min(
+      this.burst,
+      Math.ceil(WORK_PER_CHUNK / (stepWork + this.lookWork)),
+      this.spec.maxPoints - from,
+    );
     reserve(path, Math.max(trials, Math.min(128, this.spec.maxPoints - from)), this.spec.maxPoints);
     const end = this.pacer.burst(phase, trials);
     const used = path.steps - from + path.rejected - rejected;
@@ -167,6 +185,7 @@ export class Pass {
     this.work += (used + 2) * stepWork;
     if (finding && !(isHop && finding.kind === 'feature')) this.meet(finding);
     else this.conclude(end);
+    this.roots.note(this.phase);
     return used + 1;
   }
 
@@ -174,62 +193,34 @@ export class Pass {
     lookout.expectsPole = this.poleMemory > 0;
     const before = lookout.probe.work;
     const finding = this.rests.scan(lookout, this.phase, from);
-    this.work += lookout.probe.work - before;
+    const spent = lookout.probe.work - before;
+    this.work += spent;
+    this.lookWork = spent / (this.path.steps - from);
     return finding;
   }
 
   private conclude(end: BurstEnd): void {
     const { asked } = this.control;
     if (end === 'undefined' || (end !== 'arrived' && isOverflowing(this.path))) this.halt = this.faultyHalt();
-    else if (end !== 'arrived' && asked < this.resolution) this.halt = this.stalled();
-    else if (asked > 1e6 * this.resolution) this.hops = 0;
+    else if (end !== 'arrived' && asked < this.resolution) this.isStalled = true;
+    else if (asked > 1e6 * this.resolution) this.stalls.hops = 0;
   }
 
-  /** Steps have become as short as x can tell. Null if the run may go on, by a hop or by being at its end. */
-  private stalled(): Halt | null {
-    const { path, phase, resolution } = this;
-    const { xEnd } = this.spec;
-    const singular = this.hops === 0 || this.poleMemory > 0 ? singularHalt(path, phase, resolution) : null;
-    // At x end itself a slope may be 0/0 or infinite, although the solution has a value.
-    if (singular?.cause !== 'blowUp' && path.steps > 0 && Math.abs(xEnd - this.lastX) <= 100 * resolution) {
-      if (singular) this.shortfall = Math.abs(xEnd - this.lastX);
-      path.x[path.steps] = xEnd;
-      return null;
-    }
-    if (this.hops === 0 && this.zoomsThrough()) return null;
-    if (singular || ++this.hops <= MAX_HOPS) return singular;
-    const halt = this.faultyHalt();
-    // With no infinite slope, only a 0/0 blocks the way: u/sqrt(u² + v²) has no value at the origin.
-    return halt.fault || phase.regime.watches.some(({ kind }) => kind === 'divisor') ? halt : BLOCKED;
-  }
-
-  /** Tries to pass a front that is finer than x on a clock of its own; it then counts as one step. */
-  private zoomsThrough(): boolean {
-    const { path, spec, lastX: x } = this;
-    if (this.isZoomed) return false;
-    const length =
-      Math.sign(spec.xEnd - x) *
-      Math.min(ZOOM_LENGTH * this.quirk * this.resolution, Math.abs(spec.xEnd - x));
-    const xNext = x + length;
-    const start = pointAtRow(path, path.steps);
-    if (!canHoldX(this.system, this.phase, start, xNext)) return false;
-    const inner = new Pass(...zoomed(this.system, spec, start, xNext), zoomedEffort(this.effort), true);
-    finish(inner.run());
-    this.work += inner.work;
-    const point = { x: xNext, y: pointAtRow(inner.path, inner.path.steps).y };
-    if (inner.halt || !keepsDivisors(this.phase, start, point)) return false;
-
-    this.blur = Math.max(this.blur, Math.abs(length));
+  /** Adds a straight step, within which nothing is known. */
+  leapTo(point: Point, isStiff: boolean): void {
+    const { path, spec } = this;
+    const length = Math.abs(point.x - this.lastX);
+    this.blur = Math.max(this.blur, length);
     reserve(path, 1, spec.maxPoints);
     path.bends.forEach((bends) => bends.fill(0, path.steps * BEND_SIZE, (path.steps + 1) * BEND_SIZE));
     setRow(path, ++path.steps, point);
-    this.control.asked = Math.abs(length);
-    this.pacer.isStiff = inner.pacer.isStiff;
+    this.control.asked = length;
+    this.pacer.isStiff = isStiff;
     this.enter(firstSetting(this.free, spec, point));
-    return true;
   }
 
-  private faultyHalt(): Halt {
+  /** What is not finite just ahead. */
+  faultyHalt(): Halt {
     const { x0, xEnd } = this.spec;
     // At x = 0 the resolution is too fine to move y.
     const reach = Math.max(this.resolution, this.path.steps === 0 ? Number.EPSILON * Math.abs(xEnd - x0) : 0);

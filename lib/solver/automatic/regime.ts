@@ -4,6 +4,7 @@ import { ratesOf } from '../../expression/derivative';
 import { share } from '../../expression/share';
 import { foldAll, withChildren, type Tree } from '../../expression/tree';
 import { lock, type Locked, type Switch } from './lock';
+import { withSignQuotients } from './sign-quotients';
 import { guardsOf, shapeWatchesOf, type Watch } from './watches';
 
 export const systemFrom = (trees: readonly Tree[]): System => new System(share(trees));
@@ -100,7 +101,7 @@ export class Regime {
 
 /** The regime without sliding. */
 export const freeRegimeOf = perSystem((system) => {
-  const locked = lock(system.trees);
+  const locked = lock(withSignQuotients(system.trees));
   const isSmooth = locked.switches.length === 0 && locked.edges.size === 0;
   return new Regime(locked, shapeWatchesOf(locked), isSmooth ? system : systemFrom(locked.rightSides));
 });

@@ -5,6 +5,7 @@ import { UNDERFLOW } from './floors';
 import { noiseOver } from './noise';
 import type { Pass } from './pass';
 import { pointAtRow } from './points';
+import { hasLostDivisor } from './singular';
 import { valuesOf } from './switching';
 
 // Passes can agree and be wrong alike: 1 − cos(x) cancels to the same noise in each, and each stops a sliver short of
@@ -13,7 +14,7 @@ import { valuesOf } from './switching';
 const FIVE_DIGITS = 1e-5;
 /** A variable that is all noise, as the drift of a conserved quantity is, is excused below this share of the largest. */
 const EXCUSED_SHARE = 1e-10;
-/** Over a last sliver, a steep root rises by up to this many times its slope at the sliver's start. */
+/** Over a last sliver, a steep root rises by up to this many times its slope at the sliver's start, unless its power says more. */
 const STEEP_RISE = 12;
 const SAMPLES = 64;
 
@@ -25,12 +26,15 @@ function peakOf(column: Float64Array, lastRow: number): number {
 }
 
 function withShortfall(pass: Pass, errors: number[]): number[] {
-  const { path, shortfall, lastX } = pass;
-  if (shortfall === 0) return errors;
+  const { path, lastX } = pass;
+  const { shortfall } = pass.stalls;
+  if (!shortfall) return errors;
+  const { length, power = 0 } = shortfall;
+  const rise = Math.max(STEEP_RISE, 1.1 / (1 - power));
   const { regime, parameters } = pass.phaseAt(lastX);
-  const x = lastX - Math.sign(lastX - path.x[0]) * shortfall;
+  const x = lastX - Math.sign(lastX - path.x[0]) * length;
   const slopes = valuesOf(regime.system, parameters, { ...pointAtRow(path, path.steps), x });
-  return errors.map((error, i) => error + (STEEP_RISE * shortfall * Math.abs(slopes[i]) || 0));
+  return errors.map((error, i) => error + (rise * length * Math.abs(slopes[i]) || 0));
 }
 
 /** Whether the solution sticks to a switch, or has come to a rest or is 0 for a reason that x has no part in. */
@@ -50,8 +54,9 @@ function drownedStretch(pass: Pass, i: number): Off | null {
   const { path } = pass;
   const isDrowned = (row: number): boolean => {
     const point = pointAtRow(path, row);
-    const noise = noiseOver(pass.phaseAt(point.x), point, Math.abs(point.x - path.x[0]), true)[i];
-    return noise / NOISE_OVERSTATED > OFF_SHARE * rangeOf(path.y[i], row);
+    const phase = pass.phaseAt(point.x);
+    const noise = noiseOver(phase, point, Math.abs(point.x - path.x[0]), true)[i];
+    return noise / NOISE_OVERSTATED > OFF_SHARE * rangeOf(path.y[i], row) || hasLostDivisor(phase, point);
   };
   let row = path.steps;
   while (row > 0 && isDrowned(row)) row = Math.max(0, row - Math.ceil(path.steps / SAMPLES));
@@ -75,7 +80,7 @@ export function lessSharedErrors(pass: Pass, agreement: Agreement): Agreement & 
       rough[i] && agreement.isPrecise ? Math.max(spread, endErrors[i]) : spread,
     ),
     drowned:
-      rough.map((is, i) => (is && pass.shortfall === 0 ? drownedStretch(pass, i) : null)).find(Boolean) ??
+      rough.map((is, i) => (is && !pass.stalls.shortfall ? drownedStretch(pass, i) : null)).find(Boolean) ??
       null,
   };
 }

@@ -9,6 +9,10 @@ export type Sample = [value: number, noise: number];
 
 const DISTANCE_RATIO = 30;
 const MOST_DISTANCES = 10;
+const FIRST_FOR_POWER = 3;
+/** The power of 1/(x ln x), whose integral is infinite, drifts by more than this share of what it lacks of 1. */
+const STEADY = 0.08;
+const LOST_SHARE = 1e-3;
 
 /** At least three distances from `nearest` on, in equal ratios, and about up to `farthest`. */
 export function distancesBetween(nearest: number, farthest: number): number[] {
@@ -32,6 +36,19 @@ export function unboundedFrom(samples: Sample[], first = 0): number {
     return change > 0.75 * Math.abs(middle - far) && isOneWay ? k : -1;
   }
   return -1;
+}
+
+/**
+ * The p of a slope that goes as distance^−p, if p is steadily below 1: its integral is then finite, however slowly it
+ * comes to that. The nearest samples are left out, since the pole's place is not known well enough for them.
+ */
+export function integrablePower(samples: Sample[], distances: number[]): number | undefined {
+  if (samples.length < FIRST_FOR_POWER + 4) return undefined;
+  const change = (k: number): number => samples[k][0] - samples[k + 1][0];
+  const [near, far] = [FIRST_FOR_POWER, FIRST_FOR_POWER + 1].map(
+    (k) => Math.log(change(k) / change(k + 1)) / Math.log(distances[1] / distances[0]),
+  );
+  return near < 0.999 && Math.abs(near - far) < STEADY * (1 - near) ? near : undefined;
 }
 
 /** For each variable, its slope at each point. */
@@ -63,6 +80,15 @@ export function isPoleAt(path: Path, phase: Phase, step: number, x: number): boo
       phase,
       distances.map((distance) => pointAt(x + side * distance)),
     ).some((samples) => unboundedFrom(samples) >= 0),
+  );
+}
+
+/** Whether some divisor is little more than rounding, as T − 20 is once T has cooled. Its true size is then anyone's guess. */
+export function hasLostDivisor({ regime: { watched, watches }, parameters }: Phase, point: Point): boolean {
+  if (!watched) return false;
+  const { lows, highs } = rangesAt(watched, parameters, point);
+  return watches.some(
+    ({ kind }, k) => kind === 'divisor' && highs[k] - lows[k] > LOST_SHARE * Math.abs(highs[k] + lows[k]),
   );
 }
 

@@ -20,8 +20,10 @@ export const SHORT_HAIR = 1 / 16;
 
 const TRIAL_SHARE = 1 / 16;
 const TRIAL_POINTS = 3000;
-const TRIAL_EFFORT = { tolerance: 1e-9, rough: 1e-9 };
+const TRIAL_EFFORT = { tolerance: 1e-9, rough: 1e-9, zooms: 1 };
 const SAME = 3e-6;
+/** As a share of a variable's size. */
+const LARGE_MOVE = 0.05;
 
 /** The largest difference in any variable, as a share of its size and of how far it has moved. */
 function apart(one: Float64Array, other: Float64Array, y0: number[]): number {
@@ -29,6 +31,15 @@ function apart(one: Float64Array, other: Float64Array, y0: number[]): number {
     (start, i) => Math.abs(one[i] - other[i]) / (Math.abs(one[i]) + Math.abs(one[i] - start)),
   );
   return Math.max(...shares.map((share, i) => (one[i] === other[i] ? 0 : share)));
+}
+
+/** Whether a variable makes its first large move the sooner, the shorter the hair is: with none, it would jump from y0. */
+function jumpsAtStart([{ path }, shorter]: Pass[], later: Float64Array): boolean {
+  return path.y.some((column, i) => {
+    const large = LARGE_MOVE * (Math.abs(column[0]) + Math.abs(later[i]));
+    const row = column.subarray(0, path.steps + 1).findIndex((value) => Math.abs(value - column[0]) > large);
+    return row > 0 && Math.abs(pointAt(shorter.path, path.x[row]).y[i] - column[row]) > large / 2;
+  });
 }
 
 interface Trial {
@@ -59,7 +70,7 @@ function* tryOut(system: System, spec: RunSpec, start: Start): Job<Trial | null>
     (y0, i) => Math.abs(soon[i] - y0) <= 1e-3 * (Math.abs(y0) + Math.abs(one[i])) + 1e-300,
   );
   const doubt = apart(one, other, spec.y0);
-  return comesFromY0 && doubt <= SAME ? { start, y: one, doubt } : null;
+  return comesFromY0 && !jumpsAtStart(passes, one) && doubt <= SAME ? { start, y: one, doubt } : null;
 }
 
 /** A start for the problem that `stuck` could not begin; null if it has no solution, or more than one. */

@@ -60,6 +60,25 @@ export function firstSetting(regime: Regime, { x0, xEnd, parameters: own }: RunS
   return setting;
 }
 
+/** How fast a switch's test rises along the run, on one of its sides. */
+function rateOn(side: number, of: Switch, { regime, parameters }: Setting, point: Point): number {
+  const { switches, direction } = regime.locked;
+  const onSide = parameters.map((value, index) => (index === of.mode ? side : value));
+  return (
+    valuesOf(regime.tests, onSide, point)[switches.length + switches.indexOf(of)] * parameters[direction]
+  );
+}
+
+/** Whether the point lies on a switch that both sides lead away from. */
+export function isAtFork(setting: Setting, point: Point): boolean {
+  return setting.regime.locked.switches.some(
+    (of) =>
+      !of.isFloor &&
+      setting.parameters[of.mode] === 0 &&
+      [1, -1].every((side) => side * rateOn(side, of, setting, point) > 0),
+  );
+}
+
 function release(setting: Setting, free: Regime, of: Switch): void {
   const others = setting.regime.slides.filter((slide) => slide !== of);
   setting.regime = others.reduce((regime, slide) => regime.slidingAlong(slide), free);
@@ -80,14 +99,9 @@ function releaseLoose(setting: Setting, free: Regime, point: Point): void {
 /** Starts to slide along a switch that was just crossed from `oldMode`, if its new side points back. False if it cannot. */
 function stick(setting: Setting, of: Switch, oldMode: number, point: Crossing): boolean {
   const { regime, parameters } = setting;
-  const { switches, direction } = regime.locked;
   const mode = parameters[of.mode];
   const other = oldMode === 0 && !of.isFloor ? -mode : oldMode;
-  const rateAt = (side: number): number => {
-    const onSide = parameters.map((value, index) => (index === of.mode ? side : value));
-    const rate = valuesOf(regime.tests, onSide, point)[switches.length + switches.indexOf(of)];
-    return rate * parameters[direction] * Math.sign(mode - other);
-  };
+  const rateAt = (side: number): number => rateOn(side, of, setting, point) * Math.sign(mode - other);
   project(point, of.test, of.isFloor ? Math.max(mode, other) : 0, parameters);
   if (!(rateAt(mode) < 0)) return true;
   if (rateAt(other) > 0) {

@@ -9,7 +9,11 @@ import { keepsDivisors } from './singular';
 import { valuesOf } from './switching';
 
 // An ignition can be far briefer than the last digit of x, and looks like a blow-up. It is followed on a clock of its
-// own, which starts at 0, while the x in the equations stands still.
+// own, which starts at 0, while the x in the equations stands still. One that is too brief for that clock as well
+// gets another, so a blow-up is what goes on until it overflows.
+
+/** Each clock is some ten digits finer than the last, so this many reach the end of the doubles. */
+export const MOST_ZOOMS = 32;
 
 const MOST_POINTS = 10_000;
 const SAME_SLOPE = 1e-6;
@@ -47,6 +51,10 @@ export function zoomed(system: System, spec: RunSpec, { x, y }: Point, xNext: nu
 }
 
 /** A fuel that burns out would use up the points on its way to underflow, if it were followed as tightly as the rest. */
-export function zoomedEffort({ tolerance, rough }: Effort): Effort {
-  return { tolerance: Math.max(tolerance, 1e-8), rough: Math.max(rough, 1e-3) };
+export function zoomedEffort({ tolerance, rough, zooms }: Effort, isSoaring: boolean): Effort {
+  return {
+    tolerance: Math.max(tolerance, 1e-8),
+    rough: Math.max(rough, 1e-3),
+    zooms: isSoaring ? zooms - 1 : 0,
+  };
 }

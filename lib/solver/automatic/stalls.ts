@@ -1,0 +1,95 @@
+import type { System } from '../../codegen/system';
+import type { Job } from '../../job';
+import type { RunSpec } from '../spec';
+import { CREEP_LENGTH, crept } from './creep';
+import type { Effort } from './floors';
+import { singularHalt, type Halt } from './halt';
+import type { Pass } from './pass';
+import { pointAtRow, type Point } from './points';
+import { hasLostDivisor, keepsDivisors } from './singular';
+import { canHoldX, zoomed, zoomedEffort } from './zoom';
+
+/** Steps that may be forced across something finer than x can resolve, before the way counts as blocked. */
+const MAX_HOPS = 6;
+/** The stretch that is followed on a clock of its own, in the shortest steps that x allows. */
+const ZOOM_LENGTH = 1e5;
+
+const BLOCKED: Halt = { reason: 'stepTooSmall', cause: null };
+
+/** Gets a pass on where its steps have become as short as x can tell, or says why nothing will. */
+export class Stalls {
+  /** Forced steps since the pass last ran freely. */
+  hops = 0;
+  /** The length that was left out before x end, where a slope is infinite, and the power of that pole if it is known. */
+  shortfall: { length: number; power?: number } | null = null;
+  private creptTo = Infinity;
+
+  constructor(
+    private readonly pass: Pass,
+    private readonly passOf: (system: System, spec: RunSpec, effort: Effort) => Pass,
+  ) {}
+
+  /** Null if the pass may go on, by a hop, through a front or by being at its end. */
+  *meeting(isNearPole: boolean, isCancelled?: () => boolean): Job<Halt | null> {
+    const { pass } = this;
+    const { path, phase, resolution, spec } = pass;
+    const singular = this.hops === 0 || isNearPole ? singularHalt(path, phase, resolution) : null;
+    const isSoaring = singular?.cause === 'blowUp';
+    const left = Math.abs(spec.xEnd - pass.lastX);
+    // At x end itself a slope may be 0/0 or infinite, although the solution has a value.
+    if (!isSoaring && path.steps > 0 && left <= 100 * resolution) {
+      if (singular) this.shortfall = { length: left, power: singular.power };
+      path.x[path.steps] = spec.xEnd;
+      return null;
+    }
+    if (this.hops === 0 && (yield* this.zoomingThrough(isSoaring, isCancelled))) return null;
+    if (singular || ++this.hops <= MAX_HOPS) return singular;
+    const halt = pass.faultyHalt();
+    // With no infinite slope, only a 0/0 blocks the way: u/sqrt(u² + v²) has no value at the origin.
+    return halt.fault || phase.regime.watches.some(({ kind }) => kind === 'divisor') ? halt : BLOCKED;
+  }
+
+  /** Tries to get past a halt that only the zero of a root has caused. */
+  creepsPast({ reason, fault }: Halt): boolean {
+    const { pass } = this;
+    const { system, spec, path, phase, lastX } = pass;
+    const length = CREEP_LENGTH * Math.sqrt(pass.effort.tolerance) * Math.abs(spec.xEnd - spec.x0);
+    const x = this.aheadBy(length);
+    const isStillStuck = x === lastX || Math.abs(lastX - this.creptTo) < 10 * length;
+    if (reason === 'maxPoints' || fault || !pass.roots.isTouched || isStillStuck) return false;
+    const start = pointAtRow(path, path.steps);
+    const point = crept(system, spec.parameters, start, x, pass.floors.peaks);
+    if (!point || !keepsDivisors(phase, start, point)) return false;
+    [this.creptTo, this.hops] = [x, 0];
+    pass.leapTo(point, true);
+    return true;
+  }
+
+  /** Tries to pass a front that is finer than x on a clock of its own; it then counts as one step. */
+  private *zoomingThrough(isSoaring: boolean, isCancelled?: () => boolean): Job<boolean> {
+    const { pass } = this;
+    const { system, spec, path, phase, effort } = pass;
+    const x = this.aheadBy(ZOOM_LENGTH * pass.quirk * pass.resolution);
+    const start = pointAtRow(path, path.steps);
+    if (effort.zooms === 0 || hasLostDivisor(phase, start) || !canHoldX(system, phase, start, x))
+      return false;
+
+    const inner = this.passOf(...zoomed(system, spec, start, x), zoomedEffort(effort, isSoaring));
+    const reached = (): Point => ({ x, y: pointAtRow(inner.path, inner.path.steps).y });
+    const isAtPole = (): boolean => !keepsDivisors(phase, start, reached());
+    const job = inner.run(() => isCancelled?.() || isAtPole());
+    do yield pass.progress;
+    while (!job.next().done);
+    pass.work += inner.work;
+    if (inner.lastX !== inner.spec.xEnd || isAtPole()) return false;
+    pass.leapTo(reached(), inner.pacer.isStiff);
+    return true;
+  }
+
+  /** The x that lies `length` on, or x end. */
+  private aheadBy(length: number): number {
+    const { spec, lastX } = this.pass;
+    const left = spec.xEnd - lastX;
+    return length < Math.abs(left) ? lastX + Math.sign(left) * length : spec.xEnd;
+  }
+}
