@@ -187,7 +187,7 @@ test('Compare lists each run’s error and order, and plots error against h', as
   await expect(app.id('compare-row')).toHaveText([
     /^Euler, h = 0\.1 y\(1\) = 2\.5937425 error 0\.125$/,
     /^RK4, h = 0\.1 y\(1\) = 2\.7182797 error 2\.0\de-6/,
-    /^Euler, h = 0\.05 y\(1\) = 2\.6532977 error 0\.065 · order 0\.94/,
+    /^Euler, h = 0\.05 y\(1\) = 2\.6532977 error 0\.0650 · order 0\.94/,
     /^RK4, h = 0\.05 .* order 3\.9\d/,
   ]);
   await expect(app.drawn('curve-0')).toHaveCount(4);

@@ -1,7 +1,7 @@
 import type { Check } from '../analysis/check';
 import { accuraciesOf, type Accuracy, type Measured } from '../analysis/compare';
 import type { Run } from '../analysis/run';
-import { formatApart, formatNumber } from '../format';
+import { formatApart, formatNumber, formatPadded } from '../format';
 import type { Translate } from '../i18n/translate';
 import type { Study } from '../plot/scenes/study';
 import { runName } from '../plot/scenes/words';
@@ -18,7 +18,7 @@ export interface ComparisonRow {
 function errorText({ value, doubt }: Measured, isBound: boolean): string {
   if (value === 0) return '0';
   const digits = isBound ? 0 : Math.min(ERROR_DIGITS, digitsThatHold(value, doubt));
-  return digits > 0 ? formatNumber(value, digits) : `≤ ${formatNumber(roundedUp(value + doubt))}`;
+  return digits > 0 ? formatPadded(value, digits) : `≤ ${formatNumber(roundedUp(value + doubt))}`;
 }
 
 function accuracyText(
