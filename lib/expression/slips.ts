@@ -18,8 +18,10 @@ type Rule = (stretch: Stretch, at: number) => Found;
 
 /** `3e-2x` and `1.5 e-3` */
 const scientific: Rule = (stretch, at) => {
-  const [{ text }, next, sign, digits] = stretch.tokens.slice(at, at + 4);
-  if (next.text === 'e' && sign.kind === '-' && /^\d+$/.test(digits.text)) {
+  const { tokens } = stretch;
+  const { text } = tokens[at];
+  const digits = tokens[at + 3];
+  if (tokens[at + 1].text === 'e' && tokens[at + 2].kind === '-' && /^\d+$/.test(digits.text)) {
     const isLopsided = stretch.touches(at + 3) && stretch.touches(at + 1) !== stretch.touches(at + 2);
     return isLopsided ? [at + 4, `${text}e - ${digits.text}`, `${text}e-${digits.text}`] : undefined;
   }
