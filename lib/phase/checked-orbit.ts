@@ -33,6 +33,7 @@ export class CheckedOrbit {
     while (!this.checked?.holdsIn(region) && this.level < TOLERANCES.length - 1) yield* this.tighten(region);
     const checked = this.checked as Doubted;
     if (this.plain && checked.worst.every((doubt, i) => doubt <= UNSEEN * region.pixel[i])) return this.plain;
+    yield 1;
     return yield* checked.drawnIn(region);
   }
 

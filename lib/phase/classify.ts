@@ -1,5 +1,5 @@
 import { eigenvaluesOf, type Eigenvalue } from '../solver/eigenvalues';
-import type { Root } from './root';
+import { roundedWithin, type Root } from './root';
 import { PARALLEL } from './rows';
 import { hairsAt, type Surface } from './surface';
 
@@ -26,6 +26,10 @@ export interface Equilibrium {
 type Matrix = number[][];
 
 const ROUNDING = 1e-14;
+/** In pixels. A root that is smeared out farther is not marked. */
+const MOST_DOUBT = 0.5;
+/** A part of an eigenvalue whose doubt is below this share of it is given as it is. */
+const SHARP = 1e-6;
 /** The Jacobian is also read this many doubts from the root, and `FARTHER` times as far. */
 const NEAR = 8;
 const FARTHER = 1e4;
@@ -52,7 +56,7 @@ function isKink(here: Matrix, near: Matrix, far: Matrix): boolean {
   });
 }
 
-/** The eigenvalues. A real or imaginary part counts as 0 if it changes by half its size among the `others`. */
+/** The eigenvalues, in the digits that hold. A real or imaginary part counts as 0 if it changes by half its size among the `others`. */
 function sureEigenvalues(jacobian: Matrix, others: Matrix[], rounding: number): Eigenvalue[] {
   // Rates are measured in a power of 2 near the largest, so that their products neither overflow nor vanish.
   const unit = 2 ** Math.round(Math.log2(largestOf(jacobian.map(largestOf)) || 1));
@@ -72,7 +76,9 @@ function sureEigenvalues(jacobian: Matrix, others: Matrix[], rounding: number): 
       const isZero = twins.some((twin) => gap(twin) >= size / 2);
       const sure = (part: keyof Eigenvalue): number => {
         const doubt = 2 * largestOf(twins.map((twin) => twin[part] - value[part])) + ROUNDING * size;
-        return isZero || Math.abs(value[part]) <= doubt ? 0 : value[part] * unit;
+        if (isZero || Math.abs(value[part]) <= doubt) return 0;
+        const isSharp = doubt < SHARP * Math.abs(value[part]);
+        return isSharp ? value[part] * unit : roundedWithin(value[part] * unit, doubt * unit);
       };
       return { real: sure('real'), imaginary: sure('imaginary') };
     })
@@ -89,8 +95,10 @@ function kindOf(eigenvalues: Eigenvalue[]): Kind {
 }
 
 /** The kind of the equilibrium at a root, from the exact Jacobian: differences could not tell a centre from a slow spiral. */
-export function classify(wholes: Surface[], { at, doubt, rates }: Root, pixel: number[]): Equilibrium {
-  const place = { at, doubt: doubt.map((size, j) => Math.min(size, pixel[j])) };
+export function classify(wholes: Surface[], root: Root, pixel: number[]): Equilibrium {
+  const { at, rates } = root;
+  // Rates that are all but singular give a doubt without bound.
+  const doubt = root.doubt.map((size, j) => Math.min(size, MOST_DOUBT * pixel[j]));
   const jacobian = jacobianAt(wholes, at);
   const beside = (doubts: number): Matrix =>
     jacobianAt(
@@ -108,13 +116,13 @@ export function classify(wholes: Surface[], { at, doubt, rates }: Root, pixel: n
     sides.length > 0 &&
     !sides.some(({ near, far }) => isKink(jacobian, near, far)) &&
     !wholes.some((whole) => whole.jumpsAt(at, hairs));
-  if (!isSmooth) return { ...place, kind: 'degenerate', linear: null };
+  if (!isSmooth) return { at, doubt, kind: 'degenerate', linear: null };
   const eigenvalues = sureEigenvalues(
     jacobian,
     sides.map(({ near }) => near),
     rates.isRegular ? ROUNDING : 16 * PARALLEL,
   );
-  return { ...place, kind: kindOf(eigenvalues), linear: { jacobian, eigenvalues } };
+  return { at, doubt, kind: kindOf(eigenvalues), linear: { jacobian, eigenvalues } };
 }
 
 export interface Eigenvector {

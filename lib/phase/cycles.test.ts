@@ -42,6 +42,14 @@ test.each([
     'stable',
     2 * PI,
   ],
+  [
+    'a block on a belt, which sticks and slips',
+    ['v', '-u - sign(v - 0.5)(1 - 0.3abs(v - 0.5))'],
+    [0, 0],
+    1,
+    'stable',
+    7.15498217,
+  ],
   ['a spring', ['v', '-u'], [1, 0], 1, 'closed', 2 * PI],
   ['a fast spring', ['1e4v', '-1e4u'], [1, 0], -1, 'closed', 2e-4 * PI],
   ['a spring far from 0', ['v - 1e6', '1e6 - u'], [1e6 + 1, 1e6], 1, 'closed', 2 * PI],
@@ -86,6 +94,14 @@ test.each([
 ])('%s has none, either way', (_, [f, g], start) => {
   expect([1, -1].map((direction) => cycleFrom(f, g, start, direction))).toEqual([null, null]);
 });
+
+test.each([3.1415, 3.14159, 3.141592, 3.1415926, 3.14159265])(
+  'a pendulum let go at %d gets its true period, or none',
+  (angle) => {
+    const cycle = cycleFrom('v', '-sin(u)', [angle, 0]);
+    expect(cycle ? abs(cycle.period - swing(angle)) / cycle.periodError : 0).toBeLessThan(1);
+  },
+);
 
 test.each(['1e-5(1 - u^2 - v^2)', '(1 - u^2 - v^2)^3'])(
   'a cycle that r′/r = %s barely holds owns up to its errors',

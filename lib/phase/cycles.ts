@@ -1,17 +1,17 @@
 import type { Job } from '../job';
 import { extentOf, type Extent } from '../plot/curves/extent';
-import { pixelsApart } from './cell';
+import { cellAround, pixelsApart } from './cell';
 import { isDampedIn, isDampedRound } from './damping';
 import { Doubted, magnified } from './doubts';
 import { TOLERANCES, type Dynamics } from './dynamics';
 import { fixedLap } from './fixed-lap';
 import { follow, type Course } from './follow';
-import { halfOf, type Half } from './half';
+import { halfOf, STEPS_PER_CHUNK, type Half } from './half';
 import { closedPeriod, limitPeriod, type Timed } from './period';
 import { Section, TIGHT, type Lap } from './return-map';
 import { rootFrom } from './root';
-import { sidesOf } from './surface';
-import { extend, pointOf, trailFrom, type Trail } from './trail';
+import { sidesOf, type Side } from './surface';
+import { extend, pointOf, trailFrom, valueIn, type Trail } from './trail';
 
 // A limit cycle is reported only between two orbits that both move towards it by more than their errors: the ring
 // between them is never left, and so holds one (Poincaré and Bendixson).
@@ -28,21 +28,29 @@ const SCOUTED_LAPS = 2;
 /** How far inside a closed lap its neighbour is tried, in its size. */
 const BESIDE = 4e-2;
 const SAME = 2e-3;
+/** How far a section's origin keeps from a jump, in the orbit's size. */
+const CLEAR = 1e-2;
 /** A lap that may be off by this share of its size somewhere is not known at all. */
 const LOST = 1e-2;
 
 const sizeOf = ({ low, high }: Extent): number => high - low;
 
-/** The fastest point from a step on, where a section is crossed most steeply. */
-function fastestPoint(trail: Trail, from: number, sizes: number[]): number[] {
+/** The fastest point from a step on, where a section is crossed most steeply. On a jump it would be crossed both ways. */
+function fastestPoint(dynamics: Dynamics, trail: Trail, from: number, sizes: number[]): number[] {
   const { times } = trail;
-  let best = { row: from, speed: 0 };
+  const sides = sidesOf(dynamics);
+  const radii = sizes.map((size) => CLEAR * size);
+  let best = { point: pointOf(trail, from), speed: 0 };
   for (let row = from + 1; row < times.length; row++) {
-    const speed =
-      pixelsApart(pointOf(trail, row), pointOf(trail, row - 1), sizes) / (times[row] - times[row - 1]);
-    if (speed > best.speed) best = { row, speed };
+    const point = pointOf(trail, row);
+    const speed = pixelsApart(point, pointOf(trail, row - 1), sizes) / (times[row] - times[row - 1]);
+    if (!(speed > best.speed)) continue;
+    const middle = point.map((_, i) => valueIn(trail, i, row - 1, 1 / 2));
+    const isClear = ({ whole }: Side): boolean =>
+      !whole.canJump || whole.isWholeOver(cellAround(middle, radii));
+    if (sides.every(isClear)) best = { point: middle, speed };
   }
-  return pointOf(trail, best.row);
+  return best.point;
 }
 
 /** The equilibrium that an orbit of these extents goes round. A small cycle is met only on the way to it. */
@@ -53,10 +61,13 @@ function eyeOf(dynamics: Dynamics, extents: Extent[]): number[] | null {
   return root?.at.every((value, i) => value > extents[i].low && value < extents[i].high) ? root.at : null;
 }
 
-function lapHalf({ solution, time }: Lap): Job<Half> {
+function* lapHalf({ solution, time }: Lap): Job<Half> {
   const trail = trailFrom(solution.spec.y0, Math.sign(solution.spec.xEnd));
-  for (let step = 0; Math.abs(solution.points.x[step]) < time; step++) extend(trail, solution, step);
-  return halfOf(trail);
+  for (let step = 0; Math.abs(solution.points.x[step]) < time; step++) {
+    extend(trail, solution, step);
+    if (step % STEPS_PER_CHUNK === 0) yield step / solution.stepsTaken;
+  }
+  return yield* halfOf(trail);
 }
 
 const extentsOf = ({ tracks }: Half): Extent[] => tracks.map((track) => extentOf(track));
@@ -107,7 +118,7 @@ export function* cycleOn(dynamics: Dynamics, course: Course, known: Cycle[] = []
 
   const rough = new Section(
     dynamics,
-    fastestPoint(scout, first, swings),
+    fastestPoint(dynamics, scout, first, swings),
     swings,
     direction,
     eyeOf(dynamics, extents),
@@ -129,7 +140,7 @@ export function* cycleOn(dynamics: Dynamics, course: Course, known: Cycle[] = []
   const lap = again && (yield* fixedLap(section, again, bounds));
   if (!lap) return null;
 
-  if (found === opening && !isDampedRound(dynamics, half, found.time)) {
+  if (found === opening && !(yield* isDampedRound(dynamics, half, found.time))) {
     const beside = yield* section.lapFrom(lap.from + insideOf(half) * BESIDE, lap.time, TIGHT);
     if (beside && Math.abs(beside.shift) <= beside.error) {
       // The scout has drifted to a neighbouring orbit, whose period differs.

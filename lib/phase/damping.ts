@@ -1,7 +1,8 @@
+import type { Job } from '../job';
 import { rawAt } from '../plot/curves/track';
 import type { Cell } from './cell';
 import type { Dynamics } from './dynamics';
-import type { Half } from './half';
+import { STEPS_PER_CHUNK, type Half } from './half';
 import { sidesOf, UNBROKEN } from './surface';
 
 // Closed orbits side by side keep the areas between them, so the divergence must come to nothing round each.
@@ -26,7 +27,7 @@ export function isDampedIn(dynamics: Dynamics, cell: Cell): boolean {
 }
 
 /** Whether they shrink or grow in one lap, however faintly. */
-export function isDampedRound(dynamics: Dynamics, { times, tracks }: Half, period: number): boolean {
+export function* isDampedRound(dynamics: Dynamics, { times, tracks }: Half, period: number): Job<boolean> {
   const [f, g] = sidesOf(dynamics);
   let [sum, allowed] = [0, 0];
   for (let step = 0; step + 1 < times.length; step++) {
@@ -39,6 +40,7 @@ export function isDampedRound(dynamics: Dynamics, { times, tracks }: Half, perio
       sum += weight * time * divergence;
       allowed += weight * time * (BALANCED * Math.abs(divergence) + ROUNDING * Math.abs(byU));
     }
+    if (step % STEPS_PER_CHUNK === 0) yield step / times.length;
   }
   return Math.abs(sum) > allowed;
 }

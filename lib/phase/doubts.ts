@@ -3,7 +3,7 @@ import { rawAt, reachOf } from '../plot/curves/track';
 import { UNDERFLOW } from '../solver/automatic/floors';
 import type { Region } from './cell';
 import { FAR, type Dynamics } from './dynamics';
-import { firstSteps, type Half } from './half';
+import { firstSteps, STEPS_PER_CHUNK, type Half } from './half';
 import { sidesOf } from './surface';
 
 // Only errors across an orbit show in its picture: one that is early or late still draws the same curve.
@@ -22,7 +22,6 @@ const ALLOWED_OUTSIDE = 0.05;
 const SLIP = 0.15;
 /** The share of a step over which its direction is read. */
 const NUDGE = 1e-3;
-const STEPS_PER_CHUNK = 256;
 
 interface Gaps {
   gaps: Doubts;

@@ -268,6 +268,23 @@ describe('near an orbit of three or more equations', () => {
     );
   });
 
+  test('Lorenz at r = 1 has one, with a single eigenvalue of 0', () => {
+    const [{ kind, linear }, ...others] = nearOrbit(LORENZ.replace('28', '1'), { xEndExpr: '20' });
+    const values = linear.eigenvalues.map(({ real }) => real.toPrecision(4));
+    expect([kind, values, others]).toEqual(['degenerate', ['-11.00', '-2.667', '0.000'], []]);
+  });
+
+  test.each([
+    [4, '-a - 4b - 6c - 4d'],
+    [8, '-a - 8b - 28c - 56d - 70p - 56q - 28r - 8s'],
+  ])('an eigenvalue that is repeated %d times gets no digits from rounding', (count, last) => {
+    const names = [...'abcdpqrs'].slice(0, count);
+    const [{ kind, linear }] = nearOrbit(
+      names.map((name, k) => `${name}' = ${names[k + 1] ?? last}`).join('\n'),
+    );
+    expect([kind, linear.eigenvalues]).toEqual(['stableNode', Array(count).fill({ real: -1, imaginary: 0 })]);
+  });
+
   test('two coupled springs have a centre, and a planet has none', () => {
     expect(nearOrbit("a' = b\nb' = c - 2a\nc' = d\nd' = a - 2c").map(told)).toEqual([
       point([0, 0, 0, 0], 'centre', [0, sqrt(3), 0, 1, 0, -1, 0, -sqrt(3)]),

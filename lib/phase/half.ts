@@ -13,6 +13,9 @@ export interface Half {
   isCutShort: boolean;
 }
 
+/** About a millisecond of a walk along a trail. */
+export const STEPS_PER_CHUNK = 256;
+
 function* tracksOf(xs: Float64Array, columns: Pick<IndexedTrack, 'raw' | 'bends'>[]): Job<IndexedTrack[]> {
   const tracks: IndexedTrack[] = [];
   for (const { raw, bends } of columns)

@@ -15,6 +15,8 @@ export interface Timed {
 const PRECISE = 2e-6;
 /** The next level's laps are a hundred times as tight. This much of that gain is relied on. */
 const GAIN = 10;
+/** Laps whose times differ by more than this share pass a saddle within their errors, and gain nothing. */
+const SETTLED = 5e-3;
 /** A fence is widened by this factor, up to this share of the cycle's size. */
 const WIDENING = 5;
 const WIDEST = 5e-3;
@@ -66,7 +68,12 @@ export function* closedPeriod(section: Section, time: number): Job<Timed | null>
     if (!tighter) break;
     const placeError = Math.max(tighter.error, Math.abs(tighter.shift - lap.shift) / GAIN);
     if (Math.abs(tighter.shift) > placeError) break;
-    const timed = { lap: tighter, periodError: Math.abs(tighter.time - lap.time) / GAIN, placeError };
+    const change = Math.abs(tighter.time - lap.time);
+    const timed = {
+      lap: tighter,
+      periodError: change < SETTLED * lap.time ? change / GAIN : Infinity,
+      placeError,
+    };
     if (isPrecise(timed) || tighter.level === TIGHTEST) return timed;
     lap = tighter;
   }
