@@ -115,7 +115,7 @@ test('zooming out marks every multiple of π, until a note takes their place', a
   await expect(app.id('too-many')).toHaveCount(0);
 
   for (let taps = 5; taps <= 10; taps++) await app.tap('zoom-out');
-  await expect(app.id('too-many')).toHaveText(/Not drawn: Equilibria, v' = 0/);
+  await expect(app.id('too-many')).toHaveText(/Too many.*Equilibria, v' = 0/);
   await expect(app.drawn(/^(equilibrium.*|nullcline-1)$/)).toHaveCount(0);
 });
 

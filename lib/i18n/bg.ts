@@ -277,7 +277,7 @@ export const bg: StringTable = {
   'phase.clearOrbits': 'Изчистване',
   'phase.hint': 'Задръжте, за да започнете нова траектория.',
   'phase.needsAutonomous': 'Няма поле и равновесни точки: десните страни зависят от {letter}.',
-  'phase.tooMany': 'Не се чертаят: {layers}. Твърде много или твърде близки.',
+  'phase.tooMany': 'Твърде много или твърде близки за чертане: {layers}.',
   'phase.start': 'начало',
   'phase.end': 'край',
   'phase.eigenvalues': 'Собствени стойности: {values}',

@@ -284,7 +284,7 @@ export const de: StringTable = {
   'phase.clearOrbits': 'Orbits löschen',
   'phase.hint': 'Für einen weiteren Orbit gedrückt halten.',
   'phase.needsAutonomous': 'Kein Feld, keine Ruhelagen: Die rechten Seiten hängen von {letter} ab.',
-  'phase.tooMany': 'Nicht gezeichnet: {layers}. Zu viele oder zu dicht beieinander.',
+  'phase.tooMany': 'Zu viele oder zu dicht zum Zeichnen: {layers}.',
   'phase.start': 'Start',
   'phase.end': 'Ende',
   'phase.eigenvalues': 'Eigenwerte: {values}',

@@ -272,7 +272,7 @@ export const en = {
   'phase.clearOrbits': 'Clear orbits',
   'phase.hint': 'Long-press to start another orbit.',
   'phase.needsAutonomous': 'No field or equilibria: the right sides depend on {letter}.',
-  'phase.tooMany': 'Not drawn: {layers}. Too many, or too close to tell apart.',
+  'phase.tooMany': 'Too many or too close to draw: {layers}.',
   'phase.start': 'start',
   'phase.end': 'end',
   'phase.eigenvalues': 'Eigenvalues: {values}',

@@ -278,7 +278,7 @@ export const es: StringTable = {
   'phase.clearOrbits': 'Borrar órbitas',
   'phase.hint': 'Mantenga pulsado para iniciar otra órbita.',
   'phase.needsAutonomous': 'Sin campo ni equilibrios: los lados derechos dependen de {letter}.',
-  'phase.tooMany': 'No se dibuja: {layers}. Demasiados o demasiado juntos.',
+  'phase.tooMany': 'Demasiados o muy juntos para dibujar: {layers}.',
   'phase.start': 'inicio',
   'phase.end': 'fin',
   'phase.eigenvalues': 'Valores propios: {values}',

@@ -281,7 +281,7 @@ export const fr: StringTable = {
   'phase.clearOrbits': 'Effacer les orbites',
   'phase.hint': 'Appuyez longuement pour lancer une autre orbite.',
   'phase.needsAutonomous': 'Ni champ ni équilibres : les seconds membres dépendent de {letter}.',
-  'phase.tooMany': 'Non tracé : {layers}. Trop nombreux ou trop proches.',
+  'phase.tooMany': 'Trop nombreux ou trop proches pour le tracé : {layers}.',
   'phase.start': 'début',
   'phase.end': 'fin',
   'phase.eigenvalues': 'Valeurs propres : {values}',

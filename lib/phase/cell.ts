@@ -32,6 +32,10 @@ export function holds({ lows, highs }: Cell, point: readonly number[]): boolean 
   return point.every((at, i) => at >= lows[i] && at <= highs[i]);
 }
 
+export function overlaps(a: Cell, b: Cell): boolean {
+  return a.lows.every((low, i) => !(low > b.highs[i] || a.highs[i] < b.lows[i]));
+}
+
 export function hullOf(a: Cell, b: Cell): Cell {
   return {
     lows: a.lows.map((low, i) => Math.min(low, b.lows[i])),

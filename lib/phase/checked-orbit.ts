@@ -2,7 +2,8 @@ import type { Job } from '../job';
 import type { Region } from './cell';
 import { Doubted, gapsBetween, magnified } from './doubts';
 import { ROUGH, TOLERANCES, type Dynamics } from './dynamics';
-import { firstSteps, halfOf, type Half } from './half';
+import { MOST_TIGHT_STEPS } from './follow';
+import { firstSteps, halfOf, lostFrom, type Half } from './half';
 import type { Trail } from './trail';
 
 /** In pixels. Passes that are this close make the same picture. */
@@ -42,12 +43,14 @@ export class CheckedOrbit {
     const rough = yield* this.draft();
     const level = this.level + 1;
     const tolerance = TOLERANCES[level];
-    const fine = yield* halfOf(yield* this.pass(tolerance));
-    const { gaps, coversRough } = yield* gapsBetween(rough, fine, pixel);
+    const whole = yield* halfOf(yield* this.pass(tolerance));
+    const { gaps, reached } = yield* gapsBetween(rough, whole, pixel);
+    const isSpent = whole.times.length >= MOST_TIGHT_STEPS;
+    const fine = { ...whole, lost: isSpent ? lostFrom(rough, reached, [0, 0]) : null };
     const compared = yield* firstSteps(fine, gaps[0].length);
     const own = yield* magnified(dynamics, compared, { tolerance, sizes, atStart: 0 });
     // A job may be dropped at any pause, so these change together.
-    this.plain = coversRough && !fine.isCutShort ? rough : undefined;
+    this.plain = reached === rough.times.length - 2 ? rough : undefined;
     [this.level, this.latest, this.checked] = [level, fine, new Doubted(compared, [gaps, own])];
   }
 }

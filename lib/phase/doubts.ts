@@ -3,7 +3,7 @@ import { rawAt, reachOf } from '../plot/curves/track';
 import { UNDERFLOW } from '../solver/automatic/floors';
 import type { Region } from './cell';
 import { FAR, type Dynamics } from './dynamics';
-import { firstSteps, STEPS_PER_CHUNK, type Half } from './half';
+import { firstSteps, lostFrom, STEPS_PER_CHUNK, type Half } from './half';
 import { sidesOf } from './surface';
 
 // Only errors across an orbit show in its picture: one that is early or late still draws the same curve.
@@ -25,8 +25,8 @@ const NUDGE = 1e-3;
 
 interface Gaps {
   gaps: Doubts;
-  /** The comparison reached the rougher pass's last step. */
-  coversRough: boolean;
+  /** The rougher pass's step in which the comparison ended. */
+  reached: number;
 }
 
 /**
@@ -77,7 +77,7 @@ export function* gapsBetween(rough: Half, fine: Half, [unitU, unitV]: number[]):
     if (step % STEPS_PER_CHUNK === 0) yield step / gapsU.length;
   }
   const [inU, inV] = [gapsU, gapsV].map((gaps) => gaps.fill(gaps[leadIn] || 0, 0, leadIn).subarray(0, step));
-  return { gaps: [inU, inV], coversRough: at === lastStep };
+  return { gaps: [inU, inV], reached: at };
 }
 
 /** The errors that went into a pass. */
@@ -172,8 +172,11 @@ export class Doubted {
 
   /** As much of it as can be drawn in a region. */
   *drawnIn(region: Region): Job<Half> {
-    const half = yield* firstSteps(this.half, this.soundSteps(region));
-    return half === this.half ? half : { ...half, isCutShort: true };
+    const { half } = this;
+    const [sound, steps] = [this.soundSteps(region), half.times.length - 1];
+    if (sound === steps) return half;
+    const margins = [0, 1].map((i) => Math.min(...this.doubts.map((doubts) => doubts[i][sound])));
+    return { ...(yield* firstSteps(half, sound)), lost: lostFrom(half, sound, margins) };
   }
 }
 

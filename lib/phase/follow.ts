@@ -33,7 +33,7 @@ export interface Followed extends Trail {
 const FIRST_LEG = 24;
 const LONGEST_LEG = 200;
 const MOST_STEPS = 6000;
-const MOST_TIGHT_STEPS = 12_000;
+export const MOST_TIGHT_STEPS = 12_000;
 const MOST_LEGS = 40;
 /** A leg is given this many times as long as the one before took. */
 const LENGTHENING = 16;
@@ -107,6 +107,5 @@ export function* follow(dynamics: Dynamics, course: Course, tolerance = ROUGH): 
     time = LENGTHENING * Math.abs(leg.points.x[leg.stepsTaken]);
     yield trail.times.length / mostSteps;
   }
-  trail.isSpent = stepsOutside === 0 && trail.times.length >= MOST_TIGHT_STEPS;
   return withoutLast(trail, stepsOutside - 1);
 }

@@ -1,7 +1,9 @@
 import type { Job } from '../job';
+import { extentOfRows } from '../plot/curves/extent';
 import { indexing } from '../plot/curves/indexing';
 import type { IndexedTrack } from '../plot/curves/track';
 import { BEND_SIZE } from '../solver/bend';
+import { hullOf, type Cell } from './cell';
 import type { Trail } from './trail';
 
 /** A trail as it is drawn, with a track for every variable. */
@@ -9,8 +11,8 @@ export interface Half {
   direction: number;
   times: Float64Array;
   tracks: IndexedTrack[];
-  /** It goes on, but is not known well enough to be drawn there. */
-  isCutShort: boolean;
+  /** Where it goes on, but is not known well enough to be drawn. */
+  lost: Cell | null;
 }
 
 /** About a millisecond of a walk along a trail. */
@@ -33,7 +35,7 @@ export function* halfOf(trail: Trail): Job<Half> {
     direction: trail.direction,
     times,
     tracks: yield* tracksOf(times, columns),
-    isCutShort: trail.isSpent ?? false,
+    lost: null,
   };
 }
 
@@ -45,4 +47,14 @@ export function* firstSteps(half: Half, steps: number): Job<Half> {
     bends: bends && bends.subarray(0, steps * BEND_SIZE),
   }));
   return { ...half, times, tracks: yield* tracksOf(times, columns) };
+}
+
+/** All that a Half has lost if it also loses its steps from `first` on, which are known to within `margins`. */
+export function lostFrom({ times, tracks, lost }: Half, first: number, margins: number[]): Cell {
+  const extents = tracks.map((track) => extentOfRows(track, first, times.length - 1));
+  const cell = {
+    lows: extents.map(({ low }, i) => low - margins[i]),
+    highs: extents.map(({ high }, i) => high + margins[i]),
+  };
+  return hullOf(cell, lost ?? cell);
 }

@@ -45,14 +45,14 @@ describe('an added orbit', () => {
     const region = around([0.6, 0.8], [radius]);
     for (const half of addedIn(region, flowRun('v', '-u'), [1, 0])) {
       const gaps = pointsAlong(half).map((point) => abs(hypot(...point) - 1) / region.pixel[1]);
-      expect([half.isCutShort, Math.max(...gaps) < 0.5]).toEqual([false, true]);
+      expect([half.lost !== null, Math.max(...gaps) < 0.5]).toEqual([false, true]);
       expect(half.times.at(-1)).toBeGreaterThan(2 * PI);
     }
   });
 
   test('is cut off before a view that is finer than its errors', () => {
     const [forwards] = addedIn(around([0.6, -0.8], [2e-13]), flowRun('v', '-u'), [1, 0]);
-    expect(forwards.isCutShort).toBe(true);
+    expect(forwards.lost !== null).toBe(true);
     expect(forwards.tracks[0].raw.at(-1)).toBeGreaterThan(0.6);
   });
 
@@ -75,7 +75,7 @@ describe('an added orbit', () => {
     ])('leaves u = %d where it should at ε = %d', (line, epsilon) => {
       const half = delayed(line, epsilon);
       const [, v] = pointsAlong(half, 16).find(([u, v]) => v > 0 && u > line + 1);
-      expect([half.isCutShort, v]).toEqual([false, expect.closeTo(1, 2)]);
+      expect([half.lost !== null, v]).toEqual([false, expect.closeTo(1, 2)]);
     });
 
     test.each([
@@ -84,7 +84,7 @@ describe('an added orbit', () => {
     ])('is cut off on u = %d at ε = %d, where doubles have lost the gap', (line, epsilon) => {
       const half = delayed(line, epsilon);
       const [u, v] = pointsAlong(half).at(-1);
-      expect([half.isCutShort, u, v > 0 && v < 1]).toEqual([true, expect.closeTo(line, 2), true]);
+      expect([half.lost !== null, u, v > 0 && v < 1]).toEqual([true, expect.closeTo(line, 2), true]);
     });
   });
 
@@ -134,7 +134,7 @@ describe('separatrices', () => {
   test('of the pendulum end at the next saddle, even one that is out of view', () => {
     for (const half of branchesIn(flowRun('v', '-sin(u)'), regionOf([-8, 8], [-4, 4]))) {
       const { low, high } = extentOf(half.tracks[0]);
-      expect([half.isCutShort, high - low]).toEqual([false, expect.closeTo(2 * PI, 1)]);
+      expect([half.lost !== null, high - low]).toEqual([false, expect.closeTo(2 * PI, 1)]);
     }
   });
 

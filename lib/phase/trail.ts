@@ -8,8 +8,6 @@ export interface Trail {
   times: number[];
   columns: number[][];
   bends: number[][];
-  /** It took all the steps that a tight pass may. */
-  isSpent?: boolean;
 }
 
 export function trailFrom(start: number[], direction: number): Trail {

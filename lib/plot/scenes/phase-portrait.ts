@@ -1,7 +1,7 @@
 import { formatNumber } from '../../format';
 import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
-import { radiiOf, type Region } from '../../phase/cell';
+import { overlaps, radiiOf, type Region } from '../../phase/cell';
 import type { CheckedOrbit } from '../../phase/checked-orbit';
 import type { Cycle } from '../../phase/cycles';
 import type { Equilibria } from '../../phase/equilibria';
@@ -102,7 +102,7 @@ class Drawing implements PlanePortrait {
   readonly keys: Key[] = [];
   readonly captions: Caption[] = [];
   private readonly leftOut: string[] = [];
-  private isCutShort = false;
+  private readonly halves: Half[] = [];
   private readonly portrait: Portrait;
   private readonly plane: Plane;
   private readonly region: Region;
@@ -163,7 +163,7 @@ class Drawing implements PlanePortrait {
       if (!look) continue;
       const half = yield* cycle.lap.drawnIn(this.region);
       const pieces = piecesOf(this.plane, [half]);
-      this.isCutShort ||= half.isCutShort;
+      this.halves.push(half);
       this.under.push({ id: 'limit-cycle', style: look, path: (shown) => pathOf(trace(pieces, shown)[0]) });
     }
     this.keys.unshift(...periods);
@@ -172,7 +172,8 @@ class Drawing implements PlanePortrait {
   tellWhatIsMissing(): void {
     const layers = this.leftOut.join(', ');
     if (layers) this.captions.push({ role: 'notice', look: null, text: this.t('phase.tooMany', { layers }) });
-    if (this.isCutShort) this.remark(this.t('phase.cutShort'));
+    const view = regionOf(this.plane, this.frame, 0);
+    if (this.halves.some(({ lost }) => lost && overlaps(lost, view))) this.remark(this.t('phase.cutShort'));
   }
 
   private remark(text: string): void {
@@ -183,7 +184,7 @@ class Drawing implements PlanePortrait {
     const halves: Half[] = [];
     for (const each of checkable)
       halves.push(yield* this.setting.isDraft ? each.draft() : each.drawnIn(this.region));
-    this.isCutShort ||= halves.some((half) => half.isCutShort);
+    this.halves.push(...halves);
     return halves;
   }
 }

@@ -174,6 +174,17 @@ test('a remark tells of an orbit that is cut off, and a draft is left unchecked'
   expect(remarks).toEqual([[en['phase.cutShort']], []]);
 });
 
+test('orbits that run into a pole beside the view need no remark', () => {
+  const run = from("u' = u*(1 - u/4) - u v/(1 + u)\nv' = v*(2u/(1 + u) - 1)", [3, 0.2]);
+  const frame = frameOf([-0.5, 5], [-0.5, 4]);
+  const scene = sceneOf(
+    run,
+    { seeds: [{ start: [-0.446346, 2.37856], radii: [2.75, 2.25] }], fill: regionOf([0, 1], frame, 0) },
+    frame,
+  );
+  expect(captionsOf(scene, 'remark')).toEqual([]);
+});
+
 test('a dragged cursor stays on its lap of Lorenz', () => {
   const run = runOf(LORENZ, { method: 'rk4', hExpr: '0.01', xEndExpr: '40' });
   const frame = homeOf(run, { axes: [0, 2] });
