@@ -1,17 +1,17 @@
 import { remembered, type Job } from '../job';
 import type { Solution } from '../solver/solution';
 import { cellAround, centreOf, holds, hullOf, radiiOf, type Cell, type Region } from './cell';
-import type { CheckedOrbit } from './checked-orbit';
-import { classify, type Equilibrium } from './classify';
-import { cycleOn, isSameCycle, type Cycle } from './cycles';
-import { equilibriaIn, type Equilibria } from './equilibria';
-import { courseFrom, orbitThrough } from './extra-orbit';
-import { fillingOf, type Filling } from './fill';
-import { equilibriaNear } from './nearby';
-import { nullclineIn, type Nullcline } from './nullclines';
-import { rootFrom } from './root';
-import { branchesOf } from './separatrices';
+import { cycleOn, isSameCycle, type Cycle } from './cycles/cycles';
+import type { CheckedOrbit } from './orbits/checked-orbit';
+import { courseFrom, orbitThrough } from './orbits/extra-orbit';
+import { fillingOf, type Filling } from './orbits/fill';
+import { branchesOf } from './orbits/separatrices';
 import { sidesOf, type Side } from './surface';
+import { classify, type Equilibrium } from './zeros/classify';
+import { equilibriaIn, type Equilibria } from './zeros/equilibria';
+import { equilibriaNear } from './zeros/nearby';
+import { nullclineIn, type Nullcline } from './zeros/nullclines';
+import { rootFrom } from './zeros/root';
 
 /** Where an orbit starts, and half the view's extent when it was asked for, each by variable. */
 export interface Seed {

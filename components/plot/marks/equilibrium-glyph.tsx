@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '@/contexts/theme';
-import type { Kind } from '@/lib/phase/classify';
+import type { Kind } from '@/lib/phase/zeros/classify';
 import { plot } from '@/lib/theme';
 
 const SQUARE = 'M-4.5 -4.5h9v9h-9z';

@@ -1,10 +1,10 @@
 import { formatNumber } from '../../format';
 import type { Translate } from '../../i18n/translate';
 import { pixelsApart } from '../../phase/cell';
-import { eigenvectorsOf, type Equilibrium } from '../../phase/classify';
-import type { Equilibria } from '../../phase/equilibria';
-import { nearestOn } from '../../phase/equilibrium-line';
-import { roundedWithin } from '../../phase/root';
+import { eigenvectorsOf, type Equilibrium } from '../../phase/zeros/classify';
+import type { Equilibria } from '../../phase/zeros/equilibria';
+import { nearestOn } from '../../phase/zeros/equilibrium-line';
+import { roundedWithin } from '../../phase/zeros/root';
 import type { Eigenvalue } from '../../solver/eigenvalues';
 import { plot, size } from '../../theme';
 import { isWithin, toPixels, toValues, type Frame, type Point } from '../view/viewport';

@@ -1,8 +1,8 @@
 import type { Cell } from '../../phase/cell';
 import { fieldPath } from '../../phase/field';
 import type { Flow } from '../../phase/flow';
-import type { Nullcline, Segment } from '../../phase/nullclines';
 import { sample } from '../../phase/samples';
+import type { Nullcline, Segment } from '../../phase/zeros/nullclines';
 import { opacity, plot } from '../../theme';
 import { pathOf } from '../curves/path';
 import { createPen } from '../curves/pen';

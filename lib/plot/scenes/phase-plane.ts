@@ -1,5 +1,5 @@
 import type { Region } from '../../phase/cell';
-import type { Half } from '../../phase/half';
+import type { Half } from '../../phase/orbits/half';
 import { toValues, type Frame, type Point } from '../view/viewport';
 import type { Orbit } from './scene';
 

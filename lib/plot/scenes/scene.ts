@@ -1,4 +1,4 @@
-import type { Kind } from '../../phase/classify';
+import type { Kind } from '../../phase/zeros/classify';
 import type { Colors } from '../../theme';
 import type { Curve } from '../curves/track';
 import type { Framing } from '../view/opening';

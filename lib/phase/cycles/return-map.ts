@@ -1,8 +1,8 @@
-import type { Job } from '../job';
-import { narrowed } from '../solver/bracket';
-import type { Solution } from '../solver/solution';
-import { FAR, solutionFrom, TOLERANCES, velocityAt, type Dynamics } from './dynamics';
-import { dot } from './rows';
+import type { Job } from '../../job';
+import { narrowed } from '../../solver/bracket';
+import type { Solution } from '../../solver/solution';
+import { FAR, solutionFrom, TOLERANCES, velocityAt, type Dynamics } from '../dynamics';
+import { dot } from '../rows';
 
 /** Once round, from a place on the section back to it. Places are measured in the orbit's own size. */
 export interface Lap {

@@ -1,7 +1,7 @@
-import { pixelsApart, type Cell } from './cell';
+import { pixelsApart, type Cell } from '../cell';
+import { nullVectorOf } from '../rows';
 import type { Segment } from './nullclines';
 import { rootFrom, type Equations, type Root } from './root';
-import { nullVectorOf } from './rows';
 
 /** Shares of the way through the cell at which the line is tried. The inner one fits no period. */
 const TRIED_AT = [0, 0.381966, 1];

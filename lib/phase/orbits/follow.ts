@@ -1,8 +1,8 @@
-import type { Job } from '../job';
-import { BEND_SIZE } from '../solver/bend';
-import { holds, type Cell } from './cell';
-import { ROUGH, solutionFrom, velocityAt, type Dynamics } from './dynamics';
-import { extend, pointOf, trailFrom, valueIn, withoutLast, type Trail } from './trail';
+import type { Job } from '../../job';
+import { BEND_SIZE } from '../../solver/bend';
+import { holds, type Cell } from '../cell';
+import { ROUGH, solutionFrom, velocityAt, type Dynamics } from '../dynamics';
+import { extend, pointOf, trailFrom, valueIn, type Trail } from './trail';
 
 export interface Course {
   start: number[];
@@ -100,12 +100,12 @@ export function* follow(dynamics: Dynamics, course: Course, tolerance = ROUGH): 
       if (isEnd?.(point, trail)) return trail;
       if (turns.every(hasGoneRound)) return { ...trail, turns };
       stepsOutside = holds(bounds, point) ? 0 : stepsOutside + 1;
-      if (stepsOutside > pace * detour) return withoutLast(trail, stepsOutside - 1);
+      if (stepsOutside > pace * detour) return trail;
     }
     if (leg.stopReason !== null && leg.stopReason !== 'maxPoints') break;
     if (leg.points.y.every((column, i) => rangeOf(column) <= RESTING * rangeOf(trail.columns[i]))) break;
     time = LENGTHENING * Math.abs(leg.points.x[leg.stepsTaken]);
     yield trail.times.length / mostSteps;
   }
-  return withoutLast(trail, stepsOutside - 1);
+  return trail;
 }

@@ -1,7 +1,8 @@
-import { cellAround } from './cell';
+import { cellAround } from '../cell';
+import type { Dynamics } from '../dynamics';
 import { CheckedOrbit } from './checked-orbit';
-import type { Dynamics } from './dynamics';
 import { follow, type Course } from './follow';
+import { untilGone } from './trail';
 
 /** An orbit is followed for this many laps, and this many of the view's radii away. */
 const LAPS = 10;
@@ -19,6 +20,8 @@ export function courseFrom(start: number[], radii: number[], direction: number):
 export function orbitThrough(dynamics: Dynamics, start: number[], radii: number[]): CheckedOrbit[] {
   return [1, -1].map((direction) => {
     const course = courseFrom(start, radii, direction);
-    return new CheckedOrbit(dynamics, radii, (tolerance) => follow(dynamics, course, tolerance));
+    return new CheckedOrbit(dynamics, radii, function* (tolerance) {
+      return untilGone(yield* follow(dynamics, course, tolerance), course.bounds);
+    });
   });
 }

@@ -1,7 +1,7 @@
-import { cellAround } from './cell';
+import { cellAround } from '../cell';
+import { dot, nullVectorOf } from '../rows';
 import { STAYS_PUT } from './equilibrium-line';
 import { converged, rootFrom, roundedWithin, type Equations, type Root } from './root';
-import { dot, nullVectorOf } from './rows';
 
 // Around a multiple root there is a stretch in which the right sides are 0, and their rates singular, to within
 // rounding. It looks like a piece of a line of equilibria, but a true line ends only on a break or a kink.

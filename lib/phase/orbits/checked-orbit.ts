@@ -1,7 +1,7 @@
-import type { Job } from '../job';
-import type { Region } from './cell';
+import type { Job } from '../../job';
+import type { Region } from '../cell';
+import { ROUGH, TOLERANCES, type Dynamics } from '../dynamics';
 import { Doubted, gapsBetween, magnified } from './doubts';
-import { ROUGH, TOLERANCES, type Dynamics } from './dynamics';
 import { MOST_TIGHT_STEPS } from './follow';
 import { firstSteps, halfOf, lostFrom, type Half } from './half';
 import type { Trail } from './trail';

@@ -1,5 +1,6 @@
-import { BEND_SIZE, bendOf } from '../solver/bend';
-import type { Solution } from '../solver/solution';
+import { BEND_SIZE, bendOf } from '../../solver/bend';
+import type { Solution } from '../../solver/solution';
+import { holds, type Cell } from '../cell';
 
 /** An orbit from a point on, one way, as far as it was followed. */
 export interface Trail {
@@ -41,10 +42,14 @@ export function extend(trail: Trail, { points, bends }: Solution, step: number):
   }
 }
 
-/** Takes back a trail's last steps, if there are any to take. */
-export function withoutLast<Own extends Trail>(trail: Own, steps: number): Own {
-  const rows = trail.times.length - Math.max(0, steps);
-  for (const column of [trail.times, ...trail.columns]) column.length = rows;
-  for (const bends of trail.bends) bends.length = (rows - 1) * BEND_SIZE;
-  return trail;
+/** A trail up to the step in which it leaves a cell for good. */
+export function untilGone(trail: Trail, cell: Cell): Trail {
+  let steps = trail.times.length - 1;
+  while (steps > 1 && !holds(cell, pointOf(trail, steps - 1)) && !holds(cell, pointOf(trail, steps))) steps--;
+  return {
+    direction: trail.direction,
+    times: trail.times.slice(0, steps + 1),
+    columns: trail.columns.map((column) => column.slice(0, steps + 1)),
+    bends: trail.bends.map((bends) => bends.slice(0, steps * BEND_SIZE)),
+  };
 }

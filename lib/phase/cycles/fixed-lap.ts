@@ -1,5 +1,5 @@
-import type { Job } from '../job';
-import { holds, type Cell } from './cell';
+import type { Job } from '../../job';
+import { holds, type Cell } from '../cell';
 import { TIGHT, type Lap, type Section } from './return-map';
 
 const MOST_TRIES = 24;

@@ -1,11 +1,11 @@
-import { equilibriaOf, flowRun, gapTo, regionOf, SQUARE } from '../fixtures/flows';
-import { tracksOf } from '../fixtures/plots';
-import { LORENZ, runOf } from '../fixtures/problems';
-import { finish } from '../job';
-import { orbitCell } from '../plot/scenes/first-view';
+import { equilibriaOf, flowRun, gapTo, regionOf, SQUARE } from '../../fixtures/flows';
+import { tracksOf } from '../../fixtures/plots';
+import { LORENZ, runOf } from '../../fixtures/problems';
+import { finish } from '../../job';
+import { orbitCell } from '../../plot/scenes/first-view';
+import { sidesOf } from '../surface';
 import { eigenvectorsOf } from './classify';
 import { equilibriaNear } from './nearby';
-import { sidesOf } from './surface';
 
 const { PI, sqrt } = Math;
 const near = (value) => expect.closeTo(value, 6);

@@ -1,9 +1,9 @@
-import { equilibriaOf, flowRun, pointsAlong, regionOf, SQUARE } from '../fixtures/flows';
-import { finish } from '../job';
-import { extentOf } from '../plot/curves/extent';
-import { pixelsApart } from './cell';
+import { equilibriaOf, flowRun, pointsAlong, regionOf, SQUARE } from '../../fixtures/flows';
+import { finish } from '../../job';
+import { extentOf } from '../../plot/curves/extent';
+import { pixelsApart } from '../cell';
+import { portraitOf } from '../portrait';
 import { orbitThrough } from './extra-orbit';
-import { portraitOf } from './portrait';
 
 const { abs, cos, hypot, PI } = Math;
 
@@ -48,6 +48,11 @@ describe('an added orbit', () => {
       expect([half.lost !== null, Math.max(...gaps) < 0.5]).toEqual([false, true]);
       expect(half.times.at(-1)).toBeGreaterThan(2 * PI);
     }
+  });
+
+  test('that spirals away ends once it is far out, and loses nothing', () => {
+    const [, backwards] = added(flowRun('v - u + abs(u + 0.5) - abs(u - 0.5)', '-u'), [1.4, -0.55], [3, 3]);
+    expect([backwards.lost, extentOf(backwards.tracks[1]).high < 100]).toEqual([null, true]);
   });
 
   test('is cut off before a view that is finer than its errors', () => {

@@ -1,7 +1,7 @@
-import { centreOf, THIN, type Cell } from './cell';
+import { centreOf, THIN, type Cell } from '../cell';
+import { dot, dotOfSizes, orthogonalised } from '../rows';
+import { UNBROKEN } from '../surface';
 import type { Equations } from './root';
-import { dot, dotOfSizes, orthogonalised } from './rows';
-import { UNBROKEN } from './surface';
 
 const ROUNDING = 16 * Number.EPSILON;
 

@@ -1,6 +1,6 @@
-import { centreOf, type Cell } from './cell';
-import { dot, dotOfSizes, orthogonalised } from './rows';
-import { UNBROKEN, type Surface } from './surface';
+import { centreOf, type Cell } from '../cell';
+import { dot, dotOfSizes, orthogonalised } from '../rows';
+import { UNBROKEN, type Surface } from '../surface';
 
 // Nullclines cling to each other where right sides share a term, as those of a reaction do, or touch to third order.
 // Some mix of them then bends far less than each does, which only their second derivatives can show.

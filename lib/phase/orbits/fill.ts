@@ -1,9 +1,9 @@
-import type { Job } from '../job';
-import { BEND_SIZE } from '../solver/bend';
-import type { Points } from '../solver/trajectory';
-import { cellAround, centreOf, holds, sideOf, type Region } from './cell';
+import type { Job } from '../../job';
+import { BEND_SIZE } from '../../solver/bend';
+import type { Points } from '../../solver/trajectory';
+import { cellAround, centreOf, holds, sideOf, type Region } from '../cell';
+import { ROUGH, type Dynamics } from '../dynamics';
 import { CheckedOrbit } from './checked-orbit';
-import { ROUGH, type Dynamics } from './dynamics';
 import { follow, type Course } from './follow';
 import { valueIn, type Trail } from './trail';
 

@@ -1,7 +1,7 @@
-import { eigenvaluesOf, type Eigenvalue } from '../solver/eigenvalues';
+import { eigenvaluesOf, type Eigenvalue } from '../../solver/eigenvalues';
+import { PARALLEL } from '../rows';
+import { hairsAt, type Surface } from '../surface';
 import { roundedWithin, type Root } from './root';
-import { PARALLEL } from './rows';
-import { hairsAt, type Surface } from './surface';
 
 export type Kind =
   | 'saddle'

@@ -1,5 +1,5 @@
-import type { Job } from '../job';
-import type { Cell } from './cell';
+import type { Job } from '../../job';
+import type { Cell } from '../cell';
 import { fixedLap } from './fixed-lap';
 import { TIGHT, TIGHTEST, type Lap, type Section } from './return-map';
 

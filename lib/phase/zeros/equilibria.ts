@@ -1,4 +1,4 @@
-import type { Job } from '../job';
+import type { Job } from '../../job';
 import {
   cellAround,
   centreOf,
@@ -10,7 +10,8 @@ import {
   THIN,
   type Cell,
   type Region,
-} from './cell';
+} from '../cell';
+import { UNBROKEN, type Side, type Surface } from '../surface';
 import { classify, type Equilibrium } from './classify';
 import { areApart } from './clinging';
 import { contracted, type Contraction } from './contract';
@@ -18,7 +19,6 @@ import { lineThrough, nearestOn } from './equilibrium-line';
 import type { Segment } from './nullclines';
 import { rootFrom, roundedWithin, type Equations, type Root } from './root';
 import { unsmeared } from './smear';
-import { UNBROKEN, type Side, type Surface } from './surface';
 
 // Interval arithmetic discards the cells that hold no root, and proves that others hold exactly one. What is left
 // when the cells have become tiny is a multiple root, a root on a break, or a line of roots.

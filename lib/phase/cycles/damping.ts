@@ -1,9 +1,9 @@
-import type { Job } from '../job';
-import { rawAt } from '../plot/curves/track';
-import type { Cell } from './cell';
-import type { Dynamics } from './dynamics';
-import { STEPS_PER_CHUNK, type Half } from './half';
-import { sidesOf, UNBROKEN } from './surface';
+import type { Job } from '../../job';
+import { rawAt } from '../../plot/curves/track';
+import type { Cell } from '../cell';
+import type { Dynamics } from '../dynamics';
+import { STEPS_PER_CHUNK, type Half } from '../orbits/half';
+import { sidesOf, UNBROKEN } from '../surface';
 
 // Closed orbits side by side keep the areas between them, so the divergence must come to nothing round each.
 

@@ -1,5 +1,5 @@
-import { dot, dotOfSizes, orthogonalised, type Orthogonal } from './rows';
-import { HAIR, hairsAt, type Surface } from './surface';
+import { dot, dotOfSizes, orthogonalised, type Orthogonal } from '../rows';
+import { HAIR, hairsAt, type Surface } from '../surface';
 
 const MAX_ITERATIONS = 200;
 /** Steps may grow this often before the search ends; a multiple root's steps shrink slowly but surely. */

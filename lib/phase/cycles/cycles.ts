@@ -1,17 +1,17 @@
-import type { Job } from '../job';
-import { extentOf, type Extent } from '../plot/curves/extent';
-import { cellAround, pixelsApart } from './cell';
+import type { Job } from '../../job';
+import { extentOf, type Extent } from '../../plot/curves/extent';
+import { cellAround, pixelsApart } from '../cell';
+import { TOLERANCES, type Dynamics } from '../dynamics';
+import { Doubted, magnified } from '../orbits/doubts';
+import { follow, type Course } from '../orbits/follow';
+import { halfOf, STEPS_PER_CHUNK, type Half } from '../orbits/half';
+import { extend, pointOf, trailFrom, valueIn, type Trail } from '../orbits/trail';
+import { sidesOf, type Side } from '../surface';
+import { rootFrom } from '../zeros/root';
 import { isDampedIn, isDampedRound } from './damping';
-import { Doubted, magnified } from './doubts';
-import { TOLERANCES, type Dynamics } from './dynamics';
 import { fixedLap } from './fixed-lap';
-import { follow, type Course } from './follow';
-import { halfOf, STEPS_PER_CHUNK, type Half } from './half';
 import { closedPeriod, limitPeriod, type Timed } from './period';
 import { Section, TIGHT, type Lap } from './return-map';
-import { rootFrom } from './root';
-import { sidesOf, type Side } from './surface';
-import { extend, pointOf, trailFrom, valueIn, type Trail } from './trail';
 
 // A limit cycle is reported only between two orbits that both move towards it by more than their errors: the ring
 // between them is never left, and so holds one (Poincaré and Bendixson).

@@ -1,6 +1,6 @@
-import { narrowed } from '../solver/bracket';
+import { narrowed } from '../../solver/bracket';
+import { HAIR, hairsAt, type Surface } from '../surface';
 import { roundedWithin } from './root';
-import { HAIR, hairsAt, type Surface } from './surface';
 
 /** A stretch of one variable, from a point up to the value `to`. */
 export interface Edge {

@@ -1,9 +1,9 @@
-import type { Job } from '../job';
-import { extentOfRows } from '../plot/curves/extent';
-import { indexing } from '../plot/curves/indexing';
-import type { IndexedTrack } from '../plot/curves/track';
-import { BEND_SIZE } from '../solver/bend';
-import { hullOf, type Cell } from './cell';
+import type { Job } from '../../job';
+import { extentOfRows } from '../../plot/curves/extent';
+import { indexing } from '../../plot/curves/indexing';
+import type { IndexedTrack } from '../../plot/curves/track';
+import { BEND_SIZE } from '../../solver/bend';
+import { hullOf, type Cell } from '../cell';
 import type { Trail } from './trail';
 
 /** A trail as it is drawn, with a track for every variable. */

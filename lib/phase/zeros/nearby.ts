@@ -1,8 +1,8 @@
-import type { Job } from '../job';
-import { cellAround, centreOf, holds, hullOf, type Cell, type Region } from './cell';
+import type { Job } from '../../job';
+import { cellAround, centreOf, holds, hullOf, type Cell, type Region } from '../cell';
+import type { Side } from '../surface';
 import type { Equilibrium } from './classify';
 import { equilibriaIn } from './equilibria';
-import type { Side } from './surface';
 
 /** How far past an orbit's extent equilibria are looked for, in its ranges, and how many may be there. */
 const FARTHEST = 1.25;

@@ -1,10 +1,10 @@
-import type { Job } from '../job';
-import { rawAt, reachOf } from '../plot/curves/track';
-import { UNDERFLOW } from '../solver/automatic/floors';
-import type { Region } from './cell';
-import { FAR, type Dynamics } from './dynamics';
+import type { Job } from '../../job';
+import { rawAt, reachOf } from '../../plot/curves/track';
+import { UNDERFLOW } from '../../solver/automatic/floors';
+import type { Region } from '../cell';
+import { FAR, type Dynamics } from '../dynamics';
+import { sidesOf } from '../surface';
 import { firstSteps, lostFrom, STEPS_PER_CHUNK, type Half } from './half';
-import { sidesOf } from './surface';
 
 // Only errors across an orbit show in its picture: one that is early or late still draws the same curve.
 // These loops read every step, and compare where they could call Math, whose calls are slow on Hermes.

@@ -1,7 +1,7 @@
-import { FUNCTION_NAMES, takesTwoArguments } from '../expression/builtins';
-import { flowRun, gapTo, nullclineOf, regionOf, SQUARE } from '../fixtures/flows';
-import { holds } from './cell';
-import { sidesOf } from './surface';
+import { FUNCTION_NAMES, takesTwoArguments } from '../../expression/builtins';
+import { flowRun, gapTo, nullclineOf, regionOf, SQUARE } from '../../fixtures/flows';
+import { holds } from '../cell';
+import { sidesOf } from '../surface';
 
 const zerosOf = (f, region) => nullclineOf(flowRun(f, '1'), 0, region);
 

@@ -1,7 +1,7 @@
-import type { Job } from '../job';
-import { centreOf, halvesOf, pixelsApart, sideOf, SPECK, THIN, type Cell, type Region } from './cell';
+import type { Job } from '../../job';
+import { centreOf, halvesOf, pixelsApart, sideOf, SPECK, THIN, type Cell, type Region } from '../cell';
+import { UNBROKEN, type Side, type Surface } from '../surface';
 import { hiddenZero, plainZero, type Edge } from './edge-zero';
-import { UNBROKEN, type Side, type Surface } from './surface';
 
 // Interval arithmetic discards the cells that hold no zero. The rest are halved until the zeros in each provably lie
 // along a straight line, or until it is a speck.

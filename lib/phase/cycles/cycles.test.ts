@@ -1,7 +1,7 @@
-import { flowRun, pointsAlong } from '../fixtures/flows';
-import { finish } from '../job';
+import { flowRun, pointsAlong } from '../../fixtures/flows';
+import { finish } from '../../job';
+import { courseFrom } from '../orbits/extra-orbit';
 import { cycleOn } from './cycles';
-import { courseFrom } from './extra-orbit';
 
 // Periods without a closed form are SciPy's, from DOP853 at rtol 1e-13.
 

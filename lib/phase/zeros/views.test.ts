@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { equilibriaOf, flowRun, gapTo, nullclineOf, regionOf } from '../fixtures/flows';
-import { holds, pixelsApart } from './cell';
+import { equilibriaOf, flowRun, gapTo, nullclineOf, regionOf } from '../../fixtures/flows';
+import { holds, pixelsApart } from '../cell';
 
 // Systems whose zeros are known in closed form, in seeded views from 1e-3 to 1e4 wide.
 

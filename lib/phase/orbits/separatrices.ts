@@ -1,9 +1,9 @@
-import type { Job } from '../job';
-import { BEND_SIZE } from '../solver/bend';
-import { pixelsApart, type Cell } from './cell';
+import type { Job } from '../../job';
+import { BEND_SIZE } from '../../solver/bend';
+import { pixelsApart, type Cell } from '../cell';
+import { ROUGH, velocityAt, type Dynamics } from '../dynamics';
+import { eigenvectorsOf, type Eigenvector, type Equilibrium } from '../zeros/classify';
 import { CheckedOrbit } from './checked-orbit';
-import { eigenvectorsOf, type Eigenvector, type Equilibrium } from './classify';
-import { ROUGH, velocityAt, type Dynamics } from './dynamics';
 import { follow } from './follow';
 import type { Trail } from './trail';
 
