@@ -31,7 +31,8 @@ export class App {
   async tap(...testIds) {
     for (const testId of testIds) {
       await this.id(testId).tap();
-      if (/^view-/.test(testId)) await this.page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
+      if (/^(view|tool)-/.test(testId))
+        await this.page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
     }
   }
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useAsk, type Question } from '@/contexts/dialogs';
 import { useEditor } from '@/contexts/editor';
@@ -56,8 +56,12 @@ export function HelperSheet({ isTiny, onClose }: Props): ReactNode {
 
   async function apply(): Promise<void> {
     if (!equations || (isUnsaved && outline.statements.length > 0 && !(await ask(REPLACE)))) return;
-    applyRewriting(equations);
-    close();
+    shield();
+    // The sheet stands while up to nine new fields are built.
+    startTransition(() => {
+      applyRewriting(equations);
+      onClose();
+    });
   }
 
   const buttons = (

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useProblems } from '@/contexts/problems';
 import { useTranslate } from '@/contexts/settings';
@@ -12,7 +12,7 @@ const renderRow: ListRenderItem<Problem> = ({ item }) => <SavedRow problem={item
 
 export const SavedList = memo(function SavedList(): ReactNode {
   const t = useTranslate();
-  const problems = useProblems();
+  const problems = useDeferredValue(useProblems());
   if (problems.length === 0) {
     return (
       <View style={styles.empty}>
@@ -27,7 +27,7 @@ export const SavedList = memo(function SavedList(): ReactNode {
     <FlatList
       data={problems}
       windowSize={3}
-      initialNumToRender={8}
+      initialNumToRender={4}
       maxToRenderPerBatch={2}
       renderItem={renderRow}
       ListFooterComponent={

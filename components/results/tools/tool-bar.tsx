@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useTransition, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useTranslate } from '@/contexts/settings';
 import { themedStyles } from '@/contexts/theme';
@@ -15,8 +15,10 @@ export const ToolBar = memo(function ToolBar(): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const { open, change } = useTools();
+  // A panel is built over several frames.
+  const [isBusy, startTransition] = useTransition();
   return (
-    <View role="toolbar" style={styles.bar}>
+    <View role="toolbar" aria-busy={isBusy} style={styles.bar}>
       {TOOLS.map((tool) => (
         <Touchable
           key={tool}
@@ -24,7 +26,7 @@ export const ToolBar = memo(function ToolBar(): ReactNode {
           aria-expanded={tool === open}
           onPress={() => {
             Keyboard.dismiss();
-            change({ open: tool === open ? null : tool, showsConvergence: false });
+            startTransition(() => change({ open: tool === open ? null : tool, showsConvergence: false }));
           }}
           style={styles.tool}
         >
