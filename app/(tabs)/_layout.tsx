@@ -1,8 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useWarmUp } from '@/components/results/warm-up';
 import { useTabOptions } from '@/components/ui/tab-options';
 
 export default function TabsLayout(): ReactNode {
+  useWarmUp();
   const optionsOf = useTabOptions();
   return (
     <Tabs>

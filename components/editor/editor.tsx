@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor, useOpenDraft } from '@/contexts/editor';
 import { useHandler } from '@/contexts/handler';
@@ -21,7 +21,7 @@ import { useSolve } from './use-solve';
 
 const HELPER_NAMES = ['y', 'x', 't'];
 
-export function Editor(): ReactNode {
+export const Editor = memo(function Editor(): ReactNode {
   const t = useTranslate();
   const { title, serial, outline } = useEditor();
   const open = useOpenDraft();
@@ -73,6 +73,6 @@ export function Editor(): ReactNode {
       </View>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
