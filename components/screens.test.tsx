@@ -62,6 +62,8 @@ test('a run that ends behind a question is offered, not opened', async () => {
   await type('equations', "y' = x");
   await press('method-trapezoid');
   await type('h', '5e-4');
+  // The warm-up has paused too.
+  pauses.length = 0;
   // Each slice seems to use up its time at once.
   let now = Date.now();
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));
