@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useColors } from '@/contexts/theme';
 import { size } from '@/lib/theme';
 import type { Tone } from './text';
@@ -12,6 +12,6 @@ interface Props {
   scale?: 'icon' | 'tinyIcon' | 'smallIcon' | 'largeIcon';
 }
 
-export function Icon({ name, tone = 'ink', scale = 'icon' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, tone = 'ink', scale = 'icon' }: Props): ReactNode {
   return <Feather aria-hidden name={name} size={size[scale]} color={useColors()[tone]} />;
-}
+});
