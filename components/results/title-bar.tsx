@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslate } from '@/contexts/settings';
@@ -14,9 +14,20 @@ interface Props {
   share: ReactNode;
 }
 
+/** Returns to the editor. Going there by name renders every tab again, so that is kept for when another tab lies below. */
+function useBackToEditor(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const tabs = navigation.getState()?.routes[0].state;
+    if (tabs?.routes[tabs.index ?? 0].name === 'index') router.back();
+    else router.dismissTo('/');
+  };
+}
+
 /** The problem's title, or its first equation. The view switch stands below it, or beside it in landscape. */
 export function TitleBar({ result: { title, problem }, viewSwitch, share }: Props): ReactNode {
   const t = useTranslate();
+  const back = useBackToEditor();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   return (
@@ -28,7 +39,7 @@ export function TitleBar({ result: { title, problem }, viewSwitch, share }: Prop
           iconOnly
           icon="arrow-left"
           label={t('common.back')}
-          onPress={() => router.dismissTo('/')}
+          onPress={back}
         />
         <Text
           testID="results-title"
