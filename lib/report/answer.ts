@@ -14,6 +14,8 @@ export interface Answer {
 const MOST_DIGITS = 6;
 /** With fewer right digits than this, a method's own value says more, beside its error. */
 const ENOUGH_DIGITS = 5;
+/** Automatic's estimate of its own error falls short now and then, so a sixth digit needs this much room. */
+const OWN_ERROR_MARGIN = 2;
 
 /** How many of a value's leading digits are within a unit of the truth's, once rounded. */
 export function digitsThatHold(value: number, error: number): number {
@@ -23,7 +25,8 @@ export function digitsThatHold(value: number, error: number): number {
 }
 
 function valueText(value: number, error: number, isOwn: boolean): string {
-  const digits = digitsThatHold(value, error);
+  const sure = digitsThatHold(value, (isOwn ? OWN_ERROR_MARGIN : 1) * error);
+  const digits = Math.max(sure, Math.min(digitsThatHold(value, error), ENOUGH_DIGITS));
   if (digits === MOST_DIGITS) return formatNumber(value, digits);
   if (digits >= (isOwn ? 1 : ENOUGH_DIGITS)) return formatPadded(value, digits);
   const shown = isOwn

@@ -24,6 +24,8 @@ const TRIAL_EFFORT = { tolerance: 1e-9, rough: 1e-9, zooms: 1 };
 const SAME = 3e-6;
 /** As a share of a variable's size. */
 const LARGE_MOVE = 0.05;
+/** As a share of the trial. */
+const AT_ONCE = 1e-13;
 
 /** The largest difference in any variable, as a share of its size and of how far it has moved. */
 function apart(one: Float64Array, other: Float64Array, y0: number[]): number {
@@ -33,12 +35,14 @@ function apart(one: Float64Array, other: Float64Array, y0: number[]): number {
   return Math.max(...shares.map((share, i) => (one[i] === other[i] ? 0 : share)));
 }
 
-/** Whether a variable makes its first large move the sooner, the shorter the hair is: with none, it would jump from y0. */
+/** Whether a variable makes its first large move at once, or the sooner the shorter the hair is: it jumps from y0. */
 function jumpsAtStart([{ path }, shorter]: Pass[], later: Float64Array): boolean {
   return path.y.some((column, i) => {
     const large = LARGE_MOVE * (Math.abs(column[0]) + Math.abs(later[i]));
     const row = column.subarray(0, path.steps + 1).findIndex((value) => Math.abs(value - column[0]) > large);
-    return row > 0 && Math.abs(pointAt(shorter.path, path.x[row]).y[i] - column[row]) > large / 2;
+    if (row < 0) return false;
+    const isAtOnce = Math.abs(path.x[row] - path.x[0]) < AT_ONCE * Math.abs(path.x[path.steps] - path.x[0]);
+    return isAtOnce || Math.abs(pointAt(shorter.path, path.x[row]).y[i] - column[row]) > large / 2;
   });
 }
 
