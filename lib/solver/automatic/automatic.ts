@@ -7,7 +7,7 @@ import { lastAgreement, type Agreement } from './agreement';
 import { isChaotic } from './chaos';
 import { forkOf } from './fork';
 import { foldOfErrors, knifeEdgeOf } from './knife-edge';
-import { climbing, type Ladder } from './ladder';
+import { blowUpAtEnd, climbing, type Ladder } from './ladder';
 import type { Pass } from './pass';
 import { regrowthOf } from './regrowth';
 import { lessSharedErrors } from './shared-errors';
@@ -56,7 +56,8 @@ function* verdictOn(spec: RunSpec, ladder: Ladder, agreement: Agreement): Job<Ve
 
 /** Solves the problem at ever tighter tolerances until two passes agree, and gives the tighter one. */
 export function* automatic(system: System, spec: RunSpec, options: SolveOptions): Job<Outcome> {
-  const ladder = yield* climbing(system, spec, options);
+  const climbed = yield* climbing(system, spec, options);
+  const ladder = (yield* blowUpAtEnd(climbed, options)) ?? climbed;
   const { coarse, fine, agreement: precise } = ladder;
   const isCancelled = !coarse && options.isCancelled?.();
   const compared = precise ?? (coarse ? yield* lastAgreement(coarse, fine) : unchecked(fine));

@@ -5,6 +5,7 @@ import type { Finding } from './lookout';
 import { crossingIn, cutAt, pointAtRow, setRow, type Path } from './points';
 import { freeRegimeOf, type Phase } from './regime';
 import type { Rests } from './rests';
+import { isOnStrongPole } from './singular';
 import { settingAfter, valuesOf, type Setting } from './switching';
 
 /** This many switchings within this share of the way travelled are chatter. */
@@ -19,9 +20,9 @@ const NUDGE = 0.1;
 /** The next step is at most this many times the way to the last crossing. */
 const STEP_OVER_GAP = 80;
 
-/** After a crossing the path goes on under a setting, or has left the domain at a row, or chatters. */
+/** After a crossing the path goes on under a setting, or has left the domain at a row, or is on a pole, or chatters. */
 export type Aftermath =
-  { kind: 'on'; setting: Setting } | { kind: 'left'; row: number } | { kind: 'chatter' };
+  { kind: 'on'; setting: Setting } | { kind: 'left'; row: number } | { kind: 'pole' | 'chatter' };
 
 /** Cuts a path back to where it crossed a guard, and says what holds from there. */
 export class Crossings {
@@ -69,6 +70,8 @@ export class Crossings {
 
     if (!isAtOnce) cutAt(path, step, point);
     else if (step > 0) setRow(path, step, { x: from, y: point.y });
+    if (setting && !isSameSetting && isOnStrongPole({ ...setting, row: path.steps }, point))
+      return { kind: 'pole' };
     return setting && !this.isChattering() ? { kind: 'on', setting } : { kind: 'chatter' };
   }
 

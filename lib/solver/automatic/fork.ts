@@ -9,12 +9,13 @@ const SAMPLES = 32;
 const NUDGES = [1e-12, 1e-6];
 const STEEPER = 10;
 
-/** How fast nudges of this size grow along the run, each on the side where it grows most. */
+/** How fast nudges of this size to the variables at rest grow along the run, each on the side where it grows most. */
 function growthAt(pass: Pass, point: Point, nudge: number): number {
   const { regime, parameters } = pass.phaseAt(point.x);
   const { system } = pass;
   const slopes = valuesOf(system, parameters, point);
   return slopes.reduce((sum, slope, i) => {
+    if (slope !== 0) return sum;
     const rates = [nudge, -nudge].map((share) => {
       const moved = share * (Math.abs(point.y[i]) || pass.floors.peaks[i]);
       const y = point.y.map((value, j) => (j === i ? value + moved : value));

@@ -1,13 +1,13 @@
-import { evaluate } from '../../expression/evaluate';
-import { foldAll, type Tree } from '../../expression/tree';
+import type { Tree } from '../../expression/tree';
 import { faultAt, type Fault } from '../fault';
 import type { StopReason } from '../trajectory';
 import type { EndingCause } from '../verdict';
+import { vanishingDivisor } from './divisor';
+import { rangesAt } from './noise';
 import { pointAt, pointAtRow, type Path, type Point } from './points';
 import type { Phase } from './regime';
 import { distancesBetween, integrablePower, slopeSamples, unboundedFrom, type Sample } from './singular';
 import { valuesOf } from './switching';
-import { featuresOf, isCalm } from './watches';
 
 /** Why a pass stops before x end. With no `cause` the solution goes on, beyond what can be computed. */
 export interface Halt {
@@ -69,42 +69,46 @@ export function singularHalt(path: Path, phase: Phase, resolution: number): Halt
     hasDivisor
       ? others.some(([slope]) => Math.abs(nearest - slope) > LEAST_CHANGE * Math.abs(slope))
       : others.every(([slope], k) => Math.abs(nearest) > (k === 0 ? 1 : SOARED) * Math.abs(slope));
-  const steep = steepFrom.findIndex((from, i) => from >= 0 && hasChanged(slopes[i]));
+  // atan(ln(x)) nears its limit as slowly as if it had none.
+  const isBounded = (i: number): boolean => {
+    const end = pointAtRow(path, path.steps);
+    const doubts = end.y.map((value, j) => 10 * Math.abs(value - points[1].y[j]));
+    const { lows, highs } = rangesAt(phase.regime.system, phase.parameters, end, doubts, NEAR * resolution);
+    return highs[i] - lows[i] < Infinity;
+  };
+  const steep = steepFrom.findIndex(
+    (from, i) => from >= 0 && hasChanged(slopes[i]) && !(hasDivisor && isBounded(i)),
+  );
   const power = Math.max(...powers.map((own) => own ?? 0));
   return steep >= 0 ? { reason: 'stepTooSmall', cause: 'infiniteSlope', variable: steep, power } : null;
 }
 
-/** The part that divides by something that is 0 between two points, although no double may hit that place. */
-function vanishingDivisor(
-  rightSides: readonly Tree[],
-  [from, to]: Point[],
-  parameters: number[],
-): Fault | null {
-  const middle = { x: (from.x + to.x) / 2, y: Array.from(from.y, (value, i) => (value + to.y[i]) / 2) };
-  const vanishes = (divisor: Tree): boolean => {
-    const values = [from, middle, to].map((point) => evaluate(divisor, { ...point, parameters }));
-    return !isCalm({ kind: 'divisor', tree: divisor }, Math.min(...values), Math.max(...values), 0);
-  };
-  const parts = foldAll<Tree | undefined>(
-    rightSides,
-    (node, children) =>
-      children.find(Boolean) ??
-      (featuresOf(node).some(({ kind, tree }) => kind === 'divisor' && vanishes(tree)) ? node : undefined),
-  );
-  const variable = parts.findIndex(Boolean);
-  const part = parts[variable];
-  return part ? { variable, cause: 'undefined', part, ...middle } : null;
+/** Points on the tangent at the path's last point. */
+function tangentOf(
+  path: Path,
+  { regime, parameters }: Phase,
+): { slopes: Float64Array; ahead: (distance: number) => Point } {
+  const { x, y } = pointAtRow(path, path.steps);
+  const slopes = valuesOf(regime.system, parameters, { x, y });
+  const direction = parameters[regime.locked.direction];
+  const ahead = (distance: number): Point => ({
+    x: x + direction * distance,
+    y: y.map((value, i) => value + (direction * distance * slopes[i] || 0)),
+  });
+  return { slopes, ahead };
+}
+
+/** The halt at a divisor that is 0 within `distance` of the path's last point. */
+export function divisorHalt(path: Path, phase: Phase, rightSides: readonly Tree[], distance: number): Halt {
+  const { ahead } = tangentOf(path, phase);
+  const fault = vanishingDivisor(rightSides, [ahead(-distance), ahead(distance)], phase.parameters);
+  return { reason: 'divergence', cause: 'undefined', fault };
 }
 
 /** Looks just ahead of the path for the part of the typed equations that is not finite. */
 export function faultyHalt(path: Path, phase: Phase, rightSides: readonly Tree[], resolution: number): Halt {
   const { x, y } = pointAtRow(path, path.steps);
-  const slopes = valuesOf(phase.regime.system, phase.parameters, { x, y });
-  const direction = phase.parameters[phase.regime.locked.direction];
-  const ahead = (distance: number): Point => ({
-    x: x + direction * distance,
-    y: y.map((value, i) => value + (direction * distance * slopes[i] || 0)),
-  });
+  const { slopes, ahead } = tangentOf(path, phase);
   const reach = Math.max(resolution, Number.EPSILON * Math.abs(x - path.x[0]));
   let fault: Fault | null = null;
   for (let times = 0; !fault && times < 1e12; times = times * 100 || 1) {
@@ -112,6 +116,6 @@ export function faultyHalt(path: Path, phase: Phase, rightSides: readonly Tree[]
   }
   const largest = y.findIndex((value, i) => Math.abs(value) + Math.abs(slopes[i]) > NEAR_OVERFLOW);
   if (!fault && largest >= 0) fault = { variable: largest, cause: 'overflow', part: null, x, y: [...y] };
-  fault ??= vanishingDivisor(rightSides, [ahead(-NEAR * reach), ahead(NEAR * reach)], phase.parameters);
-  return { reason: 'divergence', cause: fault?.cause === 'overflow' ? null : 'undefined', fault };
+  if (!fault) return divisorHalt(path, phase, rightSides, NEAR * reach);
+  return { reason: 'divergence', cause: fault.cause === 'overflow' ? null : 'undefined', fault };
 }

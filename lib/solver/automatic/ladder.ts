@@ -27,6 +27,9 @@ const MOST_WORK_BEYOND_FIVE_DIGITS = 5e6;
 /** Passes this long that still part ways are not tightened further: it would buy little, at twice the time. */
 const STEPS_FOR_CHAOS = 10_000;
 
+/** As a share of the interval: how well the tightest passes place a blow-up. */
+const AT_END = 1e-12;
+
 function roomFor(size: number): number {
   return Math.floor(NUMBERS_PER_PASS / (1 + size * (1 + BEND_SIZE)));
 }
@@ -65,6 +68,21 @@ export interface Ladder {
   agreement: Agreement | null;
 }
 
+/**
+ * A blow-up right at x end may lie a rounding error beyond it in every pass, and they then end on any large value.
+ * If `ladder` did so, this gives the passes that run into it; otherwise null.
+ */
+export function* blowUpAtEnd({ fine, agreement }: Ladder, options: SolveOptions): Job<Ladder | null> {
+  const { system, spec, path, halt } = fine;
+  const span = spec.xEnd - spec.x0;
+  const lastStep = (spec.xEnd - path.x[path.steps - 1]) / span;
+  if (agreement || halt || options.isDraft || !(lastStep < AT_END)) return null;
+  const beyond = { ...spec, xEnd: spec.xEnd + 1e-4 * span };
+  const ladder = yield* climbing(system, beyond, { ...options, tolerance: AT_END });
+  const isAtEnd = Math.abs((ladder.fine.lastX - spec.xEnd) / span) < AT_END;
+  return ladder.agreement && ladder.fine.halt?.cause === 'blowUp' && isAtEnd ? ladder : null;
+}
+
 export function* climbing(system: System, spec: RunSpec, options: SolveOptions): Job<Ladder> {
   const { isCancelled, isDraft, isEnough, tolerance } = options;
   let start: Start | null = null;
@@ -100,9 +118,6 @@ export function* climbing(system: System, spec: RunSpec, options: SolveOptions):
     const fine = yield* passAt(level, effortAfter(first, ladder.fine, level, bounds.maxPoints), bounds);
     if (isCancelled?.()) return alone;
     if (fine.halt?.reason === 'maxPoints') break;
-    // Errors can throw a loose pass against a pole that the solution only skirts, and so use up its points.
-    if (!tolerance && first.halt?.reason === 'maxPoints' && 4 * fine.path.steps < first.path.steps)
-      return yield* climbing(system, spec, { ...options, tolerance: fine.effort.tolerance });
     let agreement = yield* preciseAgreement(ladder.fine, fine);
     if (agreement && (yield* knifeEdgeOf(ladder.fine, fine)) !== null) agreement = null;
     // A pass that was asked for beyond five digits may be lost in rounding, and is then no better.

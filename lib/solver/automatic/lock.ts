@@ -24,6 +24,8 @@ export interface Switch {
   /** The parameters that hold the mode, and the mode of the other side while the solution slides between the two. */
   mode: number;
   otherMode: number;
+  /** The switches whose tests jump when this one flips, as the `min` in min(1, x + sign(v)) does. Inner ones come first. */
+  followers: Switch[];
 }
 
 export interface Locked {
@@ -41,7 +43,11 @@ interface Part {
   tree: Tree;
   usesX: boolean;
   usesY: boolean;
+  /** The switches in it that depend on y and make it jump. */
+  jumps: Switch[];
 }
+
+const KINKS = ['abs', 'min', 'max', 'cbrt'];
 
 const positivePart = (a: Tree): Tree => choice(a, a, ZERO);
 
@@ -80,6 +86,19 @@ function heldAtEdge(node: Tree): [held: Tree, margin: Tree] | null {
   return [call(node.name, choice(margin, a, call('sign', a))), margin];
 }
 
+/** The jumps in a node that has the switch `own`, which becomes a follower of those in its test. */
+function jumpsOf(node: Tree, children: Part[], own: Switch | null): Switch[] {
+  const jumps = children.reduce(
+    (all: Switch[], child) => (child.jumps.length > 0 ? [...new Set([...all, ...child.jumps])] : all),
+    [],
+  );
+  if (!own) return jumps;
+  const name = node.kind === 'call' ? node.name : node.kind;
+  for (const { followers } of ['min', 'max'].includes(name) ? jumps : children[0].jumps)
+    if (!followers.includes(own)) followers.push(own);
+  return own.canStick && !KINKS.includes(name) && !jumps.includes(own) ? [...jumps, own] : jumps;
+}
+
 export function lock(rightSides: readonly Tree[]): Locked {
   const direction = Math.max(
     ...foldAll<number>(rightSides, (node, counts) =>
@@ -95,10 +114,13 @@ export function lock(rightSides: readonly Tree[]): Locked {
     return ids.get(key) ?? ids.set(key, ids.size).size - 1;
   };
 
+  /** The switch that the node in hand has made or found. */
+  let met: Switch | null;
+
   function modeOf(key: string, test: Tree, isFloor: boolean, canStick: boolean): Tree {
     const mode = direction + 1 + 2 * switches.size;
-    const found = switches.get(key) ?? { test, isFloor, canStick, mode, otherMode: mode + 1 };
-    switches.set(key, found);
+    const found = switches.get(key) ?? { test, isFloor, canStick, mode, otherMode: mode + 1, followers: [] };
+    switches.set(key, (met = found));
     return parameter(found.mode);
   }
 
@@ -148,7 +170,9 @@ export function lock(rightSides: readonly Tree[]): Locked {
     const usesX = node.kind === 'x' || children.some((child) => child.usesX);
     const usesY = node.kind === 'variable' || children.some((child) => child.usesY);
     const operands = children.map(({ tree }) => tree);
-    return { tree: usesX || usesY ? locked(withChildren(node, operands), children) : node, usesX, usesY };
+    met = null;
+    const tree = usesX || usesY ? locked(withChildren(node, operands), children) : node;
+    return { tree, usesX, usesY, jumps: jumpsOf(node, children, met) };
   });
   return {
     rightSides: parts.map(({ tree }) => tree),

@@ -11,16 +11,17 @@ const NOISY_SHARE = 1e-9;
 
 const box = boxOf(10);
 
-/** The range of each tree at a point, given the rounding of x, of y and of every operation. `doubts` widen y further. */
+/** The range of each tree at a point, given the rounding of x, of y and of every operation. The doubts widen them further. */
 export function rangesAt(
   system: System,
   parameters: number[],
   { x, y }: Point,
   doubts?: ArrayLike<number>,
+  xDoubt = 0,
 ): Box {
   for (let at = 0; at <= y.length; at++) {
     const value = at === 0 ? x : y[at - 1];
-    const doubt = EPSILON * (value < 0 ? -value : value) + (doubts && at > 0 ? doubts[at - 1] : 0);
+    const doubt = EPSILON * (value < 0 ? -value : value) + (at === 0 ? xDoubt : doubts ? doubts[at - 1] : 0);
     box.lows[at] = value - doubt;
     box.highs[at] = value + doubt;
   }

@@ -8,6 +8,7 @@ import type { BurstEnd, Control } from './burst';
 import { Crossings } from './crossings';
 import { Floors, type Effort } from './floors';
 import { faultyHalt, isOverflowing, type Halt } from './halt';
+import type { Switch } from './lock';
 import { Lookout, type Finding } from './lookout';
 import { Pacer } from './pacer';
 import { pointAtRow, setRow, type Path, type Point } from './points';
@@ -138,6 +139,7 @@ export class Pass {
       else trialsLeft -= this.advance();
       if (this.isStalled) this.halt = yield* this.stalls.meeting(this.poleMemory > 0, isCancelled);
       this.isStalled = false;
+      this.halt ??= this.stalls.hover();
       if (this.halt && this.stalls.creepsPast(this.halt)) this.halt = null;
       if (this.work - pausedAt < WORK_PER_CHUNK) continue;
       pausedAt = this.work;
@@ -183,10 +185,20 @@ export class Pass {
 
     const finding = lookout && path.steps > from ? this.look(lookout, from) : null;
     this.work += (used + 2) * stepWork;
-    if (finding && !(isHop && finding.kind === 'feature')) this.meet(finding);
+    const hasHoppedOver = isHop && finding?.kind === 'feature';
+    if (hasHoppedOver) this.catchUpOnSwitches();
+    if (finding && !hasHoppedOver) this.meet(finding);
     else this.conclude(end);
     this.roots.note(this.phase);
     return used + 1;
+  }
+
+  /** A hop may have crossed switches too, behind what the lookout found. */
+  private catchUpOnSwitches(): void {
+    const setting = firstSetting(this.free, this.spec, pointAtRow(this.path, this.path.steps));
+    const hasFlipped = ({ mode }: Switch): boolean =>
+      setting.parameters[mode] !== this.phase.parameters[mode];
+    if (this.free.switches.some(hasFlipped)) this.enter(setting);
   }
 
   private look(lookout: Lookout, from: number): Finding | null {
@@ -253,7 +265,7 @@ export class Pass {
     if (after.kind === 'left') return this.leaveDomainAt(after.row);
     if (path.steps > 0 && Math.abs(spec.xEnd - this.lastX) <= this.resolution) path.x[path.steps] = spec.xEnd;
     if (after.kind === 'on') this.enter(after.setting);
-    else this.halt = CHATTER;
+    else this.halt = after.kind === 'pole' ? this.faultyHalt() : CHATTER;
   }
 
   private leaveDomainAt(row: number): void {

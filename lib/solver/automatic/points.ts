@@ -12,7 +12,12 @@ export interface Point {
 /** A point just past a guard. Each variable may be moved by its leeway, which is within its errors. */
 export interface Crossing extends Point {
   leeway: Float64Array;
+  /** A point just short of the guard. */
+  before: Point;
 }
+
+/** As a share of the step. */
+const BEFORE = 1e-9;
 
 export function pointAtRow(path: Trajectory, row: number): Point {
   const y = new Float64Array(path.y.length);
@@ -39,7 +44,12 @@ export function crossingIn(path: Path, step: number, x: number, error: number, b
   const leeway = y.map(
     (value, i) => error * Math.abs(value) + (error + blur) * Math.abs(path.y[i][step + 1] - path.y[i][step]),
   );
-  return { x, y, leeway };
+  const before = pointIn(
+    path,
+    step,
+    x - Math.min(BEFORE + 1e3 * blur, 0.1) * (path.x[step + 1] - path.x[step]),
+  );
+  return { x, y, leeway, before };
 }
 
 export function pointAt(path: Path, x: number): Point {

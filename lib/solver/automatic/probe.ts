@@ -99,6 +99,8 @@ export class Probe {
     this.work += 10 * watchedRates.work;
     const first = Array.from(this.at(step, from));
     this.at(step, to).forEach((last, k) => {
+      // An infinite rate may be that of a pole, across which the watch jumps.
+      if (!(rates.highs[k] - rates.lows[k] < Infinity)) return;
       const slack = Math.max(0, Math.min(-rates.lows[k], rates.highs[k])) * Math.abs(to - from);
       const [low, high] = [Math.min(first[k], last) - slack, Math.max(first[k], last) + slack];
       if (low > ranges.lows[k]) ranges.lows[k] = low;

@@ -9,10 +9,11 @@ import { guardsOf, shapeWatchesOf, type Watch } from './watches';
 
 export const systemFrom = (trees: readonly Tree[]): System => new System(share(trees));
 
-/** The trees with the switch on its other side. Those that do not use it stay the same objects. */
-function onOtherSide(trees: readonly Tree[], { mode, otherMode }: Switch): Tree[] {
+/** The trees with the switch, and its followers, on its other side. Those that do not use it stay the same objects. */
+function onOtherSide(trees: readonly Tree[], of: Switch): Tree[] {
+  const others = new Map([of, ...of.followers].map(({ mode, otherMode }) => [mode, parameter(otherMode)]));
   const moved = foldAll<{ old: Tree; tree: Tree }>(trees, (old, children) => {
-    if (old.kind === 'parameter' && old.index === mode) return { old, tree: parameter(otherMode) };
+    if (old.kind === 'parameter') return { old, tree: others.get(old.index) ?? old };
     const isSame = children.every((child) => child.old === child.tree);
     return {
       old,
@@ -27,8 +28,25 @@ function onOtherSide(trees: readonly Tree[], { mode, otherMode }: Switch): Tree[
   return moved.map(({ tree }) => tree);
 }
 
+/** A switch's followers as they are on its other side, where each has a mode of its own. */
+function shadowsOf(of: Switch): Switch[] {
+  const tests = onOtherSide(
+    of.followers.map(({ test }) => test),
+    of,
+  );
+  return of.followers.map((one, k) => ({
+    ...one,
+    test: tests[k],
+    mode: one.otherMode,
+    canStick: false,
+    followers: [],
+  }));
+}
+
 /** The smooth equations that hold while the solution slides along `slides`, if any, and what to watch meanwhile. */
 export class Regime {
+  /** Those of the equations, and then the shadows of each slide. */
+  readonly switches: Switch[];
   readonly watches: Watch[];
   /** The watches' trees; null if there are none. */
   readonly watched: System | null;
@@ -43,7 +61,8 @@ export class Regime {
     readonly slides: Switch[] = [],
     private readonly releases: Watch[] = [],
   ) {
-    const guards = locked.switches.filter((one) => !slides.includes(one)).flatMap(guardsOf);
+    this.switches = [...locked.switches, ...slides.flatMap(shadowsOf)];
+    const guards = this.switches.filter((one) => !slides.includes(one)).flatMap(guardsOf);
     this.watches = [...guards, ...releases, ...shapeWatches];
     this.watched = this.watches.length > 0 ? systemFrom(this.watches.map(({ tree }) => tree)) : null;
   }
@@ -59,7 +78,7 @@ export class Regime {
   /** Every switch's test, and then the rate of each along the solution. */
   get tests(): System {
     if (this.switchStates) return this.switchStates;
-    const { switches } = this.locked;
+    const { switches } = this;
     const rates = this.ratesOf(switches.map(({ test, canStick }) => (canStick ? test : ONE)));
     return (this.switchStates = systemFrom([...switches.map(({ test }) => test), ...rates]));
   }

@@ -1,5 +1,5 @@
 import { rangesAt } from './noise';
-import { pointIn, type Path, type Point } from './points';
+import { pointIn, type Crossing, type Path, type Point } from './points';
 import type { Phase } from './regime';
 import { valuesOf } from './switching';
 import { isCalm } from './watches';
@@ -8,6 +8,8 @@ import { isCalm } from './watches';
 export type Sample = [value: number, noise: number];
 
 const DISTANCE_RATIO = 30;
+/** Changes that keep this share of their size from one distance to the next add up without bound. */
+const NO_SMALLER = 0.75;
 const MOST_DISTANCES = 10;
 const FIRST_FOR_POWER = 3;
 /** The power of 1/(x ln x), whose integral is infinite, drifts by more than this share of what it lacks of 1. */
@@ -33,7 +35,7 @@ export function unboundedFrom(samples: Sample[], first = 0): number {
     // sin(1/x) has no limit either, but it turns back.
     const isOneWay =
       (near - middle) * (middle - far) > 0 || Math.abs(near) > 4 * Math.max(Math.abs(middle), Math.abs(far));
-    return change > 0.75 * Math.abs(middle - far) && isOneWay ? k : -1;
+    return change > NO_SMALLER * Math.abs(middle - far) && isOneWay ? k : -1;
   }
   return -1;
 }
@@ -81,6 +83,20 @@ export function isPoleAt(path: Path, phase: Phase, step: number, x: number): boo
       distances.map((distance) => pointAt(x + side * distance)),
     ).some((samples) => unboundedFrom(samples) >= 0),
   );
+}
+
+/** Whether a switch has brought in a pole that lies on it, and that is too strong to start from, as 1/x is at 0. */
+export function isOnStrongPole(phase: Phase, crossing: Crossing): boolean {
+  const { before } = crossing;
+  if (keepsDivisors(phase, before, crossing)) return false;
+  const [near, far] = [1, DISTANCE_RATIO].map((times) => {
+    const y = crossing.y.map((value, i) => value + times * (value - before.y[i]));
+    return valuesOf(phase.regime.system, phase.parameters, {
+      x: crossing.x + times * (crossing.x - before.x),
+      y,
+    });
+  });
+  return near.some((slope, i) => Math.abs(slope) > NO_SMALLER * DISTANCE_RATIO * Math.abs(far[i]));
 }
 
 /** Whether some divisor is little more than rounding, as T − 20 is once T has cooled. Its true size is then anyone's guess. */

@@ -3,7 +3,8 @@ import type { Job } from '../../job';
 import type { RunSpec } from '../spec';
 import { CREEP_LENGTH, crept } from './creep';
 import type { Effort } from './floors';
-import { singularHalt, type Halt } from './halt';
+import { divisorHalt, singularHalt, type Halt } from './halt';
+import { rangesAt } from './noise';
 import type { Pass } from './pass';
 import { pointAtRow, type Point } from './points';
 import { hasLostDivisor, keepsDivisors } from './singular';
@@ -14,6 +15,11 @@ const MAX_HOPS = 6;
 /** The stretch that is followed on a clock of its own, in the shortest steps that x allows. */
 const ZOOM_LENGTH = 1e5;
 
+/** A pass hovers if this many steps cover less than this share of the interval, within this many tolerances of a zero. */
+const HOVER_STEPS = 200;
+const HOVER_SHARE = 1e-2;
+const HOVER_ERRORS = 30;
+
 const BLOCKED: Halt = { reason: 'stepTooSmall', cause: null };
 
 /** Gets a pass on where its steps have become as short as x can tell, or says why nothing will. */
@@ -23,6 +29,7 @@ export class Stalls {
   /** The length that was left out before x end, where a slope is infinite, and the power of that pole if it is known. */
   shortfall: { length: number; power?: number } | null = null;
   private creptTo = Infinity;
+  private lookedAt = 0;
 
   constructor(
     private readonly pass: Pass,
@@ -47,6 +54,28 @@ export class Stalls {
     const halt = pass.faultyHalt();
     // With no infinite slope, only a 0/0 blocks the way: u/sqrt(u² + v²) has no value at the origin.
     return halt.fault || phase.regime.watches.some(({ kind }) => kind === 'divisor') ? halt : BLOCKED;
+  }
+
+  /**
+   * The halt of a pass that hovers within its errors of a divisor's zero, as atan(x/y) can make it; otherwise null.
+   * If the solution only skirts that zero, a tighter pass gets further.
+   */
+  hover(): Halt | null {
+    const { pass } = this;
+    const { path, phase, spec, effort } = pass;
+    if (path.steps < this.lookedAt + HOVER_STEPS) return null;
+    this.lookedAt = path.steps;
+    const length = Math.abs(pass.lastX - path.x[path.steps - HOVER_STEPS]);
+    const { watched, watches } = phase.regime;
+    if (!watched || length > HOVER_SHARE * Math.abs(spec.xEnd - spec.x0)) return null;
+    const ranges = [0, HOVER_STEPS / 2, HOVER_STEPS].map((back) => {
+      const point = pointAtRow(path, path.steps - back);
+      const doubts = point.y.map((value) => HOVER_ERRORS * effort.tolerance * Math.abs(value));
+      const { lows, highs } = rangesAt(watched, phase.parameters, point, doubts);
+      return watches.map(({ kind }, k) => kind === 'divisor' && lows[k] < 0 && highs[k] > 0);
+    });
+    const isHovering = watches.some((_, k) => ranges.every((holdsZero) => holdsZero[k]));
+    return isHovering ? divisorHalt(path, phase, pass.system.trees, length) : null;
   }
 
   /** Tries to get past a halt that only the zero of a root has caused. */

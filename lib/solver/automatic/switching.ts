@@ -4,6 +4,7 @@ import { ONE, ZERO } from '../../expression/build';
 import { ratesOf } from '../../expression/derivative';
 import type { Tree } from '../../expression/tree';
 import type { RunSpec } from '../spec';
+import { vanishingDivisor } from './divisor';
 import type { Switch } from './lock';
 import type { Crossing, Point } from './points';
 import { systemFrom, type Phase, type Regime } from './regime';
@@ -12,6 +13,11 @@ import { systemFrom, type Phase, type Regime } from './regime';
 const LARGEST_WITH_SLIDES = 2000;
 
 export type Setting = Omit<Phase, 'row'>;
+
+interface Side {
+  parameters: number[];
+  rate: number;
+}
 
 export function valuesOf(system: System, parameters: number[], { x, y }: Point): Float64Array {
   const out = new Float64Array(system.size);
@@ -37,12 +43,13 @@ export function project(point: Crossing, tree: Tree, level: number, parameters: 
   if (Math.abs(distance) <= reach) y.forEach((value, j) => (y[j] = value - (distance * values[j]) / length));
 }
 
-/** Gives each switch that is not slid along the mode of its test. Inner switches decide outer tests, so it repeats. */
-function settleModes({ regime, parameters }: Setting, point: Point): Float64Array {
+/** Gives each switch that is not slid along, or `only` some, the mode of its test. Inner switches decide outer tests, so it repeats. */
+function settleModes({ regime, parameters }: Setting, point: Point, only?: Switch[]): Float64Array {
   for (;;) {
     const tests = valuesOf(regime.tests, parameters, point);
     let isSettled = true;
-    regime.locked.switches.forEach((one, k) => {
+    regime.switches.forEach((one, k) => {
+      if (only && !only.includes(one)) return;
       const mode = one.isFloor ? Math.floor(tests[k]) : Math.sign(tests[k]);
       if (regime.slides.includes(one) || Object.is(mode, parameters[one.mode])) return;
       parameters[one.mode] = mode;
@@ -60,13 +67,12 @@ export function firstSetting(regime: Regime, { x0, xEnd, parameters: own }: RunS
   return setting;
 }
 
-/** How fast a switch's test rises along the run, on one of its sides. */
-function rateOn(side: number, of: Switch, { regime, parameters }: Setting, point: Point): number {
-  const { switches, direction } = regime.locked;
-  const onSide = parameters.map((value, index) => (index === of.mode ? side : value));
-  return (
-    valuesOf(regime.tests, onSide, point)[switches.length + switches.indexOf(of)] * parameters[direction]
-  );
+/** The parameters on one side of a switch, and how fast its test rises there along the run. */
+function sideOf(of: Switch, mode: number, { regime, parameters: own }: Setting, point: Point): Side {
+  const { switches, locked } = regime;
+  const parameters = own.map((value, index) => (index === of.mode ? mode : value));
+  const tests = settleModes({ regime, parameters }, point, of.followers);
+  return { parameters, rate: tests[switches.length + switches.indexOf(of)] * parameters[locked.direction] };
 }
 
 /** Whether the point lies on a switch that both sides lead away from. */
@@ -75,7 +81,7 @@ export function isAtFork(setting: Setting, point: Point): boolean {
     (of) =>
       !of.isFloor &&
       setting.parameters[of.mode] === 0 &&
-      [1, -1].every((side) => side * rateOn(side, of, setting, point) > 0),
+      [1, -1].every((side) => side * sideOf(of, side, setting, point).rate > 0),
   );
 }
 
@@ -91,9 +97,18 @@ function releaseLoose(setting: Setting, free: Regime, point: Point): void {
   const values = valuesOf(regime.watched, parameters, point);
   const loose = regime.watches.find(({ kind }, k) => kind === 'release' && values[k] < 0);
   if (loose?.kind !== 'release') return;
-  if (!loose.keepsMode) parameters[loose.of.mode] = parameters[loose.of.otherMode];
+  if (!loose.keepsMode)
+    for (const { mode, otherMode } of [loose.of, ...loose.of.followers])
+      parameters[mode] = parameters[otherMode];
   release(setting, free, loose.of);
   releaseLoose(setting, free, point);
+}
+
+/** Whether the regime can slide along one more switch. Each switch has only one other mode. */
+function hasRoomFor(of: Switch, { slides, system }: Regime): boolean {
+  const taken = slides.flatMap((slide) => [slide, ...slide.followers]);
+  const isTooLarge = slides.length > 0 && system.work > LARGEST_WITH_SLIDES;
+  return !isTooLarge && ![of, ...of.followers].some((one) => taken.includes(one));
 }
 
 /** Starts to slide along a switch that was just crossed from `oldMode`, if its new side points back. False if it cannot. */
@@ -101,16 +116,25 @@ function stick(setting: Setting, of: Switch, oldMode: number, point: Crossing): 
   const { regime, parameters } = setting;
   const mode = parameters[of.mode];
   const other = oldMode === 0 && !of.isFloor ? -mode : oldMode;
-  const rateAt = (side: number): number => rateOn(side, of, setting, point) * Math.sign(mode - other);
+  const onwards = Math.sign(mode - other);
   project(point, of.test, of.isFloor ? Math.max(mode, other) : 0, parameters);
-  if (!(rateAt(mode) < 0)) return true;
-  if (rateAt(other) > 0) {
-    if (regime.slides.length > 0 && regime.system.work > LARGEST_WITH_SLIDES) return false;
-    parameters[of.otherMode] = other;
-    setting.regime = regime.slidingAlong(of);
-  } else {
-    parameters[of.mode] = other;
-  }
+  const [now, old] = [mode, other].map((side) => sideOf(of, side, setting, point));
+  const [isTurnedBack, wasTurnedAway] = [onwards * now.rate < 0, onwards * old.rate < 0];
+  const isAtPole = (switches: Switch[]): boolean =>
+    vanishingDivisor(
+      switches.map(({ test }) => test),
+      [point.before, point],
+      parameters,
+    ) !== null;
+  // A test such as v/u also changes sides through its pole, against the way that it moves. Nothing slides along a pole.
+  if ((isTurnedBack || wasTurnedAway) && isAtPole([of])) return isTurnedBack && wasTurnedAway;
+  if (!isTurnedBack) return true;
+
+  const sticks = onwards * old.rate > 0;
+  if (sticks && (!hasRoomFor(of, regime) || isAtPole(regime.switches))) return false;
+  for (const one of [of, ...of.followers])
+    parameters[sticks ? one.otherMode : one.mode] = old.parameters[one.mode];
+  if (sticks) setting.regime = regime.slidingAlong(of);
   return true;
 }
 

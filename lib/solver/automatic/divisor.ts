@@ -1,0 +1,27 @@
+import { evaluate } from '../../expression/evaluate';
+import { foldAll, type Tree } from '../../expression/tree';
+import type { Fault } from '../fault';
+import type { Point } from './points';
+import { featuresOf, isCalm } from './watches';
+
+/** The part that divides by something that is 0 between two points, although no double may hit that place. */
+export function vanishingDivisor(
+  trees: readonly Tree[],
+  [from, to]: Point[],
+  parameters: number[],
+): Fault | null {
+  const middle = { x: (from.x + to.x) / 2, y: Array.from(from.y, (value, i) => (value + to.y[i]) / 2) };
+  const vanishes = (divisor: Tree): boolean => {
+    const values = [from, middle, to].map((point) => evaluate(divisor, { ...point, parameters }));
+    return !isCalm({ kind: 'divisor', tree: divisor }, Math.min(...values), Math.max(...values), 0);
+  };
+  const parts = foldAll<Tree | undefined>(
+    trees,
+    (node, children) =>
+      children.find(Boolean) ??
+      (featuresOf(node).some(({ kind, tree }) => kind === 'divisor' && vanishes(tree)) ? node : undefined),
+  );
+  const variable = parts.findIndex(Boolean);
+  const part = parts[variable];
+  return part ? { variable, cause: 'undefined', part, ...middle } : null;
+}
