@@ -14,7 +14,7 @@ export class CheckedOrbit {
   private level = 0;
   private latest?: Half;
   private checked?: Doubted;
-  /** The rough pass, if all of it was compared. It is quicker to draw. */
+  /** The rough pass, as far as it was compared. It is quicker to draw. */
   private plain?: Half;
 
   /** `sizes` is how large the picture is for which `pass` follows it. */
@@ -49,8 +49,9 @@ export class CheckedOrbit {
     const fine = { ...whole, lost: isSpent ? lostFrom(rough, reached, [0, 0]) : null };
     const compared = yield* firstSteps(fine, gaps[0].length);
     const own = yield* magnified(dynamics, compared, { tolerance, sizes, atStart: 0 });
+    const plain = yield* firstSteps(rough, Math.min(reached + 1, rough.times.length - 1));
     // A job may be dropped at any pause, so these change together.
-    this.plain = reached === rough.times.length - 2 ? rough : undefined;
+    this.plain = { ...plain, lost: fine.lost };
     [this.level, this.latest, this.checked] = [level, fine, new Doubted(compared, [gaps, own])];
   }
 }
