@@ -96,6 +96,7 @@ describe('the answer', () => {
     ["y' = sqrt(y)(x - 3)", '1', true],
     ["y' = sqrt(1 - y^2)", '-1', true],
     ["y' = sign(y)", '0', true],
+    ["y' = -cos(x/4)sign(y)", '1', true],
     ["y' = sqrt(1 - y^2)", '0', false],
     ["y' = -sqrt(y)", '1', false],
     ["y' = -sign(y)", '0', false],

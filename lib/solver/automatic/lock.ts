@@ -21,10 +21,12 @@ export interface Switch {
   isFloor: boolean;
   /** The test depends on y, so the solution may come to rest on the switch, or slide along it. */
   canStick: boolean;
+  /** It can stick, and some slope jumps at it, which none does at a mere kink. */
+  isJump: boolean;
   /** The parameters that hold the mode, and the mode of the other side while the solution slides between the two. */
   mode: number;
   otherMode: number;
-  /** The switches whose tests jump when this one flips, as the `min` in min(1, x + sign(v)) does. Inner ones come first. */
+  /** The switches whose tests jump when this one flips, as the `min` in min(1, x + sign(v)) does. */
   followers: Switch[];
 }
 
@@ -96,7 +98,9 @@ function jumpsOf(node: Tree, children: Part[], own: Switch | null): Switch[] {
   const name = node.kind === 'call' ? node.name : node.kind;
   for (const { followers } of ['min', 'max'].includes(name) ? jumps : children[0].jumps)
     if (!followers.includes(own)) followers.push(own);
-  return own.canStick && !KINKS.includes(name) && !jumps.includes(own) ? [...jumps, own] : jumps;
+  if (!own.canStick || KINKS.includes(name) || jumps.includes(own)) return jumps;
+  own.isJump = true;
+  return [...jumps, own];
 }
 
 export function lock(rightSides: readonly Tree[]): Locked {
@@ -119,7 +123,15 @@ export function lock(rightSides: readonly Tree[]): Locked {
 
   function modeOf(key: string, test: Tree, isFloor: boolean, canStick: boolean): Tree {
     const mode = direction + 1 + 2 * switches.size;
-    const found = switches.get(key) ?? { test, isFloor, canStick, mode, otherMode: mode + 1, followers: [] };
+    const found = switches.get(key) ?? {
+      test,
+      isFloor,
+      canStick,
+      isJump: false,
+      mode,
+      otherMode: mode + 1,
+      followers: [],
+    };
     switches.set(key, (met = found));
     return parameter(found.mode);
   }

@@ -4,7 +4,7 @@ import { ratesOf } from '../../expression/derivative';
 import { share } from '../../expression/share';
 import { foldAll, withChildren, type Tree } from '../../expression/tree';
 import { lock, type Locked, type Switch } from './lock';
-import { withSignQuotients } from './sign-quotients';
+import { withPlainSigns } from './signs';
 import { guardsOf, shapeWatchesOf, type Watch } from './watches';
 
 export const systemFrom = (trees: readonly Tree[]): System => new System(share(trees));
@@ -39,6 +39,7 @@ function shadowsOf(of: Switch): Switch[] {
     test: tests[k],
     mode: one.otherMode,
     canStick: false,
+    isJump: false,
     followers: [],
   }));
 }
@@ -120,7 +121,7 @@ export class Regime {
 
 /** The regime without sliding. */
 export const freeRegimeOf = perSystem((system) => {
-  const locked = lock(withSignQuotients(system.trees));
+  const locked = lock(withPlainSigns(system.trees));
   const isSmooth = locked.switches.length === 0 && locked.edges.size === 0;
   return new Regime(locked, shapeWatchesOf(locked), isSmooth ? system : systemFrom(locked.rightSides));
 });

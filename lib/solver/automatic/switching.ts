@@ -12,6 +12,9 @@ import { systemFrom, type Phase, type Regime } from './regime';
 /** In operations. Each slide doubles the part of the equations that depends on its switch. */
 const LARGEST_WITH_SLIDES = 2000;
 
+/** A rate that has fallen to this share of what it was is rounding. */
+const STILL = 1e-9;
+
 export type Setting = Omit<Phase, 'row'>;
 
 interface Side {
@@ -90,18 +93,25 @@ function release(setting: Setting, free: Regime, of: Switch): void {
   setting.regime = others.reduce((regime, slide) => regime.slidingAlong(slide), free);
 }
 
-/** Ends each slide that one side has let go of. */
-function releaseLoose(setting: Setting, free: Regime, point: Point): void {
+/** Ends each slide that a side has let go of. False if both have at once, and nothing says where the solution goes. */
+function releaseLoose(setting: Setting, free: Regime, point: Point): boolean {
   const { regime, parameters } = setting;
-  if (regime.slides.length === 0 || !regime.watched) return;
+  if (regime.slides.length === 0 || !regime.watched) return true;
   const values = valuesOf(regime.watched, parameters, point);
-  const loose = regime.watches.find(({ kind }, k) => kind === 'release' && values[k] < 0);
-  if (loose?.kind !== 'release') return;
+  const [loose, next] = regime.watches.flatMap((watch, k) =>
+    watch.kind === 'release' && values[k] < 0 ? watch : [],
+  );
+  if (!loose) return true;
+  const { of } = loose;
   if (!loose.keepsMode)
-    for (const { mode, otherMode } of [loose.of, ...loose.of.followers])
-      parameters[mode] = parameters[otherMode];
-  release(setting, free, loose.of);
-  releaseLoose(setting, free, point);
+    for (const one of [of, ...of.followers]) parameters[one.mode] = parameters[one.otherMode];
+  release(setting, free, of);
+  if (next?.of === of) {
+    const middle = sideOf(of, 0, setting, point);
+    if (of.isFloor || middle.rate !== 0) return false;
+    middle.parameters.forEach((value, k) => (parameters[k] = value));
+  }
+  return releaseLoose(setting, free, point);
 }
 
 /** Whether the regime can slide along one more switch. Each switch has only one other mode. */
@@ -109,6 +119,25 @@ function hasRoomFor(of: Switch, { slides, system }: Regime): boolean {
   const taken = slides.flatMap((slide) => [slide, ...slide.followers]);
   const isTooLarge = slides.length > 0 && system.work > LARGEST_WITH_SLIDES;
   return !isTooLarge && ![of, ...of.followers].some((one) => taken.includes(one));
+}
+
+/**
+ * Whether a new slide also stays on another jump, as one along sign(v) does on floor(sin(v)). Which side of that one
+ * holds is then undecided. `arriving` has the tests and their rates from before the slide.
+ */
+function hasTwin(
+  of: Switch,
+  { regime, parameters }: Setting,
+  arriving: Float64Array,
+  point: Crossing,
+): boolean {
+  const [before, now] = [point.before, point].map((at) => valuesOf(regime.tests, parameters, at));
+  return regime.locked.switches.some((one, k) => {
+    if (!one.isJump || regime.slides.includes(one) || of.followers.includes(one)) return false;
+    const isOnIt = Math.abs(now[k] - (one.isFloor ? Math.round(now[k]) : 0)) <= Math.abs(now[k] - before[k]);
+    const rate = Math.abs(now[regime.switches.length + k]);
+    return isOnIt && rate < STILL * Math.abs(arriving[arriving.length / 2 + k]);
+  });
 }
 
 /** Starts to slide along a switch that was just crossed from `oldMode`, if its new side points back. False if it cannot. */
@@ -135,10 +164,10 @@ function stick(setting: Setting, of: Switch, oldMode: number, point: Crossing): 
   for (const one of [of, ...of.followers])
     parameters[sticks ? one.otherMode : one.mode] = old.parameters[one.mode];
   if (sticks) setting.regime = regime.slidingAlong(of);
-  return true;
+  return !sticks || !hasTwin(of, setting, valuesOf(regime.tests, old.parameters, point), point);
 }
 
-/** The equations that hold from `point`, which lies just past a guard and may be moved onto it. Null if too many switches stick. */
+/** The equations that hold from `point`, which lies just past a guard and may be moved onto it. Null if the switches only chatter. */
 export function settingAfter(old: Setting, free: Regime, point: Crossing): Setting | null {
   const setting = { regime: old.regime, parameters: [...old.parameters] };
   const { switches } = free.locked;
@@ -156,6 +185,8 @@ export function settingAfter(old: Setting, free: Regime, point: Crossing): Setti
     ({ canStick, mode }, k) =>
       canStick && before[k] === after[k] && setting.parameters[mode] !== old.parameters[mode],
   );
-  releaseLoose(setting, free, point);
-  return crossed.every((one) => stick(setting, one, old.parameters[one.mode], point)) ? setting : null;
+  const goesOn =
+    releaseLoose(setting, free, point) &&
+    crossed.every((one) => stick(setting, one, old.parameters[one.mode], point));
+  return goesOn ? setting : null;
 }

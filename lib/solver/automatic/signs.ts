@@ -1,7 +1,8 @@
 import { call, isNumber, number, ONE, over, times } from '../../expression/build';
-import { rewrite, type Tree } from '../../expression/tree';
+import { childrenOf, rewrite, withChildren, type Tree } from '../../expression/tree';
 
 // Books write friction as v/|v|. That has no value at v = 0, where a block sticks, so it is solved as sign(v).
+// And sign(k·v) is solved as sign(k)·sign(v): what jumps at one place has to be one switch, to slide as one.
 
 /** How far down a product its factors are looked for. */
 const DEPTH = 5;
@@ -52,11 +53,27 @@ function withSignQuotient(product: Tree): Tree {
   return product;
 }
 
-/** Shared trees, with sign(a) for each a/|a| and |a|/a. */
-export function withSignQuotients(trees: readonly Tree[]): Tree[] {
+/** The sign of a product as the product of its factors' signs; null if it has only one that may vary. */
+function signOfFactors(product: Tree): Tree | null {
+  const isOddPower = (tree: Tree): boolean =>
+    tree.kind === 'binary' &&
+    tree.operator === '^' &&
+    tree.right.kind === 'number' &&
+    tree.right.value % 2 === 1;
+  const factors = factorsOf(product, false, DEPTH).map(({ tree }) => tree);
+  if (factors.filter(({ kind }) => kind !== 'number').length < 2 && !factors.some(isOddPower)) return null;
+  const signs = factors.map((tree) => call('sign', isOddPower(tree) ? childrenOf(tree)[0] : tree));
+  return signs.reduce(times);
+}
+
+/** Shared trees, in which whatever jumps at a = 0 does so through sign(a), as far as can be seen. */
+export function withPlainSigns(trees: readonly Tree[]): Tree[] {
   let hasSize = false;
   return rewrite(trees, (node) => {
     hasSize ||= signedOf(node) !== null;
-    return hasSize && node.kind === 'binary' ? withSignQuotient(node) : node;
+    if (node.kind === 'binary') return hasSize ? withSignQuotient(node) : node;
+    const [test, ...branches] = childrenOf(node);
+    if (node.kind === 'choice') return withChildren(node, [signOfFactors(test) ?? test, ...branches]);
+    return (node.kind === 'call' && node.name === 'sign' && signOfFactors(test)) || node;
   });
 }
