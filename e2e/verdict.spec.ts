@@ -15,7 +15,7 @@ test('Automatic’s answer stands under the problem, with a tick', async ({ app 
 test('a run that is off is set apart beside the true solution, and one tap cures it', async ({ app }) => {
   await app.open();
   await app.solve({ equations: "y' = y", 'x-end': '3', method: 'euler', h: '0.25' });
-  await expect(app.id('verdict-off')).toContainText('Off by over 5% from x =');
+  await expect(app.id('verdict-off')).toContainText('Off by over 5% of the range past x =');
   await expect(app.id('verdict-sound')).toHaveCount(0);
   await expect(app.id('off-stretch')).toBeVisible();
   await app.settle();

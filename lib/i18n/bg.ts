@@ -162,8 +162,8 @@ export const bg: StringTable = {
   'answer.unknown': 'не е известно',
   'sound.own': 'Проверено: второ, по-точно решаване съвпада до пет цифри.',
   'sound.held': 'Проверено: във всяка точка грешката е под {percent}% от размаха на истинското решение.',
-  'off.wrong': 'Грешка над {percent}% от {letter} = {from} нататък.',
-  'off.wrongBetween': 'Грешка над {percent}% от {letter} = {from} до {to}.',
+  'off.wrong': 'Грешка над {percent}% от размаха след {letter} = {from}.',
+  'off.wrongBetween': 'Грешка над {percent}% от размаха между {letter} = {from} и {to}.',
   'off.forked':
     'Тази задача има повече от едно решение. След {letter} = {from} изчислението напуска това, което остава в покой.',
   'off.ended': 'След {letter} = {from} няма истинско решение. Завършете интервала по-рано.',

@@ -166,8 +166,8 @@ export const de: StringTable = {
   'answer.unknown': 'ist unbekannt',
   'sound.own': 'Geprüft: Eine zweite, genauere Rechnung stimmt auf fünf Stellen überein.',
   'sound.held': 'Geprüft: Der Fehler bleibt überall unter {percent} % der Spanne der wahren Lösung.',
-  'off.wrong': 'Ab {letter} = {from} um über {percent} % falsch.',
-  'off.wrongBetween': 'Von {letter} = {from} bis {to} um über {percent} % falsch.',
+  'off.wrong': 'Nach {letter} = {from} um über {percent} % der Spanne falsch.',
+  'off.wrongBetween': 'Zwischen {letter} = {from} und {to} um über {percent} % der Spanne falsch.',
   'off.forked':
     'Dieses Problem hat mehr als eine Lösung. Nach {letter} = {from} verlässt die Rechnung die, die in Ruhe bleibt.',
   'off.ended': 'Nach {letter} = {from} gibt es keine wahre Lösung. Beenden Sie das Intervall davor.',

@@ -159,8 +159,8 @@ export const en = {
   'answer.unknown': 'is not known',
   'sound.own': 'Checked: a second, tighter solve agrees to five digits.',
   'sound.held': 'Checked: within {percent}% of the true solution’s range at every point.',
-  'off.wrong': 'Off by over {percent}% from {letter} = {from} on.',
-  'off.wrongBetween': 'Off by over {percent}% from {letter} = {from} to {to}.',
+  'off.wrong': 'Off by over {percent}% of the range past {letter} = {from}.',
+  'off.wrongBetween': 'Off by over {percent}% of the range between {letter} = {from} and {to}.',
   'off.forked':
     'This problem has more than one solution. Past {letter} = {from} the run leaves the one that stays at rest.',
   'off.ended': 'There is no true solution past {letter} = {from}. End the interval before it.',

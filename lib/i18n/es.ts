@@ -164,8 +164,8 @@ export const es: StringTable = {
   'sound.own': 'Comprobado: un segundo cálculo, más fino, coincide en cinco cifras.',
   'sound.held':
     'Comprobado: el error no supera en ningún punto el {percent} % del rango de la solución verdadera.',
-  'off.wrong': 'Se desvía más del {percent} % desde {letter} = {from}.',
-  'off.wrongBetween': 'Se desvía más del {percent} % de {letter} = {from} a {to}.',
+  'off.wrong': 'Se desvía más del {percent} % del rango tras {letter} = {from}.',
+  'off.wrongBetween': 'Se desvía más del {percent} % del rango entre {letter} = {from} y {to}.',
   'off.forked':
     'Este problema tiene más de una solución. Tras {letter} = {from}, el cálculo abandona la que permanece en reposo.',
   'off.ended': 'No hay solución verdadera tras {letter} = {from}. Termine el intervalo antes.',

@@ -165,8 +165,8 @@ export const fr: StringTable = {
   'answer.unknown': 'est inconnu',
   'sound.own': 'Vérifié : un second calcul, plus fin, concorde à cinq chiffres.',
   'sound.held': 'Vérifié : l’écart reste partout sous {percent} % de l’étendue de la vraie solution.',
-  'off.wrong': 'Écart de plus de {percent} % à partir de {letter} = {from}.',
-  'off.wrongBetween': 'Écart de plus de {percent} % de {letter} = {from} à {to}.',
+  'off.wrong': 'Écart de plus de {percent} % de l’étendue après {letter} = {from}.',
+  'off.wrongBetween': 'Écart de plus de {percent} % de l’étendue entre {letter} = {from} et {to}.',
   'off.forked':
     'Ce problème a plusieurs solutions. Après {letter} = {from}, le calcul quitte celle qui reste au repos.',
   'off.ended': 'Il n’y a pas de vraie solution après {letter} = {from}. Arrêtez l’intervalle avant.',

@@ -120,9 +120,9 @@ describe('the answer', () => {
 
 // prettier-ignore
 const FAULTS = [
-  ['a coarse step', "y' = y", euler('0.25', '3'), /^Off by over 5% from x = [\d.]+ on\. Try a smaller h\.$/, true],
-  ['growing swings', "y' = -50y", euler('0.05', '1'), /^Off by over 5% from x = 0 on\. Euler is unstable at this h\./, true],
-  ['a rough start', "y' = -50y", { method: 'trapezoid', xEndExpr: '2' }, /^Off by over 5% from x = 0 to [\d.]+\. /, true],
+  ['a coarse step', "y' = y", euler('0.25', '3'), /^Off by over 5% of the range past x = [\d.]+\. Try a smaller h\.$/, true],
+  ['growing swings', "y' = -50y", euler('0.05', '1'), /^Off by over 5% of the range past x = 0\. Euler is unstable at this h\./, true],
+  ['a rough start', "y' = -50y", { method: 'trapezoid', xEndExpr: '2' }, /^Off by over 5% of the range between x = 0 and [\d.]+\. /, true],
   ['a loose atol', "y' = (x-10)y", { xEndExpr: '20' }, /^Off by over 5% .* Tighten the tolerances\.$/, true],
   ['a pole that is stepped over', "y' = 1 + y^2", { ...euler('0.1', '2'), y0Exprs: ['0'] }, /ends at x = 1\.5708, where y blows up\. Values past it mean nothing\.$/, true],
   ['a blow-up', "y' = y^2", auto, /ends at x = 1, where y blows up\./, false],
