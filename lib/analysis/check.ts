@@ -1,3 +1,4 @@
+import { extentBetween, union, type Extent } from '../extent';
 import { finish, type Job } from '../job';
 import { rowAtOrBefore } from '../solver/trajectory';
 import { OFF_SHARE, type Off, type OffCause, type Verdict } from '../solver/verdict';
@@ -30,17 +31,13 @@ const TRUTH_SHARE = 1e-6;
 /** A run keeps the shape if its extremes are within this share of the range of the true solution's. */
 const SHAPE_SHARE = 0.25;
 
-type Extent = [low: number, high: number];
-
 function* extentOf(column: Float64Array, from = 0): Job<Extent> {
-  let [low, high] = [Infinity, -Infinity];
-  for (let row = from; row < column.length; row++) {
-    const value = column[row];
-    if (value < low) low = value;
-    if (value > high) high = value;
-    if (row % ROWS_PER_CHUNK === 0) yield 1;
+  const parts: Extent[] = [];
+  for (let first = from; first < column.length; first += ROWS_PER_CHUNK) {
+    parts.push(extentBetween(column, first, Math.min(first + ROWS_PER_CHUNK, column.length) - 1));
+    yield 1;
   }
-  return [low, high];
+  return union(parts);
 }
 
 /** The first and the last row at which some error is above its variable's limit; null if there is none. */
@@ -58,7 +55,7 @@ function* rowsAbove(errors: Float64Array[], limits: number[]): Job<[first: numbe
 
 /** A share of each variable's range, and above the truth's own errors and the rounding of `steps` steps. */
 function limitsOf(extents: Extent[], share: number, { selfCheck }: Truth, steps: number): number[] {
-  return extents.map(([low, high], i) => {
+  return extents.map(({ low, high }, i) => {
     const rounding = Number.EPSILON * (steps + 100) * Math.max(Math.abs(low), Math.abs(high));
     return Math.max(share * (high - low), selfCheck.spreads[i] + rounding);
   });
@@ -68,10 +65,13 @@ function limitsOf(extents: Extent[], share: number, { selfCheck }: Truth, steps:
 function* keepsShape(run: Run, truth: Truth, from: number): Job<boolean> {
   if (!truth.selfCheck.isChaotic || run.status !== 'done' || truth.status !== 'done') return false;
   for (let i = 0; i < run.points.y.length; i++) {
-    const [low, high] = yield* extentOf(run.points.y[i], rowAtOrBefore(run.points.x, from));
+    const { low, high } = yield* extentOf(run.points.y[i], rowAtOrBefore(run.points.x, from));
     // The ground is that of the later half of the stretch on which the truth is known.
     const knownTo = rowAtOrBefore(truth.points.x, truth.selfCheck.verdict.off?.from ?? truth.spec.xEnd);
-    const [trueLow, trueHigh] = yield* extentOf(truth.points.y[i].subarray(0, knownTo + 1), knownTo >> 1);
+    const { low: trueLow, high: trueHigh } = yield* extentOf(
+      truth.points.y[i].subarray(0, knownTo + 1),
+      knownTo >> 1,
+    );
     const slack = SHAPE_SHARE * (trueHigh - trueLow);
     if (!(low >= trueLow - slack && high <= trueHigh + slack && high - low >= slack)) return false;
   }

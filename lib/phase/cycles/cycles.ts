@@ -1,5 +1,6 @@
+import type { Extent } from '../../extent';
 import type { Job } from '../../job';
-import { extentOf, type Extent } from '../../plot/curves/extent';
+import { extentOf } from '../../plot/curves/extent';
 import { cellAround, pixelsApart } from '../cell';
 import { TOLERANCES, type Dynamics } from '../dynamics';
 import { Doubted, magnified } from '../orbits/doubts';

@@ -1,3 +1,4 @@
+import { rangeOf } from '../../extent';
 import type { Job } from '../../job';
 import { BEND_SIZE } from '../../solver/bend';
 import { holds, type Cell } from '../cell';
@@ -41,10 +42,6 @@ const LENGTHENING = 16;
 const RESTING = 1e-7;
 /** It repeats itself once each variable's turn is within this share of its swing of the one a lap before. */
 const REPEATING = 2e-4;
-
-function rangeOf(values: ArrayLike<number>): number {
-  return Math.max(...(values as number[])) - Math.min(...(values as number[]));
-}
 
 /** Notes a turn in a trail's last step, given the slope with which the step before ended. Returns the new slope. */
 function noteTurn(trail: Trail, variable: number, turns: Turn[], before: number): number {

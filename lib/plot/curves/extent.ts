@@ -1,3 +1,4 @@
+import { extentBetween, union, type Extent } from '../../extent';
 import {
   LEAF_STEPS,
   middleOf,
@@ -9,20 +10,7 @@ import {
   type Track,
 } from './track';
 
-/** Low is above high if there are no values. */
-export interface Extent {
-  low: number;
-  high: number;
-}
-
 const PEAK_SAMPLES = 16;
-
-export function union(extents: Extent[]): Extent {
-  return {
-    low: Math.min(...extents.map(({ low }) => low)),
-    high: Math.max(...extents.map(({ high }) => high)),
-  };
-}
 
 function widenByPeak(extent: Extent, track: Track, step: number): void {
   // A bend of reach r tilts the curve by at most 4r, so a steeper step has no peak.
@@ -38,14 +26,8 @@ function widenByPeak(extent: Extent, track: Track, step: number): void {
 /** The extremes of some rows and of the peaks between them, given the most that any of their steps strays. */
 export function extentOfRows(track: Track, first: number, last: number, stray = Infinity): Extent {
   const { values } = track;
-  let low = Infinity;
-  let high = -Infinity;
-  for (let row = first; row <= last; row++) {
-    const value = values[row];
-    if (value < low) low = value;
-    if (value > high) high = value;
-  }
-  const extent = { low, high };
+  const extent = extentBetween(values, first, last);
+  const { low, high } = extent;
   if (!track.bends || stray === 0) return extent;
   const floor = low + stray;
   const ceiling = high - stray;

@@ -1,6 +1,6 @@
+import type { Extent } from '../../extent';
 import { plot } from '../../theme';
 import type { Frame } from '../view/viewport';
-import type { Extent } from './extent';
 import { createPen, type Strokes } from './pen';
 import { arcStray, plotted, rawAt, reachOf, type Curve } from './track';
 

@@ -1,7 +1,8 @@
+import { union, type Extent } from '../../extent';
 import type { Cell } from '../../phase/cell';
 import type { Solution } from '../../solver/solution';
 import { rowAtOrBefore } from '../../solver/trajectory';
-import { extentOf, union, type Extent } from '../curves/extent';
+import { extentOf } from '../curves/extent';
 import { plotted, type IndexedTrack } from '../curves/track';
 import { clamp, fitAxis, valueAt, type Axis, type View } from '../view/viewport';
 

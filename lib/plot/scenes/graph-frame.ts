@@ -1,6 +1,7 @@
+import type { Extent } from '../../extent';
 import type { Truth } from '../../analysis/truth';
 import type { Job } from '../../job';
-import { extentOf, type Extent } from '../curves/extent';
+import { extentOf } from '../curves/extent';
 import type { Lens, Stretch } from '../curves/lens';
 import { trackingSheet } from '../curves/run-tracks';
 import { sheetOf, type Sheet } from '../curves/sheet';

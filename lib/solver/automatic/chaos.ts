@@ -1,7 +1,7 @@
+import { rangeOf } from '../../extent';
 import type { Job } from '../../job';
 import { rowAtOrBefore } from '../trajectory';
 import { firstOffX } from './agreement';
-import { rangeOf } from './comparison';
 import type { Ladder } from './ladder';
 import type { Pass } from './pass';
 import { pointAt } from './points';

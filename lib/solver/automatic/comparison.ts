@@ -1,3 +1,4 @@
+import { rangeOf } from '../../extent';
 import { BEND_SIZE, bendReach } from '../bend';
 import { rowAtOrBefore } from '../trajectory';
 import { OFF_SHARE } from '../verdict';
@@ -34,16 +35,6 @@ const UNSETTLED = 4;
 export const NOISE_OVERSTATED = 10;
 
 const isSingular = ({ halt }: Pass): boolean => halt?.cause === 'blowUp' || halt?.cause === 'infiniteSlope';
-
-export function rangeOf(column: Float64Array, lastRow: number): number {
-  let [low, high] = [column[0], column[0]];
-  for (let row = 1; row <= lastRow; row++) {
-    const value = column[row];
-    if (value < low) low = value;
-    else if (value > high) high = value;
-  }
-  return high - low;
-}
 
 /** Whether variable i comes within `allowed` of `value`, somewhere within `shift` of x. */
 function passesNear(

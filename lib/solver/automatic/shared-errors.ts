@@ -1,6 +1,7 @@
+import { extentBetween, rangeOf } from '../../extent';
 import { OFF_SHARE, type Off } from '../verdict';
 import type { Agreement } from './agreement';
-import { NOISE_OVERSTATED, rangeOf } from './comparison';
+import { NOISE_OVERSTATED } from './comparison';
 import { UNDERFLOW } from './floors';
 import { noiseOver } from './noise';
 import type { Pass } from './pass';
@@ -19,10 +20,8 @@ const STEEP_RISE = 12;
 const SAMPLES = 64;
 
 function peakOf(column: Float64Array, lastRow: number): number {
-  let peak = 0;
-  for (let row = 0; row <= lastRow; row++)
-    if (column[row] > peak || column[row] < -peak) peak = Math.abs(column[row]);
-  return peak;
+  const { low, high } = extentBetween(column, 0, lastRow);
+  return Math.max(-low, high, 0);
 }
 
 function withShortfall(pass: Pass, errors: number[]): number[] {
