@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor, useOpenDraft } from '@/contexts/editor';
 import { useHandler } from '@/contexts/handler';
@@ -31,7 +31,7 @@ export const Editor = memo(function Editor(): ReactNode {
   // The helper belongs to the problem that it was opened on.
   const [helpedSerial, setHelpedSerial] = useState<number | null>(null);
   const isHelping = helpedSerial === serial;
-  const openHelper = useHandler(() => setHelpedSerial(serial));
+  const openHelper = useHandler(() => startTransition(() => setHelpedSerial(serial)));
 
   const navigation = useNavigation();
   const tabBarStyle = useTabBarStyle(isShort);
@@ -62,13 +62,15 @@ export const Editor = memo(function Editor(): ReactNode {
         </View>
         {!isHelping && !isTiny && <SolveBar onSolve={solve} />}
         {insert && (
-          <MathsKeys
-            insert={insert}
-            names={isHelping ? HELPER_NAMES : [...outline.vocabulary.names]}
-            isOneRow={isOneRow}
-          >
-            {isTiny && !isHelping && <SolveButton isKey onPress={solve} />}
-          </MathsKeys>
+          <Deferred>
+            <MathsKeys
+              insert={insert}
+              names={isHelping ? HELPER_NAMES : [...outline.vocabulary.names]}
+              isOneRow={isOneRow}
+            >
+              {isTiny && !isHelping && <SolveButton isKey onPress={solve} />}
+            </MathsKeys>
+          </Deferred>
         )}
       </View>
     </Screen>
