@@ -54,13 +54,14 @@ for (const [name, [fields, taps]] of Object.entries(GESTURE_CASES)) {
     await app.tap(...taps);
     await app.settle();
     const before = await app.scales();
+    const plot = await app.id('plot').elementHandle();
     await framesDuring(page, name, async () => {
       // prettier-ignore
       for (const [from, to] of [
       [[[120, 240], [190, 170]], [[50, 310], [260, 100]]],
       [[[260, 300]], [[40, 100]]],
     ]) {
-      await app.press(from);
+      await app.press(from, plot);
       await app.slide(from, to, 100);
       await app.touch('touchEnd');
     }
