@@ -35,8 +35,8 @@ export interface Locked {
   switches: Switch[];
   /** Roots and arcsines are held at the edge of their domain. Each such node, with a tree that is negative past the edge. */
   edges: Map<Tree, Tree>;
-  /** What is 0 where a root or an arcsine has no derivative. */
-  radicands: Tree[];
+  /** Each cube root, with its radicand. */
+  cubeRoots: Map<Tree, Tree>;
   /** The parameter that holds the run's direction; the problem's own come before it. */
   direction: number;
 }
@@ -111,7 +111,7 @@ export function lock(rightSides: readonly Tree[]): Locked {
   );
   const switches = new Map<string, Switch>();
   const edges = new Map<Tree, Tree>();
-  const cubes: Tree[] = [];
+  const cubeRoots = new Map<Tree, Tree>();
   const ids = new Map<Tree | number, number>();
   const idOf = (tree: Tree): number => {
     const key = tree.kind === 'number' ? tree.value : tree;
@@ -161,9 +161,10 @@ export function lock(rightSides: readonly Tree[]): Locked {
       case 'max':
         return choice(signOf(difference(), first.usesY || second.usesY), a, b);
       case 'cbrt': {
-        cubes.push(a);
         const side = signOf(a, first.usesY);
-        return times(side, call('cbrt', positivePart(times(side, a))));
+        const root = times(side, call('cbrt', positivePart(times(side, a))));
+        cubeRoots.set(root, a);
+        return root;
       }
       case 'atan2': {
         // Each half plane's angle, continued across the cut.
@@ -190,7 +191,7 @@ export function lock(rightSides: readonly Tree[]): Locked {
     rightSides: parts.map(({ tree }) => tree),
     switches: [...switches.values()],
     edges,
-    radicands: [...edges.values(), ...cubes],
+    cubeRoots,
     direction,
   };
 }

@@ -249,7 +249,11 @@ export class Pass {
     const { kind, step, x } = finding;
     const reached = Math.abs(x - path.x[step]);
     this.burst = 1;
-    if (kind === 'crossing') return this.cross(finding);
+    // A root is 0 past its edge, so a first step may have seen nothing of a bump that ends at this crossing.
+    const h = Math.abs(path.x[step + 1] - path.x[step]);
+    const isBlind =
+      this.roots.areAny && step === this.phase.row && reached < h / 2 && reached > 1e3 * this.resolution;
+    if (kind === 'crossing' && !isBlind) return this.cross(finding);
     path.rejected++;
     path.steps = step;
     control.asked = kind === 'pole' ? POLE_APPROACH * reached : 0.9 * reached;

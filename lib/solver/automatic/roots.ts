@@ -7,7 +7,8 @@ import { valuesOf } from './switching';
 const TOUCHING = 1e-4;
 
 const radicandsOf = perSystem((system) => {
-  const { radicands } = freeRegimeOf(system).locked;
+  const { edges, cubeRoots } = freeRegimeOf(system).locked;
+  const radicands = [...edges.values(), ...cubeRoots.values()];
   return radicands.length > 0 ? systemFrom(radicands) : null;
 });
 
@@ -25,6 +26,10 @@ export class Roots {
     private readonly path: Path,
   ) {
     this.radicands = radicandsOf(system);
+  }
+
+  get areAny(): boolean {
+    return this.radicands !== null;
   }
 
   get isTouched(): boolean {

@@ -1,7 +1,6 @@
 import {
   call,
   choice,
-  isNumber,
   minus,
   negative,
   number,
@@ -55,11 +54,16 @@ export function guardsOf(of: Switch): Watch[] {
   return trees.map((tree) => ({ kind: 'switch', tree, of }));
 }
 
-/** A square plus a constant, whose root is a corner that has been rounded off. */
-function isRoundedSquare(tree: Tree): boolean {
+/** An even power plus a constant, whose root is a corner that has been rounded off. */
+function isRounded(tree: Tree): boolean {
   const terms = tree.kind === 'binary' && tree.operator === '+' ? childrenOf(tree) : [];
   const baseOf = (term: Tree): Tree =>
-    term.kind === 'binary' && term.operator === '^' && isNumber(term.right, 2) ? term.left : term;
+    term.kind === 'binary' &&
+    term.operator === '^' &&
+    term.right.kind === 'number' &&
+    term.right.value % 2 === 0
+      ? term.left
+      : term;
   const isConstant = (term: Tree): boolean => ['number', 'parameter'].includes(baseOf(term).kind);
   return terms.some(isConstant) && terms.some((term) => baseOf(term) !== term && !isConstant(term));
 }
@@ -75,7 +79,8 @@ export function featuresOf(node: Tree): Watch[] {
     return [divisor(choice(negative(b), a, ONE)), { kind: 'exponent', tree: choice(isHigh, exponent, ONE) }];
   }
   if (node.kind !== 'call') return [];
-  if (node.name === 'ln' || node.name === 'log10') return [divisor(a)];
+  if (['ln', 'log10', 'acosh'].includes(node.name)) return [divisor(a)];
+  if (node.name === 'atan2') return [divisor(plus(square(a), square(b)))];
   if (node.name === 'tan') return [divisor(call('cos', a))];
   if (node.name === 'atanh') return [divisor(minus(ONE, square(a)))];
   return SIGMOIDS.includes(node.name) ? [{ kind: 'exponent', tree: a }] : [];
@@ -105,7 +110,7 @@ function usesOf(rightSides: readonly Tree[]): Map<Tree, Tree> {
 }
 
 /** All but the guards of the switches. */
-export function shapeWatchesOf({ rightSides, edges }: Locked): Watch[] {
+export function shapeWatchesOf({ rightSides, edges, cubeRoots }: Locked): Watch[] {
   const varying = new Set<Tree>();
   const mark = (trees: readonly Tree[]): unknown =>
     foldAll<boolean>(trees, (node, children) => {
@@ -117,7 +122,8 @@ export function shapeWatchesOf({ rightSides, edges }: Locked): Watch[] {
     const margin = edges.get(node);
     const watches = featuresOf(node);
     if (margin) watches.push({ kind: 'edge', tree: margin });
-    if (margin && isRoundedSquare(margin)) watches.push({ kind: 'divisor', tree: margin });
+    const radicand = margin ?? cubeRoots.get(node);
+    if (radicand && isRounded(radicand)) watches.push({ kind: 'divisor', tree: radicand });
     return watches.map((watch) => ({ watch, used }));
   });
   mark(candidates.map(({ watch }) => watch.tree));
