@@ -118,6 +118,9 @@ export function* climbing(system: System, spec: RunSpec, options: SolveOptions):
     const fine = yield* passAt(level, effortAfter(first, ladder.fine, level, bounds.maxPoints), bounds);
     if (isCancelled?.()) return alone;
     if (fine.halt?.reason === 'maxPoints') break;
+    // Errors can throw a loose pass to and fro across a switch that the solution only skirts, and so use up its points.
+    if (!tolerance && first.halt?.reason === 'maxPoints' && 4 * fine.path.steps < first.path.steps)
+      return yield* climbing(system, spec, { ...options, tolerance: fine.effort.tolerance });
     let agreement = yield* preciseAgreement(ladder.fine, fine);
     if (agreement && (yield* knifeEdgeOf(ladder.fine, fine)) !== null) agreement = null;
     // A pass that was asked for beyond five digits may be lost in rounding, and is then no better.
