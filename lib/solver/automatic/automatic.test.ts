@@ -81,6 +81,10 @@ test('a loose pass that is thrown against a pole does not end the run', () => {
   expect(lastY(run)[0]).toBeCloseTo(2310.25, 1);
 });
 
+test('a variable that comes to a switch at 0 keeps no rounding that could grow', () => {
+  expect(lastY(solved("y' = 1.34*y/2 + 2.02mod(y, 1.94)", [-1.32], [-1.1, 3.9]))).toEqual([0]);
+});
+
 test('a jump is landed on to within rounding', () => {
   const { x } = solved("y' = step(x - 1/3)", [1], [0, 1]).points;
   expect(Math.min(...x.map((value) => Math.abs(value - 1 / 3)))).toBeLessThan(2e-16);

@@ -1,8 +1,19 @@
 import { evaluate } from '../../expression/evaluate';
-import { foldAll, type Tree } from '../../expression/tree';
+import { fold, foldAll, type Tree } from '../../expression/tree';
 import type { Fault } from '../fault';
 import type { Point } from './points';
 import { featuresOf, isCalm } from './watches';
+
+/** What a tree divides by, apart from plain numbers and constants. */
+export function divisorsIn(tree: Tree): Tree[] {
+  const divisors: Tree[] = [];
+  fold<void>(tree, (node) => {
+    for (const watch of featuresOf(node))
+      if (watch.kind === 'divisor' && !['number', 'parameter'].includes(watch.tree.kind))
+        divisors.push(watch.tree);
+  });
+  return divisors;
+}
 
 /** The part that divides by something that is 0 between two points, although no double may hit that place. */
 export function vanishingDivisor(

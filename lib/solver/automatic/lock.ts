@@ -11,6 +11,7 @@ import {
   ZERO,
 } from '../../expression/build';
 import { childrenOf, foldAll, withChildren, type Tree } from '../../expression/tree';
+import { divisorsIn } from './divisor';
 
 // A step must not straddle a jump or a kink. So each switch is locked to one side, its mode, which is a parameter:
 // the equations are then smooth, and a step that has crossed the switch is cut back to where it did.
@@ -23,6 +24,8 @@ export interface Switch {
   canStick: boolean;
   /** It can stick, and some slope jumps at it, which none does at a mere kink. */
   isJump: boolean;
+  /** It can stick, and its test divides by something that may vary. */
+  hasPole: boolean;
   /** The parameters that hold the mode, and the mode of the other side while the solution slides between the two. */
   mode: number;
   otherMode: number;
@@ -128,6 +131,7 @@ export function lock(rightSides: readonly Tree[]): Locked {
       isFloor,
       canStick,
       isJump: false,
+      hasPole: false,
       mode,
       otherMode: mode + 1,
       followers: [],
@@ -187,6 +191,12 @@ export function lock(rightSides: readonly Tree[]): Locked {
     const tree = usesX || usesY ? locked(withChildren(node, operands), children) : node;
     return { tree, usesX, usesY, jumps: jumpsOf(node, children, met) };
   });
+  // A test that is slid along has no guard, so its poles need their own.
+  for (const one of [...switches.values()]) {
+    const divisors = one.canStick ? divisorsIn(one.test) : [];
+    one.hasPole = divisors.length > 0;
+    divisors.forEach((divisor) => signOf(divisor, false));
+  }
   return {
     rightSides: parts.map(({ tree }) => tree),
     switches: [...switches.values()],

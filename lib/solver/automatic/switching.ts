@@ -43,7 +43,12 @@ export function project(point: Crossing, tree: Tree, level: number, parameters: 
   const length = Math.hypot(...values.subarray(0, y.length));
   const distance = (values[y.length] - level) / length;
   const reach = leeway.reduce((sum, allowed, j) => sum + allowed * Math.abs(values[j] / length), 0);
-  if (Math.abs(distance) <= reach) y.forEach((value, j) => (y[j] = value - (distance * values[j]) / length));
+  if (!(Math.abs(distance) <= reach)) return;
+  y.forEach((value, j) => {
+    const moved = value - (distance * values[j]) / length;
+    // What is left of a variable that goes to 0 is rounding, and would be followed as if it were a value.
+    y[j] = Math.abs(moved) <= 4 * Number.EPSILON * Math.abs(value) ? 0 : moved;
+  });
 }
 
 /** Gives each switch that is not slid along, or `only` some, the mode of its test. Inner switches decide outer tests, so it repeats. */
@@ -114,6 +119,12 @@ function releaseLoose(setting: Setting, free: Regime, point: Point): boolean {
   return releaseLoose(setting, free, point);
 }
 
+/** Whether the test of one of these switches has a pole at the crossing. */
+function isAtPole(switches: Switch[], parameters: number[], point: Crossing): boolean {
+  const tests = switches.flatMap(({ test, hasPole }) => (hasPole ? test : []));
+  return tests.length > 0 && vanishingDivisor(tests, [point.before, point], parameters) !== null;
+}
+
 /** Whether the regime can slide along one more switch. Each switch has only one other mode. */
 function hasRoomFor(of: Switch, { slides, system }: Regime): boolean {
   const taken = slides.flatMap((slide) => [slide, ...slide.followers]);
@@ -146,21 +157,18 @@ function stick(setting: Setting, of: Switch, oldMode: number, point: Crossing): 
   const mode = parameters[of.mode];
   const other = oldMode === 0 && !of.isFloor ? -mode : oldMode;
   const onwards = Math.sign(mode - other);
-  project(point, of.test, of.isFloor ? Math.max(mode, other) : 0, parameters);
+  // Moved onto the switch, the point could land on a pole, or back before it.
+  const hasPole = isAtPole(regime.switches, parameters, point);
+  if (!hasPole) project(point, of.test, of.isFloor ? Math.max(mode, other) : 0, parameters);
   const [now, old] = [mode, other].map((side) => sideOf(of, side, setting, point));
   const [isTurnedBack, wasTurnedAway] = [onwards * now.rate < 0, onwards * old.rate < 0];
-  const isAtPole = (switches: Switch[]): boolean =>
-    vanishingDivisor(
-      switches.map(({ test }) => test),
-      [point.before, point],
-      parameters,
-    ) !== null;
   // A test such as v/u also changes sides through its pole, against the way that it moves. Nothing slides along a pole.
-  if ((isTurnedBack || wasTurnedAway) && isAtPole([of])) return isTurnedBack && wasTurnedAway;
+  if ((isTurnedBack || wasTurnedAway) && isAtPole([of], parameters, point))
+    return isTurnedBack && wasTurnedAway;
   if (!isTurnedBack) return true;
 
   const sticks = onwards * old.rate > 0;
-  if (sticks && (!hasRoomFor(of, regime) || isAtPole(regime.switches))) return false;
+  if (sticks && (!hasRoomFor(of, regime) || hasPole)) return false;
   for (const one of [of, ...of.followers])
     parameters[sticks ? one.otherMode : one.mode] = old.parameters[one.mode];
   if (sticks) setting.regime = regime.slidingAlong(of);
@@ -169,6 +177,7 @@ function stick(setting: Setting, of: Switch, oldMode: number, point: Crossing): 
 
 /** The equations that hold from `point`, which lies just past a guard and may be moved onto it. Null if the switches only chatter. */
 export function settingAfter(old: Setting, free: Regime, point: Crossing): Setting | null {
+  if (isAtPole(old.regime.slides, old.parameters, point)) return null;
   const setting = { regime: old.regime, parameters: [...old.parameters] };
   const { switches } = free.locked;
   const before = valuesOf(old.regime.tests, old.parameters, point);
