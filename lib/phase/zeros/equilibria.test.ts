@@ -5,6 +5,7 @@ import { finish } from '../../job';
 import { orbitCell } from '../../plot/scenes/first-view';
 import { sidesOf } from '../surface';
 import { eigenvectorsOf } from './classify';
+import { equilibriaIn } from './equilibria';
 import { equilibriaNear } from './nearby';
 
 const { PI, sqrt } = Math;
@@ -296,4 +297,13 @@ describe('near an orbit of three or more equations', () => {
   test('an epidemic, which can rest anywhere without the sick, gets the note', () => {
     expect(nearOrbit("S' = -S*I\nI' = S*I - I/3\nR' = I/3")).toBeNull();
   });
+});
+
+test('an equilibrium that is known from another view is marked once, also on the border of two cells', () => {
+  const sides = sidesOf(flowRun('v', '-sin(u)'));
+  const r = 13 * PI;
+  const before = finish(equilibriaIn(regionOf([-1.7 * r, 1.9 * r], [-r, r]), sides));
+  const { isolated } = finish(equilibriaIn(regionOf([-r, r], [-r, r]), sides, before.isolated));
+  const multiples = isolated.map(({ at }) => Math.round(at[0] / PI) + 0).sort((a, b) => a - b);
+  expect(multiples).toEqual(Array.from({ length: 27 }, (_, k) => k - 13));
 });

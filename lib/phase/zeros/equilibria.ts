@@ -98,11 +98,12 @@ class Search implements Equilibria {
   }
 
   /** Whether the cell's one root is known from another view, and is then added. */
-  private recalls({ factors }: Equations, cell: Cell): boolean {
+  private recalls({ factors, pixel }: Equations, cell: Cell): boolean {
     const point = this.known.find(({ at }) => holds(cell, at));
     if (!point || isDegenerate(point) || !factors.every((factor) => factor.vanishesAt(point.at, point.doubt)))
       return false;
-    if (!this.isolated.includes(point)) this.isolated.push(point);
+    // On the border of two cells, it may have been found anew in the other.
+    if (!this.isolated.some(({ at }) => pixelsApart(at, point.at, pixel) <= THIN)) this.isolated.push(point);
     this.hasFailed ||= this.isolated.length > MOST_ISOLATED;
     return true;
   }

@@ -12,7 +12,6 @@ import { byVariable, placeOn, regionOf, type Plane } from './phase-plane';
 import type { EquilibriumCard, Mark } from './scene';
 
 const LINEAR_DIGITS = 4;
-const ID_DIGITS = 10;
 /** A glyph's side, for the gap to its neighbour. Its margin may overlap. */
 const CROWDED = 1.2;
 /** How far a chosen equilibrium may move, as a slider moves it, and still be the chosen one. In pixels. */
@@ -72,7 +71,7 @@ export function equilibriumMarks(marked: Marked, frame: Frame, t: Translate): Ma
       if (gap > 0 && gap * CROWDED < room) room = gap * CROWDED;
     }
     const { about, shape, spoken } = cardOf(point, marked, t);
-    const id = point.at.map((value) => value.toPrecision(ID_DIGITS)).join();
+    const id = point.at.join();
     return { kind: 'equilibrium', id, at: about, shape, side: Math.max(room, plot.glyph / 2), spoken };
   });
 }
