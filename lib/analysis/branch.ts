@@ -1,5 +1,5 @@
 import { systemOf } from '../codegen/system';
-import { valuesOf } from '../solver/automatic/switching';
+import { valuesOf } from '../solver/automatic/points';
 import type { Run } from './run';
 
 /** The share by which a chord may be steeper or flatter than the slopes at both its ends. */

@@ -90,6 +90,10 @@ test('a jump is landed on to within rounding', () => {
   expect(Math.min(...x.map((value) => Math.abs(value - 1 / 3)))).toBeLessThan(2e-16);
 });
 
+test('a kink that rounding flips takes few points', () => {
+  expect(solved("y' = 3sin(x) + 0.5x - 1.9min(y, tanh(y))", [0], [-1.2, 0.8]).stepsTaken).toBeLessThan(200);
+});
+
 test('a decay to underflow takes few points', () => {
   expect(solved("y' = -1e6y", [1], [0, 100]).stepsTaken).toBeLessThan(2500);
 });

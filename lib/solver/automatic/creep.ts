@@ -1,7 +1,6 @@
 import type { System } from '../../codegen/system';
 import { narrowed } from '../bracket';
-import type { Point } from './points';
-import { valuesOf } from './switching';
+import { valuesOf, type Point } from './points';
 
 // y′ = x − cbrt(y) follows y = x³ through 0, where it is infinitely stiff: no step that relies on the Jacobian gets
 // away from there. One short step of implicit Euler does, if it is solved by bracketing.

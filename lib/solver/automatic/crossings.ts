@@ -1,12 +1,15 @@
 import type { System } from '../../codegen/system';
+import { fold, type Tree } from '../../expression/tree';
 import type { RunSpec } from '../spec';
 import type { Control } from './burst';
 import type { Finding } from './lookout';
-import { crossingIn, cutAt, pointAtRow, setRow, type Path } from './points';
+import type { Setting } from './modes';
+import { hasLeftAtOnce, unmovedAt } from './on-switch';
+import { crossingIn, cutAt, pointAtRow, setRow, valuesOf, type Path } from './points';
 import { freeRegimeOf, type Phase } from './regime';
 import type { Rests } from './rests';
 import { isOnStrongPole } from './singular';
-import { settingAfter, valuesOf, type Setting } from './switching';
+import { settingAfter } from './switching';
 
 /** This many switchings within this share of the way travelled are chatter. */
 const CHATTER_EVENTS = 60;
@@ -23,6 +26,15 @@ const STEP_OVER_GAP = 80;
 /** After a crossing the path goes on under a setting, or has left the domain at a row, or is on a pole, or chatters. */
 export type Aftermath =
   { kind: 'on'; setting: Setting } | { kind: 'left'; row: number } | { kind: 'pole' | 'chatter' };
+
+/** The variables in a tree, and all that act on them. */
+function causesOf(tree: Tree, system: System): number[] {
+  const causes = new Set<number>();
+  const add = (of: Tree): unknown => fold(of, (node) => node.kind === 'variable' && causes.add(node.index));
+  add(tree);
+  causes.forEach((i) => add(system.trees[i]));
+  return [...causes];
+}
 
 /** Cuts a path back to where it crossed a guard, and says what holds from there. */
 export class Crossings {
@@ -47,18 +59,21 @@ export class Crossings {
     const [from, to] = [path.x[step], path.x[step + 1]];
     const h = Math.abs(to - from);
     const sliver = Math.max(resolution, Number.EPSILON * h);
-    const isNudged = this.needsNudge(phase, step, Math.abs(crossedAt - from) <= sliver);
+    const isNudged = this.needsNudge(phase, watch, step, Math.abs(crossedAt - from) <= sliver);
     const x = isNudged ? from + NUDGE * control.tolerance * (to - from) : crossedAt;
     const reached = Math.abs(x - from);
     const isAtOnce = reached <= sliver;
     const point = crossingIn(path, step, x, 10 * control.tolerance, resolution / h);
+    const hasLeft = !isNudged && hasLeftAtOnce(path, phase, watch, x);
     path.steps = step;
     // A step that spans thousands of switchings would be searched through for each of them.
     control.asked = isAtOnce ? h : Math.min(h, STEP_OVER_GAP * this.quirk * reached);
 
     const { watches, locked } = phase.regime;
     const setting =
-      locked.switches.length > 0 ? settingAfter(phase, freeRegimeOf(this.system), point) : phase;
+      locked.switches.length > 0
+        ? settingAfter(phase, freeRegimeOf(this.system), point, unmovedAt(point, phase))
+        : phase;
     const isSameSetting =
       setting?.regime === phase.regime &&
       setting.parameters.every((value, k) => Object.is(value, phase.parameters[k]));
@@ -68,21 +83,23 @@ export class Crossings {
       rests.settle(phase, watch, point, isAtOnce ? step : step + 1);
     }
 
-    if (!isAtOnce) cutAt(path, step, point);
+    if (hasLeft && setting?.regime === phase.regime && !isSameSetting) path.steps = phase.row;
+    else if (!isAtOnce) cutAt(path, step, point);
     else if (step > 0) setRow(path, step, { x: from, y: point.y });
     if (setting && !isSameSetting && isOnStrongPole({ ...setting, row: path.steps }, point))
       return { kind: 'pole' };
     return setting && !this.isChattering() ? { kind: 'on', setting } : { kind: 'chatter' };
   }
 
-  /** Whether a kink has flipped on the spot for too long. A jump that does so is chatter. */
-  private needsNudge({ regime, parameters }: Phase, row: number, isIdle: boolean): boolean {
+  /** Whether a switch has flipped on the spot for too long. One whose jump acts back on its test is chattering instead. */
+  private needsNudge({ regime, parameters }: Phase, watch: number, row: number, isIdle: boolean): boolean {
     this.idle = isIdle ? this.idle + 1 : 0;
     if (this.idle <= IDLE_CROSSINGS + regime.locked.switches.length) return false;
     this.idle = 0;
     const point = pointAtRow(this.path, row);
     const typed = valuesOf(this.system, this.spec.parameters, point);
-    return valuesOf(regime.system, parameters, point).every((slope, i) => slope === typed[i]);
+    const slopes = valuesOf(regime.system, parameters, point);
+    return causesOf(regime.watches[watch].tree, this.system).every((i) => slopes[i] === typed[i]);
   }
 
   private isChattering(): boolean {

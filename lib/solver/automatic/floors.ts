@@ -8,7 +8,7 @@ import type { Phase } from './regime';
 export const UNDERFLOW = 1e-290;
 const LEAST_FLOOR = 1e-305;
 /** Below this share of its peak, a variable is followed only roughly at first. If that matters, the passes will differ. */
-export const NEGLIGIBLE = 1e-50;
+const NEGLIGIBLE = 1e-50;
 /** The implicit method's error estimate magnifies noise more. */
 const STIFF_NOISE = 4;
 

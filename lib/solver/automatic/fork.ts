@@ -1,30 +1,36 @@
+import { eigenvaluesOf } from '../eigenvalues';
+import { rangesAt } from './noise';
 import type { Pass } from './pass';
-import { pointAt, type Point } from './points';
-import { valuesOf } from './switching';
+import { pointAt, valuesOf, type Point } from './points';
 
 // Where ∂f/∂y is +∞ a problem has many solutions: y′ = 3y^(2/3) from 0 has x³ as well as 0.
 
 const SAMPLES = 32;
 /** As shares of a variable, or of its peak if it is 0. Over the smaller, a root or a jump is far steeper; a smooth slope is not. */
 const NUDGES = [1e-12, 1e-6];
-const STEEPER = 10;
+const STEEPER = 3;
+/** A rate below this share of the fastest may be rounding. */
+const ROUNDING_SHARE = 1e-2;
 
-/** How fast nudges of this size to the variables at rest grow along the run, each on the side where it grows most. */
+/** How fast nudges of this size to the variables at rest grow along the run, on the side where they grow most; 0 if they do not. */
 function growthAt(pass: Pass, point: Point, nudge: number): number {
   const { regime, parameters } = pass.phaseAt(point.x);
   const { system } = pass;
   const slopes = valuesOf(system, parameters, point);
-  return slopes.reduce((sum, slope, i) => {
-    if (slope !== 0) return sum;
-    const rates = [nudge, -nudge].map((share) => {
-      const moved = share * (Math.abs(point.y[i]) || pass.floors.peaks[i]);
-      const y = point.y.map((value, j) => (j === i ? value + moved : value));
-      const change = valuesOf(system, parameters, { x: point.x, y })[i] - slope;
-      return (parameters[regime.locked.direction] * change) / moved;
+  const { lows, highs } = rangesAt(system, parameters, point);
+  const resting = system.map((i) => i).filter((i) => lows[i] <= 0 && highs[i] >= 0);
+  const rates = [nudge, -nudge].flatMap((share) => {
+    const gains = resting.map((j) => {
+      const moved = share * (Math.abs(point.y[j]) || pass.floors.peaks[j]);
+      const y = point.y.map((value, i) => (i === j ? value + moved : value));
+      const nudged = valuesOf(system, parameters, { x: point.x, y });
+      return resting.map((i) => (parameters[regime.locked.direction] * (nudged[i] - slopes[i])) / moved || 0);
     });
-    const known = rates.filter(Number.isFinite);
-    return known.length > 0 ? sum + Math.max(...known) : sum;
-  }, 0);
+    const modes = eigenvaluesOf(gains);
+    const largest = Math.max(...modes.map(({ real, imaginary }) => Math.hypot(real, imaginary)));
+    return modes.flatMap(({ real }) => (real > ROUNDING_SHARE * largest ? real : []));
+  });
+  return Math.max(0, ...rates);
 }
 
 /** An x soon after which other solutions leave the one that the pass follows; null if none does. */

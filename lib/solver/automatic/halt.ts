@@ -4,10 +4,9 @@ import type { StopReason } from '../trajectory';
 import type { EndingCause } from '../verdict';
 import { vanishingDivisor } from './divisor';
 import { rangesAt } from './noise';
-import { pointAt, pointAtRow, type Path, type Point } from './points';
+import { pointAt, pointAtRow, valuesOf, type Path, type Point } from './points';
 import type { Phase } from './regime';
 import { distancesBetween, integrablePower, slopeSamples, unboundedFrom, type Sample } from './singular';
-import { valuesOf } from './switching';
 
 /** Why a pass stops before x end. With no `cause` the solution goes on, beyond what can be computed. */
 export interface Halt {

@@ -3,10 +3,9 @@ import { compiledSlopes } from '../../codegen/slopes';
 import { perSystem, type System } from '../../codegen/system';
 import { jacobianOf } from '../../expression/derivative';
 import type { Tree } from '../../expression/tree';
-import type { Point } from './points';
+import { valuesOf, type Point } from './points';
 import { systemFrom } from './regime';
 import type { SparseMatrix } from './sparse-solve';
-import { valuesOf } from './switching';
 
 /** A System's Jacobian, with ∂f/∂x as a last column. */
 interface Layout {

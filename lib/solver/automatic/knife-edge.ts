@@ -2,8 +2,7 @@ import { compiledSlopes } from '../../codegen/slopes';
 import type { System } from '../../codegen/system';
 import type { Job } from '../../job';
 import { Pass } from './pass';
-import { pointAt, pointAtRow } from './points';
-import { valuesOf } from './switching';
+import { pointAt, pointAtRow, valuesOf } from './points';
 
 // y′ = x/y from (1, 1) runs into 0/0 at the origin. An error one way makes it turn vertical, and one the other way
 // makes it bounce off. Passes that both bounce agree, although only their errors have decided it.

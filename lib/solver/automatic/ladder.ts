@@ -6,6 +6,7 @@ import type { RunSpec } from '../spec';
 import { firstOffX, preciseAgreement, type Agreement } from './agreement';
 import type { Effort } from './floors';
 import { knifeEdgeOf } from './knife-edge';
+import { endsBesideJump, restsOnJump } from './on-switch';
 import { Pass } from './pass';
 import { setRow } from './points';
 import { SHORT_HAIR, startBeside, type Start } from './start';
@@ -34,22 +35,30 @@ function roomFor(size: number): number {
   return Math.floor(NUMBERS_PER_PASS / (1 + size * (1 + BEND_SIZE)));
 }
 
-function effortAfter(first: Pass, last: Pass, level: number, room: number): Effort {
+/** When a tank runs dry is known only to the root of the tolerance, and a jump there turns that time into a value. */
+function mayRunDryAtJump({ path, roots, phase, phases }: Pass): boolean {
+  return (
+    roots.areAny &&
+    (phases.some((one) => restsOnJump(path, one)) || endsBesideJump(path, phase, 10 * LOOSEST))
+  );
+}
+
+function secondTolerance(first: Pass): number {
+  const { roots, pacer } = first;
   const { steps } = first.path;
-  const second = first.roots.isTouched
-    ? 0
-    : first.pacer.stiffSteps > steps / 4
-      ? SECOND.most
-      : SECOND.total / steps;
+  if (mayRunDryAtJump(first)) return TIGHTENING * TIGHTEST;
+  if (roots.isTouched) return SECOND.least;
+  if (pacer.stiffSteps > steps / 4) return SECOND.most;
+  return Math.min(SECOND.most, Math.max(SECOND.least, SECOND.total / steps));
+}
+
+function effortAfter(first: Pass, last: Pass, level: number, room: number): Effort {
   // Steps grow as the fifth root of the tolerance.
-  const fitting = first.effort.tolerance * ((1.2 * steps) / room) ** 5;
+  const fitting = first.effort.tolerance * ((1.2 * first.path.steps) / room) ** 5;
   const tighter = last.effort.tolerance / TIGHTENING;
   // No sliver of a last tightening: the passes must differ enough to be compared.
   const later = tighter < 5 * TIGHTEST ? TIGHTEST : tighter;
-  const tolerance =
-    last.effort.tolerance === LOOSEST
-      ? Math.max(Math.min(SECOND.most, Math.max(SECOND.least, second)), fitting)
-      : later;
+  const tolerance = last.effort.tolerance === LOOSEST ? Math.max(secondTolerance(first), fitting) : later;
   // A blow-up need be followed up to its overflow only once.
   return {
     tolerance,

@@ -1,6 +1,7 @@
 import type { Box } from '../../expression/interval';
 import { narrowed } from '../bracket';
-import type { Path } from './points';
+import { driftsAt } from './on-switch';
+import { pointAtRow, type Path } from './points';
 import { Probe } from './probe';
 import type { Phase } from './regime';
 import { isPoleAt } from './singular';
@@ -50,6 +51,13 @@ export class Lookout {
   static of(path: Path, phase: Phase): Lookout | null {
     const { watched } = phase.regime;
     return watched && new Lookout(path, phase, new Probe(path, phase.regime, watched, phase.parameters));
+  }
+
+  /** Lets the tests that the equations hold still drift as far as rounding explains at the path's last point. */
+  allowDrift(): void {
+    driftsAt(this.phase, pointAtRow(this.path, this.path.steps)).forEach((drift, k) => {
+      if (drift !== null) this.least[k] = -drift;
+    });
   }
 
   /** Searches the steps from row `from` to row `to`, halving them until their enclosures are calm. */

@@ -10,13 +10,14 @@ import { Floors, type Effort } from './floors';
 import { faultyHalt, isOverflowing, type Halt } from './halt';
 import type { Switch } from './lock';
 import { Lookout, type Finding } from './lookout';
+import { firstSetting, isAtFork, type Setting } from './modes';
+import { hasLeftAtOnce } from './on-switch';
 import { Pacer } from './pacer';
-import { pointAtRow, setRow, type Path, type Point } from './points';
+import { pointAtRow, setRow, valuesOf, type Path, type Point } from './points';
 import { freeRegimeOf, type Phase, type Regime } from './regime';
 import { Rests } from './rests';
 import { Roots } from './roots';
 import { Stalls } from './stalls';
-import { firstSetting, isAtFork, valuesOf, type Setting } from './switching';
 
 const LONGEST_BURST = 48;
 /** At the tolerance USUAL. Steps that this bounds must shrink with the tolerance as others do, or their errors would not. */
@@ -203,6 +204,7 @@ export class Pass {
 
   private look(lookout: Lookout, from: number): Finding | null {
     lookout.expectsPole = this.poleMemory > 0;
+    lookout.allowDrift();
     const before = lookout.probe.work;
     const finding = this.rests.scan(lookout, this.phase, from);
     const spent = lookout.probe.work - before;
@@ -249,17 +251,24 @@ export class Pass {
     const { kind, step, x } = finding;
     const reached = Math.abs(x - path.x[step]);
     this.burst = 1;
-    // A root is 0 past its edge, so a first step may have seen nothing of a bump that ends at this crossing.
-    const h = Math.abs(path.x[step + 1] - path.x[step]);
-    const isBlind =
-      this.roots.areAny && step === this.phase.row && reached < h / 2 && reached > 1e3 * this.resolution;
-    if (kind === 'crossing' && !isBlind) return this.cross(finding);
+    if (kind === 'crossing' && !this.isBlind(finding, reached)) return this.cross(finding);
     path.rejected++;
     path.steps = step;
     control.asked = kind === 'pole' ? POLE_APPROACH * reached : 0.9 * reached;
     if (kind === 'pole')
       [control.longest, this.poleMemory] = [Math.max(control.asked, this.resolution), POLE_MEMORY];
     this.conclude('rejected');
+  }
+
+  /**
+   * Whether a phase's first step is too long to show what happens up to this crossing. A root is 0 past its edge, which hides
+   * a bump that ends there. And a solution that leaves a jump as x⁴ does first seems to go where the step's errors do.
+   */
+  private isBlind({ step, x, watch }: Finding, reached: number): boolean {
+    const { path, phase } = this;
+    const h = Math.abs(path.x[step + 1] - path.x[step]);
+    if (step !== phase.row || reached >= h / 2 || reached <= 1e3 * this.resolution) return false;
+    return this.roots.areAny || (reached > 1e3 * Number.EPSILON * h && hasLeftAtOnce(path, phase, watch, x));
   }
 
   private cross(finding: Finding): void {

@@ -1,3 +1,5 @@
+import { compiledSlopes } from '../../codegen/slopes';
+import type { System } from '../../codegen/system';
 import { BEND_SIZE, valueInStep } from '../bend';
 import { rowAtOrBefore, type Trajectory } from '../trajectory';
 
@@ -18,6 +20,12 @@ export interface Crossing extends Point {
 
 /** As a share of the step. */
 const BEFORE = 1e-9;
+
+export function valuesOf(system: System, parameters: number[], { x, y }: Point): Float64Array {
+  const out = new Float64Array(system.size);
+  compiledSlopes(system)(parameters)(x, y, out);
+  return out;
+}
 
 export function pointAtRow(path: Trajectory, row: number): Point {
   const y = new Float64Array(path.y.length);

@@ -1,9 +1,9 @@
 import type { System } from '../../codegen/system';
 import type { Finding, Lookout } from './lookout';
 import { rangesAt } from './noise';
-import { pointIn, type Crossing, type Path, type Point } from './points';
+import { pointIn, valuesOf, type Crossing, type Path, type Point } from './points';
+import { project } from './project';
 import type { Phase } from './regime';
-import { project, valuesOf } from './switching';
 import type { Watch } from './watches';
 
 /** As a share of the interval. */
@@ -81,6 +81,7 @@ export class Rests {
     if (this.rests.size === 0) return;
     const values = lookout.probe.at(step, x);
     regime.watches.forEach((watch, k) => {
+      if (watch.kind !== 'edge') return;
       if (values[k] > (this.rests.get(watch)?.slack ?? Infinity)) this.rests.delete(watch);
       lookout.least[k] = -(this.rests.get(watch)?.slack ?? 0);
     });

@@ -1,7 +1,6 @@
 import { perSystem, type System } from '../../codegen/system';
-import { pointAtRow, type Path } from './points';
+import { pointAtRow, valuesOf, type Path } from './points';
 import { freeRegimeOf, systemFrom, type Phase } from './regime';
-import { valuesOf } from './switching';
 
 /** A radicand below this share of its peak is as good as 0. */
 const TOUCHING = 1e-4;

@@ -5,9 +5,8 @@ import { NOISE_OVERSTATED } from './comparison';
 import { UNDERFLOW } from './floors';
 import { noiseOver } from './noise';
 import type { Pass } from './pass';
-import { pointAtRow } from './points';
+import { pointAtRow, valuesOf } from './points';
 import { hasLostDivisor } from './singular';
-import { valuesOf } from './switching';
 
 // Passes can agree and be wrong alike: 1 − cos(x) cancels to the same noise in each, and each stops a sliver short of
 // an infinite slope at x end.

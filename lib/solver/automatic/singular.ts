@@ -1,7 +1,6 @@
 import { rangesAt } from './noise';
-import { pointIn, type Crossing, type Path, type Point } from './points';
+import { pointIn, valuesOf, type Crossing, type Path, type Point } from './points';
 import type { Phase } from './regime';
-import { valuesOf } from './switching';
 import { isCalm } from './watches';
 
 /** A value at one distance from a point, and how far rounding may have moved it. */

@@ -2,8 +2,7 @@ import type { System } from '../../codegen/system';
 import type { Job } from '../../job';
 import type { RunSpec } from '../spec';
 import { Pass } from './pass';
-import { pointAt, pointAtRow } from './points';
-import { valuesOf } from './switching';
+import { pointAt, pointAtRow, valuesOf } from './points';
 
 // Where a slope is undefined at the start, as in Bessel's equation, a pass starts a hair away. The start is accepted
 // only if the solution does not depend on the hair, and does come from y0: y' = 1/x has no solution from 0.

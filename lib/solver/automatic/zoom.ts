@@ -3,10 +3,9 @@ import { parameter } from '../../expression/build';
 import { rewrite } from '../../expression/tree';
 import type { RunSpec } from '../spec';
 import type { Effort } from './floors';
-import type { Point } from './points';
+import { valuesOf, type Point } from './points';
 import { freeRegimeOf, systemFrom, type Phase } from './regime';
 import { keepsDivisors } from './singular';
-import { valuesOf } from './switching';
 
 // An ignition can be far briefer than the last digit of x, and looks like a blow-up. It is followed on a clock of its
 // own, which starts at 0, while the x in the equations stands still. One that is too brief for that clock as well
