@@ -4,13 +4,15 @@ import type { Solution } from '../../solver/solution';
 import { rowAtOrBefore } from '../../solver/trajectory';
 import { extentOf } from '../curves/extent';
 import { plotted, type IndexedTrack } from '../curves/track';
-import { clamp, fitAxis, valueAt, type Axis, type View } from '../view/viewport';
+import { clamp, fitAxis, fractionOf, valueAt, type Axis, type Point, type View } from '../view/viewport';
 
 const X_MARGIN = 0.03;
 const Y_MARGIN = 0.07;
 /** A further share of the graph's height is left at its top, where the zoom buttons sit and many curves level off. */
 const HEADROOM = 0.06;
 const PHASE_MARGIN = 0.1;
+/** The zoom buttons, and a name beside them, cover these shares of a phase plane's width and height. */
+const BUTTONS = { width: 0.55, height: 0.2 };
 const ALIKE = 4;
 /** An amount that has died out may end this share of its peak below 0. */
 const NEGLIGIBLE = 1e-4;
@@ -124,6 +126,16 @@ export function firstPhaseView(
     view: { x, y },
     suitsEqualScales: !areAmounts && Math.max(x.radius / y.radius, y.radius / x.radius) <= ALIKE,
   };
+}
+
+/** The view with enough room at its top that the zoom buttons cover none of these points. */
+export function clearOfButtons({ x, y }: View, points: Point[]): View {
+  const heights = points
+    .filter((point) => fractionOf(x, point.x) > 1 - BUTTONS.width)
+    .map((point) => fractionOf(y, point.y))
+    .filter((height) => height <= 1);
+  const top = Math.max(...heights) / (1 - BUTTONS.height);
+  return { x, y: top > 1 ? fitAxis(valueAt(y, 0), valueAt(y, top), 0) : y };
 }
 
 /** A run and one of its tracks. */

@@ -3,6 +3,7 @@ import { LORENZ, runOf } from '../../fixtures/problems';
 import { en } from '../../i18n/en';
 import { translator } from '../../i18n/translate';
 import { finish } from '../../job';
+import { size, space } from '../../theme';
 import { openingOf } from '../view/opening';
 import { toPixels, valueAt, zoomedAt } from '../view/viewport';
 import { phaseScene } from './phase';
@@ -34,6 +35,20 @@ test('an orbit starts at a pressed point, whichever variable lies across, and is
   );
   expect([pressed.across.values[0], pressed.up.values[0]]).toEqual([1, 1.5]);
   expect(swapped.across === pressed.up).toBe(true);
+});
+
+test('a steady state in the top right corner lies below the zoom buttons', () => {
+  const run = from("u' = 1 - u\nv' = u - v", [0, 0]);
+  const { frame } = openingOf(sceneOf(run, {}, null).axes, null, { width: 320, height: 300 });
+  expect(toPixels(frame, { x: 1, y: 1 }).y).toBeGreaterThan(space.m + size.target);
+});
+
+test('the name of an end goes to the side where it hides no equilibrium', () => {
+  const sides = ['2', '20'].map((xEndExpr) => {
+    const run = from("u' = -u\nv' = 1 - v", [0, 0], { xEndExpr });
+    return marksOf(sceneOf(run), SQUARE, 'end')[0].isAbove;
+  });
+  expect(sides).toEqual([false, true]);
 });
 
 test('the last 24 orbits are kept', () => {

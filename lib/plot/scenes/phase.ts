@@ -4,11 +4,12 @@ import type { Translate } from '../../i18n/translate';
 import type { Job } from '../../job';
 import { flowOf } from '../../phase/flow';
 import { portraitOf } from '../../phase/portrait';
+import { plot, size, space } from '../../theme';
 import { draggedX, nearestX } from '../curves/nearest';
 import { tracking } from '../curves/run-tracks';
-import { pointAt, type Curve } from '../curves/track';
-import type { Frame, Point } from '../view/viewport';
-import { exitOf, firstPhaseView, orbitCell } from './first-view';
+import { pointAt } from '../curves/track';
+import { toPixels, type Frame, type Point } from '../view/viewport';
+import { clearOfButtons, exitOf, firstPhaseView, orbitCell } from './first-view';
 import { cardFor, equilibriumMarks, equilibriumTapped, type Marked } from './phase-cards';
 import type { PhaseChoices } from './phase-choices';
 import { fieldLayer } from './phase-layers';
@@ -29,14 +30,38 @@ export interface PhaseScene extends Scene {
   cardFor: (chosen: number[]) => EquilibriumCard | null;
 }
 
-/** The higher of the two is named above and the other below, so that neither covers the other. */
-function endMarks({ stepsTaken, stopX }: Run, curve: Curve, t: Translate): Mark[] {
-  const isStop = stopX !== null;
-  const [start, end] = [pointAt(curve, 0), pointAt(curve, stepsTaken)];
-  const isAbove = end.y > start.y;
+/**
+ * The higher of the two is named above and the other below, so that neither covers the other. A name that would hide an
+ * equilibrium there changes sides.
+ */
+function endMarks(
+  { stopX }: Run,
+  [start, end]: Point[],
+  equilibria: Mark[],
+  frame: Frame,
+  t: Translate,
+): Mark[] {
+  const taken = equilibria.flatMap((mark) => (mark.kind === 'equilibrium' ? toPixels(frame, mark.at) : []));
+  function isAbove(at: Point, isHigher: boolean): boolean {
+    const { x, y } = toPixels(frame, at);
+    const hides = taken.some((other) => {
+      const away = isHigher ? y - other.y : other.y - y;
+      return (
+        Math.abs(other.x - x) < size.target / 2 && away > space.hair && away < size.target - plot.pointer
+      );
+    });
+    return isHigher !== hides;
+  }
+  const [isStop, rises] = [stopX !== null, end.y > start.y];
   return [
-    { kind: 'start', at: start, word: t('phase.start'), isStop: false, isAbove: !isAbove },
-    { kind: 'end', at: end, word: t(isStop ? 'plot.stop' : 'phase.end'), isStop, isAbove },
+    { kind: 'start', at: start, word: t('phase.start'), isStop: false, isAbove: isAbove(start, !rises) },
+    {
+      kind: 'end',
+      at: end,
+      word: t(isStop ? 'plot.stop' : 'phase.end'),
+      isStop,
+      isAbove: isAbove(end, rises),
+    },
   ];
 }
 
@@ -63,7 +88,10 @@ export function* phaseScene(
   const portrait = flow === 'needsAutonomous' ? null : portraitOf(run);
   const extent = orbitCell(run, tracks);
   const near = portrait && (yield* portrait.equilibriaNear(extent));
-  const { view: home, suitsEqualScales } = firstPhaseView(extent, near?.map(({ at }) => at) ?? [], plane);
+  const rests = near?.map(({ at }) => at) ?? [];
+  const ends = [pointAt(curve, 0), pointAt(curve, run.stepsTaken)];
+  const { view: snug, suitsEqualScales } = firstPhaseView(extent, rests, plane);
+  const home = clearOfButtons(snug, [...ends, ...rests.map((at) => placeOn(plane, at))]);
   const exits = [exitOf(curve.across, home.x), exitOf(curve.up, home.y)];
 
   const fields = knownFields.get(run) ?? [];
@@ -99,11 +127,10 @@ export function* phaseScene(
     series: [],
     orbits: [...(drawn?.orbits ?? []), ...own.orbits],
     over: own.over,
-    marks: (shown) => [
-      ...(marked ? equilibriumMarks(marked, shown, t) : []),
-      ...endMarks(run, curve, t),
-      { kind: 'captions', entries: captions },
-    ],
+    marks: (shown) => {
+      const glyphs = marked ? equilibriumMarks(marked, shown, t) : [];
+      return [...glyphs, ...endMarks(run, ends, glyphs, shown, t), { kind: 'captions', entries: captions }];
+    },
     description: t('phase.description', { horizontal: names.x, vertical: names.y }),
     notes: [
       ...exits.flatMap((exit, k) => (exit ? exitNote(variables[plane[k]], exit, t) : [])),
