@@ -138,3 +138,13 @@ test('nine lines at the length limit solve', async ({ app }) => {
   await app.solve({ equations: nineLines((i) => `y${i}' = 0${` - y${i}/900`.repeat(221)}`.padEnd(2000)) });
   await expect(app.id('status')).toContainText('Reached x');
 });
+
+test('typing after a tap on a number replaces it', async ({ app, page }) => {
+  const end = app.id('x-end');
+  await end.tap();
+  await expect.poll(() => end.evaluate((box) => box.selectionEnd - box.selectionStart)).toBe(2);
+  await page.keyboard.type('2');
+  await app.tap('key-/');
+  await page.keyboard.type('3');
+  await expect(end).toHaveValue('2/3');
+});

@@ -89,6 +89,18 @@ test('the picture has the curves that are shown, with axes, legend and equations
   expect((await pictureOf(app, [])).words).toEqual(expect.arrayContaining(['y1', 'y2', 'start']));
 });
 
+test('the picture of a comparison names each run alike, and from the table it is the graph', async ({
+  app,
+}) => {
+  await app.solve({ equations: "y' = y", 'y0-0': '1', 'x-end': '1', method: 'euler' });
+  await app.tap('tool-compare', 'compare-rk4', 'halve-h');
+  await expect(app.id('compare-row')).toHaveCount(4);
+  await app.tap('show-convergence', 'view-table');
+  const { words } = await pictureOf(app, []);
+  expect(words).toContain('x');
+  expect(words.filter((word) => word.startsWith('Euler'))).toEqual(['Euler, h = 0.1', 'Euler, h = 0.05']);
+});
+
 test('the shared text restores the problem when it is pasted', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const fields = {

@@ -300,3 +300,15 @@ test.describe('View', () => {
     await expect(app.id('plot-note')).toHaveCount(0);
   });
 });
+
+test('the ranges in View are those of the plot, however late it is drawn', async ({ app, page }) => {
+  await app.solve({ equations: "y' = cos(x)" });
+  await app.tap('tool-view');
+  await enter(app, 'axis-range-x-high', '4');
+  await app.settle();
+  await app.tap('view-table');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
+  await app.tap('view-graph');
+  await expect(app.id('axis-range-x-high')).toHaveValue('4');
+});

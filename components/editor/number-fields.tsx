@@ -31,7 +31,7 @@ const Cell = memo(function Cell({
 }): ReactNode {
   return (
     <View style={[styles.cell, { minWidth }]}>
-      <TextField {...props} onChangeText={(typed) => onEdit(field, typed)} />
+      <TextField {...props} selectTextOnFocus onChangeText={(typed) => onEdit(field, typed)} />
     </View>
   );
 });

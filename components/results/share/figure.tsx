@@ -83,9 +83,11 @@ function Figure({
         <Plot {...shown} onDraw={noteDrawn} />
       </View>
       <View style={[styles.words, styles.legend]}>{children}</View>
-      <Text variant="note" tone="quiet" style={styles.words}>
-        {runName(run.spec, t) + SEPARATOR + statusOf(run, t)}
-      </Text>
+      {study.runs.length === 1 && (
+        <Text variant="note" tone="quiet" style={styles.words}>
+          {runName(run.spec, t) + SEPARATOR + statusOf(run, t)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -91,7 +91,8 @@ export function ShareMenu({
     onClose();
   }
 
-  const Figure = showsConvergence ? ConvergenceFigure : view === 'phase' ? PhaseFigure : GraphFigure;
+  const Figure =
+    showsConvergence && view !== 'table' ? ConvergenceFigure : view === 'phase' ? PhaseFigure : GraphFigure;
   return (
     <Modal
       transparent

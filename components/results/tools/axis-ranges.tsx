@@ -23,7 +23,10 @@ export function AxisRanges({ axes, keptView, plot }: Props): ReactNode {
   const [view, setView] = useState<View>(axes.home);
   const [fault, setFault] = useState<string | null>(null);
   useEffect(() => {
-    const read = (): void => setView((old) => plot.current?.view() ?? old);
+    const read = (): void => {
+      if (plot.current) setView(plot.current.view());
+      else timer = setTimeout(read, REST_MS);
+    };
     let timer = setTimeout(read, REST_MS);
     const stopListening = keptView.listen(() => {
       clearTimeout(timer);
