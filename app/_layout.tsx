@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useDeferredValue, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +9,9 @@ import { ShieldedArea } from '@/components/ui/tap-shield';
 import { ToastHost } from '@/components/ui/toast-host';
 import { AppProviders } from '@/contexts/providers';
 import { deviceServices } from '@/lib/platform/services';
+
+// The router would hide it before the fonts and the stored data are loaded. The tabs do so once they are up.
+void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
   const hasFonts = useDeferredValue(useFontsSettled());

@@ -1,5 +1,6 @@
 import { blend, wcagContrast } from 'culori';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { hide as hideSplash } from 'expo-splash-screen';
 import {
   AccessibilityInfo,
   ActionSheetIOS,
@@ -10,6 +11,7 @@ import {
   StyleSheet,
   TextInput,
 } from 'react-native';
+import { memoryStorage } from '@/lib/fixtures/memory-storage';
 import { COLORS, size } from '@/lib/theme';
 import { expectToast, find, pass, press, renderApp, type } from './fixtures/render-app';
 import { expectTitles, saveAs, withTitles } from './fixtures/saved';
@@ -19,6 +21,8 @@ jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
   useSafeAreaInsets: () => mockInsets,
 }));
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 const styleOf = (element) => StyleSheet.flatten(element.props.style) ?? {};
 const ancestorsOf = (element) => (element ? [element, ...ancestorsOf(element.parent)] : []);
@@ -37,6 +41,15 @@ test('a dialog shields the spot that was tapped, inside its own window and for a
   expect(styleOf(patch).borderRadius).toBeGreaterThan(0);
   await pass(600);
   expect(screen.queryByTestId('tap-shield')).toBeNull();
+});
+
+test('the splash screen stays until the stored data is read, even if that fails', async () => {
+  const storage = memoryStorage();
+  storage.failing.read = true;
+  const rendering = renderApp(storage);
+  expect(hideSplash).not.toHaveBeenCalled();
+  await rendering;
+  expect(hideSplash).toHaveBeenCalledTimes(1);
 });
 
 test('a toast stands above the keyboard', async () => {

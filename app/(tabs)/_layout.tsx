@@ -1,9 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { useWarmUp } from '@/components/results/warm-up';
 import { useTabOptions } from '@/components/ui/tab-options';
 
 export default function TabsLayout(): ReactNode {
+  useEffect(() => hideSplash(), []);
   useWarmUp();
   const optionsOf = useTabOptions();
   return (

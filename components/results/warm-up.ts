@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { makeMutable, useAnimatedStyle } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
+import { createAnimatedComponent, makeMutable, useAnimatedStyle } from 'react-native-reanimated';
+import { Svg } from 'react-native-svg';
 import { startJob } from '@/contexts/job';
 import { useServices } from '@/contexts/services';
 import { checking } from '@/lib/analysis/check';
@@ -12,7 +12,7 @@ import { graphScene } from '@/lib/plot/scenes/graph';
 const FIRST_USES: (() => unknown)[] = [
   () => makeMutable,
   () => useAnimatedStyle,
-  () => Animated.View,
+  () => createAnimatedComponent,
   () => GestureDetector,
   () => Svg,
   () => checking,
