@@ -28,12 +28,6 @@ export function formatApart(value: number, other: number): string {
   return formatNumber(value, digits > 6 && wholeDigits <= 17 ? Math.max(digits, wholeDigits) : digits);
 }
 
-/** A point's x, with enough digits to resolve a hundredth of the step to its neighbour. */
-export function formatOnGrid(value: number, neighbour: number): string {
-  const digits = Math.ceil(Math.log10(Math.abs(value / (value - neighbour)))) + 2;
-  return formatNumber(value, digits > 6 ? Math.min(digits, 17) : 6);
-}
-
 /** The digits that resolve a hundredth of the way from one value to another. */
 export function digitsAcross(low: number, high: number): number {
   const digits = Math.ceil(Math.log10(Math.max(Math.abs(low), Math.abs(high)) / Math.abs(high - low))) + 2;

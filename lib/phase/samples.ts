@@ -10,7 +10,6 @@ const SHIFT = 0.0137;
 
 /** The right sides on a grid over the canvas, row by row from the top left. */
 export interface Samples {
-  flow: Flow;
   frame: Frame;
   /** Each column's and row's pixel and value. */
   xs: number[];
@@ -49,5 +48,5 @@ export function sample(flow: Flow, frame: Frame): Samples {
       g[at] = out[1];
     }
   }
-  return { flow, frame, xs, ys: fromBottom.map((pixel) => height - pixel), us, vs, slopes: [f, g] };
+  return { frame, xs, ys: fromBottom.map((pixel) => height - pixel), us, vs, slopes: [f, g] };
 }
