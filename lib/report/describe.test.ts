@@ -99,6 +99,8 @@ describe('the answer', () => {
     ["y' = -cos(x/4)sign(y)", '1', true],
     ["y' = sqrt(abs(cos(y)))", '0', true],
     ["y' = y^0.9", '0', true],
+    ["y' = ceil(y)", '0', true],
+    ["y' = -floor(y)", '0', false],
     ["y'' = sqrt(y)\ny'(0) = 0", '0', true],
     ["y'' = -cbrt(y)\ny'(0) = 0", '0', false],
     ["y' = -sqrt(y - z)\nz' = sqrt(y - z)\nz(0) = 0.3", '2', false],

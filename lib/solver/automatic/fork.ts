@@ -1,5 +1,6 @@
 import { eigenvaluesOf } from '../eigenvalues';
 import { rangesAt } from './noise';
+import { restsOnJump } from './on-switch';
 import type { Pass } from './pass';
 import { pointAt, valuesOf, type Point } from './points';
 
@@ -38,10 +39,13 @@ export function forkOf(pass: Pass): number | null {
   const { path, lastX, roots } = pass;
   for (let k = 0, from = path.x[0]; k < SAMPLES; k++) {
     const x = path.x[0] + ((k + 1 / 2) / SAMPLES) * (lastX - path.x[0]);
-    const { regime, parameters } = pass.phaseAt(x);
-    const isOnSwitch = regime.locked.switches.some(
-      ({ mode, canStick, isFloor }) => canStick && !isFloor && parameters[mode] === 0,
-    );
+    const phase = pass.phaseAt(x);
+    const { regime, parameters } = phase;
+    const isOnSwitch =
+      restsOnJump(path, phase) ||
+      regime.locked.switches.some(
+        ({ mode, canStick, isFloor }) => canStick && !isFloor && parameters[mode] === 0,
+      );
     if (path.steps > 0 && (roots.isTouched || isOnSwitch) && regime.slides.length === 0) {
       const [near, far] = NUDGES.map((nudge) => growthAt(pass, pointAt(path, x), nudge));
       if (far > 0 && near > STEEPER * far) return from;

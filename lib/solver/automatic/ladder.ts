@@ -39,7 +39,7 @@ function roomFor(size: number): number {
 function mayRunDryAtJump({ path, roots, phase, phases }: Pass): boolean {
   return (
     roots.areAny &&
-    (phases.some((one) => restsOnJump(path, one)) || endsBesideJump(path, phase, 10 * LOOSEST))
+    (phases.some((one) => one.row > 0 && restsOnJump(path, one)) || endsBesideJump(path, phase, 10 * LOOSEST))
   );
 }
 

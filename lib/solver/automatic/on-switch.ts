@@ -20,9 +20,9 @@ function isOnJump({ isJump, isFloor, mode }: Switch, parameters: number[]): bool
   return isJump && !isFloor && parameters[mode] === 0;
 }
 
-/** Whether the solution has come to rest on a jump where this phase begins. */
+/** Whether the solution rests on a jump where this phase begins. */
 export function restsOnJump(path: Path, { regime: { switches, tests }, parameters, row }: Phase): boolean {
-  if (row === 0 || switches.length === 0) return false;
+  if (switches.length === 0) return false;
   const values = valuesOf(tests, parameters, pointAtRow(path, row));
   return switches.some(
     ({ isJump, isFloor, mode }, k) =>
@@ -66,7 +66,7 @@ export function unmovedAt(point: Crossing, phase: Phase): Switch[] {
     if (watch.kind !== 'switch') return [];
     const isUnmoved = isOnJump(watch.of, parameters)
       ? -guards[k] <= ((drifts ??= driftsAt(phase, point))[k] ?? 0) / 2
-      : guards[k] === 0 && (earlier ??= guardsAt(point.before))[k] === 0;
+      : guards[k] === 0 && (earlier ??= guardsAt(point.before))[k] <= 0;
     return isUnmoved ? watch.of : [];
   });
 }

@@ -1,5 +1,5 @@
 import type { Switch } from './lock';
-import { settleModes, sideOf, type Setting } from './modes';
+import { modeOf, settleModes, sideOf, type Setting } from './modes';
 import { valuesOf, type Crossing, type Point } from './points';
 import type { Regime } from './regime';
 import { isAtPole, restAt, stick } from './sticking';
@@ -23,6 +23,25 @@ function settleAround(
   if (held.every((one) => kept.includes(one))) return tests;
   for (const one of setting.regime.slides) if (!kept.includes(one)) release(setting, free, one);
   return settleAround(kept, before, setting, free, point);
+}
+
+/** Settles the jumps whose tests a kink has made constant. No guard would ever notice that such a mode is wrong. */
+function settleFlat(setting: Setting, point: Point): void {
+  const { regime, parameters } = setting;
+  const elsewhere = {
+    x: point.x,
+    y: point.y.map((value, i) => value + (Math.abs(value) + 1) / (Math.PI + i)),
+  };
+  const [here, there] = [point, elsewhere].map((at) => valuesOf(regime.tests, parameters, at));
+  const flat = regime.switches.filter(
+    (one, k) => one.isJump && here[k] === there[k] && modeOf(one, here[k]) !== parameters[one.mode],
+  );
+  if (flat.length > 0)
+    settleModes(
+      setting,
+      point,
+      flat.flatMap((one) => [one, ...one.followers]),
+    );
 }
 
 /** Ends each slide that a side has let go of. False if both have at once, and nothing says where the solution goes. */
@@ -63,12 +82,15 @@ export function settingAfter(old: Setting, free: Regime, point: Crossing, unmove
     ({ canStick, mode }, k) =>
       canStick && setting.parameters[mode] !== old.parameters[mode] && isContinuous(k),
   );
-  // Where a kink and a jump coincide, it is the jump that turns the solution back.
-  const jumps = crossed.filter(({ isJump }) => isJump);
+  // Where switches coincide it is a jump that turns the solution back, and first of all one whose test has a kink here.
+  const kinkIn = (one: Switch): number =>
+    Number(after[switches.indexOf(one)] !== before[switches.indexOf(one)]);
+  const jumps = crossed.filter(({ isJump }) => isJump).sort((a, b) => kinkIn(b) - kinkIn(a));
   const goesOn =
     releaseLoose(setting, free, point) &&
     (jumps.length > 0 ? jumps : crossed).every((one) => stick(setting, one, old.parameters[one.mode], point));
   if (!goesOn) return null;
   restAt(jumps, old, setting, point);
+  if (switches.length > 1) settleFlat(setting, point);
   return setting;
 }
