@@ -38,11 +38,32 @@ export function firstSetting(regime: Regime, { x0, xEnd, parameters: own }: RunS
   return setting;
 }
 
+/** Settles a switch's followers. One that lands on its own switch, as floor(mod(y, 2)) does, takes the mode just beside it. */
+function settleFollowers(of: Switch, setting: Setting, point: Point): Float64Array {
+  const {
+    parameters,
+    regime: { switches },
+  } = setting;
+  const tests = settleModes(setting, point, of.followers);
+  const own = switches.indexOf(of);
+  const side = of.isFloor ? parameters[of.mode] + 1 / 2 - tests[own] : parameters[of.mode];
+  const others: Switch[] = [];
+  for (const one of of.followers) {
+    const k = switches.indexOf(one);
+    const rise = (side * tests[switches.length + k]) / tests[switches.length + own];
+    const isOnIt = tests[k] === (one.isFloor ? parameters[one.mode] : 0);
+    if (isOnIt && Number.isFinite(rise) && rise !== 0)
+      parameters[one.mode] = modeOf(one, tests[k] + Math.sign(rise) / 2);
+    else others.push(one);
+  }
+  return others.length < of.followers.length ? settleModes(setting, point, others) : tests;
+}
+
 /** The parameters on one side of a switch, and how fast its test rises there along the run. */
 export function sideOf(of: Switch, mode: number, { regime, parameters: own }: Setting, point: Point): Side {
   const { switches, locked } = regime;
   const parameters = own.map((value, index) => (index === of.mode ? mode : value));
-  const tests = settleModes({ regime, parameters }, point, of.followers);
+  const tests = settleFollowers(of, { regime, parameters }, point);
   return { parameters, rate: tests[switches.length + switches.indexOf(of)] * parameters[locked.direction] };
 }
 

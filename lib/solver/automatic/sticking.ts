@@ -76,8 +76,10 @@ export function stick(setting: Setting, of: Switch, oldMode: number, point: Cros
 
   const sticks = onwards * old.rate > 0;
   if (sticks && (!hasRoomFor(of, regime) || hasPole)) return false;
-  for (const one of [of, ...of.followers])
-    parameters[sticks ? one.otherMode : one.mode] = old.parameters[one.mode];
+  for (const one of [of, ...of.followers]) {
+    parameters[one.mode] = (sticks ? now : old).parameters[one.mode];
+    if (sticks) parameters[one.otherMode] = old.parameters[one.mode];
+  }
   if (sticks) setting.regime = regime.slidingAlong(of);
   return !sticks || !hasTwin(of, setting, { regime, parameters: old.parameters }, point);
 }
