@@ -1,4 +1,4 @@
-import { call, isNumber, number, ONE, over, times } from '../../expression/build';
+import { call, choice, isNumber, negative, number, ONE, over, times } from '../../expression/build';
 import { childrenOf, rewrite, withChildren, type Tree } from '../../expression/tree';
 
 // Books write friction as v/|v|. That has no value at v = 0, where a block sticks, so it is solved as sign(v).
@@ -60,9 +60,14 @@ function signOfFactors(product: Tree): Tree | null {
     tree.operator === '^' &&
     tree.right.kind === 'number' &&
     tree.right.value % 2 === 1;
-  const factors = factorsOf(product, false, DEPTH).map(({ tree }) => tree);
-  if (factors.filter(({ kind }) => kind !== 'number').length < 2 && !factors.some(isOddPower)) return null;
-  const signs = factors.map((tree) => call('sign', isOddPower(tree) ? childrenOf(tree)[0] : tree));
+  const factors = factorsOf(product, false, DEPTH);
+  const trees = factors.map(({ tree }) => tree);
+  if (trees.filter(({ kind }) => kind !== 'number').length < 2 && !trees.some(isOddPower)) return null;
+  const signs = factors.map(({ tree, isDivisor }) => {
+    const base = isOddPower(tree) ? childrenOf(tree)[0] : tree;
+    // a/0 has the sign of a, as it has for the other methods.
+    return isDivisor ? choice(negative(base), number(-1), ONE) : call('sign', base);
+  });
   return signs.reduce(times);
 }
 
