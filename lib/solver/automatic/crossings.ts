@@ -4,7 +4,7 @@ import type { RunSpec } from '../spec';
 import type { Control } from './burst';
 import type { Finding } from './lookout';
 import type { Setting } from './modes';
-import { hasLeftAtOnce, unmovedAt } from './on-switch';
+import { hasLeftAtOnce, leavingCrest, unmovedAt } from './on-switch';
 import { crossingIn, cutAt, pointAtRow, setRow, valuesOf, type Path } from './points';
 import { freeRegimeOf, type Phase } from './regime';
 import type { Rests } from './rests';
@@ -70,10 +70,11 @@ export class Crossings {
     control.asked = isAtOnce ? h : Math.min(h, STEP_OVER_GAP * this.quirk * reached);
 
     const { watches, locked } = phase.regime;
-    const setting =
+    const after =
       locked.switches.length > 0
         ? settingAfter(phase, freeRegimeOf(this.system), point, unmovedAt(point, phase))
         : phase;
+    const setting = after && hasLeft ? leavingCrest(path, phase, watch, x, after) : after;
     const isSameSetting =
       setting?.regime === phase.regime &&
       setting.parameters.every((value, k) => Object.is(value, phase.parameters[k]));

@@ -1,7 +1,7 @@
 import type { System } from '../../codegen/system';
 import type { Box } from '../../expression/interval';
 import type { Switch } from './lock';
-import { modeOf } from './modes';
+import { modeOf, sideOf, type Setting } from './modes';
 import { rangesAt } from './noise';
 import { pointAt, pointAtRow, valuesOf, type Crossing, type Path, type Point } from './points';
 import type { Phase } from './regime';
@@ -79,4 +79,16 @@ export function hasLeftAtOnce(path: Path, { regime, parameters, row }: Phase, k:
   return [path.x[0], path.x[row], x + GOLDEN * (path.x[row] - x)].every(
     (at) => rangesAt(regime.watched as System, parameters, pointAt(path, at)).lows[k] <= 0,
   );
+}
+
+/** `after` without a slide that only rounding has begun: no motion takes cos(y) back across 1 from its crest. */
+export function leavingCrest(path: Path, phase: Phase, k: number, x: number, after: Setting): Setting {
+  const watch = phase.regime.watches[k];
+  if (watch.kind !== 'switch' || !after.regime.slides.includes(watch.of)) return after;
+  const free = { regime: phase.regime, parameters: after.parameters };
+  const { rate } = sideOf(watch.of, after.parameters[watch.of.mode], free, {
+    ...pointAtRow(path, phase.row),
+    x,
+  });
+  return rate === 0 ? free : after;
 }
