@@ -5,7 +5,7 @@ import type { Control } from './burst';
 import type { Finding } from './lookout';
 import type { Setting } from './modes';
 import { hasLeftAtOnce, leavingCrest, unmovedAt } from './on-switch';
-import { crossingIn, cutAt, pointAtRow, setRow, valuesOf, type Path } from './points';
+import { crossingIn, cutAt, pointAtRow, setRow, valuesOf, type Path, type Point } from './points';
 import { freeRegimeOf, type Phase } from './regime';
 import type { Rests } from './rests';
 import { isOnStrongPole } from './singular';
@@ -34,6 +34,14 @@ function causesOf(tree: Tree, system: System): number[] {
   add(tree);
   causes.forEach((i) => add(system.trees[i]));
   return [...causes];
+}
+
+/** A slide has no slope where its two sides are alike, as those of x·sign(v) are at x = 0. */
+function lacksBlend(setting: Setting | null, point: Point): boolean {
+  return (
+    !!setting?.regime.slides.length &&
+    valuesOf(setting.regime.system, setting.parameters, point).some(Number.isNaN)
+  );
 }
 
 /** Cuts a path back to where it crossed a guard, and says what holds from there. */
@@ -85,7 +93,8 @@ export class Crossings {
     }
 
     if (hasLeft && setting?.regime === phase.regime && !isSameSetting) path.steps = phase.row;
-    else if (!isAtOnce) cutAt(path, step, point);
+    else if (!isAtOnce || (x !== from && lacksBlend(setting, { x: from, y: point.y })))
+      cutAt(path, step, point);
     else if (step > 0) setRow(path, step, { x: from, y: point.y });
     if (setting && !isSameSetting && isOnStrongPole({ ...setting, row: path.steps }, point))
       return { kind: 'pole' };
