@@ -1,8 +1,10 @@
 import { eigenvaluesOf } from '../eigenvalues';
+import type { Switch } from './lock';
 import { rangesAt } from './noise';
 import { restsOnJump } from './on-switch';
 import type { Pass } from './pass';
 import { pointAt, valuesOf, type Point } from './points';
+import type { Phase } from './regime';
 
 // Where ∂f/∂y is +∞ a problem has many solutions: y′ = 3y^(2/3) from 0 has x³ as well as 0.
 
@@ -34,19 +36,23 @@ function growthAt(pass: Pass, point: Point, nudge: number): number {
   return Math.max(0, ...rates);
 }
 
+/** Solutions part only at the zero of a root, or on a switch that they do not slide along. */
+function mayFork({ path, roots }: Pass, phase: Phase): boolean {
+  const { regime, parameters } = phase;
+  const isOnIt = ({ mode, canStick, isFloor }: Switch): boolean =>
+    canStick && !isFloor && parameters[mode] === 0;
+  return (
+    regime.slides.length === 0 &&
+    (roots.isTouched || regime.switches.some(isOnIt) || restsOnJump(path, phase))
+  );
+}
+
 /** An x soon after which other solutions leave the one that the pass follows; null if none does. */
 export function forkOf(pass: Pass): number | null {
-  const { path, lastX, roots } = pass;
+  const { path, lastX } = pass;
   for (let k = 0, from = path.x[0]; k < SAMPLES; k++) {
     const x = path.x[0] + ((k + 1 / 2) / SAMPLES) * (lastX - path.x[0]);
-    const phase = pass.phaseAt(x);
-    const { regime, parameters } = phase;
-    const isOnSwitch =
-      restsOnJump(path, phase) ||
-      regime.locked.switches.some(
-        ({ mode, canStick, isFloor }) => canStick && !isFloor && parameters[mode] === 0,
-      );
-    if (path.steps > 0 && (roots.isTouched || isOnSwitch) && regime.slides.length === 0) {
+    if (path.steps > 0 && mayFork(pass, pass.phaseAt(x))) {
       const [near, far] = NUDGES.map((nudge) => growthAt(pass, pointAt(path, x), nudge));
       if (far > 0 && near > STEEPER * far) return from;
     }

@@ -55,6 +55,7 @@ export class Lookout {
 
   /** Lets the tests that the equations hold still drift as far as rounding explains at the path's last point. */
   allowDrift(): void {
+    if (this.phase.regime.switches.length === 0) return;
     driftsAt(this.phase, pointAtRow(this.path, this.path.steps)).forEach((drift, k) => {
       if (drift !== null) this.least[k] = -drift;
     });
